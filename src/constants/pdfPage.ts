@@ -1,0 +1,10 @@
+/** A4, in points. The bottom margin leaves room for the stamped footer. */
+export const PDF_PAGE = {
+  widthPt: 595,
+  heightPt: 842,
+  marginPt: 34,
+  bottomMarginPt: 48,
+} as const;
+
+/** `PDF_PAGE` for Chromium-based printers. On iOS this rule rescales the page. */
+export const PDF_PAGE_STYLE = `<style>@page { size: A4; margin: ${PDF_PAGE.marginPt}pt ${PDF_PAGE.marginPt}pt ${PDF_PAGE.bottomMarginPt}pt; }</style>`;

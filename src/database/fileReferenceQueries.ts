@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import type { Database } from './schema';
+
+/** Returns the name of every stored file that a record, a draft or the undo snapshot refers to. */
+export async function listReferencedFileNames(database: Database): Promise<Set<string>> {
+  // One statement reads a consistent state, even while a save moves a name between these tables.
+  const { rows } = await sql<{ fileName: string }>`
+    SELECT fileName FROM photos
+    UNION ALL SELECT fileName FROM checklistDocs
+    UNION ALL SELECT value FROM defectDrafts, json_each(defectDrafts.fileNames)
+    UNION ALL SELECT value FROM undoSnapshots, json_each(undoSnapshots.fileNames)
+  `.execute(database);
+  return new Set(rows.map(row => row.fileName));
+}

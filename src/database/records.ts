@@ -1,0 +1,125 @@
+import type { Kysely } from 'kysely';
+import { AppError } from '../domain/errors';
+import { EPOCH, isSameFieldValue, stampFields } from '../domain/stamps';
+import type { AliasedRecord, RecordTableName, RecordTables } from '../types/entities';
+import { listIds, splitIntoChunks } from '../utils/collections';
+import { createId } from '../utils/ids';
+import type { WriteContext } from './runWrite';
+import type { Database, Schema } from './schema';
+
+// Repositories change records only through this module, which keeps the stamps and the deleted ids
+// that a merge relies on.
+
+// SQLite accepts at most 32,766 parameters in one statement.
+const INSERT_CHUNK_ROW_COUNT = 500;
+
+/** The fields of a record, without its id and merge metadata. */
+export type RecordFields<Table extends RecordTableName> = Omit<
+  RecordTables[Table],
+  keyof AliasedRecord
+>;
+
+type UntypedSchema = Record<string, Record<string, unknown>>;
+
+/** Kysely cannot check columns against a generic table name; the exported signatures do that. */
+function eraseSchema(database: Database): Kysely<UntypedSchema> {
+  return database as unknown as Kysely<UntypedSchema>;
+}
+
+/** Returns the entries of `fields` whose value differs from the value in `baseFields`. */
+function listChangedEntries(fields: object, baseFields: object): [string, unknown][] {
+  return Object.entries(fields).filter(
+    ([fieldName, value]) =>
+      value !== undefined && !isSameFieldValue(value, Reflect.get(baseFields, fieldName)),
+  );
+}
+
+/** Rejects with RECORD_NOT_FOUND if no row has `id`. */
+export async function getRecord<Table extends RecordTableName>(
+  database: Database,
+  tableName: Table,
+  id: string,
+): Promise<RecordTables[Table]> {
+  const row: unknown = await eraseSchema(database)
+    .selectFrom<string>(tableName)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (row === undefined) {
+    throw new AppError('RECORD_NOT_FOUND', `Record not found: tableName=${tableName}, id=${id}`);
+  }
+  return row as RecordTables[Table];
+}
+
+/** Inserts any number of complete rows as they are, without stamping them. */
+export async function insertRows<Table extends keyof Schema>(
+  transaction: Database,
+  tableName: Table,
+  rows: readonly Schema[Table][],
+): Promise<void> {
+  for (const chunk of splitIntoChunks<object>(rows, INSERT_CHUNK_ROW_COUNT)) {
+    await eraseSchema(transaction).insertInto<string>(tableName).values(chunk).execute();
+  }
+}
+
+/**
+ * Creates records and returns their ids. A field that is null, '' or equal to its value in
+ * `defaults` gets no stamp, so it loses a merge against any value that a user typed.
+ */
+export async function createRecords<Table extends RecordTableName>(
+  { transaction, now }: WriteContext,
+  tableName: Table,
+  fieldsList: readonly RecordFields<Table>[],
+  defaults: Partial<RecordFields<Table>> = {},
+): Promise<string[]> {
+  const rows = fieldsList.map(fields => {
+    const typedFieldNames = listChangedEntries(fields, defaults)
+      .filter(([, value]) => value !== null && value !== '')
+      .map(([fieldName]) => fieldName);
+    const stamps = stampFields({ updatedAt: EPOCH, fieldUpdatedAt: {} }, typedFieldNames, now);
+    return { id: createId(), ...fields, ...stamps };
+  });
+  // The rows lack `aliasIds`, which takes its column default in the tables that have it.
+  await insertRows(transaction, tableName, rows as unknown as Schema[Table][]);
+  return listIds(rows);
+}
+
+/**
+ * Writes and stamps the fields of `changes` that differ from the stored row. `observedFieldNames`
+ * are stamped even when unchanged: a recount of the same quantity is a newer observation.
+ */
+export async function updateRecord<Table extends RecordTableName>(
+  { transaction, now }: WriteContext,
+  tableName: Table,
+  id: string,
+  changes: Partial<RecordFields<Table>>,
+  observedFieldNames: readonly (keyof RecordFields<Table> & string)[] = [],
+): Promise<void> {
+  const record = await getRecord(transaction, tableName, id);
+  const changedFields = Object.fromEntries(listChangedEntries(changes, record));
+  const stampedFieldNames = [...Object.keys(changedFields), ...observedFieldNames];
+  if (stampedFieldNames.length === 0) {
+    return;
+  }
+  await eraseSchema(transaction)
+    .updateTable<string>(tableName)
+    .set({ ...changedFields, ...stampFields(record, stampedFieldNames, now) })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Deletes a record and stores its id and aliases. Child rows cascade, and their ids are not stored. */
+export async function deleteRecord(
+  { transaction }: WriteContext,
+  tableName: RecordTableName,
+  id: string,
+): Promise<void> {
+  const record = await getRecord(transaction, tableName, id);
+  const aliasIds = 'aliasIds' in record ? record.aliasIds : [];
+  await transaction
+    .insertInto('deletedIds')
+    .values([id, ...aliasIds].map(deletedId => ({ id: deletedId, tableName })))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  await transaction.deleteFrom(tableName).where('id', '=', id).execute();
+}

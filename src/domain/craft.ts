@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import {
+  CRAFT_SIDES,
+  CRAFT_TYPES,
+  SCHEDULE_KINDS,
+  type Craft,
+  type CraftSide,
+} from '../types/entities';
+import { collapseWhitespace, normalizeName } from './names';
+import {
+  attachMessage,
+  buildIntegerSchema,
+  buildOptionalIntegerSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+} from './validation';
+
+export const DEFAULT_INSPECTION_INTERVAL_DAYS = 7;
+const MAX_NAME_LENGTH = 60;
+
+export const vesselNameSchema = buildTextSchema(MAX_NAME_LENGTH).overwrite(collapseWhitespace);
+export const intervalMonthsSchema = buildIntegerSchema(1, 120);
+
+const craftFormSchema = z.object({
+  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  type: z.enum(CRAFT_TYPES),
+  side: z.enum(CRAFT_SIDES),
+  vesselName: vesselNameSchema,
+  personCapacity: buildOptionalIntegerSchema(1, 999),
+  inspectionIntervalDays: buildIntegerSchema(1, 366),
+  schedules: z.array(
+    z.object({
+      kind: z.enum(SCHEDULE_KINDS),
+      isEnabled: z.boolean(),
+      intervalMonths: intervalMonthsSchema,
+    }),
+  ),
+});
+
+export type CraftFormValues = z.input<typeof craftFormSchema>;
+export type CraftInput = z.output<typeof craftFormSchema>;
+
+/** Two craft with the same natural key are the same boat. */
+export function getCraftNaturalKey(
+  craft: Pick<Craft, 'vesselName' | 'name' | 'side' | 'type'>,
+): string {
+  return JSON.stringify([
+    normalizeName(craft.vesselName),
+    normalizeName(craft.name),
+    craft.side,
+    craft.type,
+  ]);
+}
+
+/** Refuses a craft that has the natural key of one of `otherCraft`. */
+export function buildCraftFormSchema(
+  otherCraft: readonly Craft[],
+): z.ZodType<CraftInput, CraftFormValues> {
+  return craftFormSchema.refine(
+    input => !otherCraft.map(getCraftNaturalKey).includes(getCraftNaturalKey(input)),
+    { path: ['name'], ...attachMessage('craft.form.duplicate') },
+  );
+}
+
+/** Returns the sides that hold at least one craft, in the order of `CRAFT_SIDES`. */
+export function listOccupiedSides(craftList: readonly Pick<Craft, 'side'>[]): CraftSide[] {
+  return CRAFT_SIDES.filter(side => craftList.some(craft => craft.side === side));
+}

@@ -1,0 +1,37 @@
+const SORT_KEY_DIGIT_COUNT = 12;
+
+/** Trims `text` and reduces each run of white space to one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the form in which names and search text are compared. SQLite folds ASCII case only. */
+export function normalizeName(name: string): string {
+  return collapseWhitespace(name.normalize('NFKC')).toLowerCase();
+}
+
+export function isSameName(firstName: string, secondName: string): boolean {
+  return normalizeName(firstName) === normalizeName(secondName);
+}
+
+/** Compares by code unit, which also orders `CalendarDate` and `Instant` values. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+function getSortKey(name: string): string {
+  return normalizeName(name).replace(/ ?(\d+)/g, (_match, digits: string) =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
+}
+
+/** Returns a copy in natural order: "LB2" comes before "LB 3" and "LB10". */
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map(item => ({ item, sortKey: getSortKey(item.name) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ item }) => item);
+}

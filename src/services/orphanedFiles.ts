@@ -1,0 +1,46 @@
+import { listReferencedFileNames } from '../database/fileReferenceQueries';
+import type { FileSystem } from '../types/platform';
+import type { AppServices } from './appServices';
+import { getChecklistDirectory, getPhotoDirectory, getThumbnailDirectory } from './directories';
+
+async function deleteUnreferencedEntries(
+  fileSystem: FileSystem,
+  directory: string,
+  referencedNames: Set<string>,
+): Promise<void> {
+  if (!(await fileSystem.exists(directory))) {
+    return;
+  }
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    if (!referencedNames.has(name)) {
+      await fileSystem.deletePath(`${directory}/${name}`);
+    }
+  }
+}
+
+/**
+ * The only code that deletes stored files. It spares those that a record, a draft or the undo
+ * snapshot refers to. It acquires `storedFileMutex`, so the caller must not hold it. A failure is
+ * logged and not thrown, because the next launch repeats the work.
+ */
+export async function deleteOrphanedFiles({
+  database,
+  fileSystem,
+  logger,
+  storedFileMutex,
+}: AppServices): Promise<void> {
+  try {
+    await storedFileMutex.runExclusive(async () => {
+      const referencedNames = await listReferencedFileNames(database);
+      for (const getDirectory of [
+        getPhotoDirectory,
+        getChecklistDirectory,
+        getThumbnailDirectory,
+      ]) {
+        await deleteUnreferencedEntries(fileSystem, getDirectory(fileSystem), referencedNames);
+      }
+    });
+  } catch (error) {
+    logger.logError('deleteOrphanedFiles', error);
+  }
+}

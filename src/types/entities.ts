@@ -1,0 +1,180 @@
+/** A day without a time zone, as `YYYY-MM-DD`. String comparison gives chronological order. */
+export type CalendarDate = string;
+
+/** A point in time as `Date.toISOString()` prints it. String comparison gives chronological order. */
+export type Instant = string;
+
+export const CRAFT_TYPES = ['LIFEBOAT', 'FRC'] as const;
+export const CRAFT_SIDES = ['PORT', 'STBD', 'AFT', 'OTHER'] as const;
+export const DEFECT_STATUSES = ['ACTIVE', 'COMPLETED'] as const;
+export const SCHEDULE_KINDS = ['MONTHLY', 'LAUNCH', 'ANNUAL', 'FIVE_YEARLY'] as const;
+export const INSPECTION_KINDS = ['ROUTINE', ...SCHEDULE_KINDS] as const;
+export const MARKUP_KINDS = ['ARROW', 'CIRCLE', 'FREEHAND'] as const;
+export const MARKUP_COLORS = ['YELLOW', 'WHITE', 'CYAN', 'GREEN'] as const;
+
+export type CraftType = (typeof CRAFT_TYPES)[number];
+export type CraftSide = (typeof CRAFT_SIDES)[number];
+export type DefectStatus = (typeof DEFECT_STATUSES)[number];
+export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
+export type InspectionKind = (typeof INSPECTION_KINDS)[number];
+export type MarkupKind = (typeof MARKUP_KINDS)[number];
+export type MarkupColor = (typeof MARKUP_COLORS)[number];
+
+/** A row that backups carry and merge field by field. */
+export interface StampedRecord {
+  id: string;
+  updatedAt: Instant;
+  /** When a user last set each field. A missing key stands for the epoch: nobody typed the value. */
+  fieldUpdatedAt: Partial<Record<string, Instant>>;
+}
+
+/** A row with a natural key, which two phones can create independently. */
+export interface AliasedRecord extends StampedRecord {
+  /** Ids of the rows that a merge joined into this row. */
+  aliasIds: string[];
+}
+
+export interface Craft extends AliasedRecord {
+  name: string;
+  type: CraftType;
+  side: CraftSide;
+  vesselName: string;
+  inspectionIntervalDays: number;
+  personCapacity: number | null;
+  /** Derived from the inspection records by `getLastInspectionDate`. */
+  lastInspectionAt: CalendarDate | null;
+  createdAt: Instant;
+}
+
+export interface Defect extends StampedRecord {
+  craftId: string;
+  title: string;
+  notes: string;
+  departmentId: string | null;
+  workOrderNo: string | null;
+  isCritical: boolean;
+  status: DefectStatus;
+  reportedAt: CalendarDate;
+  completedAt: Instant | null;
+  createdAt: Instant;
+}
+
+/** `x` and `y` are fractions, from 0 to 1, of the image's width and height. */
+export interface MarkupPoint {
+  x: number;
+  y: number;
+}
+
+export interface MarkupShape {
+  kind: MarkupKind;
+  color: MarkupColor;
+  /** ARROW: tail and tip. CIRCLE: both ends of a diameter. FREEHAND: every point of the stroke. */
+  points: MarkupPoint[];
+}
+
+export interface Photo extends StampedRecord {
+  defectId: string;
+  fileName: string;
+  caption: string | null;
+  width: number;
+  height: number;
+  markup: MarkupShape[];
+  /** True when the user chose this photo for the report. See `selectReportPhotos`. */
+  isInReport: boolean;
+  /** The photos of a defect are ordered by `createdAt`, then by `id`. */
+  createdAt: Instant;
+}
+
+export interface Department extends AliasedRecord {
+  name: string;
+  sortOrder: number;
+}
+
+export interface GearItem extends AliasedRecord {
+  name: string;
+  unit: string;
+  requiredQty: number;
+  hasExpiry: boolean;
+  createdAt: Instant;
+}
+
+export interface GearEntry extends AliasedRecord {
+  gearItemId: string;
+  craftId: string;
+  quantity: number;
+  requiredQtyOverride: number | null;
+  expiresAt: CalendarDate | null;
+}
+
+export interface InspectionRecord extends StampedRecord {
+  craftId: string;
+  inspectedAt: CalendarDate;
+  /** Holds the reason when `isSkipped` is true. */
+  notes: string;
+  inspectionKinds: InspectionKind[];
+  inspectorName: string;
+  isSkipped: boolean;
+  isVoided: boolean;
+}
+
+export interface InspectionSchedule extends AliasedRecord {
+  craftId: string;
+  kind: ScheduleKind;
+  intervalMonths: number;
+  isEnabled: boolean;
+}
+
+export interface ChecklistDoc extends AliasedRecord {
+  displayName: string;
+  fileName: string;
+  sizeBytes: number;
+  importedAt: Instant;
+}
+
+export interface ScheduledReminder {
+  id: string;
+  kind: 'INSPECTION' | 'GEAR_EXPIRY';
+  targetId: string;
+  fireAt: Instant;
+  osNotificationId: string;
+}
+
+export interface Settings {
+  reminderHour: number;
+  reminderMinute: number;
+  expiryWarnDays: number;
+  defaultVessel: string;
+  disclaimerAccepted: boolean;
+  deviceId: string;
+}
+
+/** The record type of each mergeable table. The keys name both SQL tables and backup arrays. */
+export interface RecordTables {
+  craft: Craft;
+  departments: Department;
+  defects: Defect;
+  photos: Photo;
+  gearItems: GearItem;
+  gearEntries: GearEntry;
+  inspectionRecords: InspectionRecord;
+  inspectionSchedules: InspectionSchedule;
+  checklistDocs: ChecklistDoc;
+}
+
+export type RecordTableName = keyof RecordTables;
+
+/** Parent tables come before the tables that refer to them. */
+export const RECORD_TABLE_NAMES: readonly RecordTableName[] = [
+  'craft',
+  'departments',
+  'defects',
+  'photos',
+  'gearItems',
+  'gearEntries',
+  'inspectionRecords',
+  'inspectionSchedules',
+  'checklistDocs',
+];
+
+/** The rows of every mergeable table. */
+export type RecordSet = { [Table in RecordTableName]: RecordTables[Table][] };

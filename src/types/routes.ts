@@ -1,0 +1,22 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Routes carry ids, never records: each screen reads the current rows itself. */
+export type RouteParams = {
+  Disclaimer: undefined;
+  CraftList: undefined;
+  CraftForm: { craftId?: string };
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  RouteName
+>;
+
+declare global {
+  // React Navigation reads the route types of `useNavigation` from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,49 @@
+/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
+export function listIds(items: readonly { id: string }[]): string[] {
+  return items.map(item => item.id);
+}
+
+export function countWhere<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  return items.filter(predicate).length;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+/** Returns a copy of `items` without `item` if it is present, and with it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}

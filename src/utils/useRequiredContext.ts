@@ -1,0 +1,12 @@
+import { use, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
+  const value = use(context);
+  if (value === null) {
+    throw new Error(`Context has no provider: contextName=${contextName}`);
+  }
+  return value;
+}
