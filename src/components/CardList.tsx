@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACING } from '../theme/tokens';
+import { splitIntoChunks } from '../utils/collections';
+import { ScrollingList } from './CollapsingHeader';
+import { Column, Row } from './Layout';
+import { useSidePadding } from './ScreenContent';
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  renderCard(item: Item): ReactNode;
+  /** Scrolls with the cards, inside the same margins. */
+  header?: ReactNode;
+  topSpacing?: keyof typeof SPACING;
+  emptyState?: ReactElement;
+}
+
+/** A virtualised list of cards, in two columns on a wide screen, that ends with room for the FAB. */
+export function CardList<Item>({
+  items,
+  getKey,
+  renderCard,
+  header,
+  topSpacing = 'xs',
+  emptyState,
+}: CardListProps<Item>): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const sidePadding = useSidePadding();
+  const columnCount = width >= SIZE.twoColumnMinWidth * fontScale ? 2 : 1;
+
+  function renderRow({ item: rowItems }: { item: Item[] }): ReactElement {
+    return (
+      <Row gap="md" align="stretch" style={[styles.row, sidePadding]}>
+        {Array.from({ length: columnCount }, (_, columnIndex) => (
+          <Column key={columnIndex} isFlexible>
+            {columnIndex < rowItems.length && renderCard(rowItems[columnIndex])}
+          </Column>
+        ))}
+      </Row>
+    );
+  }
+
+  return (
+    <ScrollingList
+      data={splitIntoChunks(items, columnCount)}
+      keyExtractor={rowItems => getKey(rowItems[0])}
+      renderItem={renderRow}
+      header={
+        <Column gap="md" style={[styles.row, sidePadding, { paddingTop: SPACING[topSpacing] }]}>
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={{ paddingBottom: insets.bottom + SIZE.fabClearance }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.md },
+});

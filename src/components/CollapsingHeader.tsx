@@ -1,0 +1,128 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+// The header lies above a list that is padded by the header's height, and follows the list's scroll
+// offset until only its pinned part is visible.
+
+interface HeaderLayout {
+  scrollOffset: SharedValue<number> | null;
+  bannerHeight: number;
+  totalHeight: number;
+}
+
+const HeaderContext = createContext<HeaderLayout>({
+  scrollOffset: null,
+  bannerHeight: 0,
+  totalHeight: 0,
+});
+
+// `createAnimatedComponent` drops the item type parameter.
+const AnimatedFlashList = Animated.createAnimatedComponent(
+  FlashList,
+) as unknown as typeof FlashList;
+
+/** Follows the header as it collapses, such as the column titles of a table. */
+function HeaderLayer({ style, ...props }: ViewProps): ReactNode {
+  const { scrollOffset, bannerHeight } = use(HeaderContext);
+  const translation = useAnimatedStyle(() => {
+    const collapsedHeight = Math.min(Math.max(scrollOffset?.get() ?? 0, 0), bannerHeight);
+    return { transform: [{ translateY: -collapsedHeight }] };
+  });
+  return <Animated.View style={[styles.layer, style, translation]} {...props} />;
+}
+
+/** Pins `children` over the list, directly below the header or at the top if there is none. */
+export function PinnedBelowHeader(props: ViewProps): ReactNode {
+  return <HeaderLayer style={{ top: use(HeaderContext).totalHeight }} {...props} />;
+}
+
+/** Keeps content that does not scroll clear of the header. */
+export function BelowHeader({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={[styles.container, { paddingTop: use(HeaderContext).totalHeight }]}>
+      {children}
+    </View>
+  );
+}
+
+/** The app's virtualised list. Inside a `CollapsingHeader`, scrolling it collapses the header. */
+export function ScrollingList<Item>({
+  header,
+  ...props
+}: FlashListProps<Item> & { header?: ReactNode }): ReactNode {
+  const { scrollOffset, totalHeight } = use(HeaderContext);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset?.set(event.contentOffset.y));
+
+  useEffect(() => () => scrollOffset?.set(0), [scrollOffset]);
+
+  return (
+    <AnimatedFlashList
+      ListHeaderComponent={<View style={{ paddingTop: totalHeight }}>{header}</View>}
+      // With the default, a row that is added at the top would be scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScroll={handleScroll}
+      {...props}
+    />
+  );
+}
+
+interface CollapsingHeaderProps {
+  /** Scrolls away. */
+  banner: ReactNode;
+  /** Stays at the top. */
+  pinned: ReactNode;
+}
+
+export function CollapsingHeader({
+  banner,
+  pinned,
+  children,
+}: PropsWithChildren<CollapsingHeaderProps>): ReactNode {
+  const scrollOffset = useSharedValue(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const [pinnedHeight, setPinnedHeight] = useState(0);
+  const layout = useMemo(
+    () => ({ scrollOffset, bannerHeight, totalHeight: bannerHeight + pinnedHeight }),
+    [scrollOffset, bannerHeight, pinnedHeight],
+  );
+
+  return (
+    <HeaderContext value={layout}>
+      <View style={styles.container}>
+        <HeaderLayer>
+          <View
+            style={styles.passThrough}
+            onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+          >
+            {banner}
+          </View>
+          <View onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}>{pinned}</View>
+        </HeaderLayer>
+        {children}
+      </View>
+    </HeaderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  // A drag that starts on the banner reaches the list beneath it.
+  passThrough: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { listOccupiedSides } from '../domain/craft';
+import { getCraftLabel } from '../i18n/format';
+import { SPACING } from '../theme/tokens';
+import type { Craft } from '../types/entities';
+import { listIds, toggleItem } from '../utils/collections';
+import { Button } from './Button';
+import { Chip, ChipGroup } from './Chip';
+import { FieldError } from './Field';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface CraftSelectorProps {
+  title: string;
+  craftList: readonly Craft[];
+  selectedIds: readonly string[];
+  onChange(selectedIds: string[]): void;
+  error?: string;
+}
+
+/** Selects several craft: one by one, all of them, or exactly those of one side. */
+export function CraftSelector({
+  title,
+  craftList,
+  selectedIds,
+  onChange,
+  error,
+}: CraftSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const sides = listOccupiedSides(craftList);
+  const hasSideShortcuts = sides.length > 1 && sides.length < craftList.length;
+  const isAllSelected = craftList.every(craft => selectedIds.includes(craft.id));
+
+  return (
+    <Column gap="md">
+      <Row justify="space-between" style={styles.buttonRow}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Button
+          variant="text"
+          label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
+          onPress={() => onChange(isAllSelected ? [] : listIds(craftList))}
+        />
+      </Row>
+      {hasSideShortcuts && (
+        <ChipGroup>
+          {sides.map(side => (
+            <Chip
+              key={side}
+              role="button"
+              icon="select-group"
+              label={t(`craft.sideShortcuts.${side}`)}
+              onPress={() => onChange(listIds(craftList.filter(craft => craft.side === side)))}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <ChipGroup>
+        {craftList.map(craft => (
+          <Chip
+            key={craft.id}
+            role="checkbox"
+            label={getCraftLabel(craft, craftList)}
+            isSelected={selectedIds.includes(craft.id)}
+            onPress={() => onChange(toggleItem(selectedIds, craft.id))}
+          />
+        ))}
+      </ChipGroup>
+      <FieldError error={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Offsets the empty part of the text button's touch target.
+  buttonRow: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+});

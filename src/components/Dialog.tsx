@@ -1,0 +1,76 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useColors } from '../theme/ThemeProvider';
+import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { Button } from './Button';
+import { EqualColumns } from './EqualColumns';
+import { Text } from './Text';
+
+const MAX_HEIGHT_RATIO = 0.85;
+
+interface DialogProps {
+  title: string;
+  /** Also called for a tap outside the dialog and for Android's back button. */
+  onCancel(): void;
+  cancelLabel?: string;
+  /** The button beside Cancel. */
+  action?: ReactNode;
+}
+
+/** Rendered inside the portal, so that it takes the app's colours and not those of its caller. */
+function DialogWindow({
+  title,
+  onCancel,
+  cancelLabel,
+  action,
+  children,
+}: PropsWithChildren<DialogProps>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const window = useWindowDimensions();
+  const width = Math.min(SIZE.dialogMaxWidth, window.width - 2 * SPACING.lg);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Modal
+      visible
+      onDismiss={onCancel}
+      overlayAccessibilityLabel={t('common.closeDialog')}
+      contentContainerStyle={[styles.window, { width, backgroundColor: colors.card }]}
+    >
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        bounces={false}
+        style={{ maxHeight: window.height * MAX_HEIGHT_RATIO }}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {children}
+        <EqualColumns minColumnWidth={130}>
+          <Button variant="outlined" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          {action}
+        </EqualColumns>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** A modal dialog that is open while it is mounted. Text input belongs in a route, not here. */
+export function Dialog(props: PropsWithChildren<DialogProps>): ReactNode {
+  return (
+    <Portal>
+      <DialogWindow {...props} />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { alignSelf: 'center', borderRadius: RADIUS.dialog },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+});

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useColors } from '../theme/ThemeProvider';
+import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { CraftMark } from './CraftMark';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  body: string;
+  /** Without an icon, the picture is the lifeboat mark. */
+  icon?: IconName;
+}
+
+/** A picture and a message, with `children` as the actions, for use inside a list. */
+export function InlineEmptyState({
+  title,
+  body,
+  icon,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactNode {
+  const colors = useColors();
+  return (
+    <Column gap="sm" align="center" style={styles.content}>
+      <View
+        style={[styles.picture, { width: icon ? 120 : 176, backgroundColor: colors.accentTint }]}
+      >
+        {icon ? (
+          <Icon name={icon} size="xl" color="accent" />
+        ) : (
+          <CraftMark type="LIFEBOAT" width={124} background="accentTint" />
+        )}
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="secondaryText" align="center">
+        {body}
+      </Text>
+      <Column gap="sm" style={styles.actions}>
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+/** Centres an `InlineEmptyState` in the free space, and scrolls when it does not fit. */
+export function EmptyState(props: PropsWithChildren<EmptyStateProps>): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.container}>
+      <InlineEmptyState {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: SIZE.fabClearance },
+  content: { width: '100%', maxWidth: 360, alignSelf: 'center', padding: SPACING.xl },
+  picture: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.pill,
+  },
+  actions: { minWidth: 200, marginTop: SPACING.sm },
+});

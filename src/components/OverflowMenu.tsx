@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+import { useColors } from '../theme/ThemeProvider';
+import { SPACING } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface OverflowMenuProps {
+  label: string;
+  items: { label: string; icon: IconName; onPress(): void }[];
+}
+
+export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Menu
+      // Without the key, Paper ignores a tap within 250 ms of mounting the menu.
+      key={String(isOpen)}
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      anchorPosition="bottom"
+      anchor={<IconButton icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />}
+      contentStyle={[styles.menu, { borderColor: colors.divider }]}
+    >
+      {items.map(item => (
+        <Touchable
+          key={item.label}
+          role="menuitem"
+          onPress={() => {
+            setIsOpen(false);
+            item.onPress();
+          }}
+          style={styles.item}
+        >
+          <Row gap="md">
+            <Icon name={item.icon} color="accent" />
+            <Text variant="action">{item.label}</Text>
+          </Row>
+        </Touchable>
+      ))}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { borderWidth: 1 },
+  item: { minWidth: 200, paddingHorizontal: SPACING.lg },
+});

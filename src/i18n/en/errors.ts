@@ -1,0 +1,45 @@
+import type { AppErrorCode } from '../../domain/errors';
+
+/** The user's message for each `AppError` code. `hint_<reason>` replaces `hint` for that reason. */
+export const errors = {
+  BACKUP_INVALID: { title: 'Backup file not valid', hint: 'Choose a file that Davit exported.' },
+  CAMERA_DENIED: {
+    title: 'Davit may not use the camera',
+    hint: 'Choose a photo from the library, or allow the camera in the phone’s settings.',
+  },
+  CAMERA_UNAVAILABLE: {
+    title: 'Camera unavailable',
+    hint: 'You can still add photos from the library.',
+  },
+  DATABASE_TOO_NEW: {
+    title: 'Update Davit',
+    hint: 'Your records were saved by a newer version. They are untouched and will open after the update.',
+  },
+  EXPORT_FAILED: { title: 'Backup could not be created', hint: 'Nothing was shared. Try again.' },
+  FILE_TOO_LARGE: { title: 'This file is too large', hint: 'A checklist can be up to 50 MB.' },
+  FILE_UNREADABLE: {
+    title: 'Cannot read this file',
+    hint: 'Save it on this phone first, then choose it again.',
+  },
+  PDF_UNREADABLE: {
+    title: 'Cannot open this PDF',
+    hint: 'It may be damaged or protected by a password.',
+    hint_NOT_PDF: 'This file is not a PDF. Only PDF files can be imported.',
+  },
+  RECORD_NOT_FOUND: {
+    title: 'No longer on this phone',
+    hint: 'This record has been deleted. Go back to see the others.',
+  },
+  REPORT_FAILED: {
+    title: 'Report could not be created, try without photos',
+    hint: 'Your records are not affected.',
+  },
+  STORAGE_FULL: {
+    title: 'Device storage full',
+    hint: 'Free some space on this phone, then try again.',
+  },
+  UNEXPECTED: { title: 'Something went wrong', hint: 'Your saved records are safe. Try again.' },
+} satisfies Record<
+  AppErrorCode | 'UNEXPECTED',
+  { title: string; [hintKey: `hint${string}`]: string }
+>;
