@@ -1,0 +1,78 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listCraftOverviews } from '../database/craftOverviewQueries';
+import {
+  countCraftRecords,
+  createCraft,
+  listCraft,
+  listVesselCraft,
+  updateCraft,
+  type CraftRecordCounts,
+} from '../database/craftRepository';
+import { getRecord } from '../database/records';
+import { listSchedules } from '../database/scheduleRepository';
+import { getSettings } from '../database/settingsRepository';
+import type { CraftInput } from '../domain/craft';
+import { groupByVessel, type CraftOverview, type VesselOverview } from '../domain/craftOverview';
+import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
+import type { Craft, InspectionSchedule } from '../types/entities';
+import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+export interface CraftFormData {
+  /** The craft that is edited or copied, or null for a blank form. */
+  craft: Craft | null;
+  schedules: InspectionSchedule[];
+  allCraft: Craft[];
+  defaultVessel: string;
+}
+
+export function useVesselCraft(vesselKey: string): UseQueryResult<Craft[]> {
+  return useRecordQuery(['vesselCraft', vesselKey], database =>
+    listVesselCraft(database, vesselKey),
+  );
+}
+
+export function useVesselOverviews(): UseQueryResult<VesselOverview[]> {
+  const localDay = useToday();
+  return useRecordQuery(['vesselOverviews', localDay], async database =>
+    groupByVessel(await listCraftOverviews(database, await listCraft(database), localDay)),
+  );
+}
+
+export function useCraftOverview(craftId: string): UseQueryResult<CraftOverview> {
+  const localDay = useToday();
+  return useRecordQuery(['craftOverview', craftId, localDay], async database => {
+    const craft = await getRecord(database, 'craft', craftId);
+    const [overview] = await listCraftOverviews(database, [craft], localDay);
+    return overview;
+  });
+}
+
+export function useCraftFormData(craftId: string | undefined): UseQueryResult<CraftFormData> {
+  return useRecordQuery(['craftForm', craftId], async database => ({
+    craft: craftId ? await getRecord(database, 'craft', craftId) : null,
+    schedules: craftId ? await listSchedules(database, [craftId]) : [],
+    allCraft: await listCraft(database),
+    defaultVessel: (await getSettings(database)).defaultVessel,
+  }));
+}
+
+export function useCountCraftRecords(): (craftId: string) => Promise<CraftRecordCounts> {
+  const { database } = useServices();
+  return craftId => countCraftRecords(database, craftId);
+}
+
+export function useCreateCraft(): (input: CraftInput) => Promise<string> {
+  return useWriteMutation(createCraft);
+}
+
+export function useUpdateCraft(): (craftId: string, input: CraftInput) => Promise<void> {
+  return useWriteMutation(updateCraft);
+}
+
+export function useDeleteCraft(): (craftId: string) => Promise<void> {
+  return useServiceMutation((services, craftId) =>
+    deleteRecordWithFiles(services, 'craft', craftId),
+  );
+}

@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { startAppServices, type AppServices } from '../services/appServices';
+import { loadStores, type Stores } from '../store/stores';
+import type { PlatformServices } from '../types/platform';
+
+export interface StartupResult {
+  services: AppServices;
+  stores: Stores;
+}
+
+/** Loads everything that the first screen needs. */
+export function useStartup(platform: PlatformServices): UseQueryResult<StartupResult> {
+  return useQuery({
+    queryKey: ['startup'],
+    queryFn: async () => {
+      const [services, stores] = await Promise.all([
+        startAppServices(platform),
+        loadStores(platform),
+      ]);
+      return { services, stores };
+    },
+    structuralSharing: false,
+  });
+}

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTheme } from 'react-native-paper';
+import { QueryView } from '../components/QueryView';
+import { useSettings } from '../hooks/useSettings';
+import { CraftFormScreen } from '../screens/craft/CraftFormScreen';
+import { CraftListScreen } from '../screens/craft/CraftListScreen';
+import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
+import { useColors } from '../theme/ThemeProvider';
+import type { RouteParams } from '../types/routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const MAIN_SCREENS = (
+  <>
+    <Stack.Screen name="CraftList" component={CraftListScreen} />
+    <Stack.Screen name="CraftForm" component={CraftFormScreen} />
+  </>
+);
+
+export function AppNavigator(): ReactNode {
+  const settingsQuery = useSettings();
+  const colors = useColors();
+  const baseTheme = useTheme().dark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+
+  return (
+    <QueryView query={settingsQuery}>
+      {({ disclaimerAccepted }) => (
+        <NavigationContainer theme={theme}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {disclaimerAccepted ? (
+              MAIN_SCREENS
+            ) : (
+              <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            )}
+          </Stack.Navigator>
+        </NavigationContainer>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Fab } from '../../components/Fab';
+import { QueryView } from '../../components/QueryView';
+import { ScreenFrame } from '../../components/Screen';
+import { useVesselOverviews } from '../../hooks/useCraft';
+import { usePreference } from '../../hooks/useStores';
+import type { ScreenProps } from '../../types/routes';
+import { HomeHeader } from './components/HomeHeader';
+import { VesselCraftList } from './components/VesselCraftList';
+
+/** Home. */
+export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): ReactNode {
+  const { t } = useTranslation();
+  const vesselsQuery = useVesselOverviews();
+  const vesselKey = usePreference('vesselKey');
+  const vessels = vesselsQuery.data ?? [];
+  const vessel = vessels.find(({ key }) => key === vesselKey) ?? vessels.at(0);
+
+  return (
+    <ScreenFrame>
+      <HomeHeader vessels={vessels} selectedVessel={vessel}></HomeHeader>
+      <QueryView query={vesselsQuery}>
+        {() =>
+          vessel ? (
+            <VesselCraftList key={vessel.key} vessel={vessel} />
+          ) : (
+            <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')} />
+          )
+        }
+      </QueryView>
+      <Fab label={t('craft.add')} onPress={() => navigation.navigate('CraftForm', {})} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Badge } from '../../../components/Badge';
+import { TouchableCard } from '../../../components/Card';
+import { CraftMark } from '../../../components/CraftMark';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Caption, Text } from '../../../components/Text';
+import type { CraftOverview } from '../../../domain/craftOverview';
+import { formatCompactDate } from '../../../domain/dates';
+import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/format';
+import { useColors } from '../../../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../../../theme/tokens';
+import { RoutineBadge, ScheduleBadges } from './InspectionBadges';
+
+interface CraftCardProps {
+  overview: CraftOverview;
+}
+
+function Metric({
+  icon,
+  value,
+  label,
+}: {
+  icon: IconName;
+  value: string | number;
+  label: string;
+}): ReactNode {
+  return (
+    <Column>
+      <Row gap="xs">
+        <Icon name={icon} size="sm" color="secondaryText" />
+        <Text variant="label">{value}</Text>
+      </Row>
+      <Caption>{label}</Caption>
+    </Column>
+  );
+}
+
+function WarningBadges({ overview }: CraftCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { criticalDefectCount, scheduledInspections } = overview;
+  const { shortCount, dateMissingCount } = overview.gearCounts;
+  const hasScheduleWarning = scheduledInspections.some(({ state }) => state !== 'UPCOMING');
+  if (criticalDefectCount + shortCount + dateMissingCount === 0 && !hasScheduleWarning) {
+    return null;
+  }
+  return (
+    <Row isWrapping>
+      {criticalDefectCount > 0 && (
+        <Badge
+          tone="danger"
+          icon="alert"
+          label={t('home.criticalCount', { count: criticalDefectCount })}
+        />
+      )}
+      <ScheduleBadges inspections={scheduledInspections} />
+      {shortCount > 0 && (
+        <Badge
+          tone="neutral"
+          icon="arrow-down-bold"
+          label={t('home.shortCount', { count: shortCount })}
+        />
+      )}
+      {dateMissingCount > 0 && (
+        <Badge tone="neutral" label={t('home.dateMissingCount', { count: dateMissingCount })} />
+      )}
+    </Row>
+  );
+}
+
+export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { today } = useToday();
+  const { craft, routineInspection, gearCounts } = overview;
+
+  return (
+    <TouchableCard onPress={() => navigation.navigate('CraftForm', { craftId: craft.id })}>
+      <Row gap="md">
+        <View style={[styles.mark, { backgroundColor: colors.accentTint }]}>
+          <CraftMark type={craft.type} width={48} background="accentTint" />
+        </View>
+        <Column isFlexible>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="heading">{craft.name}</Text>
+            <RoutineBadge inspection={routineInspection} wording="routineStates" />
+          </Row>
+          <Text color="secondaryText">
+            {joinDetails([t(`craft.types.${craft.type}`), t(`craft.sides.${craft.side}`)])}
+          </Text>
+        </Column>
+      </Row>
+      <Divider bold />
+      <Row justify="space-between" align="flex-start" isWrapping>
+        <Metric
+          icon="wrench-outline"
+          value={overview.activeDefectCount}
+          label={t('home.activeDefects')}
+        />
+        <Metric
+          icon="calendar-outline"
+          value={formatCompactDate(routineInspection.dueAt, today)}
+          label={t('home.nextInspection')}
+        />
+        <Metric
+          icon="lifebuoy"
+          value={gearCounts.expiredCount + gearCounts.dueCount}
+          label={t('home.gearExpiredOrDue')}
+        />
+      </Row>
+      <WarningBadges overview={overview} />
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  mark: {
+    paddingHorizontal: SPACING.sm - 2,
+    paddingVertical: SPACING.sm + 2,
+    borderRadius: RADIUS.field,
+  },
+});

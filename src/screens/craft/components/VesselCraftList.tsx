@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { CardList } from '../../../components/CardList';
+import { listOccupiedSides } from '../../../domain/craft';
+import type { VesselOverview } from '../../../domain/craftOverview';
+import { useStores } from '../../../hooks/useStores';
+import { CraftCard } from './CraftCard';
+import { SideFilter } from './SideFilter';
+
+export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNode {
+  const { homeFilter } = useStores();
+  const storedSide = useStore(homeFilter, filter => filter.side);
+  const { overviews } = vessel;
+  const sides = listOccupiedSides(overviews.map(({ craft }) => craft));
+  // The last craft of the stored side may have been deleted or moved.
+  const selectedSide = sides.find(side => side === storedSide) ?? null;
+
+  return (
+    <CardList
+      items={overviews.filter(({ craft }) => selectedSide === null || craft.side === selectedSide)}
+      getKey={({ craft }) => craft.id}
+      renderCard={overview => <CraftCard overview={overview} />}
+      header={
+        <>
+          {sides.length > 1 && (
+            <SideFilter
+              overviews={overviews}
+              sides={sides}
+              selectedSide={selectedSide}
+              onChange={side => homeFilter.setState({ side })}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { CraftSide } from '../types/entities';
+import type { PlatformServices } from '../types/platform';
+import { loadPreferencesStore, type Preferences } from './preferencesStore';
+
+/** UI state that several screens share. Records never live here. */
+export interface Stores {
+  preferences: StoreApi<Preferences>;
+  homeFilter: StoreApi<{ side: CraftSide | null }>;
+}
+
+export async function loadStores(platform: PlatformServices): Promise<Stores> {
+  return {
+    preferences: await loadPreferencesStore(platform),
+    homeFilter: createStore<{ side: CraftSide | null }>(() => ({ side: null })),
+  };
+}
