@@ -1,0 +1,10 @@
+const parameters = new URLSearchParams(location.search);
+
+/** Simulated states of the phone, from a URL such as `/?camera=denied&storage=full`. */
+export const DEVICE_CONDITIONS = {
+  isCameraDenied: parameters.get('camera') === 'denied',
+  isCameraMissing: parameters.get('camera') === 'missing',
+  isNotificationDenied: parameters.get('notifications') === 'denied',
+  isSchedulerFailing: parameters.get('notifications') === 'failing',
+  isStorageFull: parameters.get('storage') === 'full',
+};

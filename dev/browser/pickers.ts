@@ -1,0 +1,49 @@
+import { AppError } from '../../src/domain/errors';
+import type { DocumentPicker, PhotoPicker } from '../../src/types/platform';
+import { DEVICE_CONDITIONS } from './deviceConditions';
+import { uploadFile } from './serverClient';
+
+/** Resolves with no files on cancel. */
+function chooseFiles(accept: string, isMultiple = false): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept,
+    multiple: isMultiple,
+    hidden: true,
+  });
+  document.body.append(input);
+  return new Promise<File[]>(resolve => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  }).finally(() => input.remove());
+}
+
+export const photoPicker: PhotoPicker = {
+  async capturePhoto() {
+    if (DEVICE_CONDITIONS.isCameraDenied) {
+      throw new AppError('CAMERA_DENIED', 'Camera permission is denied: camera=denied');
+    }
+    if (DEVICE_CONDITIONS.isCameraMissing) {
+      throw new AppError('CAMERA_UNAVAILABLE', 'Device has no camera: camera=missing');
+    }
+    return Promise.all((await chooseFiles('image/*')).map(uploadFile));
+  },
+  pickPhotos: async () => Promise.all((await chooseFiles('image/*', true)).map(uploadFile)),
+};
+
+export const documentPicker: DocumentPicker = {
+  async pickDocument({ fileType, maxSizeBytes = Infinity }) {
+    const [file] = await chooseFiles(`.${fileType}`);
+    if (!file) {
+      return null;
+    }
+    if (file.size > maxSizeBytes) {
+      throw new AppError(
+        'FILE_TOO_LARGE',
+        `File is too large: sizeBytes=${file.size}, maxSizeBytes=${maxSizeBytes}`,
+      );
+    }
+    return { path: await uploadFile(file), name: file.name, sizeBytes: file.size };
+  },
+};

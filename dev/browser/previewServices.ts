@@ -1,0 +1,78 @@
+import { version } from '../../package.json';
+import type { FileSystem, KeyValueStorage, PlatformServices } from '../../src/types/platform';
+import { systemClock } from '../systemClock';
+import { DateTimePicker } from './DateTimePicker';
+import { DEVICE_CONDITIONS } from './deviceConditions';
+import { PdfView } from './PdfView';
+import { documentPicker, photoPicker } from './pickers';
+import { notificationPermission, reminderScheduler } from './reminders';
+import { bindProcedure, getFileUri } from './serverClient';
+
+async function createFileSystem(): Promise<FileSystem> {
+  return {
+    ...(await bindProcedure('getDirectories')()),
+    getFileUri,
+    exists: bindProcedure('exists'),
+    getFileSize: bindProcedure('getFileSize'),
+    hashFile: bindProcedure('hashFile'),
+    listDirectory: bindProcedure('listDirectory'),
+    createDirectory: bindProcedure('createDirectory'),
+    copyFile: bindProcedure('copyFile'),
+    moveFile: bindProcedure('moveFile'),
+    deletePath: bindProcedure('deletePath'),
+    readFile: bindProcedure('readFile'),
+    readFileHeader: bindProcedure('readFileHeader'),
+    writeFile: bindProcedure('writeFile'),
+  };
+}
+
+function createKeyValueStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async key => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+  };
+}
+
+async function downloadFile(path: string): Promise<void> {
+  Object.assign(document.createElement('a'), {
+    href: getFileUri(path),
+    download: path.split('/').at(-1),
+  }).click();
+}
+
+export async function createPreviewServices(): Promise<PlatformServices> {
+  const fileSystem = await createFileSystem();
+  return {
+    prepareStorage: bindProcedure('prepareStorage'),
+    async openSqlConnection() {
+      await bindProcedure('openSqlConnection')();
+      return { execute: bindProcedure('executeSql') };
+    },
+    applyAppearance: () => {},
+    fileSystem,
+    archiver: {
+      createArchive: bindProcedure('createArchive'),
+      listEntries: bindProcedure('listEntries'),
+      extractEntries: bindProcedure('extractEntries'),
+    },
+    imageResizer: { resizeImage: bindProcedure('resizeImage') },
+    pdfPrinter: { printHtml: bindProcedure('printHtml') },
+    reminderScheduler,
+    notificationPermission,
+    photoPicker,
+    documentPicker,
+    shareSheet: { shareFile: downloadFile },
+    preferences: createKeyValueStorage(`${fileSystem.dataDirectory}:preferences:`),
+    encryptedStorage: createKeyValueStorage(`${fileSystem.dataDirectory}:encrypted:`),
+    clock: systemClock,
+    deviceInfo: {
+      getAppVersion: () => version,
+      getDeviceName: async () => `Preview ${location.port}`,
+      getFreeStorageBytes: async () => (DEVICE_CONDITIONS.isStorageFull ? 1 : null),
+    },
+    haptics: { triggerFeedback: () => navigator.vibrate?.(10) },
+    logger: { logError: (operation, error) => console.error(operation, error) },
+    PdfView,
+    DateTimePicker,
+  };
+}

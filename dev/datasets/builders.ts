@@ -1,0 +1,148 @@
+import { EPOCH } from '../../src/domain/stamps';
+import type {
+  AliasedRecord,
+  ChecklistDoc,
+  Craft,
+  Defect,
+  Department,
+  GearEntry,
+  GearItem,
+  InspectionRecord,
+  InspectionSchedule,
+  Photo,
+  StampedRecord,
+} from '../../src/types/entities';
+import { createId } from '../../src/utils/ids';
+
+// Builders supply defaults, so that a dataset or a test states only the values that matter to it.
+
+/** The departments that the first migration seeds. */
+export const DEPARTMENT_IDS = {
+  Deck: '00000000-0000-4000-8000-000000000001',
+  Engine: '00000000-0000-4000-8000-000000000002',
+  Safety: '00000000-0000-4000-8000-000000000003',
+} as const;
+
+const DEFAULT_DATE = '2027-03-10';
+const DEFAULT_INSTANT = `${DEFAULT_DATE}T08:00:00.000Z`;
+
+function buildStampedRecord(): StampedRecord {
+  return { id: createId(), updatedAt: EPOCH, fieldUpdatedAt: {} };
+}
+
+function buildAliasedRecord(): AliasedRecord {
+  return { ...buildStampedRecord(), aliasIds: [] };
+}
+
+export function buildCraft(fields: Partial<Craft> = {}): Craft {
+  return {
+    ...buildAliasedRecord(),
+    name: 'LB1',
+    type: 'LIFEBOAT',
+    side: 'PORT',
+    vesselName: 'MV Aurora',
+    inspectionIntervalDays: 7,
+    personCapacity: null,
+    lastInspectionAt: null,
+    createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildDepartment(fields: Partial<Department> = {}): Department {
+  return { ...buildAliasedRecord(), name: 'Electrical', sortOrder: 3, ...fields };
+}
+
+export function buildDefect(fields: Partial<Defect> = {}): Defect {
+  return {
+    ...buildStampedRecord(),
+    craftId: createId(),
+    title: 'Release cable stiff',
+    notes: '',
+    departmentId: null,
+    workOrderNo: null,
+    isCritical: false,
+    status: fields.completedAt ? 'COMPLETED' : 'ACTIVE',
+    reportedAt: DEFAULT_DATE,
+    completedAt: null,
+    createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildPhoto(fields: Partial<Photo> = {}): Photo {
+  return {
+    ...buildStampedRecord(),
+    defectId: createId(),
+    fileName: `${createId()}.jpg`,
+    caption: null,
+    width: 1600,
+    height: 1200,
+    markup: [],
+    isInReport: false,
+    createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildGearItem(fields: Partial<GearItem> = {}): GearItem {
+  return {
+    ...buildAliasedRecord(),
+    name: 'Hand flares',
+    unit: 'pcs',
+    requiredQty: 6,
+    hasExpiry: false,
+    createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildGearEntry(fields: Partial<GearEntry> = {}): GearEntry {
+  return {
+    ...buildAliasedRecord(),
+    gearItemId: createId(),
+    craftId: createId(),
+    quantity: 6,
+    requiredQtyOverride: null,
+    expiresAt: null,
+    ...fields,
+  };
+}
+
+export function buildInspectionRecord(fields: Partial<InspectionRecord> = {}): InspectionRecord {
+  return {
+    ...buildStampedRecord(),
+    craftId: createId(),
+    inspectedAt: DEFAULT_DATE,
+    notes: '',
+    inspectionKinds: ['ROUTINE'],
+    inspectorName: '',
+    isSkipped: false,
+    isVoided: false,
+    ...fields,
+  };
+}
+
+export function buildInspectionSchedule(
+  fields: Partial<InspectionSchedule> = {},
+): InspectionSchedule {
+  return {
+    ...buildAliasedRecord(),
+    craftId: createId(),
+    kind: 'LAUNCH',
+    intervalMonths: 3,
+    isEnabled: true,
+    ...fields,
+  };
+}
+
+export function buildChecklistDoc(fields: Partial<ChecklistDoc> = {}): ChecklistDoc {
+  return {
+    ...buildAliasedRecord(),
+    displayName: 'Weekly checks',
+    fileName: `${createId()}.pdf`,
+    sizeBytes: 1024,
+    importedAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}

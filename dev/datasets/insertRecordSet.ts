@@ -1,0 +1,14 @@
+import { insertRows } from '../../src/database/records';
+import type { Database } from '../../src/database/schema';
+import { RECORD_TABLE_NAMES, type RecordSet } from '../../src/types/entities';
+
+export async function insertRecordSet(
+  database: Database,
+  records: Partial<RecordSet>,
+): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    for (const tableName of RECORD_TABLE_NAMES) {
+      await insertRows(transaction, tableName, records[tableName] ?? []);
+    }
+  });
+}

@@ -1,0 +1,149 @@
+import { addDays } from '../../src/domain/dates';
+import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/dueInspections';
+import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/starterGear';
+import {
+  SCHEDULE_KINDS,
+  type CalendarDate,
+  type Craft,
+  type Defect,
+  type GearEntry,
+  type GearItem,
+  type InspectionKind,
+  type InspectionRecord,
+  type InspectionSchedule,
+  type Photo,
+  type RecordSet,
+} from '../../src/types/entities';
+import { createId } from '../../src/utils/ids';
+import {
+  buildDefect,
+  buildGearEntry,
+  buildGearItem,
+  buildInspectionRecord,
+  buildInspectionSchedule,
+  buildPhoto,
+  DEPARTMENT_IDS,
+} from './builders';
+import type { DefectSample } from './defectSamples';
+import type { DrawingName } from './drawings';
+
+export type VesselRecords = Omit<RecordSet, 'departments' | 'checklistDocs'>;
+
+const INSPECTION_NOTES: Record<InspectionKind, string> = {
+  ROUTINE: 'Hooks and release gear checked. Engine run 5 minutes, ahead and astern.',
+  MONTHLY: 'Turned out. Equipment counted.',
+  LAUNCH: 'Launched and manoeuvred for 20 minutes with the assigned crew.',
+  ANNUAL: 'Thorough examination by the maker’s service engineer.',
+  FIVE_YEARLY: 'Release gear overhauled, falls renewed, load test passed.',
+};
+
+/** A sample photo's file name starts with the name of its drawing. */
+export function getDrawingName(photo: Photo): DrawingName {
+  return photo.fileName.split('-')[0] as DrawingName;
+}
+
+export function buildSampleDefect(
+  sample: DefectSample,
+  fields: Partial<Defect> & Pick<Defect, 'reportedAt'>,
+): { defect: Defect; photos: Photo[] } {
+  const { title, notes, isCritical = false } = sample;
+  const createdAt = `${fields.reportedAt}T09:00:00.000Z`;
+  const defect = buildDefect({
+    title,
+    notes,
+    isCritical,
+    departmentId: DEPARTMENT_IDS[sample.department],
+    createdAt,
+    ...fields,
+  });
+  const photos = sample.drawings.map((drawing, index) =>
+    buildPhoto({
+      defectId: defect.id,
+      fileName: `${drawing}-${createId()}.jpg`,
+      createdAt: `${fields.reportedAt}T09:00:0${index}.000Z`,
+      ...(index === 0 && sample.firstPhoto),
+    }),
+  );
+  return { defect, photos };
+}
+
+/** Gives every craft its full starter list. `getEntryFields` then sets dates and shortages. */
+export function buildFullGear(
+  craftList: Craft[],
+  getEntryFields: (craft: Craft, item: GearItem, requiredQty: number) => Partial<GearEntry>,
+): Pick<RecordSet, 'gearItems' | 'gearEntries'> {
+  const gearItems: GearItem[] = [];
+  const gearEntries: GearEntry[] = [];
+  for (const starterItem of STARTER_ITEMS) {
+    const { name, unit, hasExpiry = false } = starterItem;
+    const lines = craftList
+      .map(craft => ({ craft, quantity: getStarterQuantity(starterItem, craft) ?? 0 }))
+      .filter(({ quantity }) => quantity > 0);
+    const item = buildGearItem({
+      name,
+      unit,
+      hasExpiry,
+      requiredQty: lines[0].quantity,
+      createdAt: craftList[0].createdAt,
+    });
+    gearItems.push(item);
+    for (const { craft, quantity } of lines) {
+      const requiredQtyOverride = quantity === item.requiredQty ? null : quantity;
+      gearEntries.push(
+        buildGearEntry({
+          gearItemId: item.id,
+          craftId: craft.id,
+          quantity,
+          requiredQtyOverride,
+          ...getEntryFields(craft, item, quantity),
+        }),
+      );
+    }
+  }
+  return { gearItems, gearEntries };
+}
+
+export function buildAllSchedules(craft: Craft): InspectionSchedule[] {
+  return SCHEDULE_KINDS.map(kind =>
+    buildInspectionSchedule({
+      craftId: craft.id,
+      kind,
+      intervalMonths: DEFAULT_INTERVAL_MONTHS[craft.type][kind],
+    }),
+  );
+}
+
+export function buildSampleInspection(
+  craft: Craft,
+  inspectedAt: CalendarDate,
+  inspectionKinds: InspectionKind[],
+): InspectionRecord {
+  const mainKind = inspectionKinds[inspectionKinds.length - 1];
+  const inspectorName = mainKind === 'ROUTINE' ? 'Third Officer' : 'Chief Officer';
+  return buildInspectionRecord({
+    craftId: craft.id,
+    inspectedAt,
+    inspectionKinds,
+    inspectorName,
+    notes: INSPECTION_NOTES[mainKind],
+  });
+}
+
+/** Counts back from `craft.lastInspectionAt`. Some visits are also a monthly inspection or a launch. */
+export function buildWeeklyInspections(craft: Craft, weekCount: number): InspectionRecord[] {
+  const launchIntervalWeeks = craft.type === 'FRC' ? 4 : 12;
+  return Array.from({ length: weekCount }, (_, weekIndex) => {
+    const kinds: InspectionKind[] = ['ROUTINE'];
+    if (weekIndex % 4 === 2) {
+      kinds.push('MONTHLY');
+    }
+    if ((weekIndex + 6) % launchIntervalWeeks === 0) {
+      kinds.push('LAUNCH');
+    }
+    return buildSampleInspection(
+      craft,
+      addDays(craft.lastInspectionAt as CalendarDate, -7 * weekIndex),
+      kinds,
+    );
+  });
+}

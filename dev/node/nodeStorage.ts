@@ -1,0 +1,45 @@
+import type { PlatformServices } from '../../src/types/platform';
+import { nodeArchiver } from './archiver';
+import { createNodeFileSystem } from './fileSystem';
+import { createNodeImageResizer } from './imageResizer';
+import { openNodeSqlConnection, type NodeSqlConnection } from './sqlConnection';
+
+/** One phone's files and database, shared by the preview, the tests and the benchmarks. */
+export interface NodeStorage extends Pick<
+  PlatformServices,
+  'prepareStorage' | 'openSqlConnection' | 'fileSystem' | 'archiver' | 'imageResizer'
+> {
+  /** Holds the output of the pickers, the resizer and the printer, as the phone's tmp does. */
+  temporaryDirectory: string;
+  closeSqlConnection(): void;
+}
+
+export function createNodeStorage(rootDirectory: string): NodeStorage {
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  const temporaryDirectory = `${rootDirectory}/tmp`;
+  let sqlConnection: NodeSqlConnection | undefined;
+
+  return {
+    fileSystem,
+    temporaryDirectory,
+    archiver: { ...nodeArchiver },
+    imageResizer: createNodeImageResizer(temporaryDirectory),
+    async prepareStorage() {
+      await fileSystem.deletePath(temporaryDirectory);
+      for (const directory of [
+        fileSystem.dataDirectory,
+        fileSystem.cacheDirectory,
+        temporaryDirectory,
+      ]) {
+        await fileSystem.createDirectory(directory);
+      }
+    },
+    async openSqlConnection() {
+      // Closing rolls back a transaction that the previous launch left open, as process death does.
+      sqlConnection?.close();
+      sqlConnection = openNodeSqlConnection(`${fileSystem.dataDirectory}/davit.sqlite`);
+      return sqlConnection;
+    },
+    closeSqlConnection: () => sqlConnection?.close(),
+  };
+}
