@@ -1,0 +1,45 @@
+/** `requestResult` is the user's answer to the system prompt, which appears only once. */
+export function createFakeNotificationPermission() {
+  const permission = {
+    status: 'GRANTED',
+    requestResult: 'GRANTED',
+    settingsOpenCount: 0,
+    getStatus: async () => permission.status,
+    async requestPermission() {
+      if (permission.status === 'NOT_REQUESTED') {
+        permission.status = permission.requestResult;
+      }
+      return permission.status;
+    },
+    async openSystemSettings() {
+      permission.settingsOpenCount += 1;
+    },
+  };
+  return permission;
+}
+
+/** Records the pending notifications. Like Notifee, it rejects a time that is not in the future. */
+export function createFakeReminderScheduler(clock, permission) {
+  const scheduler = {
+    pendingReminders: [],
+    async schedule(id, fireAt, title, body) {
+      if (permission.status !== 'GRANTED') {
+        return;
+      }
+      if (fireAt <= clock.getNow()) {
+        throw new Error(`Trigger timestamp must be in the future: fireAt=${fireAt}`);
+      }
+      await scheduler.cancel(id);
+      scheduler.pendingReminders.push({ id, fireAt, title, body });
+    },
+    async cancel(id) {
+      scheduler.pendingReminders = scheduler.pendingReminders.filter(
+        reminder => reminder.id !== id,
+      );
+    },
+    async cancelAll() {
+      scheduler.pendingReminders = [];
+    },
+  };
+  return scheduler;
+}
