@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 import { AppError } from '../domain/errors';
-import { EPOCH, isSameFieldValue, stampFields } from '../domain/stamps';
+import { EPOCH, pickChangedFields, stampFields } from '../domain/stamps';
 import type { AliasedRecord, RecordTableName, RecordTables } from '../types/entities';
 import { listIds, splitIntoChunks } from '../utils/collections';
 import { createId } from '../utils/ids';
@@ -24,14 +24,6 @@ type UntypedSchema = Record<string, Record<string, unknown>>;
 /** Kysely cannot check columns against a generic table name; the exported signatures do that. */
 function eraseSchema(database: Database): Kysely<UntypedSchema> {
   return database as unknown as Kysely<UntypedSchema>;
-}
-
-/** Returns the entries of `fields` whose value differs from the value in `baseFields`. */
-function listChangedEntries(fields: object, baseFields: object): [string, unknown][] {
-  return Object.entries(fields).filter(
-    ([fieldName, value]) =>
-      value !== undefined && !isSameFieldValue(value, Reflect.get(baseFields, fieldName)),
-  );
 }
 
 /** Rejects with RECORD_NOT_FOUND if no row has `id`. */
@@ -73,7 +65,7 @@ export async function createRecords<Table extends RecordTableName>(
   defaults: Partial<RecordFields<Table>> = {},
 ): Promise<string[]> {
   const rows = fieldsList.map(fields => {
-    const typedFieldNames = listChangedEntries(fields, defaults)
+    const typedFieldNames = Object.entries(pickChangedFields(fields, defaults))
       .filter(([, value]) => value !== null && value !== '')
       .map(([fieldName]) => fieldName);
     const stamps = stampFields({ updatedAt: EPOCH, fieldUpdatedAt: {} }, typedFieldNames, now);
@@ -96,7 +88,7 @@ export async function updateRecord<Table extends RecordTableName>(
   observedFieldNames: readonly (keyof RecordFields<Table> & string)[] = [],
 ): Promise<void> {
   const record = await getRecord(transaction, tableName, id);
-  const changedFields = Object.fromEntries(listChangedEntries(changes, record));
+  const changedFields = pickChangedFields(changes, record);
   const stampedFieldNames = [...Object.keys(changedFields), ...observedFieldNames];
   if (stampedFieldNames.length === 0) {
     return;

@@ -18,15 +18,16 @@ export const EMPTY_DEFECT_FILTER: DefectFilter = {
   isWithoutWorkOrderOnly: false,
 };
 
-export interface FilterableDefect extends Pick<
+/** A defect with what lists, filters and reports need from its craft and department. */
+export interface DefectRow extends Omit<
   Defect,
-  'title' | 'notes' | 'departmentId' | 'workOrderNo' | 'isCritical'
+  'status' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'
 > {
   departmentName: string | null;
   craftSide: CraftSide;
 }
 
-function matchesCriteria(defect: FilterableDefect, filter: DefectFilter): boolean {
+function matchesCriteria(defect: DefectRow, filter: DefectFilter): boolean {
   return (
     (filter.departmentId === null || defect.departmentId === filter.departmentId) &&
     (filter.side === null || defect.craftSide === filter.side) &&
@@ -35,7 +36,7 @@ function matchesCriteria(defect: FilterableDefect, filter: DefectFilter): boolea
   );
 }
 
-function containsAllTerms(defect: FilterableDefect, searchTerms: readonly string[]): boolean {
+function containsAllTerms(defect: DefectRow, searchTerms: readonly string[]): boolean {
   const text = normalizeName(
     [defect.title, defect.notes, defect.departmentName, defect.workOrderNo].join(' '),
   );
@@ -43,15 +44,14 @@ function containsAllTerms(defect: FilterableDefect, searchTerms: readonly string
 }
 
 /** Each word of `searchText` must occur in the title, notes, department or work order number. */
-export function filterDefects<Row extends FilterableDefect>(
-  defects: readonly Row[],
-  filter: DefectFilter,
-): Row[] {
-  const candidates = defects.filter(defect => matchesCriteria(defect, filter));
+export function createDefectPredicate(filter: DefectFilter): (defect: DefectRow) => boolean {
   const searchText = normalizeName(filter.searchText);
-  if (searchText === '') {
-    return candidates;
-  }
   const searchTerms = searchText.split(' ');
-  return candidates.filter(defect => containsAllTerms(defect, searchTerms));
+  return defect =>
+    matchesCriteria(defect, filter) && (searchText === '' || containsAllTerms(defect, searchTerms));
+}
+
+export function isFilterActive(filter: DefectFilter): boolean {
+  const criteria = { ...filter, searchText: filter.searchText.trim() };
+  return Object.values(criteria).some(Boolean);
 }

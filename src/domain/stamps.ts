@@ -31,3 +31,15 @@ export function stampFields(record: Stamps, fieldNames: readonly string[], now: 
 export function isSameFieldValue(first: unknown, second: unknown): boolean {
   return Array.isArray(first) ? JSON.stringify(first) === JSON.stringify(second) : first === second;
 }
+
+/** Returns the fields of `fields` that are defined and differ from those of `baseFields`. */
+export function pickChangedFields<Fields extends object>(
+  fields: Fields,
+  baseFields: object,
+): Partial<Fields> {
+  const changedEntries = Object.entries(fields).filter(
+    ([fieldName, value]) =>
+      value !== undefined && !isSameFieldValue(value, Reflect.get(baseFields, fieldName)),
+  );
+  return Object.fromEntries(changedEntries) as Partial<Fields>;
+}

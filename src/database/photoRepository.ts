@@ -1,0 +1,55 @@
+import type { DefectChanges } from '../domain/defectChanges';
+import type { FormPhoto } from '../domain/photos';
+import type { Photo } from '../types/entities';
+import { createRecords, deleteRecord, updateRecord } from './records';
+import type { WriteContext } from './runWrite';
+import type { Database } from './schema';
+
+export function listPhotos(database: Database, defectId: string): Promise<Photo[]> {
+  return database
+    .selectFrom('photos')
+    .selectAll()
+    .where('defectId', '=', defectId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+/** Appends `photos` to the defect's photos, in their order. */
+export async function addPhotos(
+  context: WriteContext,
+  defectId: string,
+  photos: readonly FormPhoto[],
+): Promise<void> {
+  // `createdAt` defines the order, so it must increase even if another phone's clock was ahead.
+  const storedPhotos = await listPhotos(context.transaction, defectId);
+  const firstCreatedMs = Math.max(
+    Date.parse(context.now),
+    ...storedPhotos.map(photo => Date.parse(photo.createdAt) + 1),
+  );
+  const rows = photos.map(({ fileName, width, height, caption, markup, isInReport }, index) => ({
+    defectId,
+    fileName,
+    width,
+    height,
+    caption,
+    markup,
+    isInReport,
+    createdAt: new Date(firstCreatedMs + index).toISOString(),
+  }));
+  await createRecords(context, 'photos', rows, { markup: [], isInReport: false });
+}
+
+export async function applyPhotoChanges(
+  context: WriteContext,
+  defectId: string,
+  changes: DefectChanges,
+): Promise<void> {
+  for (const photoId of changes.removedPhotoIds) {
+    await deleteRecord(context, 'photos', photoId);
+  }
+  for (const [photoId, edits] of Object.entries(changes.editsByPhotoId)) {
+    await updateRecord(context, 'photos', photoId, edits);
+  }
+  await addPhotos(context, defectId, changes.addedPhotos);
+}
