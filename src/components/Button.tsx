@@ -21,6 +21,8 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Makes the button a checkbox. */
+  isChecked?: boolean;
 }
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
@@ -37,6 +39,7 @@ export function Button({
   accessibleName = label,
   isBusy = false,
   isDisabled = false,
+  isChecked,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const contentColor = CONTENT_COLORS[variant];
@@ -49,6 +52,8 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibleName}
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

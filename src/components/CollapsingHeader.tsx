@@ -10,11 +10,14 @@ import {
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, {
+  useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible';
 
 // The header lies above a list that is padded by the header's height, and follows the list's scroll
 // offset until only its pinned part is visible.
@@ -83,15 +86,18 @@ export function ScrollingList<Item>({
 }
 
 interface CollapsingHeaderProps {
-  /** Scrolls away. */
+  /** Scrolls away, and is hidden while the keyboard needs the space. */
   banner: ReactNode;
   /** Stays at the top. */
   pinned: ReactNode;
+  /** Called when most of the banner leaves the screen or returns. */
+  onCollapsedChange(isCollapsed: boolean): void;
 }
 
 export function CollapsingHeader({
   banner,
   pinned,
+  onCollapsedChange,
   children,
 }: PropsWithChildren<CollapsingHeaderProps>): ReactNode {
   const scrollOffset = useSharedValue(0);
@@ -102,6 +108,17 @@ export function CollapsingHeader({
     [scrollOffset, bannerHeight, pinnedHeight],
   );
 
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  useAnimatedReaction(
+    () => isKeyboardVisible || scrollOffset.get() > bannerHeight / 2,
+    (isCollapsed, wasCollapsed) => {
+      if (isCollapsed !== wasCollapsed) {
+        scheduleOnRN(onCollapsedChange, isCollapsed);
+      }
+    },
+  );
+
   return (
     <HeaderContext value={layout}>
       <View style={styles.container}>
@@ -110,7 +127,7 @@ export function CollapsingHeader({
             style={styles.passThrough}
             onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
           >
-            {banner}
+            {!isKeyboardVisible && banner}
           </View>
           <View onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}>{pinned}</View>
         </HeaderLayer>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listOccupiedSides } from '../domain/craft';
-import { getCraftLabel } from '../i18n/format';
+import { getCraftLabels } from '../i18n/format';
 import { SPACING } from '../theme/tokens';
 import type { Craft } from '../types/entities';
 import { listIds, toggleItem } from '../utils/collections';
@@ -59,13 +59,13 @@ export function CraftSelector({
         </ChipGroup>
       )}
       <ChipGroup>
-        {craftList.map(craft => (
+        {Array.from(getCraftLabels(craftList), ([craftId, label]) => (
           <Chip
-            key={craft.id}
+            key={craftId}
             role="checkbox"
-            label={getCraftLabel(craft, craftList)}
-            isSelected={selectedIds.includes(craft.id)}
-            onPress={() => onChange(toggleItem(selectedIds, craft.id))}
+            label={label}
+            isSelected={selectedIds.includes(craftId)}
+            onPress={() => onChange(toggleItem(selectedIds, craftId))}
           />
         ))}
       </ChipGroup>

@@ -82,6 +82,6 @@ export function LightStatusBar(): ReactNode {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   header: { borderBottomWidth: 1 },
-  bar: { padding: SPACING.xs },
+  bar: { padding: SPACING.xs, paddingBottom: SPACING.xs - 1 },
   actions: { flexDirection: 'row', minWidth: SIZE.touchTarget },
 });

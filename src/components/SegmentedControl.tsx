@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const INDICATOR_INSET = SPACING.xs;
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange(value: Value): void;

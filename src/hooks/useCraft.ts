@@ -16,13 +16,13 @@ import { groupByVessel, type CraftOverview, type VesselOverview } from '../domai
 import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
 import type { Craft, InspectionSchedule } from '../types/entities';
 import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
-import { useServices } from './useServices';
 import { useToday } from './useToday';
 
 export interface CraftFormData {
   /** The craft that is edited or copied, or null for a blank form. */
   craft: Craft | null;
   schedules: InspectionSchedule[];
+  recordCounts: CraftRecordCounts | null;
   allCraft: Craft[];
   defaultVessel: string;
 }
@@ -53,14 +53,10 @@ export function useCraftFormData(craftId: string | undefined): UseQueryResult<Cr
   return useRecordQuery(['craftForm', craftId], async database => ({
     craft: craftId ? await getRecord(database, 'craft', craftId) : null,
     schedules: craftId ? await listSchedules(database, [craftId]) : [],
+    recordCounts: craftId ? await countCraftRecords(database, craftId) : null,
     allCraft: await listCraft(database),
     defaultVessel: (await getSettings(database)).defaultVessel,
   }));
-}
-
-export function useCountCraftRecords(): (craftId: string) => Promise<CraftRecordCounts> {
-  const { database } = useServices();
-  return craftId => countCraftRecords(database, craftId);
 }
 
 export function useCreateCraft(): (input: CraftInput) => Promise<string> {

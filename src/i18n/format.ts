@@ -1,4 +1,5 @@
 import type { Craft } from '../types/entities';
+import { groupBy } from '../utils/collections';
 import { t } from './i18n';
 
 const KILOBYTE = 1024;
@@ -42,13 +43,19 @@ export function describeCraft({ type, side, personCapacity }: Craft): string {
   ]);
 }
 
-/** Returns the craft's name, followed by whatever tells it from a namesake in `craftList`. */
-export function getCraftLabel(craft: Craft, craftList: readonly Craft[]): string {
-  const namesakes = craftList.filter(other => other.name === craft.name);
+function getCraftLabel(craft: Craft, namesakes: readonly Craft[]): string {
   return joinDetails([
     craft.name,
     namesakes.some(other => other.side !== craft.side) && t(`craft.sides.${craft.side}`),
     namesakes.some(other => other.type !== craft.type) && t(`craft.types.${craft.type}`),
     namesakes.some(other => other.vesselName !== craft.vesselName) && craft.vesselName,
   ]);
+}
+
+/** Maps each craft id, in order, to the craft's name and whatever tells it from a craft of that name. */
+export function getCraftLabels(craftList: readonly Craft[]): Map<string, string> {
+  const craftByName = groupBy(craftList, craft => craft.name);
+  return new Map(
+    craftList.map(craft => [craft.id, getCraftLabel(craft, craftByName.get(craft.name) ?? [])]),
+  );
 }

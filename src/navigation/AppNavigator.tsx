@@ -4,9 +4,13 @@ import type { ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 import { QueryView } from '../components/QueryView';
 import { useSettings } from '../hooks/useSettings';
+import { CraftDetailScreen } from '../screens/craft/CraftDetailScreen';
 import { CraftFormScreen } from '../screens/craft/CraftFormScreen';
 import { CraftListScreen } from '../screens/craft/CraftListScreen';
+import { DefectFormScreen } from '../screens/defects/DefectFormScreen';
 import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
+import { PhotoMarkupScreen } from '../screens/photos/PhotoMarkupScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { useColors } from '../theme/ThemeProvider';
 import type { RouteParams } from '../types/routes';
 
@@ -16,6 +20,13 @@ const MAIN_SCREENS = (
   <>
     <Stack.Screen name="CraftList" component={CraftListScreen} />
     <Stack.Screen name="CraftForm" component={CraftFormScreen} />
+    <Stack.Screen name="CraftDetail" component={CraftDetailScreen} />
+    <Stack.Screen name="DefectForm" component={DefectFormScreen} />
+    {/* These screens use horizontal drags themselves. */}
+    <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} />
+    </Stack.Group>
   </>
 );
 

@@ -1,16 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { CraftSide } from '../types/entities';
 import type { PlatformServices } from '../types/platform';
+import { createPhotoViewerStore, type PhotoViewerState } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
 
 /** UI state that several screens share. Records never live here. */
 export interface Stores {
+  photoViewer: StoreApi<PhotoViewerState>;
   preferences: StoreApi<Preferences>;
   homeFilter: StoreApi<{ side: CraftSide | null }>;
 }
 
 export async function loadStores(platform: PlatformServices): Promise<Stores> {
   return {
+    photoViewer: createPhotoViewerStore(),
     preferences: await loadPreferencesStore(platform),
     homeFilter: createStore<{ side: CraftSide | null }>(() => ({ side: null })),
   };

@@ -95,8 +95,8 @@ export const VIEWER_COLORS: AppColors = {
 
 export const ILLUSTRATION_COLORS = { davit: '#48566B', fall: '#94A3B8', sea: '#2B394D' };
 
-/** For text and icons that lie on a photo. */
-export const PHOTO_OVERLAY_COLORS = { text: '#FFFFFF', background: 'rgba(0, 0, 0, 0.72)' };
+/** The background of text that lies on a photo. */
+export const PHOTO_OVERLAY_COLOR = 'rgba(0, 0, 0, 0.72)';
 
 /** Colours that stand out on an orange hull. */
 export const MARKUP_PALETTE: Record<MarkupColor, string> = {

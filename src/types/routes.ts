@@ -5,6 +5,10 @@ export type RouteParams = {
   Disclaimer: undefined;
   CraftList: undefined;
   CraftForm: { craftId?: string };
+  CraftDetail: { craftId: string };
+  DefectForm: { craftId: string; defectId?: string; draftId?: string };
+  PhotoViewer: { photoId: string };
+  PhotoMarkup: { photoId: string };
 };
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<

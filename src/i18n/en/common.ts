@@ -18,10 +18,12 @@ export const common = {
   selectNone: 'Select none',
   clearSearch: 'Clear search',
   chooseDate: 'Choose a date',
+  saved: '{{name}} saved',
+  deleted: '{{name}} deleted',
   deleteQuestion: 'Delete {{name}}?',
   discard: {
     title: 'Discard your changes?',
-    body: 'What you entered here has not been saved.',
+    body: 'What you entered has not been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -19,8 +19,6 @@ export const craft = {
     interval: 'Inspection interval (days)',
     intervalHint: 'For the routine inspection. Weekly is 7.',
     duplicate: 'This vessel already has a craft with this name, type and side',
-    saved: '{{name}} saved',
-    deleted: '{{name}} deleted',
     deleteEmptyBody: 'It has no records yet.',
     deleteBody: 'This also deletes its {{records}} from this phone. It cannot be undone.',
   },

@@ -1,5 +1,6 @@
 import { common, validation } from './common';
 import { craft, home } from './craft';
+import { defects, photos } from './defects';
 import { errors } from './errors';
 import { inspections } from './inspections';
 import { onboarding } from './onboarding';
@@ -7,9 +8,11 @@ import { onboarding } from './onboarding';
 export const en = {
   common,
   craft,
+  defects,
   errors,
   home,
   inspections,
   onboarding,
+  photos,
   validation,
 } as const;

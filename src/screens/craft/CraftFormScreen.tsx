@@ -23,7 +23,7 @@ import { getInitialCraftValues } from './craftFormValues';
 
 function CraftForm({ data }: { data: CraftFormData }): ReactNode {
   const { t } = useTranslation();
-  const { craft, allCraft } = data;
+  const { craft, allCraft, recordCounts } = data;
   const otherCraft = allCraft.filter(({ id }) => id !== craft?.id);
   const form = useSchemaForm(
     buildCraftFormSchema(otherCraft),
@@ -37,7 +37,7 @@ function CraftForm({ data }: { data: CraftFormData }): ReactNode {
   async function saveCraft(input: CraftInput): Promise<void> {
     await (craft ? updateCraft(craft.id, input) : createCraft(input));
     showVessel(getVesselKey(input));
-    formScreen.closeScreen(t('craft.form.saved', { name: input.name }));
+    formScreen.closeScreen(t('common.saved', { name: input.name }));
   }
 
   return (
@@ -48,7 +48,9 @@ function CraftForm({ data }: { data: CraftFormData }): ReactNode {
         isNew={craft === null}
       />
       <CraftScheduleCards form={form} />
-      {craft && <DeleteCraftButton craft={craft} formScreen={formScreen} />}
+      {craft && recordCounts && (
+        <DeleteCraftButton craft={craft} recordCounts={recordCounts} formScreen={formScreen} />
+      )}
     </FormContent>
   );
 }

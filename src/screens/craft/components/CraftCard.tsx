@@ -81,7 +81,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
   const { craft, routineInspection, gearCounts } = overview;
 
   return (
-    <TouchableCard onPress={() => navigation.navigate('CraftForm', { craftId: craft.id })}>
+    <TouchableCard onPress={() => navigation.navigate('CraftDetail', { craftId: craft.id })}>
       <Row gap="md">
         <View style={[styles.mark, { backgroundColor: colors.accentTint }]}>
           <CraftMark type={craft.type} width={48} background="accentTint" />

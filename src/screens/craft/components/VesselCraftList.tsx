@@ -4,6 +4,7 @@ import { CardList } from '../../../components/CardList';
 import { listOccupiedSides } from '../../../domain/craft';
 import type { VesselOverview } from '../../../domain/craftOverview';
 import { useStores } from '../../../hooks/useStores';
+import { DraftNotices } from '../../defects/components/DraftNotices';
 import { CraftCard } from './CraftCard';
 import { SideFilter } from './SideFilter';
 
@@ -11,7 +12,8 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
   const { homeFilter } = useStores();
   const storedSide = useStore(homeFilter, filter => filter.side);
   const { overviews } = vessel;
-  const sides = listOccupiedSides(overviews.map(({ craft }) => craft));
+  const craftList = overviews.map(({ craft }) => craft);
+  const sides = listOccupiedSides(craftList);
   // The last craft of the stored side may have been deleted or moved.
   const selectedSide = sides.find(side => side === storedSide) ?? null;
 
@@ -22,6 +24,7 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
       renderCard={overview => <CraftCard overview={overview} />}
       header={
         <>
+          <DraftNotices craftList={craftList} />
           {sides.length > 1 && (
             <SideFilter
               overviews={overviews}

@@ -1,0 +1,24 @@
+import { getPhotoPath } from '../services/directories';
+import { ensureThumbnail } from '../services/thumbnails';
+import { useRecordQuery } from './useRecords';
+import { useServices } from './useServices';
+
+export function usePhotoUri(fileName: string): string {
+  const { fileSystem } = useServices();
+  return fileSystem.getFileUri(getPhotoPath(fileSystem, fileName));
+}
+
+/**
+ * Returns undefined while the thumbnail is being encoded. If there is none, as on a full disk, the
+ * result is the URI of the photo itself.
+ */
+export function useThumbnailUri(fileName: string): string | undefined {
+  const services = useServices();
+  const photoUri = usePhotoUri(fileName);
+  const query = useRecordQuery(['thumbnail', fileName], () => ensureThumbnail(services, fileName));
+  // In a recycled list row, the placeholder data belongs to the previous photo.
+  if (query.isPending || query.isPlaceholderData) {
+    return undefined;
+  }
+  return query.data ? services.fileSystem.getFileUri(query.data) : photoUri;
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CollapsingHeader } from '../../components/CollapsingHeader';
+import { Fab } from '../../components/Fab';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
+import { LightStatusBar, ScreenFrame, ScreenHeader } from '../../components/Screen';
+import { TabBar } from '../../components/TabBar';
+import type { CraftOverview } from '../../domain/craftOverview';
+import { useCraftOverview } from '../../hooks/useCraft';
+import { createDefectFilterStore } from '../../store/defectFilterStore';
+import { BannerTheme } from '../../theme/ThemeProvider';
+import type { DefectStatus } from '../../types/entities';
+import type { ScreenProps } from '../../types/routes';
+import { DefectList } from '../defects/components/DefectList';
+import { CraftBanner } from './components/CraftBanner';
+
+type Tab = DefectStatus;
+
+interface CraftDetailProps {
+  overview: CraftOverview;
+  onCollapsedChange(isCollapsed: boolean): void;
+}
+
+function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<Tab>('ACTIVE');
+  const [filterStore] = useState(createDefectFilterStore);
+  const { craft, activeDefectCount } = overview;
+
+  /** The list changes first, so that it shows the new defect when the form closes. */
+  function addDefect(): void {
+    setTab('ACTIVE');
+    filterStore.setState({ searchText: '' });
+    navigation.navigate('DefectForm', { craftId: craft.id });
+  }
+
+  const banner = (
+    <BannerTheme>
+      <CraftBanner overview={overview}></CraftBanner>
+    </BannerTheme>
+  );
+  const tabBar = (
+    <TabBar<Tab>
+      value={tab}
+      onChange={setTab}
+      segments={[
+        { value: 'ACTIVE', label: t('defects.tabs.ACTIVE'), count: activeDefectCount },
+        { value: 'COMPLETED', label: t('defects.tabs.COMPLETED') },
+      ]}
+    />
+  );
+
+  return (
+    <CollapsingHeader banner={banner} pinned={tabBar} onCollapsedChange={onCollapsedChange}>
+      <DefectList key={tab} craftList={[craft]} status={tab} filterStore={filterStore} />
+      <Fab label={t('defects.add')} onPress={addDefect} />
+    </CollapsingHeader>
+  );
+}
+
+export function CraftDetailScreen({ navigation, route }: ScreenProps<'CraftDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { craftId } = route.params;
+  const query = useCraftOverview(craftId);
+  const [isBannerCollapsed, setIsBannerCollapsed] = useState(false);
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('craft.edit')}
+        onPress={() => navigation.navigate('CraftForm', { craftId })}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame>
+      <LightStatusBar />
+      <BannerTheme>
+        <ScreenHeader
+          title={isBannerCollapsed ? query.data?.craft.name : undefined}
+          actions={actions}
+        />
+      </BannerTheme>
+      <QueryView query={query}>
+        {overview => <CraftDetail overview={overview} onCollapsedChange={setIsBannerCollapsed} />}
+      </QueryView>
+    </ScreenFrame>
+  );
+}

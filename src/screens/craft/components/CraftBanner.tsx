@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CraftMark } from '../../../components/CraftMark';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { Column, Row } from '../../../components/Layout';
+import { useSidePadding } from '../../../components/ScreenContent';
+import { Text } from '../../../components/Text';
+import type { CraftOverview } from '../../../domain/craftOverview';
+import { isDueOrOverdue } from '../../../domain/dueInspections';
+import { describeCraft } from '../../../i18n/format';
+import { useColors } from '../../../theme/ThemeProvider';
+import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
+import { RoutineBadge, ScheduleBadges } from './InspectionBadges';
+
+const MIN_WIDTH_FOR_MARK = 360;
+
+/** `children` are the banner's buttons, which move beside the text on a wide screen. */
+export function CraftBanner({
+  overview,
+  children,
+}: PropsWithChildren<{ overview: CraftOverview }>): ReactNode {
+  const colors = useColors();
+  const sidePadding = useSidePadding();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= SIZE.twoColumnMinWidth * fontScale;
+  const { craft, routineInspection, scheduledInspections } = overview;
+
+  return (
+    <Column
+      gap="lg"
+      style={[
+        styles.banner,
+        isWide && styles.wideBanner,
+        sidePadding,
+        { backgroundColor: colors.page },
+      ]}
+    >
+      <Row isFlexible={isWide} style={styles.summary}>
+        <Column isFlexible>
+          <Text role="heading" variant="display" numberOfLines={2}>
+            {craft.name}
+          </Text>
+          <Text color="secondaryText">{describeCraft(craft)}</Text>
+          <Row isWrapping style={styles.badges}>
+            <RoutineBadge inspection={routineInspection} wording="bannerStates" />
+            <ScheduleBadges inspections={scheduledInspections.filter(isDueOrOverdue)} />
+          </Row>
+        </Column>
+        {width >= MIN_WIDTH_FOR_MARK * fontScale && (
+          <CraftMark type={craft.type} width={104} background="page" />
+        )}
+      </Row>
+      <Column style={isWide && styles.wideButtons}>
+        <EqualColumns minColumnWidth={175}>{children}</EqualColumns>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Only the buttons take touches, so that a drag elsewhere scrolls the list beneath the banner.
+  banner: {
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADIUS.dialog,
+    borderBottomRightRadius: RADIUS.dialog,
+    pointerEvents: 'box-none',
+  },
+  summary: { pointerEvents: 'none' },
+  wideBanner: { flexDirection: 'row', alignItems: 'center' },
+  wideButtons: { width: '33%' },
+  badges: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CraftStrip } from '../../components/CraftStrip';
+import { FormTextField } from '../../components/FormFields';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import type { DefectFormData } from '../../database/defectFormQueries';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/defectForm';
+import { useDefectFormData } from '../../hooks/useDefects';
+import type { ScreenProps } from '../../types/routes';
+import { DeleteButton } from '../shared/DeleteButton';
+import { FormContent } from '../shared/FormContent';
+import { DefectDetailsCard } from './components/DefectDetailsCard';
+import { DefectOptionsCard } from './components/DefectOptionsCard';
+import { PhotoField } from './components/PhotoField';
+import { TitleSuggestions } from './components/TitleSuggestions';
+import { useDefectEditor } from './useDefectEditor';
+
+const STATUS_ACTIONS = {
+  ACTIVE: { labelKey: 'defects.form.markCompleted', nextStatus: 'COMPLETED' },
+  COMPLETED: { labelKey: 'defects.form.reopen', nextStatus: 'ACTIVE' },
+} as const;
+
+function DefectFormContent({
+  data,
+  draftId,
+}: {
+  data: DefectFormData;
+  draftId?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { craft, defect, otherCraft, baseValues } = data;
+  const { form, formScreen, writeDraft, submitForm, deleteAndClose } = useDefectEditor(
+    data,
+    draftId,
+  );
+  const statusAction = defect && STATUS_ACTIONS[defect.status];
+  const statusButton = statusAction && (
+    <Button
+      variant="outlined"
+      label={t(statusAction.labelKey)}
+      isDisabled={formScreen.isPending}
+      onPress={() => formScreen.runTask(() => submitForm(statusAction.nextStatus))}
+    />
+  );
+
+  return (
+    <>
+      <CraftStrip craft={craft} />
+      <FormContent formScreen={formScreen} onSubmit={submitForm} footerAccessory={statusButton}>
+        <Card>
+          <FormTextField
+            form={form}
+            name="title"
+            nextName="notes"
+            label={t('defects.form.title')}
+            placeholder={t('defects.form.titlePlaceholder')}
+            characterLimit={MAX_TITLE_LENGTH}
+            autoFocus={!defect && !draftId}
+          />
+          {!defect && <TitleSuggestions form={form} />}
+          <PhotoField form={form} formScreen={formScreen} writeDraft={writeDraft} />
+          <FormTextField
+            form={form}
+            name="notes"
+            multiline
+            label={t('common.notes')}
+            placeholder={t('defects.form.notesPlaceholder')}
+            characterLimit={MAX_NOTES_LENGTH}
+          />
+        </Card>
+        <DefectDetailsCard form={form} data={data} />
+        <DefectOptionsCard form={form} otherCraft={defect ? [] : otherCraft} />
+        {defect && (
+          <DeleteButton
+            formScreen={formScreen}
+            question={t('defects.form.deleteTitle')}
+            consequence={t('defects.form.deleteBody', {
+              title: defect.title,
+              count: baseValues.photos.length,
+            })}
+            onDelete={() => deleteAndClose(defect.id)}
+          />
+        )}
+      </FormContent>
+    </>
+  );
+}
+
+export function DefectFormScreen({ route: { params } }: ScreenProps<'DefectForm'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t(params.defectId ? 'defects.form.editTitle' : 'defects.form.newTitle')}
+      backIcon="close"
+    >
+      <QueryView query={useDefectFormData(params)}>
+        {data => <DefectFormContent data={data} draftId={params.draftId} />}
+      </QueryView>
+    </Screen>
+  );
+}

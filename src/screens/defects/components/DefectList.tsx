@@ -1,0 +1,91 @@
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
+import { InlineEmptyState } from '../../../components/EmptyState';
+import { QueryView } from '../../../components/QueryView';
+import { SearchField } from '../../../components/SearchField';
+import { createDefectPredicate, EMPTY_DEFECT_FILTER } from '../../../domain/defectFilter';
+import { useDefects } from '../../../hooks/useDefects';
+import { getCraftLabels } from '../../../i18n/format';
+import type { DefectFilterStore } from '../../../store/defectFilterStore';
+import type { Craft, DefectStatus } from '../../../types/entities';
+import { listIds } from '../../../utils/collections';
+import { DefectCard } from './DefectCard';
+
+const EMPTY_ICONS = { ACTIVE: 'shield-check-outline', COMPLETED: 'check-circle-outline' } as const;
+
+interface DefectListProps {
+  craftList: Craft[];
+  status: DefectStatus;
+  filterStore: DefectFilterStore;
+}
+
+function DefectSearch({ filterStore }: Pick<DefectListProps, 'filterStore'>): ReactNode {
+  const { t } = useTranslation();
+  const searchText = useStore(filterStore, filter => filter.searchText);
+  return (
+    <SearchField
+      label={t('defects.search')}
+      value={searchText}
+      onChange={text => filterStore.setState({ searchText: text })}
+    />
+  );
+}
+
+/** The defects of `craftList` under a search field. `children` are further filter controls. */
+export function DefectList({
+  craftList,
+  status,
+  filterStore,
+  children,
+}: PropsWithChildren<DefectListProps>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDefects(listIds(craftList), status);
+  const matchesFilter = createDefectPredicate(useDeferredValue(useStore(filterStore)));
+  const craftLabels = craftList.length > 1 ? getCraftLabels(craftList) : undefined;
+
+  const noDefects = (
+    <InlineEmptyState
+      icon={EMPTY_ICONS[status]}
+      title={t(`defects.empty.${status}.title`)}
+      body={t(`defects.empty.${status}.body`)}
+    />
+  );
+  const noMatches = (
+    <InlineEmptyState
+      icon="magnify"
+      title={t('defects.noMatchTitle')}
+      body={t('defects.noMatchBody')}
+    >
+      <Button
+        variant="outlined"
+        label={t('defects.showAll')}
+        onPress={() => filterStore.setState(EMPTY_DEFECT_FILTER)}
+      />
+    </InlineEmptyState>
+  );
+  const filterControls = (
+    <>
+      <DefectSearch filterStore={filterStore} />
+      {children}
+    </>
+  );
+
+  return (
+    <QueryView query={query}>
+      {items => (
+        <CardList
+          items={items.filter(({ defect }) => matchesFilter(defect))}
+          getKey={({ defect }) => defect.id}
+          renderCard={item => (
+            <DefectCard item={item} craftLabel={craftLabels?.get(item.defect.craftId)} />
+          )}
+          header={items.length > 0 && filterControls}
+          emptyState={items.length > 0 ? noMatches : noDefects}
+        />
+      )}
+    </QueryView>
+  );
+}

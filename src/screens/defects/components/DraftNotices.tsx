@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { useConfirmation } from '../../../components/ConfirmProvider';
+import { Dialog } from '../../../components/Dialog';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import type { DraftOffer } from '../../../database/defectFormQueries';
+import { useAction } from '../../../hooks/useAction';
+import { useDiscardDraft, useDraftOffers } from '../../../hooks/useDefects';
+import { getCraftLabels, joinDetails } from '../../../i18n/format';
+import type { Craft } from '../../../types/entities';
+
+function DraftNotice({
+  draft,
+  isTargetMissing,
+  craftList,
+}: DraftOffer & { craftList: Craft[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const discardDraft = useDiscardDraft();
+  const { runTask } = useAction();
+  const [isChoosingCraft, setIsChoosingCraft] = useState(false);
+  const craftLabels = getCraftLabels(craftList);
+  const photoCount = draft.changes.addedPhotos.length;
+
+  function openForm(craftId: string, defectId?: string): void {
+    setIsChoosingCraft(false);
+    navigation.navigate('DefectForm', { craftId, defectId, draftId: draft.id });
+  }
+
+  function continueDraft(): void {
+    if (isTargetMissing) {
+      setIsChoosingCraft(true);
+    } else {
+      openForm(draft.craftId, draft.defectId ?? undefined);
+    }
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    if (
+      await requestConfirmation({
+        title: t('common.discard.title'),
+        body: t('common.discard.body'),
+        confirmLabel: t('common.discard.confirm'),
+      })
+    ) {
+      await runTask(() => discardDraft(draft.id));
+    }
+  }
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="pencil-outline"
+        title={t('defects.draft.title')}
+        body={joinDetails([
+          craftLabels.get(draft.craftId),
+          draft.title,
+          photoCount > 0 && t('common.photoCount', { count: photoCount }),
+        ])}
+        actions={[
+          { label: t('defects.draft.continue'), onPress: continueDraft },
+          { label: t('common.discard.confirm'), onPress: confirmDiscard },
+        ]}
+      />
+      {isChoosingCraft && (
+        <Dialog
+          title={t('defects.draft.chooseCraftTitle')}
+          onCancel={() => setIsChoosingCraft(false)}
+        >
+          <Text color="secondaryText">{t('defects.draft.chooseCraftBody')}</Text>
+          <ChipGroup>
+            {Array.from(craftLabels, ([craftId, label]) => (
+              <Chip key={craftId} role="button" label={label} onPress={() => openForm(craftId)} />
+            ))}
+          </ChipGroup>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+/** Offers each draft that an interrupted form left behind. */
+export function DraftNotices({ craftList }: { craftList: Craft[] }): ReactNode {
+  const { data: offers = [] } = useDraftOffers();
+  return offers.map(offer => <DraftNotice key={offer.draft.id} craftList={craftList} {...offer} />);
+}

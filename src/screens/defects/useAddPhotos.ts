@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos';
+import { useAction } from '../../hooks/useAction';
+import type { DefectForm } from '../../hooks/useDefectDraft';
+import type { FormScreen } from '../../hooks/useFormScreen';
+import { useServices } from '../../hooks/useServices';
+import { importPhotos } from '../../services/photoImport';
+
+type PhotoSource = 'camera' | 'library';
+
+const NOTHING_SKIPPED = { unreadableCount: 0, excessCount: 0 };
+
+export interface AddPhotosOptions {
+  form: DefectForm;
+  formScreen: FormScreen;
+  writeDraft(): Promise<void>;
+}
+
+interface AddPhotosState {
+  addPhotos(source: PhotoSource): void;
+  isPending: boolean;
+  error: unknown;
+  skippedCounts: typeof NOTHING_SKIPPED;
+}
+
+/** Adds picked photos to `form`. It runs as a task of the form, so Save cannot overtake it. */
+export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions): AddPhotosState {
+  const services = useServices();
+  const [error, setError] = useState<unknown>(null);
+  const [skippedCounts, setSkippedCounts] = useState(NOTHING_SKIPPED);
+  const { runTask, isPending } = useAction(setError);
+
+  async function appendPhoto(photo: FormPhoto): Promise<void> {
+    form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
+    await writeDraft();
+  }
+
+  async function pickAndImport(source: PhotoSource): Promise<void> {
+    setError(null);
+    setSkippedCounts(NOTHING_SKIPPED);
+    Keyboard.dismiss();
+    // Android can kill the app while the picker is open.
+    await writeDraft();
+    const { photoPicker } = services;
+    const freeCount = MAX_PHOTO_COUNT - form.getValues('photos').length;
+    const paths = await (source === 'camera'
+      ? photoPicker.capturePhoto()
+      : photoPicker.pickPhotos(freeCount));
+    const { unreadableCount } = await importPhotos(
+      services,
+      paths.slice(0, freeCount),
+      appendPhoto,
+    );
+    setSkippedCounts({ unreadableCount, excessCount: Math.max(0, paths.length - freeCount) });
+  }
+
+  function addPhotos(source: PhotoSource): void {
+    void formScreen.runTask(() => runTask(() => pickAndImport(source)));
+  }
+
+  return { addPhotos, isPending, error, skippedCounts };
+}

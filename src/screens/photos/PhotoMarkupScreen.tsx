@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Caption } from '../../components/Text';
+import { MAX_SHAPE_COUNT } from '../../domain/markup';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import { useStores } from '../../hooks/useStores';
+import type { MarkupShape } from '../../types/entities';
+import type { ScreenProps } from '../../types/routes';
+import { MarkupCanvas, type MarkupTool } from './components/MarkupCanvas';
+import { MarkupToolbar } from './components/MarkupToolbar';
+import { PhotoScreen } from './components/PhotoScreen';
+
+export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>): ReactNode {
+  const { t } = useTranslation();
+  const { photos, editPhoto } = useStore(useStores().photoViewer);
+  const [photo] = photos.filter(({ id }) => id === route.params.photoId);
+  const [tool, setTool] = useState<MarkupTool>({ kind: 'CIRCLE', color: 'YELLOW' });
+  // Each entry is the whole mark-up after one edit, so Undo also reverts Clear.
+  const [history, setHistory] = useState<MarkupShape[][]>([]);
+  const markup = history.at(-1) ?? photo.markup;
+  const formScreen = useFormScreen(history.length > 0);
+  const isFull = markup.length >= MAX_SHAPE_COUNT;
+
+  function applyMarkup(): void {
+    editPhoto(photo.id, { markup });
+    formScreen.closeScreen();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="undo"
+        label={t('common.undo')}
+        isDisabled={history.length === 0}
+        onPress={() => setHistory(history.slice(0, -1))}
+      />
+      <IconButton
+        icon="eraser"
+        label={t('photos.markup.clear')}
+        isDisabled={markup.length === 0}
+        onPress={() => setHistory([...history, []])}
+      />
+    </>
+  );
+  const controls = (
+    <>
+      <Caption align="center">
+        {isFull ? t('photos.markup.limitReached') : t(`photos.markup.hints.${tool.kind}`)}
+      </Caption>
+      <MarkupToolbar tool={tool} onChange={setTool} />
+      <Button label={t('common.done')} onPress={applyMarkup} />
+    </>
+  );
+
+  return (
+    <PhotoScreen title={t('photos.markup.title')} actions={actions} controls={controls}>
+      <MarkupCanvas
+        photo={{ ...photo, markup }}
+        tool={tool}
+        isDisabled={isFull}
+        onAddShape={shape => setHistory([...history, [...markup, shape]])}
+      />
+    </PhotoScreen>
+  );
+}

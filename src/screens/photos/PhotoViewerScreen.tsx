@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
+import { IconButton } from '../../components/IconButton';
+import { OutlinedInput } from '../../components/TextField';
+import { MAX_CAPTION_LENGTH, selectReportPhotos } from '../../domain/photos';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import type { ScreenProps } from '../../types/routes';
+import { PhotoPager } from './components/PhotoPager';
+import { PhotoScreen } from './components/PhotoScreen';
+import { PhotoStrip } from './components/PhotoStrip';
+
+/** Edits the photos of the defect form beneath it. The form's Save stores the changes. */
+export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { photos, editPhoto, removePhoto, toggleInReport } = useStore(useStores().photoViewer);
+  const [photoId, setPhotoId] = useState(route.params.photoId);
+  const index = photos.findIndex(({ id }) => id === photoId);
+  // The screen renders once more after its photo is removed, while it closes.
+  if (index === -1) {
+    return null;
+  }
+  const reportPhotos = selectReportPhotos(photos);
+  const isInReport = reportPhotos.includes(photos[index]);
+
+  function showPhoto(photoIndex: number): void {
+    setPhotoId(photos[photoIndex].id);
+  }
+
+  /** Returns to the form, which offers Undo. */
+  function deletePhoto(): void {
+    haptics.triggerFeedback('warning');
+    navigation.goBack();
+    removePhoto(photoId);
+  }
+
+  const controls = (
+    <>
+      {photos.length > 1 && (
+        <PhotoStrip photos={photos} selectedIndex={index} onSelect={showPhoto} />
+      )}
+      <OutlinedInput
+        aria-label={t('photos.caption')}
+        placeholder={t('photos.captionPlaceholder')}
+        maxLength={MAX_CAPTION_LENGTH}
+        returnKeyType="done"
+        value={photos[index].caption ?? ''}
+        onChangeText={caption => editPhoto(photoId, { caption: caption.trimStart() || null })}
+      />
+      <EqualColumns>
+        <Button
+          variant="outlined"
+          icon="draw"
+          label={t('photos.markup.title')}
+          onPress={() => navigation.navigate('PhotoMarkup', { photoId })}
+        />
+        <Button
+          variant="outlined"
+          icon={isInReport ? 'check-circle' : 'circle-outline'}
+          label={t('photos.inReport')}
+          isChecked={isInReport}
+          // A defect with photos always prints at least one.
+          isDisabled={isInReport && reportPhotos.length === 1}
+          onPress={() => toggleInReport(photoId)}
+        />
+      </EqualColumns>
+    </>
+  );
+
+  return (
+    <PhotoScreen
+      title={t('photos.position', { number: index + 1, total: photos.length })}
+      actions={
+        <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={deletePhoto} />
+      }
+      controls={controls}
+    >
+      <PhotoPager photos={photos} index={index} onIndexChange={showPhoto} />
+    </PhotoScreen>
+  );
+}
