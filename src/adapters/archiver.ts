@@ -1,0 +1,40 @@
+import { Platform } from 'react-native';
+import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
+import type { Archiver, FileSystem } from '../types/platform';
+
+// iOS compares each entry with each requested name, and releases the strings that it creates for
+// this only when `unzip` returns. Batches limit that memory.
+const EXTRACT_BATCH_SIZE = 100;
+
+/** Android treats a backslash in an entry name as a separator, and iOS keeps it in the file name. */
+function toRelativePath(entryName: string): string {
+  return Platform.OS === 'android' ? entryName.replaceAll('\\', '/') : entryName;
+}
+
+export function createArchiver(fileSystem: FileSystem): Archiver {
+  return {
+    async createArchive(sourceDirectory, archivePath) {
+      // Android would add to an existing archive.
+      await fileSystem.deletePath(archivePath);
+      // Most of the content is JPEG, which higher levels do not compress further.
+      await zip(sourceDirectory, archivePath, BEST_SPEED);
+    },
+
+    async listEntries(archivePath) {
+      return (await listContents(archivePath)).map(({ path, size, isDirectory, isEncrypted }) => ({
+        name: path,
+        sizeBytes: size,
+        isDirectory,
+        isEncrypted,
+      }));
+    },
+
+    async extractEntries(archivePath, entryNames, outputDirectory) {
+      for (let index = 0; index < entryNames.length; index += EXTRACT_BATCH_SIZE) {
+        const entries = entryNames.slice(index, index + EXTRACT_BATCH_SIZE);
+        await unzip(archivePath, outputDirectory, { entries });
+      }
+      return entryNames.map(name => `${outputDirectory}/${toRelativePath(name)}`);
+    },
+  };
+}

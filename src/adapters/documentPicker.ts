@@ -1,0 +1,101 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { AppError } from '../domain/errors';
+import { runWithFreeStorage } from '../services/freeStorage';
+import type {
+  DeviceInfo,
+  DocumentPicker,
+  FileSystem,
+  PickDocumentOptions,
+} from '../types/platform';
+import { createId } from '../utils/ids';
+import { toFilePath } from './fileUri';
+
+type FileType = PickDocumentOptions['fileType'];
+
+/** Mail apps and Windows give a ZIP file these MIME types. iOS uses type identifiers instead. */
+const OTHER_ZIP_MIME_TYPES = ['application/x-zip-compressed', 'application/octet-stream'];
+
+async function pickFile(fileType: FileType): Promise<DocumentPickerResponse | null> {
+  const otherTypes = fileType === 'zip' && Platform.OS === 'android' ? OTHER_ZIP_MIME_TYPES : [];
+  try {
+    const [file] = await pick({ type: [types[fileType], ...otherTypes] });
+    return file;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw new AppError('FILE_UNREADABLE', `Document picker failed: fileType=${fileType}`, {
+      cause: error,
+    });
+  }
+}
+
+async function copyToCache(uri: string, fileName: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new AppError('FILE_UNREADABLE', `keepLocalCopy failed: fileName=${fileName}`, {
+      cause: copy.copyError,
+    });
+  }
+  return toFilePath(copy.localUri);
+}
+
+async function deleteCopies(fileSystem: FileSystem, uri: string, fileName: string): Promise<void> {
+  // On iOS `uri` is a copy that the picker made. On Android it is the user's own file.
+  if (Platform.OS === 'ios') {
+    await fileSystem.deletePath(toFilePath(uri));
+  }
+  // A failed `keepLocalCopy` does not report which cache subdirectory holds its partial file.
+  for (const { name } of await fileSystem.listDirectory(fileSystem.cacheDirectory)) {
+    await fileSystem.deletePath(`${fileSystem.cacheDirectory}/${name}/${fileName}`);
+  }
+}
+
+function assertFileSize(sizeBytes: number, maxSizeBytes: number): void {
+  if (sizeBytes > maxSizeBytes) {
+    throw new AppError(
+      'FILE_TOO_LARGE',
+      `File is too large: sizeBytes=${sizeBytes}, maxSizeBytes=${maxSizeBytes}`,
+    );
+  }
+}
+
+export function createDocumentPicker(
+  fileSystem: FileSystem,
+  deviceInfo: DeviceInfo,
+): DocumentPicker {
+  return {
+    async pickDocument({ fileType, maxSizeBytes = Infinity }) {
+      const file = await pickFile(fileType);
+      if (!file) {
+        return null;
+      }
+      const fileName = `${createId()}.${fileType}`;
+      // An Android provider can omit or misstate the size, so the copy is checked as well.
+      const declaredSizeBytes = file.size ?? 0;
+      try {
+        assertFileSize(declaredSizeBytes, maxSizeBytes);
+        const path = await runWithFreeStorage(deviceInfo, declaredSizeBytes, () =>
+          copyToCache(file.uri, fileName),
+        );
+        const sizeBytes = await fileSystem.getFileSize(path);
+        assertFileSize(sizeBytes, maxSizeBytes);
+        return { path, name: file.name ?? '', sizeBytes };
+      } catch (error) {
+        await deleteCopies(fileSystem, file.uri, fileName);
+        throw error;
+      }
+    },
+  };
+}

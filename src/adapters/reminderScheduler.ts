@@ -1,0 +1,48 @@
+import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { LIGHT_COLORS } from '../theme/colors';
+import type { NotificationPermission, ReminderScheduler } from '../types/platform';
+import { REMINDER_CHANNEL_ID } from './reminderChannel';
+
+/** On Android, Notifee parses the title and the body as HTML. */
+function toNotificationText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+export function createReminderScheduler(permission: NotificationPermission): ReminderScheduler {
+  // Notifee requires a handler when it delivers in the background. A tap only opens the app.
+  notifee.onBackgroundEvent(async () => {});
+
+  return {
+    async schedule(id, fireAt, title, body) {
+      if ((await permission.getStatus()) !== 'GRANTED') {
+        return;
+      }
+      await notifee.createChannel({ id: REMINDER_CHANNEL_ID, name: 'Reminders', sound: 'default' });
+      await notifee.createTriggerNotification(
+        {
+          id,
+          title: toNotificationText(title),
+          body: toNotificationText(body),
+          android: {
+            channelId: REMINDER_CHANNEL_ID,
+            smallIcon: 'ic_notification',
+            color: LIGHT_COLORS.accent,
+            sound: 'default',
+            pressAction: { id: 'default' },
+          },
+          ios: { sound: 'default' },
+        },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: Date.parse(fireAt),
+          // An exact alarm needs a permission, without which Notifee drops it silently.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
+      );
+    },
+    cancel: id => notifee.cancelTriggerNotification(id),
+    // `cancelAllNotifications` would also remove the reminders that are already displayed.
+    cancelAll: () => notifee.cancelTriggerNotifications(),
+  };
+}
