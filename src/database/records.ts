@@ -11,7 +11,7 @@ import type { Database, Schema } from './schema';
 // that a merge relies on.
 
 // SQLite accepts at most 32,766 parameters in one statement.
-const INSERT_CHUNK_ROW_COUNT = 500;
+export const INSERT_CHUNK_ROW_COUNT = 500;
 
 /** The fields of a record, without its id and merge metadata. */
 export type RecordFields<Table extends RecordTableName> = Omit<
@@ -22,7 +22,7 @@ export type RecordFields<Table extends RecordTableName> = Omit<
 type UntypedSchema = Record<string, Record<string, unknown>>;
 
 /** Kysely cannot check columns against a generic table name; the exported signatures do that. */
-function eraseSchema(database: Database): Kysely<UntypedSchema> {
+export function eraseSchema(database: Database): Kysely<UntypedSchema> {
   return database as unknown as Kysely<UntypedSchema>;
 }
 

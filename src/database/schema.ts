@@ -1,29 +1,17 @@
 import type { Kysely } from 'kysely';
 import type {
+  BackupState,
+  DeletedId,
+  ImportOperation,
   Instant,
-  RecordTableName,
   RecordTables,
   ScheduledReminder,
   Settings,
 } from '../types/entities';
 
-/** The id, or an alias, of a row that the user deleted on this phone. */
-export interface DeletedId {
-  id: string;
-  tableName: RecordTableName;
-}
-
-/** A single row that describes this phone. An import never replaces it. */
-export interface BackupState {
-  /** Null until the user replaces the device's own name. */
-  deviceName: string | null;
-  lastChangeAt: Instant | null;
-  lastFullExportAt: Instant | null;
-}
-
 /** The rows from before the last merge or restore. The table holds at most one snapshot. */
 export interface UndoSnapshotRow {
-  operation: 'MERGE' | 'RESTORE';
+  operation: ImportOperation;
   createdAt: Instant;
   contentJson: string;
   /** The photo and checklist files that `contentJson` refers to. */

@@ -178,3 +178,19 @@ export const RECORD_TABLE_NAMES: readonly RecordTableName[] = [
 
 /** The rows of every mergeable table. */
 export type RecordSet = { [Table in RecordTableName]: RecordTables[Table][] };
+
+/** The id, or an alias, of a row that the user deleted on this phone. */
+export interface DeletedId {
+  id: string;
+  tableName: RecordTableName;
+}
+
+/** A single row that describes this phone. An import never replaces it. */
+export interface BackupState {
+  /** Null until the user replaces the device's own name. */
+  deviceName: string | null;
+  lastChangeAt: Instant | null;
+  lastFullExportAt: Instant | null;
+}
+
+export type ImportOperation = 'MERGE' | 'RESTORE';
