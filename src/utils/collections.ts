@@ -20,6 +20,15 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
   return new Map(items.map(item => [item.id, item]));
 }
 
+/** Like `map.get(key)`, for a key that must be present. */
+export function getRequiredValue<Value>(map: ReadonlyMap<string, Value>, key: string): Value {
+  const value = map.get(key);
+  if (value === undefined) {
+    throw new Error(`Map has no entry: key=${key}`);
+  }
+  return value;
+}
+
 export function listIds(items: readonly { id: string }[]): string[] {
   return items.map(item => item.id);
 }

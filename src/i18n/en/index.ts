@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { common, validation } from './common';
 import { craft, home } from './craft';
 import { defects, photos } from './defects';
@@ -6,6 +7,7 @@ import { inspections } from './inspections';
 import { onboarding } from './onboarding';
 
 export const en = {
+  backup,
   common,
   craft,
   defects,

@@ -1,0 +1,79 @@
+import type { DeletedId, Instant, RecordSet, Settings } from '../../types/entities';
+import { AppError } from '../errors';
+
+// docs/backup-format.md describes the file.
+
+export const SCHEMA_VERSION = 1;
+export const DATA_FILE_NAME = 'data.json';
+export const MAX_DATA_SIZE_BYTES = 100 * 1024 * 1024;
+export const MAX_ENTRY_COUNT = 100_000;
+
+/** The tables whose rows each name a stored file. */
+export const FILE_TABLE_NAMES = ['photos', 'checklistDocs'] as const;
+export type FileTableName = (typeof FILE_TABLE_NAMES)[number];
+
+export const ARCHIVE_DIRECTORIES: Record<FileTableName, string> = {
+  photos: 'photos',
+  checklistDocs: 'checklists',
+};
+
+/** The settings that a restore replaces. */
+export type RestorableSettings = Omit<Settings, 'deviceId' | 'disclaimerAccepted'>;
+
+/** Everything on a phone that a backup holds and an import can replace. */
+export interface DeviceData {
+  records: RecordSet;
+  deletedIds: DeletedId[];
+  settings: RestorableSettings;
+}
+
+/** The validated content of `data.json`, with every optional field filled in. */
+export interface BackupData extends DeviceData {
+  exportedAt: Instant;
+  /** '' if the file has no name for its phone. */
+  deviceName: string;
+  isPartial: boolean;
+  /** The rows that had no `fieldUpdatedAt` in the file. They win or lose a merge whole. */
+  unstampedIds: ReadonlySet<string>;
+}
+
+/** A validated backup whose files wait in a temporary directory. */
+export interface StagedBackup {
+  /** Lacks the checklist rows whose PDF is not in the archive. */
+  data: BackupData;
+  directory: string;
+  /** For each table, the path of each extracted file by the id of its row. */
+  filePaths: Record<FileTableName, ReadonlyMap<string, string>>;
+  archiveSizeBytes: number;
+  /** Counts the photos whose file is neither in the archive nor on this phone. */
+  missingPhotoCount: number;
+  /** Counts the files that this phone's records lack and the backup supplies. */
+  recoveredFileCount: number;
+  skippedChecklistCount: number;
+}
+
+type InvalidBackupReason =
+  | 'NOT_ZIP'
+  | 'DAMAGED_ARCHIVE'
+  | 'ENCRYPTED'
+  | 'NO_DATA'
+  | 'SEVERAL_BACKUPS'
+  | 'TOO_MANY_ENTRIES'
+  | 'DATA_TOO_LARGE'
+  | 'CORRUPT_JSON'
+  | 'NEWER_VERSION'
+  | 'INVALID_VALUE'
+  | 'DUPLICATE_RECORD'
+  | 'MISSING_PARENT';
+
+/** `location` is a path in `data.json`, such as `defects.3.reportedAt`. */
+export function createInvalidBackupError(
+  reason: InvalidBackupReason,
+  { location = '', cause }: { location?: string; cause?: unknown } = {},
+): AppError {
+  return new AppError('BACKUP_INVALID', `Invalid backup: reason=${reason}, location=${location}`, {
+    reason,
+    cause,
+    values: { location },
+  });
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { isSameName } from '../names';
+import { attachMessage, buildRequiredTextSchema } from '../validation';
+
+const MAX_DEVICE_NAME_LENGTH = 60;
+
+export const deviceNameFormSchema = z.object({
+  deviceName: buildRequiredTextSchema(MAX_DEVICE_NAME_LENGTH),
+});
+
+export const restoreFormSchema = z.object({
+  confirmation: z
+    .string()
+    .refine(text => isSameName(text, 'RESTORE'), attachMessage('backup.restore.wordRequired')),
+});

@@ -1,0 +1,24 @@
+import type { BackupState, Instant } from '../../types/entities';
+import { countDaysBetween } from '../dates';
+import { toLocalDate, type LocalDay } from '../localTime';
+
+const MAX_EXPORT_AGE_DAYS = 14;
+
+export interface ExportStatus extends Pick<BackupState, 'lastChangeAt' | 'lastFullExportAt'> {
+  /** When the oldest craft was created, or null if there is none. */
+  firstRecordAt: Instant | null;
+}
+
+export function hasUnexportedChanges({ lastChangeAt, lastFullExportAt }: ExportStatus): boolean {
+  return lastChangeAt !== null && (lastFullExportAt === null || lastChangeAt > lastFullExportAt);
+}
+
+/** True if there are changes and the last full export, or else the first record, is too old. */
+export function isExportOverdue(status: ExportStatus, { today, timeZone }: LocalDay): boolean {
+  const startAt = status.lastFullExportAt ?? status.firstRecordAt;
+  return (
+    startAt !== null &&
+    hasUnexportedChanges(status) &&
+    countDaysBetween(toLocalDate(startAt, timeZone), today) > MAX_EXPORT_AGE_DAYS
+  );
+}

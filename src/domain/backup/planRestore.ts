@@ -1,0 +1,48 @@
+import type { Craft, RecordTableName } from '../../types/entities';
+import { getCraftNaturalKey } from '../craft';
+import { matchRows } from '../merge/matchRows';
+import { getChecklistKey } from '../merge/naturalKeys';
+import type { DeviceData, StagedBackup } from './backupFormat';
+import { mapTables } from './recordSets';
+
+export interface RestoreSummary {
+  localCounts: Record<RecordTableName, number>;
+  incomingCounts: Record<RecordTableName, number>;
+  /** The craft on this phone that the file does not hold. */
+  lostCraft: Craft[];
+  localCraft: Craft[];
+  keepsLocalChecklists: boolean;
+}
+
+function countRecords({ records }: DeviceData): Record<RecordTableName, number> {
+  return {
+    ...mapTables(tableName => records[tableName].length),
+    inspectionRecords: records.inspectionRecords.filter(record => !record.isVoided).length,
+  };
+}
+
+export function planRestore(
+  localData: DeviceData,
+  { data: incomingData, skippedChecklistCount }: StagedBackup,
+): { result: DeviceData; summary: RestoreSummary } {
+  const local = localData.records;
+  const { records: incoming, deletedIds, settings } = incomingData;
+
+  const lacksChecklists = skippedChecklistCount > 0 || incoming.checklistDocs.length === 0;
+  const checklistDocs = lacksChecklists
+    ? matchRows(local.checklistDocs, incoming.checklistDocs, getChecklistKey).map(({ row }) => row)
+    : incoming.checklistDocs;
+
+  return {
+    result: { records: { ...incoming, checklistDocs }, deletedIds, settings },
+    summary: {
+      localCounts: countRecords(localData),
+      incomingCounts: countRecords(incomingData),
+      lostCraft: matchRows(local.craft, incoming.craft, getCraftNaturalKey)
+        .filter(match => match.incomingRows.length === 0)
+        .flatMap(match => match.localRows),
+      localCraft: local.craft,
+      keepsLocalChecklists: lacksChecklists && local.checklistDocs.length > 0,
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  RECORD_TABLE_NAMES,
+  type AliasedRecord,
+  type RecordSet,
+  type RecordTableName,
+  type RecordTables,
+  type StampedRecord,
+} from '../../types/entities';
+import { indexById, listIds } from '../../utils/collections';
+import { isDeepEqual } from '../../utils/isDeepEqual';
+
+/** The writes that turn one record set into another. */
+export interface RecordChanges {
+  /** The rows that are new or differ. */
+  changedRows: RecordSet;
+  removedIds: Record<RecordTableName, string[]>;
+}
+
+export function mapTables<Value>(
+  getValue: (tableName: RecordTableName) => Value,
+): Record<RecordTableName, Value> {
+  const entries = RECORD_TABLE_NAMES.map(tableName => [tableName, getValue(tableName)]);
+  return Object.fromEntries(entries);
+}
+
+export function buildRecordSet(
+  getRows: <Table extends RecordTableName>(tableName: Table) => RecordTables[Table][],
+): RecordSet {
+  return mapTables(getRows) as RecordSet;
+}
+
+/** Returns the id of `row` and its aliases. */
+export function listRowIds(row: StampedRecord | AliasedRecord): string[] {
+  return 'aliasIds' in row ? [row.id, ...row.aliasIds] : [row.id];
+}
+
+export function diffRecordSets(current: RecordSet, target: RecordSet): RecordChanges {
+  return {
+    changedRows: buildRecordSet(tableName => {
+      const currentRowsById = indexById<StampedRecord>(current[tableName]);
+      return target[tableName].filter(row => !isDeepEqual(row, currentRowsById.get(row.id)));
+    }),
+    removedIds: mapTables(tableName => {
+      const targetIds = new Set(listIds(target[tableName]));
+      return listIds(current[tableName]).filter(id => !targetIds.has(id));
+    }),
+  };
+}

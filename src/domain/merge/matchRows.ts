@@ -1,0 +1,97 @@
+import type { StampedRecord } from '../../types/entities';
+import { groupBy } from '../../utils/collections';
+import { listRowIds } from '../backup/recordSets';
+import { EPOCH } from '../stamps';
+import { mergeRows } from './mergeRows';
+
+/** The rows of both phones that stand for one record. At most one of the lists is empty. */
+interface RowGroup<Row> {
+  localRows: Row[];
+  incomingRows: Row[];
+}
+
+export interface RowMatch<Row> extends RowGroup<Row> {
+  /** The result of merging the group's rows. */
+  row: Row;
+  /** True if rows that share no id were joined by their natural key. */
+  isJoinedByKey: boolean;
+}
+
+export function listSourceRows<Row>({ localRows, incomingRows }: RowGroup<Row>): Row[] {
+  return localRows.concat(incomingRows);
+}
+
+function combineGroups<Row>(group: RowGroup<Row>, otherGroup: RowGroup<Row>): RowGroup<Row> {
+  return {
+    localRows: group.localRows.concat(otherGroup.localRows),
+    incomingRows: group.incomingRows.concat(otherGroup.incomingRows),
+  };
+}
+
+/** Groups the rows that share an id or an alias, directly or through another row. */
+function groupByIds<Row extends StampedRecord>(
+  localRows: readonly Row[],
+  incomingRows: readonly Row[],
+): RowGroup<Row>[] {
+  const groupsById = new Map<string, RowGroup<Row>>();
+
+  function addRow(row: Row, ownGroup: RowGroup<Row>): void {
+    const relatedGroups = new Set(listRowIds(row).flatMap(id => groupsById.get(id) ?? []));
+    const group = [...relatedGroups, ownGroup].reduce(combineGroups);
+    for (const id of listSourceRows(group).flatMap(listRowIds)) {
+      groupsById.set(id, group);
+    }
+  }
+
+  localRows.forEach(row => addRow(row, { localRows: [row], incomingRows: [] }));
+  incomingRows.forEach(row => addRow(row, { localRows: [], incomingRows: [row] }));
+  return [...new Set(groupsById.values())];
+}
+
+/** Merges the values of a group into one row, which has the smallest id and the others as aliases. */
+function mergeGroup<Row extends StampedRecord>(
+  group: RowGroup<Row>,
+  unstampedIds: ReadonlySet<string>,
+): Row {
+  const { localRows, incomingRows } = group;
+  const isOutdated = ({ id, updatedAt }: Row): boolean =>
+    unstampedIds.has(id) &&
+    localRows.some(localRow => updatedAt === EPOCH || updatedAt < localRow.updatedAt);
+
+  const row = localRows.concat(incomingRows.filter(other => !isOutdated(other))).reduce(mergeRows);
+  if (!('aliasIds' in row)) {
+    return row;
+  }
+  const [id, ...aliasIds] = [...new Set(listSourceRows(group).flatMap(listRowIds))].sort();
+  return { ...row, id, aliasIds };
+}
+
+/**
+ * Matches and merges the rows of one table: first by id or alias, which applies renames, and then
+ * by natural key. A row in `unstampedIds` that is older than its local row replaces no value.
+ */
+export function matchRows<Row extends StampedRecord>(
+  localRows: readonly Row[],
+  incomingRows: readonly Row[],
+  getNaturalKey?: (row: Row) => string,
+  unstampedIds: ReadonlySet<string> = new Set(),
+): RowMatch<Row>[] {
+  function createMatch(group: RowGroup<Row>, isJoinedByKey: boolean): RowMatch<Row> {
+    return { ...group, row: mergeGroup(group, unstampedIds), isJoinedByKey };
+  }
+
+  const idMatches = groupByIds(localRows, incomingRows).map(group => createMatch(group, false));
+  if (!getNaturalKey) {
+    return idMatches;
+  }
+  return Array.from(groupBy(idMatches, match => getNaturalKey(match.row)).values(), matches => {
+    if (matches.length === 1) {
+      return matches[0];
+    }
+    const group = {
+      localRows: matches.flatMap(match => match.localRows),
+      incomingRows: matches.flatMap(match => match.incomingRows),
+    };
+    return createMatch(group, true);
+  });
+}

@@ -1,0 +1,108 @@
+import type { RecordSet, RecordTableName, RecordTables } from '../../types/entities';
+import { getRequiredValue, indexById } from '../../utils/collections';
+import { isDeepEqual } from '../../utils/isDeepEqual';
+import { mapTables } from '../backup/recordSets';
+import type { RecordLabel } from './recordLabels';
+
+/** The fields that a user can edit, in the order in which the summary lists them. */
+const LISTED_FIELD_NAMES = [
+  'status',
+  'notes',
+  'title',
+  'workOrderNo',
+  'departmentId',
+  'isCritical',
+  'quantity',
+  'expiresAt',
+  'requiredQty',
+  'requiredQtyOverride',
+  'unit',
+  'hasExpiry',
+  'caption',
+  'markup',
+  'isInReport',
+  'name',
+  'vesselName',
+  'type',
+  'side',
+  'personCapacity',
+  'inspectionIntervalDays',
+  'inspectedAt',
+  'inspectionKinds',
+  'inspectorName',
+  'isSkipped',
+  'isVoided',
+  'intervalMonths',
+  'isEnabled',
+  'displayName',
+] as const;
+
+export type ListedFieldName = (typeof LISTED_FIELD_NAMES)[number];
+type ListedValues = Partial<Record<ListedFieldName, unknown>>;
+type AnyRecord = RecordTables[RecordTableName];
+
+/** For `departmentId` the values are names, and for `requiredQtyOverride` effective quantities. */
+export interface ReplacedValue {
+  record: RecordLabel;
+  fieldName: ListedFieldName;
+  oldValue: unknown;
+  newValue: unknown;
+}
+
+export interface UpdatedRecord {
+  record: RecordLabel;
+  localIds: string[];
+}
+
+export function isBlankValue(value: unknown): boolean {
+  return value === null || value === '' || (Array.isArray(value) && value.length === 0);
+}
+
+/** Returns a function that gives the values of a row of `records` as the user sees them. */
+function createValueReader(
+  records: RecordSet,
+): (tableName: RecordTableName, id: string) => ListedValues {
+  const rowsByTable = mapTables(tableName => indexById<AnyRecord>(records[tableName]));
+  const departmentsById = indexById(records.departments);
+  const gearItemsById = indexById(records.gearItems);
+  return (tableName, id) => {
+    const row = getRequiredValue(rowsByTable[tableName], id);
+    if ('departmentId' in row && row.departmentId !== null) {
+      return { ...row, departmentId: getRequiredValue(departmentsById, row.departmentId).name };
+    }
+    if ('gearItemId' in row && row.requiredQtyOverride === null) {
+      const { requiredQty } = getRequiredValue(gearItemsById, row.gearItemId);
+      return { ...row, requiredQtyOverride: requiredQty };
+    }
+    return row;
+  };
+}
+
+/** Lists the local values that the merge overwrites. Filling a blank field replaces nothing. */
+export function listReplacedValues(
+  updatedRecords: readonly UpdatedRecord[],
+  localRecords: RecordSet,
+  mergedRecords: RecordSet,
+): ReplacedValue[] {
+  const readOldValues = createValueReader(localRecords);
+  const readNewValues = createValueReader(mergedRecords);
+  const comparisons = updatedRecords.flatMap(({ record, localIds }) =>
+    localIds.map(localId => ({
+      record,
+      oldValues: readOldValues(record.tableName, localId),
+      newValues: readNewValues(record.tableName, record.id),
+    })),
+  );
+
+  const replacedValues: ReplacedValue[] = [];
+  for (const fieldName of LISTED_FIELD_NAMES) {
+    for (const { record, oldValues, newValues } of comparisons) {
+      const oldValue = oldValues[fieldName];
+      const newValue = newValues[fieldName];
+      if (!isDeepEqual(oldValue, newValue) && !isBlankValue(oldValue)) {
+        replacedValues.push({ record, fieldName, oldValue, newValue });
+      }
+    }
+  }
+  return replacedValues;
+}

@@ -1,0 +1,155 @@
+import {
+  RECORD_TABLE_NAMES,
+  type Craft,
+  type RecordSet,
+  type RecordTableName,
+  type StampedRecord,
+} from '../../types/entities';
+import { countWhere, groupBy, indexById, listIds, sumBy } from '../../utils/collections';
+import { isDeepEqual } from '../../utils/isDeepEqual';
+import { listRowIds } from '../backup/recordSets';
+import { isSameName, sortByName } from '../names';
+import { getVesselKey, listVesselNames } from '../vessels';
+import { listSourceRows, type RowMatch } from './matchRows';
+import type { MergedTables, MergeInput } from './mergeTable';
+import { createRecordLabeler, type GetRecordLabel, type RecordLabel } from './recordLabels';
+import { listReplacedValues, type ReplacedValue, type UpdatedRecord } from './replacedValues';
+
+export interface TableCounts {
+  tableName: RecordTableName;
+  newCount: number;
+  updatedCount: number;
+}
+
+/** Two gear items were joined although their units differ. Quantities are never converted. */
+interface UnitConflict {
+  itemName: string;
+  keptUnit: string;
+  otherUnit: string;
+}
+
+export interface DeletedCraft {
+  craft: Craft;
+  activeDefectCount: number;
+}
+
+export interface MergeSummary {
+  /** Holds only the tables with a new or an updated row. */
+  counts: TableCounts[];
+  joinedRecords: RecordLabel[];
+  replacedValues: ReplacedValue[];
+  unitConflicts: UnitConflict[];
+  /** Craft in the file that were deleted on this phone. The user must decide on each. */
+  deletedCraft: DeletedCraft[];
+  /** The other records in the file that were deleted on this phone. */
+  deletedRecords: RecordLabel[];
+  /** Craft without a vessel name that are joined by name. The user must confirm the join. */
+  unnamedVesselCraft: Craft[];
+  /** The vessels in the file that are unknown to a phone that already has craft. */
+  otherVesselNames: string[];
+  /** Every craft that this summary refers to. */
+  craftList: Craft[];
+}
+
+interface TableSummary {
+  counts: TableCounts;
+  updatedRecords: UpdatedRecord[];
+  joinedRecords: RecordLabel[];
+  deletedRecords: RecordLabel[];
+}
+
+/** A newer stamp on the same value, as after a recount, is an update. Another id or alias is not. */
+function isRowUpdated(localRow: StampedRecord, mergedRow: StampedRecord | undefined): boolean {
+  const ignoredFields = { id: null, aliasIds: null };
+  return (
+    localRow !== mergedRow &&
+    !isDeepEqual({ ...localRow, ...ignoredFields }, { ...mergedRow, ...ignoredFields })
+  );
+}
+
+function isJoined({ row, localRows }: RowMatch<StampedRecord>): boolean {
+  return localRows.some(localRow => listRowIds(localRow).length < listRowIds(row).length);
+}
+
+function summarizeTable<Table extends RecordTableName>(
+  tableName: Table,
+  tables: MergedTables,
+  records: RecordSet,
+  getLabel: GetRecordLabel,
+): TableSummary {
+  const { matches, deletedMatches } = tables[tableName];
+  const mergedRowsById = indexById<StampedRecord>(records[tableName]);
+  const updatedRecords = matches
+    .filter(({ row, localRows }) =>
+      localRows.some(localRow => isRowUpdated(localRow, mergedRowsById.get(row.id))),
+    )
+    .map(({ row, localRows }) => ({
+      record: getLabel(tableName, row),
+      localIds: listIds(localRows),
+    }));
+  const newCount = countWhere(matches, match => match.localRows.length === 0);
+  return {
+    counts: { tableName, newCount, updatedCount: updatedRecords.length },
+    updatedRecords,
+    joinedRecords: matches.filter(isJoined).map(({ row }) => getLabel(tableName, row)),
+    deletedRecords: deletedMatches.map(({ row }) => getLabel(tableName, row)),
+  };
+}
+
+function listUnitConflicts({ gearItems }: MergedTables): UnitConflict[] {
+  return gearItems.matches.filter(isJoined).flatMap(match => {
+    const { name: itemName, unit: keptUnit } = match.row;
+    const other = listSourceRows(match).find(({ unit }) => unit && !isSameName(unit, keptUnit));
+    return other ? [{ itemName, keptUnit, otherUnit: other.unit }] : [];
+  });
+}
+
+function listDeletedCraft({ incomingData }: MergeInput, tables: MergedTables): DeletedCraft[] {
+  const activeDefects = incomingData.records.defects.filter(({ status }) => status === 'ACTIVE');
+  const defectsByCraftId = groupBy(activeDefects, defect => defect.craftId);
+  return sortByName(tables.craft.deletedMatches.map(({ row }) => row)).map(craft => ({
+    craft,
+    activeDefectCount: sumBy(listRowIds(craft), id => defectsByCraftId.get(id)?.length ?? 0),
+  }));
+}
+
+function listOtherVesselNames({ localData, incomingData }: MergeInput): string[] {
+  const localKeys = new Set(localData.records.craft.map(getVesselKey));
+  if (localKeys.size === 0) {
+    return [];
+  }
+  return listVesselNames(
+    incomingData.records.craft.filter(craft => !localKeys.has(getVesselKey(craft))),
+  );
+}
+
+/** Describes how `records`, the result of the merge, differ from this phone's records. */
+export function summarizeMerge(
+  input: MergeInput,
+  tables: MergedTables,
+  records: RecordSet,
+): MergeSummary {
+  const getLabel = createRecordLabeler(records);
+  const summaries = RECORD_TABLE_NAMES.map(tableName =>
+    summarizeTable(tableName, tables, records, getLabel),
+  );
+  const updatedRecords = summaries.flatMap(summary => summary.updatedRecords);
+  const deletedCraft = listDeletedCraft(input, tables);
+  return {
+    counts: summaries
+      .map(summary => summary.counts)
+      .filter(({ newCount, updatedCount }) => newCount + updatedCount > 0),
+    joinedRecords: summaries.flatMap(summary => summary.joinedRecords),
+    replacedValues: listReplacedValues(updatedRecords, input.localData.records, records),
+    unitConflicts: listUnitConflicts(tables),
+    deletedCraft,
+    deletedRecords: summaries
+      .flatMap(summary => summary.deletedRecords)
+      .filter(record => record.tableName !== 'craft'),
+    unnamedVesselCraft: tables.craft.matches
+      .filter(match => match.isJoinedByKey && getVesselKey(match.row) === '')
+      .map(({ row }) => row),
+    otherVesselNames: listOtherVesselNames(input),
+    craftList: [...records.craft, ...deletedCraft.map(({ craft }) => craft)],
+  };
+}
