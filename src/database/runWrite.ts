@@ -8,18 +8,20 @@ export interface WriteContext {
   now: Instant;
 }
 
-/**
- * Runs `write` in one transaction, which also marks the records as changed and discards the undo
- * snapshot, so that Undo can never drop later work.
- */
+/** Also discards the undo snapshot, so that Undo can never drop later work. */
+export async function markRecordsChanged({ transaction, now }: WriteContext): Promise<void> {
+  await transaction.deleteFrom('undoSnapshots').execute();
+  await transaction.updateTable('backupState').set({ lastChangeAt: now }).execute();
+}
+
+/** Runs `write` in one transaction, which also marks the records as changed. */
 export function runWrite<Result>(
   { database, clock }: { database: Database; clock: Clock },
   write: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async transaction => {
-    const now = clock.getNow();
-    await transaction.deleteFrom('undoSnapshots').execute();
-    await transaction.updateTable('backupState').set({ lastChangeAt: now }).execute();
-    return write({ transaction, now });
+    const context = { transaction, now: clock.getNow() };
+    await markRecordsChanged(context);
+    return write(context);
   });
 }

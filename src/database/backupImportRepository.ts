@@ -1,0 +1,81 @@
+import {
+  FILE_TABLE_NAMES,
+  type DeviceData,
+  type RestorableSettings,
+} from '../domain/backup/backupFormat';
+import { diffRecordSets, type RecordChanges } from '../domain/backup/recordSets';
+import type { DeletedId, ImportOperation, Instant } from '../types/entities';
+import { writeRecordChanges } from './backupRecords';
+import { insertRows } from './records';
+import { markRecordsChanged, type WriteContext } from './runWrite';
+import type { Database } from './schema';
+import { getSettings, updateSettings } from './settingsRepository';
+
+/** The writes of an import or of its undo. */
+interface DataChanges {
+  recordChanges: RecordChanges;
+  deletedIds: DeletedId[];
+  settings: RestorableSettings;
+}
+
+/** The `contentJson` of an undo snapshot. */
+interface UndoContent extends DataChanges {
+  importedSettings: RestorableSettings;
+}
+
+function diffDeviceData(current: DeviceData, target: DeviceData): DataChanges {
+  const { records, deletedIds, settings } = target;
+  return { recordChanges: diffRecordSets(current.records, records), deletedIds, settings };
+}
+
+async function writeDataChanges(transaction: Database, changes: DataChanges): Promise<void> {
+  await writeRecordChanges(transaction, changes.recordChanges);
+  await transaction.deleteFrom('deletedIds').execute();
+  await insertRows(transaction, 'deletedIds', changes.deletedIds);
+  await updateSettings(transaction, changes.settings);
+}
+
+/**
+ * Replaces `localData`, which was read in the same transaction, with `importedData`. The undo
+ * snapshot needs only the rows that differ, because the next change to any record discards it.
+ */
+export async function writeImport(
+  { transaction, now }: WriteContext,
+  operation: ImportOperation,
+  localData: DeviceData,
+  importedData: DeviceData,
+): Promise<void> {
+  await writeDataChanges(transaction, diffDeviceData(localData, importedData));
+
+  const content: UndoContent = {
+    ...diffDeviceData(importedData, localData),
+    importedSettings: importedData.settings,
+  };
+  const fileNames = FILE_TABLE_NAMES.flatMap(tableName =>
+    content.recordChanges.changedRows[tableName].map(row => row.fileName),
+  );
+  await insertRows(transaction, 'undoSnapshots', [
+    { operation, createdAt: now, fileNames, contentJson: JSON.stringify(content) },
+  ]);
+}
+
+/** Reverts the last merge or restore. A setting that the user has changed since keeps its value. */
+export function revertImport(database: Database, now: Instant): Promise<void> {
+  // `runWrite` would discard the snapshot before it could be read.
+  return database.transaction().execute(async transaction => {
+    const { contentJson } = await transaction
+      .selectFrom('undoSnapshots')
+      .select('contentJson')
+      .executeTakeFirstOrThrow();
+    const { importedSettings, ...changes }: UndoContent = JSON.parse(contentJson);
+    const laterSettings = Object.entries(await getSettings(transaction)).filter(
+      ([key, value]) => value !== Reflect.get(importedSettings, key),
+    );
+
+    await markRecordsChanged({ transaction, now });
+    await writeDataChanges(transaction, {
+      ...changes,
+      settings: { ...changes.settings, ...Object.fromEntries(laterSettings) },
+    });
+  });
+}

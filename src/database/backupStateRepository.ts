@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { ExportStatus } from '../domain/backup/exportStatus';
+import type { BackupState } from '../types/entities';
+import type { Database, UndoSnapshotRow } from './schema';
+
+export type UndoableImport = Pick<UndoSnapshotRow, 'operation' | 'createdAt'>;
+
+export function getBackupState(database: Database): Promise<BackupState & ExportStatus> {
+  return database
+    .selectFrom('backupState')
+    .selectAll()
+    .select(sql<string | null>`(SELECT min(createdAt) FROM craft)`.as('firstRecordAt'))
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateBackupState(
+  database: Database,
+  changes: Partial<BackupState>,
+): Promise<void> {
+  await database.updateTable('backupState').set(changes).execute();
+}
+
+export async function findUndoableImport(database: Database): Promise<UndoableImport | null> {
+  const query = database.selectFrom('undoSnapshots').select(['operation', 'createdAt']);
+  return (await query.executeTakeFirst()) ?? null;
+}
+
+export function listCraftPhotoFiles(
+  database: Database,
+): Promise<{ craftId: string; fileName: string }[]> {
+  return database
+    .selectFrom('photos')
+    .innerJoin('defects', 'defects.id', 'photos.defectId')
+    .select(['craftId', 'fileName'])
+    .execute();
+}
+
+/** Maps the id of each craft to the number of its defects, gear entries and inspection records. */
+export async function countRowsByCraft(database: Database): Promise<Map<string, number>> {
+  const { rows } = await sql<{ craftId: string; rowCount: number }>`
+    SELECT craftId, count(*) AS rowCount FROM (
+      SELECT craftId FROM defects
+      UNION ALL SELECT craftId FROM gearEntries
+      UNION ALL SELECT craftId FROM inspectionRecords
+    ) GROUP BY craftId`.execute(database);
+  return new Map(rows.map(({ craftId, rowCount }) => [craftId, rowCount]));
+}

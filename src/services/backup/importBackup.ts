@@ -1,0 +1,106 @@
+import { revertImport, writeImport } from '../../database/backupImportRepository';
+import { readDeviceData } from '../../database/backupRecords';
+import { runWrite } from '../../database/runWrite';
+import type { DeviceData, StagedBackup } from '../../domain/backup/backupFormat';
+import { planRestore } from '../../domain/backup/planRestore';
+import { planMerge } from '../../domain/merge/planMerge';
+import type { ImportOperation, RecordSet } from '../../types/entities';
+import { sumBy } from '../../utils/collections';
+import { createId } from '../../utils/ids';
+import type { AppServices } from '../appServices';
+import { runWithFreeStorage } from '../freeStorage';
+import { deleteOrphanedFiles } from '../orphanedFiles';
+import { copyWithProgress, type ProgressListener } from './backupProgress';
+import { planFileCopies } from './planFileCopies';
+
+interface ImportJob {
+  operation: ImportOperation;
+  backup: StagedBackup;
+  getResult(localData: DeviceData): DeviceData;
+  onProgress: ProgressListener;
+}
+
+/** Copies in the files that `imported` needs, and returns it with the stored file names. */
+async function storeFiles(
+  { fileSystem, deviceInfo }: AppServices,
+  { operation, backup, onProgress }: ImportJob,
+  local: RecordSet,
+  imported: RecordSet,
+): Promise<RecordSet> {
+  const keepsLocalFiles = operation === 'MERGE';
+  const photos = await planFileCopies(fileSystem, 'photos', {
+    localRows: local.photos,
+    importedRows: imported.photos,
+    stagedPaths: backup.filePaths.photos,
+    keepsLocalFiles,
+  });
+  const checklists = await planFileCopies(fileSystem, 'checklistDocs', {
+    localRows: local.checklistDocs,
+    importedRows: imported.checklistDocs,
+    stagedPaths: backup.filePaths.checklistDocs,
+    keepsLocalFiles,
+  });
+
+  const copies = [...photos.copies, ...checklists.copies];
+  const requiredBytes = sumBy(copies, copy => copy.sizeBytes);
+  await runWithFreeStorage(deviceInfo, requiredBytes, () =>
+    copyWithProgress(copies, onProgress, async ({ stagedPath, targetPath }) => {
+      // The staged file stays for a retry, and an interrupted copy never has the final name.
+      const temporaryPath = `${backup.directory}/${createId()}`;
+      await fileSystem.copyFile(stagedPath, temporaryPath);
+      await fileSystem.moveFile(temporaryPath, targetPath);
+    }),
+  );
+  return { ...imported, photos: photos.rows, checklistDocs: checklists.rows };
+}
+
+/** Until the transaction commits, no row refers to a new file, and no old file is deleted. */
+async function runImport(services: AppServices, job: ImportJob): Promise<void> {
+  job.onProgress({ step: 'COMPARING' });
+  try {
+    await services.storedFileMutex.runExclusive(() =>
+      runWrite(services, async context => {
+        const localData = await readDeviceData(context.transaction);
+        const result = job.getResult(localData);
+        const records = await storeFiles(services, job, localData.records, result.records);
+        job.onProgress({ step: 'SAVING' });
+        await writeImport(context, job.operation, localData, { ...result, records });
+      }),
+    );
+  } finally {
+    await deleteOrphanedFiles(services);
+  }
+}
+
+export function mergeBackup(
+  services: AppServices,
+  backup: StagedBackup,
+  undeletedIds: readonly string[],
+  onProgress: ProgressListener,
+): Promise<void> {
+  return runImport(services, {
+    operation: 'MERGE',
+    backup,
+    getResult: localData => planMerge(localData, backup.data, undeletedIds).result,
+    onProgress,
+  });
+}
+
+/** `backup` must have been staged for a restore. */
+export function restoreBackup(
+  services: AppServices,
+  backup: StagedBackup,
+  onProgress: ProgressListener,
+): Promise<void> {
+  return runImport(services, {
+    operation: 'RESTORE',
+    backup,
+    getResult: localData => planRestore(localData, backup).result,
+    onProgress,
+  });
+}
+
+export async function undoImport(services: AppServices): Promise<void> {
+  await revertImport(services.database, services.clock.getNow());
+  await deleteOrphanedFiles(services);
+}

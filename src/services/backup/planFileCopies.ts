@@ -1,0 +1,90 @@
+import type { FileTableName } from '../../domain/backup/backupFormat';
+import { listRowIds } from '../../domain/backup/recordSets';
+import type { ChecklistDoc, Photo } from '../../types/entities';
+import type { FileSystem } from '../../types/platform';
+import { indexById } from '../../utils/collections';
+import { createId } from '../../utils/ids';
+import { getStorageDirectory, getStoredFileSizes } from './storedFiles';
+
+const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklistDocs: 'pdf' };
+
+/** Names that need no escaping in a path, a URI or HTML. */
+const SAFE_FILE_NAME_PATTERN = /^\w[\w.-]{0,120}$/;
+
+export interface FileCopy {
+  stagedPath: string;
+  targetPath: string;
+  sizeBytes: number;
+}
+
+interface FileRows<Row> {
+  localRows: readonly Row[];
+  importedRows: readonly Row[];
+  /** The path of each staged file by the id of its row in the backup. */
+  stagedPaths: ReadonlyMap<string, string>;
+  /** True if a record whose file is on this phone keeps it even when the staged file differs. */
+  keepsLocalFiles: boolean;
+}
+
+async function hasSameContent(
+  fileSystem: FileSystem,
+  path: string,
+  otherPath: string,
+): Promise<boolean> {
+  return (await fileSystem.hashFile(path)) === (await fileSystem.hashFile(otherPath));
+}
+
+/**
+ * Decides the stored file of each imported row, and lists the staged files to copy. A name never
+ * comes to mean different bytes, because the undo snapshot and the thumbnails rely on it: a row
+ * whose file name is in use for another file gets a new name.
+ */
+export async function planFileCopies<Row extends Photo | ChecklistDoc>(
+  fileSystem: FileSystem,
+  tableName: FileTableName,
+  { localRows, importedRows, stagedPaths, keepsLocalFiles }: FileRows<Row>,
+): Promise<{ rows: Row[]; copies: FileCopy[] }> {
+  const directory = getStorageDirectory(fileSystem, tableName);
+  const storedSizes = await getStoredFileSizes(fileSystem, tableName);
+  const localRowsById = indexById(localRows);
+  const usedNames = new Set([...storedSizes.keys(), ...localRows.map(row => row.fileName)]);
+  // Keyed by file name, because several rows can share one file.
+  const copies = new Map<string, FileCopy>();
+
+  function reserveFileName(preferredName: string): string {
+    const isAvailable = SAFE_FILE_NAME_PATTERN.test(preferredName) && !usedNames.has(preferredName);
+    const fileName = isAvailable ? preferredName : `${createId()}.${FILE_EXTENSIONS[tableName]}`;
+    usedNames.add(fileName);
+    return fileName;
+  }
+
+  async function planFile(row: Row): Promise<string> {
+    const ids = listRowIds(row);
+    const [stagedPath] = ids.flatMap(id => stagedPaths.get(id) ?? []);
+    const localNames = ids.flatMap(id => localRowsById.get(id)?.fileName ?? []);
+    const storedName = localNames.find(name => storedSizes.has(name));
+
+    if (storedName && (keepsLocalFiles || !stagedPath)) {
+      return storedName;
+    }
+    const isNameStored = storedSizes.has(row.fileName);
+    const path = `${directory}/${row.fileName}`;
+    if (stagedPath && isNameStored && (await hasSameContent(fileSystem, stagedPath, path))) {
+      return row.fileName;
+    }
+    const isOwnMissingFile = !isNameStored && localNames.includes(row.fileName);
+    const fileName = isOwnMissingFile ? row.fileName : reserveFileName(row.fileName);
+    if (stagedPath) {
+      const sizeBytes = await fileSystem.getFileSize(stagedPath);
+      copies.set(fileName, { stagedPath, targetPath: `${directory}/${fileName}`, sizeBytes });
+    }
+    return fileName;
+  }
+
+  const rows: Row[] = [];
+  for (const row of importedRows) {
+    const fileName = await planFile(row);
+    rows.push(fileName === row.fileName ? row : { ...row, fileName });
+  }
+  return { rows, copies: [...copies.values()] };
+}

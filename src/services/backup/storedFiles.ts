@@ -1,0 +1,27 @@
+import type { FileTableName } from '../../domain/backup/backupFormat';
+import type { FileSystem } from '../../types/platform';
+import type { AppServices } from '../appServices';
+import { getChecklistDirectory, getPhotoDirectory } from '../directories';
+
+export function getStorageDirectory(fileSystem: FileSystem, tableName: FileTableName): string {
+  return tableName === 'photos' ? getPhotoDirectory(fileSystem) : getChecklistDirectory(fileSystem);
+}
+
+/** Maps the name of each file in the directory of `tableName` to its size in bytes. */
+export async function getStoredFileSizes(
+  fileSystem: FileSystem,
+  tableName: FileTableName,
+): Promise<Map<string, number>> {
+  const entries = await fileSystem.listDirectory(getStorageDirectory(fileSystem, tableName));
+  return new Map(entries.map(({ name, sizeBytes }) => [name, sizeBytes]));
+}
+
+/** Maps the id of each row of `tableName` to whether its file is on this phone. */
+export async function getFilePresence(
+  { database, fileSystem }: AppServices,
+  tableName: FileTableName,
+): Promise<Map<string, boolean>> {
+  const fileSizes = await getStoredFileSizes(fileSystem, tableName);
+  const rows = await database.selectFrom(tableName).select(['id', 'fileName']).execute();
+  return new Map(rows.map(({ id, fileName }) => [id, fileSizes.has(fileName)]));
+}
