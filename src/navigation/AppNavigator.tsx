@@ -4,6 +4,11 @@ import type { ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 import { QueryView } from '../components/QueryView';
 import { useSettings } from '../hooks/useSettings';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { DeviceNameFormScreen } from '../screens/backup/DeviceNameFormScreen';
+import { MergeDetailsScreen } from '../screens/backup/MergeDetailsScreen';
+import { MergeReviewScreen } from '../screens/backup/MergeReviewScreen';
+import { RestoreReviewScreen } from '../screens/backup/RestoreReviewScreen';
 import { CraftDetailScreen } from '../screens/craft/CraftDetailScreen';
 import { CraftFormScreen } from '../screens/craft/CraftFormScreen';
 import { CraftListScreen } from '../screens/craft/CraftListScreen';
@@ -27,6 +32,11 @@ const MAIN_SCREENS = (
       <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
       <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} />
     </Stack.Group>
+    <Stack.Screen name="Backup" component={BackupScreen} />
+    <Stack.Screen name="DeviceNameForm" component={DeviceNameFormScreen} />
+    <Stack.Screen name="MergeDetails" component={MergeDetailsScreen} />
+    <Stack.Screen name="MergeReview" component={MergeReviewScreen} />
+    <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
   </>
 );
 

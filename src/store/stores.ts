@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { CraftSide } from '../types/entities';
 import type { PlatformServices } from '../types/platform';
+import { createImportReviewStore, type ImportReview } from './importReviewStore';
 import { createPhotoViewerStore, type PhotoViewerState } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
 
 /** UI state that several screens share. Records never live here. */
 export interface Stores {
+  importReview: StoreApi<ImportReview>;
   photoViewer: StoreApi<PhotoViewerState>;
   preferences: StoreApi<Preferences>;
   homeFilter: StoreApi<{ side: CraftSide | null }>;
@@ -13,6 +15,7 @@ export interface Stores {
 
 export async function loadStores(platform: PlatformServices): Promise<Stores> {
   return {
+    importReview: createImportReviewStore(),
     photoViewer: createPhotoViewerStore(),
     preferences: await loadPreferencesStore(platform),
     homeFilter: createStore<{ side: CraftSide | null }>(() => ({ side: null })),

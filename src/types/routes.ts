@@ -2,6 +2,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Routes carry ids, never records: each screen reads the current rows itself. */
 export type RouteParams = {
+  Backup: undefined;
+  DeviceNameForm: undefined;
+  MergeReview: undefined;
+  MergeDetails: { listName: 'replacedValues' | 'joinedRecords' | 'deletedRecords' };
+  RestoreReview: undefined;
   Disclaimer: undefined;
   CraftList: undefined;
   CraftForm: { craftId?: string };

@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { Caption } from '../../components/Text';
+import { CheckboxRow } from '../../components/ToggleRows';
+import { useDeletionDecisions, useMergeBackup, useMergePreview } from '../../hooks/useBackupImport';
+import { getCraftLabel } from '../../i18n/format';
+import type { MergePreview } from '../../services/backup/previewImport';
+import { formatCraftNames } from './backupText';
+import { BackupProgressView, PreviewView } from './components/BackupProgressView';
+import { BackupSourceCard } from './components/BackupSourceCard';
+import { DeletedCraftCards } from './components/DeletedCraftCards';
+import { MergeCountsCard } from './components/MergeCountsCard';
+import { MergeFooter } from './components/MergeFooter';
+import { MergeListCard } from './components/MergeListCard';
+import { MergeWarnings } from './components/MergeWarnings';
+import { MissingFileNotices } from './components/MissingFileNotices';
+import { useImportScreen } from './useImportScreen';
+
+function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
+  const { t } = useTranslation();
+  const { formScreen, progress, applyImport } = useImportScreen(
+    useMergeBackup(),
+    t('backup.merge.done'),
+  );
+  const { decisions } = useDeletionDecisions();
+  const [isJoinConfirmed, setIsJoinConfirmed] = useState(false);
+  const { craftList, deletedCraft, unnamedVesselCraft, hasChanges } = preview;
+  const needsJoinConfirmation = unnamedVesselCraft.length > 0;
+
+  function getOpenQuestion(): string | null {
+    if (needsJoinConfirmation && !isJoinConfirmed) {
+      return t('backup.merge.sameCraftRequired');
+    }
+    const undecided = deletedCraft.find(({ craft }) => !decisions[craft.id]);
+    return undecided
+      ? t('backup.merge.decisionRequired', { name: getCraftLabel(undecided.craft, craftList) })
+      : null;
+  }
+
+  if (progress) {
+    return <BackupProgressView progress={progress} />;
+  }
+  return (
+    <ScreenContent
+      footer={
+        <MergeFooter
+          error={formScreen.error}
+          openQuestion={getOpenQuestion()}
+          hasChanges={hasChanges}
+          onApply={() => formScreen.runTask(applyImport)}
+        />
+      }
+    >
+      <BackupSourceCard />
+      <MergeWarnings preview={preview} />
+      {needsJoinConfirmation && (
+        <ListCard>
+          <CheckboxRow
+            title={t('backup.merge.sameCraft')}
+            subtitle={t('backup.merge.sameCraftHint', {
+              craftNames: formatCraftNames(unnamedVesselCraft, craftList),
+            })}
+            value={isJoinConfirmed}
+            onChange={setIsJoinConfirmed}
+          />
+        </ListCard>
+      )}
+      <MergeCountsCard preview={preview} />
+      <MergeListCard listName="replacedValues" summary={preview} />
+      <DeletedCraftCards summary={preview} />
+      <MergeListCard listName="deletedRecords" summary={preview} />
+      <MergeListCard listName="joinedRecords" summary={preview} />
+      <MissingFileNotices />
+      {hasChanges && <Caption align="center">{t('backup.merge.footnote')}</Caption>}
+    </ScreenContent>
+  );
+}
+
+export function MergeReviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('backup.merge.title')} backIcon="close">
+      <PreviewView query={useMergePreview()}>
+        {preview => <MergeReview preview={preview} />}
+      </PreviewView>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { listVesselNames } from '../../../domain/vessels';
+import { useStagedBackup } from '../../../hooks/useBackupImport';
+import { useToday } from '../../../hooks/useToday';
+import { formatFileSize, formatList, joinDetails } from '../../../i18n/format';
+import { formatInstant } from '../backupText';
+
+/** Says who the picked file is from. */
+export function BackupSourceCard(): ReactNode {
+  const { t } = useTranslation();
+  const { data, archiveSizeBytes } = useStagedBackup();
+  const { deviceName, exportedAt, records } = data;
+  const time = formatInstant(exportedAt, useToday());
+  return (
+    <ListCard>
+      <ListRow
+        icon="cellphone-arrow-down"
+        title={
+          deviceName ? t('backup.import.from', { deviceName }) : t('backup.import.fromUnnamed')
+        }
+        subtitle={joinDetails([
+          formatList(listVesselNames(records.craft)),
+          t('backup.import.exportedAt', { time }),
+          formatFileSize(archiveSizeBytes),
+        ])}
+      />
+    </ListCard>
+  );
+}

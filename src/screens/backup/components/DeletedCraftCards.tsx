@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import type { MergeSummary } from '../../../domain/merge/summarizeMerge';
+import { getCraftLabel } from '../../../i18n/format';
+import { DecisionChips } from './DecisionChips';
+
+/** Asks about each craft that was deleted on this phone and is still in the file. */
+export function DeletedCraftCards({
+  summary: { deletedCraft, craftList },
+}: {
+  summary: MergeSummary;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {deletedCraft.length > 1 && (
+        <Card title={t('backup.merge.deletedCraftCount', { count: deletedCraft.length })}>
+          <DecisionChips ids={deletedCraft.map(({ craft }) => craft.id)} />
+        </Card>
+      )}
+      {deletedCraft.map(({ craft, activeDefectCount }) => (
+        <Card
+          key={craft.id}
+          title={t('backup.merge.deletedCraftTitle', { name: getCraftLabel(craft, craftList) })}
+        >
+          <Text color="secondaryText">
+            {t('backup.merge.deletedCraftBody', { count: activeDefectCount })}
+          </Text>
+          <DecisionChips ids={[craft.id]} />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { Column } from '../../../components/Layout';
+import { Caption, Text } from '../../../components/Text';
+import { formatFileSize, joinDetails } from '../../../i18n/format';
+import type { BackupOverview } from '../../../services/backup/backupOverview';
+import type { ExportOptions } from '../../../services/backup/exportBackup';
+import { sumBy } from '../../../utils/collections';
+import { isCraftSelected, type ExportSelection } from '../exportSelection';
+
+interface ExportFooterProps {
+  overview: BackupOverview;
+  selection: ExportSelection;
+  onExport(options: ExportOptions): void;
+}
+
+/** Shows the size of the selection beside the Export button. */
+export function ExportFooter({ overview, selection, onExport }: ExportFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { scope, includesChecklists } = selection;
+  const craftSizes = overview.craftSizes.filter(({ craft }) => isCraftSelected(craft, selection));
+  const craftIds = scope === 'ALL' ? null : craftSizes.map(({ craft }) => craft.id);
+  const isEmpty = craftIds?.length === 0;
+  const sizeBytes =
+    sumBy(craftSizes, size => size.sizeBytes) +
+    (includesChecklists ? overview.checklistSizeBytes : 0);
+
+  return (
+    <EqualColumns>
+      <Column justify="center" style={styles.summary}>
+        <Text variant="label">
+          {joinDetails([
+            t('common.craftCount', { count: craftSizes.length }),
+            t('common.photoCount', { count: sumBy(craftSizes, size => size.photoCount) }),
+          ])}
+        </Text>
+        <Caption>
+          {isEmpty
+            ? t('validation.craftRequired')
+            : t('backup.export.size', { size: formatFileSize(sizeBytes) })}
+        </Caption>
+      </Column>
+      <Button
+        icon="export-variant"
+        label={t('backup.export.action')}
+        isDisabled={isEmpty}
+        onPress={() => onExport({ craftIds, includesChecklists })}
+      />
+    </EqualColumns>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EqualColumns } from '../../../components/EqualColumns';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Caption } from '../../../components/Text';
+
+interface MergeFooterProps {
+  error: unknown;
+  /** Names the answer that the merge still waits for. */
+  openQuestion: string | null;
+  hasChanges: boolean;
+  onApply(): void;
+}
+
+export function MergeFooter({
+  error,
+  openQuestion,
+  hasChanges,
+  onApply,
+}: MergeFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!hasChanges && openQuestion === null) {
+    return <Button label={t('common.done')} onPress={navigation.goBack} />;
+  }
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {openQuestion !== null && (
+        <Caption align="center" aria-live="polite">
+          {openQuestion}
+        </Caption>
+      )}
+      <EqualColumns>
+        <Button variant="outlined" label={t('common.cancel')} onPress={navigation.goBack} />
+        <Button
+          label={t('backup.merge.apply')}
+          isDisabled={openQuestion !== null}
+          onPress={onApply}
+        />
+      </EqualColumns>
+    </>
+  );
+}
