@@ -6,7 +6,6 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { Caption } from '../../components/Text';
 import { CheckboxRow } from '../../components/ToggleRows';
 import { useDeletionDecisions, useMergeBackup, useMergePreview } from '../../hooks/useBackupImport';
-import { getCraftLabel } from '../../i18n/format';
 import type { MergePreview } from '../../services/backup/previewImport';
 import { formatCraftNames } from './backupText';
 import { BackupProgressView, PreviewView } from './components/BackupProgressView';
@@ -36,7 +35,7 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
     }
     const undecided = deletedCraft.find(({ craft }) => !decisions[craft.id]);
     return undecided
-      ? t('backup.merge.decisionRequired', { name: getCraftLabel(undecided.craft, craftList) })
+      ? t('backup.merge.decisionRequired', { name: formatCraftNames([undecided.craft], craftList) })
       : null;
   }
 

@@ -3,7 +3,7 @@ import { toLocalDateTime, type LocalDay } from '../../domain/localTime';
 import type { RecordLabel } from '../../domain/merge/recordLabels';
 import { isBlankValue, type ListedFieldName } from '../../domain/merge/replacedValues';
 import { sortByName } from '../../domain/names';
-import { formatList, getCraftLabel, joinDetails } from '../../i18n/format';
+import { formatList, getCraftLabels, joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import type {
   CalendarDate,
@@ -15,6 +15,7 @@ import type {
   Instant,
   MarkupShape,
 } from '../../types/entities';
+import { getRequiredValue } from '../../utils/collections';
 
 /** Returns text such as "today 08:12" or "3 Mar 2027 16:40". */
 export function formatInstant(instant: Instant, { today, timeZone }: LocalDay): string {
@@ -25,7 +26,8 @@ export function formatInstant(instant: Instant, { today, timeZone }: LocalDay): 
 }
 
 export function formatCraftNames(craftList: readonly Craft[], allCraft: readonly Craft[]): string {
-  return formatList(sortByName(craftList).map(craft => getCraftLabel(craft, allCraft)));
+  const labels = getCraftLabels(allCraft);
+  return formatList(sortByName(craftList).map(({ id }) => getRequiredValue(labels, id)));
 }
 
 function formatRecordName({ tableName, name }: RecordLabel): string | undefined {
@@ -41,8 +43,8 @@ function formatRecordName({ tableName, name }: RecordLabel): string | undefined 
 
 /** Returns text such as "LB1 · Hand flares". */
 export function formatRecordLabel(record: RecordLabel, craftList: readonly Craft[]): string {
-  const craft = craftList.find(({ id }) => id === record.craftId);
-  return joinDetails([craft && getCraftLabel(craft, craftList), formatRecordName(record)]);
+  const craftLabel = record.craftId && getCraftLabels(craftList).get(record.craftId);
+  return joinDetails([craftLabel, formatRecordName(record)]);
 }
 
 export function formatFieldValue(fieldName: ListedFieldName, value: unknown): string {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import type { MergeSummary } from '../../../domain/merge/summarizeMerge';
-import { getCraftLabel } from '../../../i18n/format';
+import { formatCraftNames } from '../backupText';
 import { DecisionChips } from './DecisionChips';
 
 /** Asks about each craft that was deleted on this phone and is still in the file. */
@@ -23,7 +23,9 @@ export function DeletedCraftCards({
       {deletedCraft.map(({ craft, activeDefectCount }) => (
         <Card
           key={craft.id}
-          title={t('backup.merge.deletedCraftTitle', { name: getCraftLabel(craft, craftList) })}
+          title={t('backup.merge.deletedCraftTitle', {
+            name: formatCraftNames([craft], craftList),
+          })}
         >
           <Text color="secondaryText">
             {t('backup.merge.deletedCraftBody', { count: activeDefectCount })}
