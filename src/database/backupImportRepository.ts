@@ -59,7 +59,21 @@ export async function writeImport(
   ]);
 }
 
-/** Reverts the last merge or restore. A setting that the user has changed since keeps its value. */
+/** Returns the `previous` settings, except those that the user has changed since the import. */
+function revertSettings(
+  previous: RestorableSettings,
+  imported: RestorableSettings,
+  current: RestorableSettings,
+): RestorableSettings {
+  const selectSource = (...keys: (keyof RestorableSettings)[]): RestorableSettings =>
+    keys.every(key => current[key] === imported[key]) ? previous : current;
+  const { reminderHour, reminderMinute } = selectSource('reminderHour', 'reminderMinute');
+  const { expiryWarnDays } = selectSource('expiryWarnDays');
+  const { defaultVessel } = selectSource('defaultVessel');
+  return { reminderHour, reminderMinute, expiryWarnDays, defaultVessel };
+}
+
+/** Reverts the last merge or restore. */
 export function revertImport(database: Database, now: Instant): Promise<void> {
   // `runWrite` would discard the snapshot before it could be read.
   return database.transaction().execute(async transaction => {
@@ -68,14 +82,10 @@ export function revertImport(database: Database, now: Instant): Promise<void> {
       .select('contentJson')
       .executeTakeFirstOrThrow();
     const { importedSettings, ...changes }: UndoContent = JSON.parse(contentJson);
-    const laterSettings = Object.entries(await getSettings(transaction)).filter(
-      ([key, value]) => value !== Reflect.get(importedSettings, key),
-    );
+    const currentSettings = await getSettings(transaction);
+    const settings = revertSettings(changes.settings, importedSettings, currentSettings);
 
     await markRecordsChanged({ transaction, now });
-    await writeDataChanges(transaction, {
-      ...changes,
-      settings: { ...changes.settings, ...Object.fromEntries(laterSettings) },
-    });
+    await writeDataChanges(transaction, { ...changes, settings });
   });
 }
