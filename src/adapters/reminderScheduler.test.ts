@@ -1,0 +1,82 @@
+import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import { createFakeNotificationPermission } from '../../test/fakes/reminders';
+import { setPlatform } from '../../test/native/platform';
+import { createReminderScheduler } from './reminderScheduler';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const FIRE_AT = '2027-03-11T08:00:00.000Z';
+let permission;
+let scheduler;
+
+async function scheduleReminder(text = 'LB1') {
+  await scheduler.schedule('reminder-1', FIRE_AT, text, text);
+  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
+  return { notification, trigger };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  permission = createFakeNotificationPermission();
+  scheduler = createReminderScheduler(permission);
+});
+
+it('registers a background event handler', () => {
+  expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
+});
+
+it('sets an alarm that needs no exact alarm permission', async () => {
+  const { trigger } = await scheduleReminder();
+
+  expect(trigger).toEqual({
+    type: TriggerType.TIMESTAMP,
+    timestamp: Date.UTC(2027, 2, 11, 8),
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+it('creates the channel that the notification uses', async () => {
+  const { notification } = await scheduleReminder();
+
+  expect(notifee.createChannel).toHaveBeenCalledWith(
+    expect.objectContaining({ id: notification.android.channelId }),
+  );
+});
+
+it('opens the app on a tap', async () => {
+  const { notification } = await scheduleReminder();
+
+  expect(notification.android.pressAction).toEqual({ id: 'default' });
+});
+
+it.each([
+  ['android', 'Oars &amp; &lt;spare>'],
+  ['ios', 'Oars & <spare>'],
+])('on %s, passes user text as "%s"', async (os, expectedText) => {
+  setPlatform(os);
+
+  const { notification } = await scheduleReminder('Oars & <spare>');
+
+  expect(notification).toMatchObject({ title: expectedText, body: expectedText });
+});
+
+it.each(['DENIED', 'NOT_REQUESTED'])('schedules nothing while permission is %s', async status => {
+  permission.status = status;
+
+  await scheduler.schedule('reminder-1', FIRE_AT, 'LB1', 'Inspection due');
+
+  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+});
+
+it('cancels one pending reminder', async () => {
+  await scheduler.cancel('reminder-1');
+
+  expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder-1');
+});
+
+it('cancels all pending reminders and keeps the displayed ones', async () => {
+  await scheduler.cancelAll();
+
+  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
+  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+});
