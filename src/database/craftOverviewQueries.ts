@@ -20,7 +20,10 @@ function groupByCraftId<Row extends { craftId: string }>(rows: Row[]): Map<strin
 }
 
 /** Returns only the latest of the records that differ in nothing but their date. */
-function listLatestOutcomes(database: Database, craftIds: string[]): Promise<InspectionOutcome[]> {
+export function listLatestOutcomes(
+  database: Database,
+  craftIds: string[],
+): Promise<InspectionOutcome[]> {
   const groupColumns = ['craftId', 'inspectionKinds', 'isSkipped', 'isVoided'] as const;
   return database
     .selectFrom('inspectionRecords')

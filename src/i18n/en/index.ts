@@ -3,8 +3,10 @@ import { common, validation } from './common';
 import { craft, home } from './craft';
 import { defects, photos } from './defects';
 import { errors } from './errors';
+import { gear } from './gear';
 import { inspections } from './inspections';
 import { onboarding } from './onboarding';
+import { pdf, reports } from './reports';
 
 export const en = {
   backup,
@@ -12,9 +14,12 @@ export const en = {
   craft,
   defects,
   errors,
+  gear,
   home,
   inspections,
   onboarding,
+  pdf,
   photos,
+  reports,
   validation,
 } as const;

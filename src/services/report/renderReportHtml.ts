@@ -1,0 +1,114 @@
+import { formatDate } from '../../domain/dates';
+import {
+  isWorkList,
+  listSectionDefects,
+  type CraftSection,
+  type ReportDefect,
+  type ReportModel,
+} from '../../domain/reportModel';
+import type { Period } from '../../domain/reportOptions';
+import { describeDefectFilter } from '../../i18n/descriptions';
+import { describeCraft, joinDetails } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { groupBy } from '../../utils/collections';
+import { renderBlocks, renderDocument, renderHeader, renderHeading } from '../pdf/blocks';
+import { safeHtml, type Html, type HtmlContent } from '../pdf/html';
+import { renderDefect, type ThumbnailData } from './renderDefect';
+import {
+  renderGearTable,
+  renderInspectionLog,
+  renderScheduleTable,
+  renderSummary,
+} from './renderTables';
+
+function describePeriod({ startDate, endDate }: Period): string {
+  return startDate
+    ? t('pdf.period', { startDate: formatDate(startDate), endDate: formatDate(endDate) })
+    : t('pdf.openPeriod', { endDate: formatDate(endDate) });
+}
+
+function renderOpening({ request, today, sections, departments }: ReportModel): HtmlContent {
+  const craftList = sections.map(({ overview }) => overview.craft);
+  const craftNames = Array.from(
+    groupBy(craftList, craft => craft.side),
+    ([side, sideCraft]) =>
+      `${sideCraft.map(craft => craft.name).join(', ')} (${t(`craft.sides.${side}`)})`,
+  );
+  return [
+    renderHeader(
+      t(isWorkList(request) ? 'pdf.workListTitle' : 'pdf.reportTitle'),
+      joinDetails([craftList[0].vesselName, craftNames.join(', ')]),
+      [
+        formatDate(today),
+        request.inspectorName && t('pdf.inspector', { name: request.inspectorName }),
+        describePeriod(request.period),
+        describeDefectFilter(request.defectFilter, departments),
+      ],
+    ),
+    renderSummary(sections, isWorkList(request)),
+  ];
+}
+
+function renderDefects(
+  heading: HtmlContent,
+  defects: readonly ReportDefect[],
+  thumbnails: ThumbnailData,
+): Html[] {
+  const blocks = defects.map((defect, index) => renderDefect(defect, index + 1, thumbnails));
+  return renderBlocks(heading, blocks.length > 0 ? blocks : [t('pdf.none')]);
+}
+
+function renderSection(
+  { overview, activeDefects, completedDefects, gearRows, logRecords }: CraftSection,
+  thumbnails: ThumbnailData,
+): HtmlContent {
+  const craftBar = safeHtml`<div class="craft"><table><tr>
+    <td><h2>${overview.craft.name}</h2></td><td class="end">${describeCraft(overview.craft)}</td>
+  </tr></table></div>`;
+  return [
+    renderDefects(
+      [craftBar, renderHeading(t('pdf.activeDefects', { count: activeDefects.length }))],
+      activeDefects,
+      thumbnails,
+    ),
+    completedDefects &&
+      renderDefects(
+        renderHeading(t('pdf.completedDefects', { count: completedDefects.length })),
+        completedDefects,
+        thumbnails,
+      ),
+    // The summary already gives the dates of the routine inspection.
+    gearRows && [
+      renderGearTable(gearRows),
+      overview.scheduledInspections.length > 0 && renderScheduleTable(overview),
+    ],
+    logRecords && renderInspectionLog(logRecords),
+  ];
+}
+
+function renderSignatures(): Html {
+  return safeHtml`<div class="unbroken"><table><tr>
+    <td><p class="signature">${t('pdf.inspectorSignature')}</p></td>
+    <td style="width: 10%"></td>
+    <td><p class="signature">${t('pdf.masterSignature')}</p></td>
+  </tr></table></div>`;
+}
+
+/**
+ * Renders `sections`, a consecutive run of `model.sections`. The run that starts the report has
+ * the header and the summary, and the run that ends it has the signature lines.
+ */
+export function renderReportHtml(
+  model: ReportModel,
+  sections: readonly CraftSection[],
+  thumbnails: ThumbnailData,
+): string {
+  const printedSections = sections.filter(
+    section => !isWorkList(model.request) || listSectionDefects(section).length > 0,
+  );
+  return renderDocument([
+    sections[0] === model.sections[0] && renderOpening(model),
+    printedSections.map(section => renderSection(section, thumbnails)),
+    sections.at(-1) === model.sections.at(-1) && renderSignatures(),
+  ]);
+}
