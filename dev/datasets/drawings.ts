@@ -35,8 +35,28 @@ const DRAWINGS = {
 
 export type DrawingName = keyof typeof DRAWINGS;
 
-/** Returns the drawing as the app stores a photo: 1,600 px, JPEG quality 70. */
-export function renderDrawing(name: DrawingName): Promise<Buffer> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200" viewBox="0 0 400 300">${DRAWINGS[name]}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 70 }).toBuffer();
+const PHOTO_SIZE = { width: 1600, height: 1200 };
+const CROP_MARGIN_PX = 40;
+
+/**
+ * Writes the drawing to each of `paths` as the app stores a photo. Each file is cropped at its own
+ * offset, because a PDF embeds identical images only once and would be unrealistically small.
+ */
+export async function writeDrawing(name: DrawingName, paths: string[]): Promise<void> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 300" preserveAspectRatio="none"
+    width="${PHOTO_SIZE.width + CROP_MARGIN_PX}" height="${PHOTO_SIZE.height + CROP_MARGIN_PX}">${DRAWINGS[name]}</svg>`;
+  const { data, info } = await sharp(Buffer.from(svg))
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  await Promise.all(
+    paths.map((path, index) => {
+      const left = index % CROP_MARGIN_PX;
+      const top = Math.floor(index / CROP_MARGIN_PX) % CROP_MARGIN_PX;
+      return sharp(data, { raw: info })
+        .extract({ left, top, ...PHOTO_SIZE })
+        .jpeg({ quality: 70, optimiseCoding: false })
+        .toFile(path);
+    }),
+  );
 }

@@ -11,7 +11,7 @@ import { systemClock } from '../systemClock';
 import { buildChecklistDoc } from './builders';
 import { renderChecklist, SAMPLE_CHECKLISTS } from './checklists';
 import { buildCruise } from './cruise';
-import { renderDrawing } from './drawings';
+import { writeDrawing } from './drawings';
 import { insertRecordSet } from './insertRecordSet';
 import { buildTanker } from './tanker';
 import { getDrawingName } from './vesselRecords';
@@ -31,10 +31,10 @@ export function parseDatasetName(text: string): DatasetName {
 
 export async function writeSamplePhotos(fileSystem: FileSystem, photos: Photo[]): Promise<void> {
   for (const [drawingName, group] of groupBy(photos, getDrawingName)) {
-    const jpeg = await renderDrawing(drawingName);
-    for (const photo of group) {
-      await writeFile(getPhotoPath(fileSystem, photo.fileName), jpeg);
-    }
+    await writeDrawing(
+      drawingName,
+      group.map(photo => getPhotoPath(fileSystem, photo.fileName)),
+    );
   }
 }
 

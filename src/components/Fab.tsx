@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '../theme/tokens';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,23 +11,23 @@ import { Touchable } from './Touchable';
 interface FabProps {
   label: string;
   onPress(): void;
-  isDisabled?: boolean;
+  icon?: IconName;
 }
 
 /** The floating action button. Its parent must reach the bottom and right edges of the screen. */
-export function Fab({ label, onPress, isDisabled }: FabProps): ReactNode {
+export function Fab({ label, onPress, icon = 'plus' }: FabProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const position = { right: insets.right + SPACING.lg, bottom: insets.bottom + SPACING.lg };
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+
       onPress={() => onPress()}
       style={[styles.fab, position, { backgroundColor: colors.accent }]}
     >
       <Row>
-        <Icon name="plus" color="onAccent" />
+        <Icon name={icon} color="onAccent" />
         <Text variant="action" color="onAccent">
           {label}
         </Text>

@@ -5,6 +5,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { CraftSelector } from './CraftSelector';
 import { TextField, type TextFieldProps } from './TextField';
 import { SwitchRow } from './ToggleRows';
 
@@ -77,4 +78,21 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
   Omit<ComponentProps<typeof SwitchRow>, 'value' | 'onChange'>): ReactNode {
   const { field } = useController({ control: form.control, name });
   return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+}
+
+export function FormCraftSelector<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...props
+}: BoundFieldProps<Values, Output, string[]> &
+  Pick<ComponentProps<typeof CraftSelector>, 'title' | 'craftList'>): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <CraftSelector
+      selectedIds={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }

@@ -12,10 +12,13 @@ import { RestoreReviewScreen } from '../screens/backup/RestoreReviewScreen';
 import { CraftDetailScreen } from '../screens/craft/CraftDetailScreen';
 import { CraftFormScreen } from '../screens/craft/CraftFormScreen';
 import { CraftListScreen } from '../screens/craft/CraftListScreen';
+import { AllDefectsScreen } from '../screens/defects/AllDefectsScreen';
 import { DefectFormScreen } from '../screens/defects/DefectFormScreen';
 import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
 import { PhotoMarkupScreen } from '../screens/photos/PhotoMarkupScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { ReportOptionsScreen } from '../screens/reports/ReportOptionsScreen';
+import { ReportPreviewScreen } from '../screens/reports/ReportPreviewScreen';
 import { useColors } from '../theme/ThemeProvider';
 import type { RouteParams } from '../types/routes';
 
@@ -37,6 +40,9 @@ const MAIN_SCREENS = (
     <Stack.Screen name="MergeDetails" component={MergeDetailsScreen} />
     <Stack.Screen name="MergeReview" component={MergeReviewScreen} />
     <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
+    <Stack.Screen name="AllDefects" component={AllDefectsScreen} />
+    <Stack.Screen name="ReportOptions" component={ReportOptionsScreen} />
+    <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
   </>
 );
 

@@ -1,4 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DefectFilter } from '../domain/defectFilter';
+import type { ReportRequest } from '../domain/reportModel';
 
 /** Routes carry ids, never records: each screen reads the current rows itself. */
 export type RouteParams = {
@@ -14,6 +16,14 @@ export type RouteParams = {
   DefectForm: { craftId: string; defectId?: string; draftId?: string };
   PhotoViewer: { photoId: string };
   PhotoMarkup: { photoId: string };
+  AllDefects: { vesselKey: string };
+  ReportOptions: {
+    vesselKey: string;
+    craftId?: string;
+    defectFilter?: DefectFilter;
+    includesCompleted?: boolean;
+  };
+  ReportPreview: ReportRequest;
 };
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<

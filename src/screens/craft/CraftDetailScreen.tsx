@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { CollapsingHeader } from '../../components/CollapsingHeader';
 import { Fab } from '../../components/Fab';
 import { IconButton } from '../../components/IconButton';
@@ -8,6 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { LightStatusBar, ScreenFrame, ScreenHeader } from '../../components/Screen';
 import { TabBar } from '../../components/TabBar';
 import type { CraftOverview } from '../../domain/craftOverview';
+import { getVesselKey } from '../../domain/vessels';
 import { useCraftOverview } from '../../hooks/useCraft';
 import { createDefectFilterStore } from '../../store/defectFilterStore';
 import { BannerTheme } from '../../theme/ThemeProvider';
@@ -29,6 +31,7 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
   const [tab, setTab] = useState<Tab>('ACTIVE');
   const [filterStore] = useState(createDefectFilterStore);
   const { craft, activeDefectCount } = overview;
+  const craftParams = { vesselKey: getVesselKey(craft), craftId: craft.id };
 
   /** The list changes first, so that it shows the new defect when the form closes. */
   function addDefect(): void {
@@ -39,7 +42,14 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
 
   const banner = (
     <BannerTheme>
-      <CraftBanner overview={overview}></CraftBanner>
+      <CraftBanner overview={overview}>
+        <Button
+          variant="outlined"
+          icon="file-document-outline"
+          label={t('reports.generate')}
+          onPress={() => navigation.navigate('ReportOptions', craftParams)}
+        />
+      </CraftBanner>
     </BannerTheme>
   );
   const tabBar = (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
+import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { ScreenFrame } from '../../components/Screen';
 import { useVesselOverviews } from '../../hooks/useCraft';
@@ -20,7 +21,15 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
 
   return (
     <ScreenFrame>
-      <HomeHeader vessels={vessels} selectedVessel={vessel}></HomeHeader>
+      <HomeHeader vessels={vessels} selectedVessel={vessel}>
+        {vessel && (
+          <IconButton
+            icon="file-document-outline"
+            label={t('reports.generate')}
+            onPress={() => navigation.navigate('ReportOptions', { vesselKey: vessel.key })}
+          />
+        )}
+      </HomeHeader>
       <QueryView query={vesselsQuery}>
         {() =>
           vessel ? (

@@ -27,7 +27,7 @@ export function FormContent({
   const footer = (
     <>
       <ErrorNotice error={formScreen.error} />
-      <EqualColumns>
+      <EqualColumns align="center">
         {footerAccessory}
         <Button
           label={submitLabel ?? t('common.save')}

@@ -7,6 +7,7 @@ import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
 import { CraftCard } from './CraftCard';
 import { SideFilter } from './SideFilter';
+import { SummaryTiles } from './SummaryTiles';
 
 export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNode {
   const { homeFilter } = useStores();
@@ -25,6 +26,7 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
       header={
         <>
           <DraftNotices craftList={craftList} />
+          <SummaryTiles vessel={vessel} />
           {sides.length > 1 && (
             <SideFilter
               overviews={overviews}

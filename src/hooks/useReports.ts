@@ -1,0 +1,44 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { listVesselCraft } from '../database/craftRepository';
+import { loadReportData } from '../database/reportQueries';
+import type { ReportData, ReportRequest } from '../domain/reportModel';
+import type { PdfFile } from '../services/pdf/pdfFile';
+import { createReport, type ReportProgress } from '../services/report/createReport';
+import { estimateReportSize, type ReportOutline } from '../services/report/estimateReportSize';
+import { useRecordQuery } from './useRecords';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+export function useReportData(vesselKey: string): UseQueryResult<ReportData> {
+  const localDay = useToday();
+  return useRecordQuery(['reportData', vesselKey, localDay], async database =>
+    loadReportData(database, await listVesselCraft(database, vesselKey), localDay),
+  );
+}
+
+export function useReportSizeEstimate(outline: ReportOutline): UseQueryResult<number> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['reportSize', outline],
+    queryFn: () => estimateReportSize(services, outline),
+  });
+}
+
+/** Creates the PDF once. Unmounting cancels the work. */
+export function useReportFile(request: ReportRequest): {
+  query: UseQueryResult<PdfFile>;
+  progress: ReportProgress;
+} {
+  const services = useServices();
+  const [progress, setProgress] = useState<ReportProgress>({
+    step: 'PAGES',
+    preparedPhotoCount: 0,
+    photoCount: 0,
+  });
+  const query = useQuery({
+    queryKey: ['reportFile', request],
+    queryFn: ({ signal }) => createReport(services, request, { signal, onProgress: setProgress }),
+  });
+  return { query, progress };
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice';
+import { EMPTY_DEFECT_FILTER, isFilterActive } from '../../../domain/defectFilter';
+import { isWorkList } from '../../../domain/reportModel';
+import { describeDefectFilter } from '../../../i18n/descriptions';
+import type { ReportFormProps } from '../useReportRequest';
+
+/** Shows the filter that was carried over from the defect list. */
+export function FilterNotice({ form, data }: ReportFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control: form.control, name: 'content.defectFilter' });
+  const defectFilter = field.value;
+  if (!isFilterActive(defectFilter)) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="filter-outline"
+      title={describeDefectFilter(defectFilter, data.departments)}
+      body={isWorkList({ defectFilter }) ? t('reports.workListHint') : undefined}
+      actions={[
+        { label: t('reports.removeFilter'), onPress: () => field.onChange(EMPTY_DEFECT_FILTER) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../../components/Card';
+import { FormSwitchRow } from '../../../components/FormFields';
+import { buildReportModel, isWorkList } from '../../../domain/reportModel';
+import { sumBy } from '../../../utils/collections';
+import { useReportRequest, type ReportFormProps } from '../useReportRequest';
+
+export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
+  const { t } = useTranslation();
+  const request = useReportRequest(form);
+  // The counts say what each switch adds, also while it is off.
+  const { sections } = buildReportModel(data, {
+    ...request,
+    includesCompleted: true,
+    includesInspectionLog: true,
+  });
+  const completedCount = sumBy(sections, section => section.completedDefects?.length ?? 0);
+  const logCount = sumBy(sections, section => section.logRecords?.length ?? 0);
+
+  return (
+    <ListCard>
+      <FormSwitchRow
+        form={form}
+        name="content.options.includesPhotos"
+        icon="image-outline"
+        title={t('reports.includePhotos')}
+        subtitle={t('reports.includePhotosHint')}
+      />
+      {request.includesPhotos && (
+        <FormSwitchRow
+          form={form}
+          name="content.options.isSmallestFile"
+          icon="satellite-uplink"
+          title={t('reports.smallestFile')}
+          subtitle={t('reports.smallestFileHint')}
+        />
+      )}
+      <FormSwitchRow
+        form={form}
+        name="content.options.includesCompleted"
+        icon="check-circle-outline"
+        title={t('reports.includeCompleted')}
+        subtitle={t('reports.completedCount', { count: completedCount })}
+      />
+      {!isWorkList(request) && (
+        <FormSwitchRow
+          form={form}
+          name="content.options.includesInspectionLog"
+          icon="history"
+          title={t('reports.includeLog')}
+          subtitle={t('reports.logCount', { count: logCount })}
+        />
+      )}
+    </ListCard>
+  );
+}

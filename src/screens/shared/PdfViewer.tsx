@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EqualColumns } from '../../components/EqualColumns';
+import { ErrorState } from '../../components/ErrorState';
+import { Column } from '../../components/Layout';
+import { ScreenFooter, useSidePadding } from '../../components/ScreenContent';
+import { Caption, Text } from '../../components/Text';
+import { AppError } from '../../domain/errors';
+import { useServices } from '../../hooks/useServices';
+import { formatFileSize } from '../../i18n/format';
+import { useColors } from '../../theme/ThemeProvider';
+
+interface PdfViewerProps {
+  path: string;
+  sizeBytes: number;
+  /** Shown beside the page number. */
+  action?: ReactNode;
+  /** Offered when the file cannot be opened. */
+  errorAction?: ReactNode;
+}
+
+export function PdfViewer({
+  path,
+  sizeBytes,
+  action,
+  errorAction = action,
+}: PdfViewerProps): ReactNode {
+  const { t } = useTranslation();
+  const { PdfView } = useServices();
+  const colors = useColors();
+  const sidePadding = useSidePadding(0);
+  const [position, setPosition] = useState<{ pageNumber: number; pageCount: number } | null>(null);
+  const [error, setError] = useState<AppError | null>(null);
+
+  if (error) {
+    return <ErrorState error={error}>{errorAction}</ErrorState>;
+  }
+  return (
+    <>
+      <Column isFlexible style={[sidePadding, { backgroundColor: colors.divider }]}>
+        <PdfView
+          path={path}
+          onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
+          onError={() =>
+            setError(
+              new AppError(
+                'PDF_UNREADABLE',
+                `PdfView cannot open the file: sizeBytes=${sizeBytes}`,
+              ),
+            )
+          }
+        />
+      </Column>
+      <ScreenFooter>
+        <EqualColumns align="center">
+          <Column align={action ? 'flex-start' : 'center'}>
+            <Text variant="label">
+              {position ? t('common.pageNumber', position) : t('common.loading')}
+            </Text>
+            <Caption>{formatFileSize(sizeBytes)}</Caption>
+          </Column>
+          {action}
+        </EqualColumns>
+      </ScreenFooter>
+    </>
+  );
+}
