@@ -1,5 +1,9 @@
 import type { Department } from '../types/entities';
+import { createRecords, updateRecord } from './records';
+import type { WriteContext } from './runWrite';
 import type { Database } from './schema';
+
+export type DepartmentUsage = Department & { defectCount: number };
 
 export function listDepartments(database: Database): Promise<Department[]> {
   return database
@@ -8,4 +12,44 @@ export function listDepartments(database: Database): Promise<Department[]> {
     .orderBy('sortOrder')
     .orderBy('id')
     .execute();
+}
+
+export async function listDepartmentUsage(database: Database): Promise<DepartmentUsage[]> {
+  const counts = await database
+    .selectFrom('defects')
+    .select(({ fn }) => ['departmentId', fn.countAll<number>().as('defectCount')])
+    .groupBy('departmentId')
+    .execute();
+  return (await listDepartments(database)).map(department => ({
+    ...department,
+    defectCount:
+      counts.find(({ departmentId }) => departmentId === department.id)?.defectCount ?? 0,
+  }));
+}
+
+/** Renames `departmentId`, or adds a department at the end of the list if it is undefined. */
+export async function saveDepartment(
+  context: WriteContext,
+  departmentId: string | undefined,
+  name: string,
+): Promise<void> {
+  if (departmentId) {
+    await updateRecord(context, 'departments', departmentId, { name });
+  } else {
+    const lastSortOrder = (await listDepartments(context.transaction)).at(-1)?.sortOrder ?? -1;
+    await createRecords(context, 'departments', [{ name, sortOrder: lastSortOrder + 1 }]);
+  }
+}
+
+export async function moveDepartment(
+  context: WriteContext,
+  departmentId: string,
+  targetIndex: number,
+): Promise<void> {
+  const departments = await listDepartments(context.transaction);
+  const orderedIds = departments.map(({ id }) => id).filter(id => id !== departmentId);
+  orderedIds.splice(targetIndex, 0, departmentId);
+  for (const [sortOrder, id] of orderedIds.entries()) {
+    await updateRecord(context, 'departments', id, { sortOrder });
+  }
 }

@@ -1,10 +1,13 @@
 import { DEFAULT_INTERVAL_MONTHS } from '../domain/dueInspections';
-import type { Craft, InspectionSchedule } from '../types/entities';
+import type { Craft, InspectionSchedule, ScheduleKind } from '../types/entities';
 import { createRecords, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
 import type { Database } from './schema';
 
-export type ScheduleInput = Pick<InspectionSchedule, 'kind' | 'intervalMonths' | 'isEnabled'>;
+interface ScheduleInput extends Pick<InspectionSchedule, 'kind' | 'isEnabled'> {
+  /** Defaults to the stored interval, or else to the default of the craft type. */
+  intervalMonths?: number;
+}
 
 export function listSchedules(
   database: Database,
@@ -29,9 +32,25 @@ export async function saveSchedules(
     if (schedule) {
       await updateRecord(context, 'inspectionSchedules', schedule.id, input);
     } else if (input.isEnabled) {
-      await createRecords(context, 'inspectionSchedules', [{ ...input, craftId: craft.id }], {
-        intervalMonths: DEFAULT_INTERVAL_MONTHS[craft.type][input.kind],
-      });
+      const defaults = { intervalMonths: DEFAULT_INTERVAL_MONTHS[craft.type][input.kind] };
+      await createRecords(
+        context,
+        'inspectionSchedules',
+        [{ ...defaults, ...input, craftId: craft.id }],
+        defaults,
+      );
     }
+  }
+}
+
+/** Switches `kind` on or off for each of `craftList`. A craft keeps its own interval. */
+export async function setSchedulesEnabled(
+  context: WriteContext,
+  craftList: readonly Craft[],
+  kind: ScheduleKind,
+  isEnabled: boolean,
+): Promise<void> {
+  for (const craft of craftList) {
+    await saveSchedules(context, craft, [{ kind, isEnabled }]);
   }
 }

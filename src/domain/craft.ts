@@ -16,6 +16,7 @@ import {
 } from './validation';
 
 export const DEFAULT_INSPECTION_INTERVAL_DAYS = 7;
+export const MAX_PERSON_CAPACITY = 999;
 const MAX_NAME_LENGTH = 60;
 
 export const vesselNameSchema = buildTextSchema(MAX_NAME_LENGTH).overwrite(collapseWhitespace);
@@ -26,7 +27,7 @@ const craftFormSchema = z.object({
   type: z.enum(CRAFT_TYPES),
   side: z.enum(CRAFT_SIDES),
   vesselName: vesselNameSchema,
-  personCapacity: buildOptionalIntegerSchema(1, 999),
+  personCapacity: buildOptionalIntegerSchema(1, MAX_PERSON_CAPACITY),
   inspectionIntervalDays: buildIntegerSchema(1, 366),
   schedules: z.array(
     z.object({

@@ -59,7 +59,7 @@ export function buildCraftOverview(
   };
 }
 
-function listInspections(overview: CraftOverview): DueInspection[] {
+export function listInspections(overview: CraftOverview): DueInspection[] {
   return [overview.routineInspection, ...overview.scheduledInspections];
 }
 

@@ -26,7 +26,8 @@ export function isCalendarDate(text: string): boolean {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs.utc(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+  // Reminder planning calls this thousands of times, which is too often for dayjs on Hermes.
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Adds calendar months and clamps the day: 31 January plus one month is the end of February. */

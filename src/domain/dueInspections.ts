@@ -32,6 +32,8 @@ export interface CraftInspectionData {
 export interface DatedInspection {
   kind: InspectionKind;
   state: 'OVERDUE' | 'DUE_TODAY' | 'UPCOMING';
+  /** In days for the routine inspection, and in months for the other kinds. */
+  interval: number;
   /** Null only for the routine inspection of a craft that has no record. */
   lastInspectedAt: CalendarDate | null;
   dueAt: CalendarDate;
@@ -68,6 +70,7 @@ export function getRoutineInspection(craft: Craft, { today, timeZone }: LocalDay
   const daysUntilDue = countDaysBetween(today, dueAt);
   return {
     kind: 'ROUTINE',
+    interval: craft.inspectionIntervalDays,
     state: getDueState(daysUntilDue),
     lastInspectedAt,
     dueAt,
@@ -86,7 +89,14 @@ function getScheduledInspection(
   }
   const dueAt = addMonths(lastInspectedAt, intervalMonths);
   const daysUntilDue = countDaysBetween(today, dueAt);
-  return { kind, state: getDueState(daysUntilDue), lastInspectedAt, dueAt, daysUntilDue };
+  return {
+    kind,
+    interval: intervalMonths,
+    state: getDueState(daysUntilDue),
+    lastInspectedAt,
+    dueAt,
+    daysUntilDue,
+  };
 }
 
 /** Returns the next inspection of each enabled schedule, in the order of `SCHEDULE_KINDS`. */

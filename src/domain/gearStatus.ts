@@ -33,6 +33,15 @@ export interface GearCounts {
   attentionCount: number;
 }
 
+export function getRequiredQty(line: GearLine): number {
+  return line.requiredQtyOverride ?? line.requiredQty;
+}
+
+/** An entry that needs the item's own quantity stores no override, and so follows the item. */
+export function toRequiredQtyOverride(requiredQty: number, itemRequiredQty: number): number | null {
+  return requiredQty === itemRequiredQty ? null : requiredQty;
+}
+
 function getGearLevel(status: Omit<GearStatus, 'level'>, expiryWarnDays: number): GearLevel {
   if (status.daysUntilExpiry !== null && status.daysUntilExpiry <= expiryWarnDays) {
     return status.daysUntilExpiry < 0 ? 'EXPIRED' : 'DUE';
@@ -49,7 +58,7 @@ export function getGearStatus(
   today: CalendarDate,
   expiryWarnDays: number,
 ): GearStatus {
-  const requiredQty = line.requiredQtyOverride ?? line.requiredQty;
+  const requiredQty = getRequiredQty(line);
   const status = {
     requiredQty,
     shortQty: Math.max(0, requiredQty - line.quantity),

@@ -35,3 +35,23 @@ export function sortByName<Item extends { name: string }>(items: readonly Item[]
     .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ item }) => item);
 }
+
+/** Returns the names that the item `itemId` must not take. */
+export function listOtherNames(
+  items: readonly { id: string; name: string }[],
+  itemId: string | undefined,
+): string[] {
+  return items.filter(({ id }) => id !== itemId).map(({ name }) => name);
+}
+
+/** Increments the last number in `name`, or appends one, until it is not among `usedNames`. */
+export function suggestNextName(name: string, usedNames: readonly string[]): string {
+  const nextName = /\d/.test(name)
+    ? name.replace(/\d{1,9}(?=\D*$)/, digits =>
+        String(Number(digits) + 1).padStart(digits.length, '0'),
+      )
+    : `${name} 2`;
+  return usedNames.some(usedName => isSameName(usedName, nextName))
+    ? suggestNextName(nextName, usedNames)
+    : nextName;
+}

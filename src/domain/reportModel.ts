@@ -8,7 +8,8 @@ import {
   type DefectFilter,
   type DefectRow,
 } from './defectFilter';
-import { getGearStatus, type GearLine, type GearStatus } from './gearStatus';
+import type { GearCell } from './gearMatrix';
+import { getGearStatus, type GearLine } from './gearStatus';
 import { toLocalDate, type LocalDay } from './localTime';
 import { sortByName } from './names';
 import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './photos';
@@ -51,7 +52,7 @@ export interface CraftSection {
   overview: CraftOverview;
   activeDefects: ReportDefect[];
   completedDefects: ReportDefect[] | null;
-  gearRows: { line: GearLine; status: GearStatus }[] | null;
+  gearRows: GearCell[] | null;
   logRecords: LogRecord[] | null;
 }
 

@@ -1,6 +1,8 @@
 import type { DefectFilter } from '../domain/defectFilter';
 import type { GearStatus } from '../domain/gearStatus';
+import type { OrderItem } from '../domain/orderList';
 import type { Department, InspectionKind } from '../types/entities';
+import { joinDetails } from './format';
 import { t } from './i18n';
 
 // Wording that the screens and the PDFs share.
@@ -40,4 +42,14 @@ export function describeDefectFilter(
 
 export function describeInspectionKinds(kinds: readonly InspectionKind[]): string {
   return kinds.map(kind => t(`inspections.shortKinds.${kind}`)).join(', ');
+}
+
+/** Returns text such as "LB1: 6 · LB2: 4". */
+export function describeCraftOrders(
+  { craftOrders }: OrderItem,
+  craftLabels: ReadonlyMap<string, string>,
+): string {
+  return joinDetails(
+    craftOrders.map(({ craftId, quantity }) => `${craftLabels.get(craftId)}:\u00A0${quantity}`),
+  );
 }

@@ -2,6 +2,8 @@ import type { Craft } from '../types/entities';
 import { groupBy } from '../utils/collections';
 import { t } from './i18n';
 
+const MAX_NAMED_CRAFT_COUNT = 3;
+
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * 1024;
 const GIGABYTE = MEGABYTE * 1024;
@@ -58,4 +60,11 @@ export function getCraftLabels(craftList: readonly Craft[]): Map<string, string>
   return new Map(
     craftList.map(craft => [craft.id, getCraftLabel(craft, craftByName.get(craft.name) ?? [])]),
   );
+}
+
+/** Names a few craft, and counts more. */
+export function summarizeCraftLabels(labels: readonly string[]): string {
+  return labels.length > MAX_NAMED_CRAFT_COUNT
+    ? t('common.craftCount', { count: labels.length })
+    : formatList(labels);
 }

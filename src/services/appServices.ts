@@ -14,6 +14,7 @@ export interface AppServices extends PlatformServices {
    * would otherwise delete that file.
    */
   storedFileMutex: Mutex;
+  reminderMutex: Mutex;
 }
 
 /** Prepares storage and opens the database. Runs at each launch, before the first screen. */
@@ -21,7 +22,12 @@ export async function startAppServices(platform: PlatformServices): Promise<AppS
   await platform.prepareStorage();
   await prepareDirectories(platform.fileSystem);
   const database = await openDatabase(await platform.openSqlConnection());
-  const services = { ...platform, database, storedFileMutex: new Mutex() };
+  const services = {
+    ...platform,
+    database,
+    storedFileMutex: new Mutex(),
+    reminderMutex: new Mutex(),
+  };
   await syncDeviceId(services);
   void deleteOrphanedFiles(services);
   return services;

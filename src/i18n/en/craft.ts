@@ -23,7 +23,7 @@ export const craft = {
     deleteBody: 'This also deletes its {{records}} from this phone. It cannot be undone.',
   },
   copy: {
-    action: 'Copy this craft',
+    action: 'Copy craft',
     noticeTitle: 'A copy of {{name}}',
     noticeBody: 'It gets the same schedules and gear list, without counts, dates or defects.',
   },

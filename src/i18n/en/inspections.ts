@@ -44,7 +44,7 @@ export const inspections = {
   inspectorPlaceholder: 'Name or rank',
   form: {
     editTitle: 'Edit inspection',
-    result: 'Result',
+    remove: 'Remove inspection',
     kinds: 'Inspection',
     kindRequired: 'Choose at least one inspection',
     date: 'Date',
@@ -52,7 +52,7 @@ export const inspections = {
     reason: 'Reason',
     reasonPlaceholder: 'For example heavy weather',
     reasonRequired: 'Say why it was not done',
-    skippedHint: 'Printed in the log. The due date stays as it is.',
+    skippedHint: 'Logs the reason. The due date stays.',
     saved_one: 'Inspection recorded',
     saved_other: 'Recorded for {{count}} craft',
     corrected: 'Inspection corrected',
@@ -80,9 +80,7 @@ export const inspections = {
   },
   schedules: {
     title: 'Schedules',
-    hint: 'A switch that you change applies to every craft of this vessel. Check the intervals against your company’s procedures.',
+    hint: 'Each switch applies to every craft of this vessel. Check the intervals against your company’s procedures; you can change them under Edit craft.',
     trackedCount: 'Tracked on {{enabledCount}} of {{craftCount}} craft',
-    ownInterval: 'Each craft’s own',
-    saved: 'Schedules saved',
   },
 };

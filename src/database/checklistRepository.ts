@@ -1,0 +1,26 @@
+import { getUniqueChecklistName, nameChecklists, type NamedChecklist } from '../domain/checklists';
+import type { ChecklistDoc } from '../types/entities';
+import { createRecords } from './records';
+import type { WriteContext } from './runWrite';
+import type { Database } from './schema';
+
+export async function listChecklists(database: Database): Promise<NamedChecklist[]> {
+  return nameChecklists(await database.selectFrom('checklistDocs').selectAll().execute());
+}
+
+/** Returns the unique name that the checklist gets. */
+export async function createChecklist(
+  context: WriteContext,
+  baseName: string,
+  file: Pick<ChecklistDoc, 'fileName' | 'sizeBytes'>,
+): Promise<string> {
+  const checklists = await listChecklists(context.transaction);
+  const displayName = getUniqueChecklistName(
+    baseName,
+    checklists.map(({ name }) => name),
+  );
+  await createRecords(context, 'checklistDocs', [
+    { ...file, displayName, importedAt: context.now },
+  ]);
+  return displayName;
+}

@@ -1,0 +1,92 @@
+import type { GearEntryInput } from '../domain/gearForms';
+import type { GearAddition, RequiredQtyChange } from '../domain/gearPlans';
+import { toRequiredQtyOverride } from '../domain/gearStatus';
+import { EPOCH, getFieldStamp, pickChangedFields } from '../domain/stamps';
+import type { GearEntry, GearItem } from '../types/entities';
+import { createRecords, getRecord, updateRecord } from './records';
+import type { WriteContext } from './runWrite';
+
+export type GearCount = Pick<GearEntry, 'id' | 'quantity'>;
+
+export interface GearEntryTarget {
+  item: GearItem;
+  craftId: string;
+  /** Undefined if the craft does not carry the item yet. */
+  entryId: string | undefined;
+}
+
+/** A new entry has the quantity 0 without a stamp, so that it never replaces a count in a merge. */
+export function createBlankEntries(
+  context: WriteContext,
+  item: Pick<GearItem, 'id' | 'requiredQty'>,
+  targets: GearAddition['targets'],
+): Promise<string[]> {
+  const entries = targets.map(({ craftId, requiredQty }) => ({
+    gearItemId: item.id,
+    craftId,
+    quantity: 0,
+    requiredQtyOverride: toRequiredQtyOverride(requiredQty, item.requiredQty),
+    expiresAt: null,
+  }));
+  return createRecords(context, 'gearEntries', entries, { quantity: 0 });
+}
+
+/** Stamps each quantity even when it is unchanged, because a recount is a newer observation. */
+export async function saveGearCounts(
+  context: WriteContext,
+  counts: readonly GearCount[],
+): Promise<void> {
+  for (const { id, quantity } of counts) {
+    await updateRecord(context, 'gearEntries', id, { quantity }, ['quantity']);
+  }
+}
+
+export async function saveRequiredQtyChanges(
+  context: WriteContext,
+  changes: readonly RequiredQtyChange[],
+): Promise<void> {
+  for (const { line, requiredQty } of changes) {
+    await updateRecord(context, 'gearEntries', line.id, {
+      requiredQtyOverride: toRequiredQtyOverride(requiredQty, line.requiredQty),
+    });
+  }
+}
+
+async function applyDelivery(
+  context: WriteContext,
+  { deliveryEntryIds, expiresAt, quantity, isQuantityDelivered }: GearEntryInput,
+): Promise<void> {
+  for (const id of deliveryEntryIds) {
+    if (expiresAt !== null) {
+      await updateRecord(context, 'gearEntries', id, { expiresAt });
+    }
+    if (isQuantityDelivered) {
+      await saveGearCounts(context, [{ id, quantity }]);
+    }
+  }
+}
+
+export async function saveGearEntry(
+  context: WriteContext,
+  { item, craftId, entryId }: GearEntryTarget,
+  input: GearEntryInput,
+): Promise<void> {
+  const { quantity, requiredQty, expiresAt } = input;
+  const [id] = entryId
+    ? [entryId]
+    : await createBlankEntries(context, item, [{ craftId, requiredQty }]);
+  const entry = await getRecord(context.transaction, 'gearEntries', id);
+  const changes = pickChangedFields(
+    { expiresAt, requiredQtyOverride: toRequiredQtyOverride(requiredQty, item.requiredQty) },
+    entry,
+  );
+  await updateRecord(context, 'gearEntries', id, changes);
+
+  // Setting another field of a blank entry does not confirm its 0 as a count.
+  const isStillBlank =
+    quantity === 0 && getFieldStamp(entry, 'quantity') === EPOCH && entry.quantity === 0;
+  if (!isStillBlank || Object.keys(changes).length === 0) {
+    await saveGearCounts(context, [{ id, quantity }]);
+  }
+  await applyDelivery(context, input);
+}

@@ -1,0 +1,123 @@
+import { getVesselRequiredQty, type GearItemInput } from '../domain/gearForms';
+import type { GearAddition } from '../domain/gearPlans';
+import { getRequiredQty, toRequiredQtyOverride, type GearLine } from '../domain/gearStatus';
+import { normalizeName } from '../domain/names';
+import type { GearItem } from '../types/entities';
+import { listIds } from '../utils/collections';
+import { createBlankEntries } from './gearEntryRepository';
+import { createRecords, deleteRecord, updateRecord } from './records';
+import type { WriteContext } from './runWrite';
+import type { Database } from './schema';
+
+// Items are shared by all vessels on the phone. `vesselLines` are one item's lines on one vessel.
+
+type ItemSummary = Pick<GearItem, 'id' | 'name' | 'requiredQty'>;
+
+export function listGearItems(database: Database): Promise<ItemSummary[]> {
+  return database.selectFrom('gearItems').select(['id', 'name', 'requiredQty']).execute();
+}
+
+function listItemEntries(
+  database: Database,
+  gearItemId: string,
+): Promise<{ id: string; craftId: string }[]> {
+  return database
+    .selectFrom('gearEntries')
+    .select(['id', 'craftId'])
+    .where('gearItemId', '=', gearItemId)
+    .execute();
+}
+
+async function isOnOtherVessels(
+  database: Database,
+  vesselLines: readonly GearLine[],
+): Promise<boolean> {
+  const entries = await listItemEntries(database, vesselLines[0].gearItemId);
+  return entries.length > vesselLines.length;
+}
+
+async function createItem(
+  context: WriteContext,
+  { targets, ...fields }: GearAddition,
+): Promise<ItemSummary> {
+  const item = { ...fields, requiredQty: targets[0].requiredQty, createdAt: context.now };
+  const [id] = await createRecords(context, 'gearItems', [item], { hasExpiry: false });
+  return { ...item, id };
+}
+
+/** Reuses items by name and leaves existing entries alone. Returns the number of new entries. */
+export async function addGear(
+  context: WriteContext,
+  additions: readonly GearAddition[],
+): Promise<number> {
+  const items = await listGearItems(context.transaction);
+  const itemsByName = new Map(items.map(item => [normalizeName(item.name), item]));
+  let entryCount = 0;
+  for (const addition of additions) {
+    const item =
+      itemsByName.get(normalizeName(addition.name)) ?? (await createItem(context, addition));
+    const entries = await listItemEntries(context.transaction, item.id);
+    const targets = addition.targets.filter(
+      target => !entries.some(entry => entry.craftId === target.craftId),
+    );
+    await createBlankEntries(context, item, targets);
+    entryCount += targets.length;
+  }
+  return entryCount;
+}
+
+export function addGearItem(
+  context: WriteContext,
+  { craftIds, requiredQty, ...fields }: GearItemInput,
+): Promise<number> {
+  return addGear(context, [
+    { ...fields, targets: craftIds.map(craftId => ({ craftId, requiredQty })) },
+  ]);
+}
+
+/** Other vessels, and craft with their own figure, keep their required quantity. */
+async function changeVesselRequiredQty(
+  context: WriteContext,
+  vesselLines: readonly GearLine[],
+  requiredQty: number,
+): Promise<void> {
+  const [{ gearItemId, requiredQty: storedItemQty }] = vesselLines;
+  const previousQty = getVesselRequiredQty(vesselLines);
+  if (requiredQty === previousQty) {
+    return;
+  }
+  const itemQty = (await isOnOtherVessels(context.transaction, vesselLines))
+    ? storedItemQty
+    : requiredQty;
+  await updateRecord(context, 'gearItems', gearItemId, { requiredQty: itemQty });
+  for (const line of vesselLines.filter(candidate => getRequiredQty(candidate) === previousQty)) {
+    await updateRecord(context, 'gearEntries', line.id, {
+      requiredQtyOverride: toRequiredQtyOverride(requiredQty, itemQty),
+    });
+  }
+}
+
+export async function updateGearItem(
+  context: WriteContext,
+  vesselLines: readonly GearLine[],
+  input: GearItemInput,
+): Promise<void> {
+  const { name, unit, hasExpiry, requiredQty } = input;
+  await updateRecord(context, 'gearItems', vesselLines[0].gearItemId, { name, unit, hasExpiry });
+  await changeVesselRequiredQty(context, vesselLines, requiredQty);
+  await addGearItem(context, input);
+}
+
+/** The item itself stays while another vessel carries it. */
+export async function deleteGearItem(
+  context: WriteContext,
+  vesselLines: readonly GearLine[],
+): Promise<void> {
+  if (await isOnOtherVessels(context.transaction, vesselLines)) {
+    for (const entryId of listIds(vesselLines)) {
+      await deleteRecord(context, 'gearEntries', entryId);
+    }
+  } else {
+    await deleteRecord(context, 'gearItems', vesselLines[0].gearItemId);
+  }
+}

@@ -1,0 +1,47 @@
+import type { ChecklistDoc } from '../types/entities';
+import { collapseWhitespace, compareStrings, isSameName, sortByName } from './names';
+
+export const MAX_CHECKLIST_BYTES = 52_428_800;
+export const MAX_CHECKLIST_NAME_LENGTH = 80;
+
+/** `name` is `displayName`, made unique. A merge can bring in a second checklist of one name. */
+export type NamedChecklist = ChecklistDoc & { name: string };
+
+function truncateName(name: string, maxLength: number): string {
+  // The pattern drops the first half of a surrogate pair that the cut has split.
+  return name
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+}
+
+/** Cuts `baseName` to fit, and adds " (2)", " (3)" and so on until it differs from `usedNames`. */
+export function getUniqueChecklistName(baseName: string, usedNames: readonly string[]): string {
+  for (let number = 1; ; number += 1) {
+    const suffix = number === 1 ? '' : ` (${number})`;
+    const name = truncateName(baseName, MAX_CHECKLIST_NAME_LENGTH - suffix.length) + suffix;
+    if (!usedNames.some(usedName => isSameName(usedName, name))) {
+      return name;
+    }
+  }
+}
+
+/** NFC undoes the decomposed accents of file names from Apple devices. */
+export function getChecklistBaseName(fileName: string): string {
+  return collapseWhitespace(fileName.normalize('NFC').replace(/\.pdf\s*$/i, ''));
+}
+
+/** Returns the checklists in name order. Of two with one name, the greater id gets a number. */
+export function nameChecklists(checklists: readonly ChecklistDoc[]): NamedChecklist[] {
+  const namedChecklists: NamedChecklist[] = [];
+  for (const checklist of [...checklists].sort((first, second) =>
+    compareStrings(first.id, second.id),
+  )) {
+    const name = getUniqueChecklistName(
+      checklist.displayName,
+      namedChecklists.map(named => named.name),
+    );
+    namedChecklists.push({ ...checklist, name });
+  }
+  return sortByName(namedChecklists);
+}

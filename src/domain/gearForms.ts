@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { getRequiredQty, type GearLine } from './gearStatus';
+import {
+  attachMessage,
+  buildIntegerSchema,
+  buildTextSchema,
+  buildUniqueNameSchema,
+  craftIdsSchema,
+} from './validation';
+
+export const MAX_QUANTITY = 9999;
+const MAX_NAME_LENGTH = 80;
+const MAX_UNIT_LENGTH = 20;
+
+export const quantitySchema = buildIntegerSchema(0, MAX_QUANTITY);
+
+/** A name that exists is accepted: the existing item is then added to the craft. */
+export const newGearItemSchema = z.object({
+  name: buildUniqueNameSchema(MAX_NAME_LENGTH, []),
+  unit: buildTextSchema(MAX_UNIT_LENGTH),
+  requiredQty: quantitySchema,
+  hasExpiry: z.boolean(),
+  /** The craft that get a new entry. */
+  craftIds: craftIdsSchema,
+});
+
+export type GearItemFormValues = z.input<typeof newGearItemSchema>;
+export type GearItemInput = z.output<typeof newGearItemSchema>;
+
+export function buildEditGearItemSchema(
+  otherItemNames: readonly string[],
+): z.ZodType<GearItemInput, GearItemFormValues> {
+  return newGearItemSchema.extend({
+    name: buildUniqueNameSchema(MAX_NAME_LENGTH, otherItemNames),
+    craftIds: z.array(z.string()),
+  });
+}
+
+export const gearEntryFormSchema = z
+  .object({
+    quantity: quantitySchema,
+    requiredQty: quantitySchema,
+    expiresAt: z.string().nullable(),
+    /** The entries of other craft that received the same delivery. */
+    deliveryEntryIds: z.array(z.string()),
+    isQuantityDelivered: z.boolean(),
+  })
+  .refine(
+    input =>
+      input.deliveryEntryIds.length === 0 || input.expiresAt !== null || input.isQuantityDelivered,
+    {
+      path: ['expiresAt'],
+      ...attachMessage('gear.delivery.dateRequired'),
+    },
+  );
+
+export type GearEntryFormValues = z.input<typeof gearEntryFormSchema>;
+export type GearEntryInput = z.output<typeof gearEntryFormSchema>;
+
+/**
+ * Returns an item's required quantity on one vessel, whose entries for it are `lines`. It differs
+ * from the item's own figure when another vessel created the item.
+ */
+export function getVesselRequiredQty(lines: readonly GearLine[]): number {
+  return getRequiredQty(lines.find(line => line.requiredQtyOverride === null) ?? lines[0]);
+}

@@ -1,0 +1,69 @@
+import type { CalendarDate, Craft } from '../types/entities';
+import { countWhere, groupBy, sumBy } from '../utils/collections';
+import { addMonths, countDaysBetween } from './dates';
+import { getGearStatus, type GearLine } from './gearStatus';
+import { sortByName } from './names';
+
+export const ORDER_MONTH_COUNTS = [1, 3, 6, 12] as const;
+
+export interface OrderItem {
+  gearItemId: string;
+  name: string;
+  unit: string;
+  totalQty: number;
+  /** In the order of the craft list, without the craft that need none. */
+  craftOrders: { craftId: string; quantity: number }[];
+}
+
+export interface OrderList {
+  craftList: Craft[];
+  today: CalendarDate;
+  /** The last expiry date that the list covers. */
+  endDate: CalendarDate;
+  items: OrderItem[];
+  /** The number of entries that may expire in time but have no date. */
+  dateMissingCount: number;
+}
+
+/**
+ * Stock that expires within `monthCount` months is replaced in full, and other stock is topped up.
+ * Each craft is counted alone, so that one craft's surplus never hides another's shortage.
+ */
+export function buildOrderList(
+  { craftList, lines }: { craftList: Craft[]; lines: readonly GearLine[] },
+  today: CalendarDate,
+  monthCount: number,
+): OrderList {
+  const endDate = addMonths(today, monthCount);
+  const dayCount = countDaysBetween(today, endDate);
+  const linesByCraftId = groupBy(lines, line => line.craftId);
+  const orders = craftList
+    .flatMap(craft => linesByCraftId.get(craft.id) ?? [])
+    .map(line => {
+      const { level, requiredQty, shortQty, isDateMissing } = getGearStatus(line, today, dayCount);
+      return {
+        line,
+        isDateMissing,
+        quantity: level === 'EXPIRED' || level === 'DUE' ? requiredQty : shortQty,
+      };
+    });
+
+  const ordersByItemId = groupBy(
+    orders.filter(({ quantity }) => quantity > 0),
+    ({ line }) => line.gearItemId,
+  );
+  const items = Array.from(ordersByItemId, ([gearItemId, itemOrders]) => ({
+    gearItemId,
+    name: itemOrders[0].line.name,
+    unit: itemOrders[0].line.unit,
+    totalQty: sumBy(itemOrders, ({ quantity }) => quantity),
+    craftOrders: itemOrders.map(({ line, quantity }) => ({ craftId: line.craftId, quantity })),
+  }));
+  return {
+    craftList,
+    today,
+    endDate,
+    items: sortByName(items),
+    dateMissingCount: countWhere(orders, order => order.isDateMissing),
+  };
+}

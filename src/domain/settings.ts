@@ -1,0 +1,5 @@
+import { buildIntegerSchema } from './validation';
+
+export const MAX_DEPARTMENT_NAME_LENGTH = 40;
+
+export const expiryWarnDaysSchema = buildIntegerSchema(1, 180);
