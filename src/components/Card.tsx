@@ -28,17 +28,25 @@ export function TouchableCard({ style, ...props }: TouchableProps): ReactNode {
   return <Touchable style={[useCardStyle(), styles.touchable, style]} {...props} />;
 }
 
-/** A card of list rows, with a divider between them. */
-export function ListCard({ children }: PropsWithChildren): ReactNode {
+/** List rows with a divider between them. */
+export function DividedRows({ children }: PropsWithChildren): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[useCardStyle(), styles.list]}>
+    <View>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}
+    </View>
+  );
+}
+
+export function ListCard({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={[useCardStyle(), styles.list]}>
+      <DividedRows>{children}</DividedRows>
     </View>
   );
 }
@@ -52,5 +60,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.card,
   },
   touchable: { flexGrow: 1, justifyContent: 'flex-start' },
-  list: { paddingVertical: 0, gap: 0 },
+  list: { paddingVertical: 0 },
 });

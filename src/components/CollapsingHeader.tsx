@@ -39,18 +39,25 @@ const AnimatedFlashList = Animated.createAnimatedComponent(
   FlashList,
 ) as unknown as typeof FlashList;
 
-/** Follows the header as it collapses, such as the column titles of a table. */
-function HeaderLayer({ style, ...props }: ViewProps): ReactNode {
+interface HeaderLayerProps extends ViewProps {
+  /** The height of the layer's own top part, which scrolls away after the banner. */
+  collapsibleHeight?: number;
+}
+
+function HeaderLayer({ collapsibleHeight = 0, style, ...props }: HeaderLayerProps): ReactNode {
   const { scrollOffset, bannerHeight } = use(HeaderContext);
   const translation = useAnimatedStyle(() => {
-    const collapsedHeight = Math.min(Math.max(scrollOffset?.get() ?? 0, 0), bannerHeight);
+    const collapsedHeight = Math.min(
+      Math.max(scrollOffset?.get() ?? 0, 0),
+      bannerHeight + collapsibleHeight,
+    );
     return { transform: [{ translateY: -collapsedHeight }] };
   });
   return <Animated.View style={[styles.layer, style, translation]} {...props} />;
 }
 
-/** Pins `children` over the list, directly below the header or at the top if there is none. */
-export function PinnedBelowHeader(props: ViewProps): ReactNode {
+/** Pins `children` over the list, directly below the header. */
+export function PinnedBelowHeader(props: HeaderLayerProps): ReactNode {
   return <HeaderLayer style={{ top: use(HeaderContext).totalHeight }} {...props} />;
 }
 
@@ -87,11 +94,11 @@ export function ScrollingList<Item>({
 
 interface CollapsingHeaderProps {
   /** Scrolls away, and is hidden while the keyboard needs the space. */
-  banner: ReactNode;
+  banner?: ReactNode;
   /** Stays at the top. */
-  pinned: ReactNode;
+  pinned?: ReactNode;
   /** Called when most of the banner leaves the screen or returns. */
-  onCollapsedChange(isCollapsed: boolean): void;
+  onCollapsedChange?(isCollapsed: boolean): void;
 }
 
 export function CollapsingHeader({
@@ -113,7 +120,7 @@ export function CollapsingHeader({
   useAnimatedReaction(
     () => isKeyboardVisible || scrollOffset.get() > bannerHeight / 2,
     (isCollapsed, wasCollapsed) => {
-      if (isCollapsed !== wasCollapsed) {
+      if (onCollapsedChange && isCollapsed !== wasCollapsed) {
         scheduleOnRN(onCollapsedChange, isCollapsed);
       }
     },

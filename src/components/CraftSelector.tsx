@@ -8,7 +8,7 @@ import type { Craft } from '../types/entities';
 import { listIds, toggleItem } from '../utils/collections';
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';
-import { FieldError } from './Field';
+import { FieldFrame } from './Field';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -20,13 +20,12 @@ interface CraftSelectorProps {
   error?: string;
 }
 
-/** Selects several craft: one by one, all of them, or exactly those of one side. */
-export function CraftSelector({
+/** The title, with controls that select all craft or exactly those of one side. */
+export function CraftShortcuts({
   title,
   craftList,
   selectedIds,
   onChange,
-  error,
 }: CraftSelectorProps): ReactNode {
   const { t } = useTranslation();
   const sides = listOccupiedSides(craftList);
@@ -34,7 +33,7 @@ export function CraftSelector({
   const isAllSelected = craftList.every(craft => selectedIds.includes(craft.id));
 
   return (
-    <Column gap="md">
+    <>
       <Row justify="space-between" style={styles.buttonRow}>
         <Text role="heading" variant="heading">
           {title}
@@ -58,19 +57,29 @@ export function CraftSelector({
           ))}
         </ChipGroup>
       )}
-      <ChipGroup>
-        {Array.from(getCraftLabels(craftList), ([craftId, label]) => (
-          <Chip
-            key={craftId}
-            role="checkbox"
-            label={label}
-            isSelected={selectedIds.includes(craftId)}
-            onPress={() => onChange(toggleItem(selectedIds, craftId))}
-          />
-        ))}
-      </ChipGroup>
-      <FieldError error={error} />
-    </Column>
+    </>
+  );
+}
+
+export function CraftSelector(props: CraftSelectorProps): ReactNode {
+  const { craftList, selectedIds, onChange, error } = props;
+  return (
+    <FieldFrame error={error}>
+      <Column gap="md">
+        <CraftShortcuts {...props} />
+        <ChipGroup>
+          {Array.from(getCraftLabels(craftList), ([craftId, label]) => (
+            <Chip
+              key={craftId}
+              role="checkbox"
+              label={label}
+              isSelected={selectedIds.includes(craftId)}
+              onPress={() => onChange(toggleItem(selectedIds, craftId))}
+            />
+          ))}
+        </ChipGroup>
+      </Column>
+    </FieldFrame>
   );
 }
 

@@ -12,36 +12,44 @@ interface FabProps {
   label: string;
   onPress(): void;
   icon?: IconName;
+  /** An icon button beside the main one. */
+  secondaryAction?: { label: string; icon: IconName; onPress(): void };
 }
 
 /** The floating action button. Its parent must reach the bottom and right edges of the screen. */
-export function Fab({ label, onPress, icon = 'plus' }: FabProps): ReactNode {
+export function Fab({ label, onPress, icon = 'plus', secondaryAction }: FabProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const position = { right: insets.right + SPACING.lg, bottom: insets.bottom + SPACING.lg };
   return (
-    <Touchable
-      aria-label={label}
-
-      onPress={() => onPress()}
-      style={[styles.fab, position, { backgroundColor: colors.accent }]}
-    >
-      <Row>
-        <Icon name={icon} color="onAccent" />
-        <Text variant="action" color="onAccent">
-          {label}
-        </Text>
-      </Row>
-    </Touchable>
+    <Row gap="md" align="stretch" style={[styles.container, position]}>
+      {secondaryAction && (
+        <Touchable
+          aria-label={secondaryAction.label}
+          onPress={() => secondaryAction.onPress()}
+          style={[styles.button, { backgroundColor: colors.accentTint }]}
+        >
+          <Icon name={secondaryAction.icon} color="accent" />
+        </Touchable>
+      )}
+      <Touchable
+        aria-label={label}
+        onPress={() => onPress()}
+        style={[styles.button, { backgroundColor: colors.accent }]}
+      >
+        <Row style={styles.content}>
+          <Icon name={icon} color="onAccent" />
+          <Text variant="action" color="onAccent">
+            {label}
+          </Text>
+        </Row>
+      </Touchable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fab: {
-    position: 'absolute',
-    padding: SPACING.lg,
-    paddingRight: SPACING.lg + SPACING.xs,
-    borderRadius: RADIUS.dialog,
-    boxShadow: SHADOW.floating,
-  },
+  container: { position: 'absolute', zIndex: 2, pointerEvents: 'box-none' },
+  button: { padding: SPACING.lg, borderRadius: RADIUS.dialog, boxShadow: SHADOW.floating },
+  content: { paddingRight: SPACING.xs },
 });

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { useScrollIntoView } from './FormScrollView';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Caption, Text } from './Text';
 
 export interface FieldProps {
@@ -29,24 +30,50 @@ export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
   );
 }
 
+/**
+ * A text field scrolls into view when it has the focus, which a form gives to its first invalid one.
+ * Other fields leave `isFocused` undefined, and scroll into view when they get an error.
+ */
+export function FieldFrame({
+  isFocused,
+  error,
+  children,
+}: PropsWithChildren<{ isFocused?: boolean; error?: string }>): ReactNode {
+  const scrollIntoView = useScrollIntoView();
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (isFocused ?? error) {
+      scrollIntoView(viewRef);
+    }
+  }, [isFocused, error, scrollIntoView]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.field}>
+      {children}
+      <FieldError error={error} />
+    </View>
+  );
+}
+
 /** Puts a label above a control and its hint or error below it. */
 export function Field({
   label,
   counter,
   hint,
   error,
+  isFocused,
   children,
-}: PropsWithChildren<FieldProps>): ReactNode {
+}: PropsWithChildren<FieldProps & { isFocused?: boolean }>): ReactNode {
   return (
-    <Column style={styles.field}>
+    <FieldFrame isFocused={isFocused} error={error}>
       <Row justify="space-between">
         <Text variant="label">{label}</Text>
         {counter ? <Caption>{counter}</Caption> : null}
       </Row>
       {children}
-      <FieldError error={error} />
       {hint && !error ? <Caption>{hint}</Caption> : null}
-    </Column>
+    </FieldFrame>
   );
 }
 

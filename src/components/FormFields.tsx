@@ -34,7 +34,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Values, Output>): ReactNode {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
   const nextKeyProps: Partial<TextFieldProps> | undefined = nextName && {
@@ -47,7 +47,6 @@ export function FormTextField<Values extends FieldValues, Output>({
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
       error={fieldState.error?.message}
       counter={characterLimit && value ? `${value.length} / ${characterLimit}` : undefined}
       {...nextKeyProps}

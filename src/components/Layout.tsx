@@ -18,8 +18,13 @@ export function Column({
   style,
   ...props
 }: LayoutProps): ReactNode {
-  const layoutStyle = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layoutStyle, isFlexible && styles.flexible, style]} {...props} />;
+  const layoutStyle = { alignItems: align, justifyContent: justify };
+  return (
+    <View
+      style={[layoutStyle, gap && gapStyles[gap], isFlexible && styles.flexible, style]}
+      {...props}
+    />
+  );
 }
 
 export function Row({
@@ -38,6 +43,14 @@ export function Row({
     />
   );
 }
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+});
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/ThemeProvider';
 import { SIZE, SPACING } from '../theme/tokens';
+import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible';
+import { FormScrollView } from './FormScrollView';
 import { Column } from './Layout';
 
 /** Returns the side margins of a screen, including the safe area in landscape. */
@@ -14,22 +16,33 @@ export function useSidePadding(margin: number = SPACING.lg): {
   return { paddingLeft: insets.left + margin, paddingRight: insets.right + margin };
 }
 
+/** A centred column of limited width inside the screen's margins. */
+export function ContentColumn({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={useSidePadding()}>
+      <Column gap="md" style={styles.column}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
 /** Holds a screen's main action at the bottom edge, or above the keyboard. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
-  const sidePadding = useSidePadding();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(
+    useIsKeyboardVisible() ? 0 : insets.bottom + SPACING.xs,
+    SPACING.md,
+  );
   return (
     <View
       style={[
         styles.footer,
-        sidePadding,
         { paddingBottom, backgroundColor: colors.card, borderColor: colors.divider },
       ]}
     >
-      <Column gap="sm" style={styles.column}>
-        {children}
-      </Column>
+      <ContentColumn>{children}</ContentColumn>
     </View>
   );
 }
@@ -39,19 +52,15 @@ export function ScreenContent({
   footer,
   children,
 }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
-  const sidePadding = useSidePadding();
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.lg + (footer ? 0 : insets.bottom);
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, sidePadding, { paddingBottom }]}
-      >
-        <Column gap="md" style={styles.column}>
-          {children}
-        </Column>
-      </ScrollView>
+      <FormScrollView>
+        <View style={[styles.content, { paddingBottom }]}>
+          <ContentColumn>{children}</ContentColumn>
+        </View>
+      </FormScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </>
   );

@@ -24,13 +24,13 @@ function SelectionIndicator({ x, width }: LayoutRectangle): ReactNode {
   return <Animated.View style={[styles.indicator, { backgroundColor: colors.raised }, position]} />;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
-  const [layouts, setLayouts] = useState<Partial<Record<string, LayoutRectangle>>>({});
+  const [layouts, setLayouts] = useState<Partial<Record<string | number, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
 
   return (

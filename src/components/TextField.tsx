@@ -23,23 +23,31 @@ export function PlainInput({ style, ...props }: InputProps): ReactNode {
   );
 }
 
+interface OutlinedInputProps extends InputProps {
+  hasError?: boolean;
+  onFocusChange?(isFocused: boolean): void;
+}
+
 export function OutlinedInput({
   hasError = false,
-  onBlur,
+  onFocusChange,
   style,
   ...props
-}: InputProps & { hasError?: boolean }): ReactNode {
+}: OutlinedInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(hasError, isFocused);
+
+  function changeFocus(value: boolean): void {
+    setIsFocused(value);
+    onFocusChange?.(value);
+  }
+
   return (
     <PlainInput
-      onFocus={() => setIsFocused(true)}
-      onBlur={event => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
-      style={[boxStyle, props.multiline && styles.multiline, style]}
       {...props}
+      onFocus={() => changeFocus(true)}
+      onBlur={() => changeFocus(false)}
+      style={[boxStyle, props.multiline && styles.multiline, style]}
     />
   );
 }
@@ -51,9 +59,15 @@ export function TextField({
   error,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} counter={counter} hint={hint} error={error}>
-      <OutlinedInput aria-label={label} hasError={Boolean(error)} {...inputProps} />
+    <Field label={label} counter={counter} hint={hint} error={error} isFocused={isFocused}>
+      <OutlinedInput
+        aria-label={label}
+        hasError={Boolean(error)}
+        onFocusChange={setIsFocused}
+        {...inputProps}
+      />
     </Field>
   );
 }

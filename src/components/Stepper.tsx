@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { MAX_QUANTITY, quantitySchema } from '../domain/gearForms';
+import { useColors } from '../theme/ThemeProvider';
+import { FONT_FAMILY, RADIUS, SPACING } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { OutlinedInput } from './TextField';
+
+interface StepperProps {
+  label: string;
+  /** The text of the field, which may not be a valid quantity. */
+  value: string;
+  onChange(value: string): void;
+  hasError: boolean;
+  inputRef?: Ref<TextInput>;
+}
+
+/** A quantity field between a minus and a plus button. */
+export function Stepper({ label, value, onChange, hasError, inputRef }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const quantity = quantitySchema.safeParse(value).data ?? 0;
+  return (
+    <Row isFlexible style={[styles.stepper, { backgroundColor: colors.inset }]}>
+      <IconButton
+        icon="minus"
+        label={t('gear.decrease', { name: label })}
+        isDisabled={quantity === 0}
+        onPress={() => onChange(String(quantity - 1))}
+      />
+      <OutlinedInput
+        ref={inputRef}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        hasError={hasError}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        style={styles.input}
+      />
+      <IconButton
+        icon="plus"
+        label={t('gear.increase', { name: label })}
+        isDisabled={quantity === MAX_QUANTITY}
+        onPress={() => onChange(String(quantity + 1))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { gap: 0, borderRadius: RADIUS.field },
+  input: {
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    textAlign: 'center',
+    fontFamily: FONT_FAMILY.semiBold,
+  },
+});
