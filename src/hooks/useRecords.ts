@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getRecord } from '../database/records';
@@ -17,9 +18,20 @@ const RECORDS_KEY = 'records';
 /** The key of the mutations after which reminders are rebuilt. */
 export const REMINDER_MUTATION_KEY = ['affectsReminders'];
 
+/** The type of `Write` once a mutation hook has bound its first parameter. */
+export type Mutation<Write> = Write extends (context: never, ...args: infer Args) => infer Result
+  ? (...args: Args) => Result
+  : never;
+
 interface MutationOptions {
   /** Defaults to true. */
   affectsReminders?: boolean;
+}
+
+/** Cancels first, because invalidation alone would keep the result of a first fetch in progress. */
+export async function refreshQueries(queryClient: QueryClient, keyPrefix: string): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: [keyPrefix] });
+  await queryClient.invalidateQueries({ queryKey: [keyPrefix] });
 }
 
 /** Reads from the database, and again after every mutation. `queryKey` holds each input of `load`. */
@@ -54,7 +66,7 @@ export function useServiceMutation<Args extends unknown[], Result>(
     mutationFn: (args: Args) => mutate(services, ...args),
     onSuccess: () => {
       // Not awaited: a form closes as soon as its transaction has committed.
-      void queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
+      void refreshQueries(queryClient, RECORDS_KEY);
     },
   });
   return (...args) => mutateAsync(args);

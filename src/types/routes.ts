@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DefectFilter } from '../domain/defectFilter';
 import type { ReportRequest } from '../domain/reportModel';
+import type { InspectionKind } from './entities';
 
 /** Routes carry ids, never records: each screen reads the current rows itself. */
 export type RouteParams = {
@@ -12,6 +13,7 @@ export type RouteParams = {
   Disclaimer: undefined;
   CraftList: undefined;
   CraftForm: { craftId?: string };
+  CopyCraft: { craftId: string };
   CraftDetail: { craftId: string };
   DefectForm: { craftId: string; defectId?: string; draftId?: string };
   PhotoViewer: { photoId: string };
@@ -24,6 +26,26 @@ export type RouteParams = {
     includesCompleted?: boolean;
   };
   ReportPreview: ReportRequest;
+  GearMatrix: { vesselKey: string };
+  GearItemForm: { vesselKey: string; gearItemId?: string; craftId?: string };
+  GearEntryForm: { gearItemId: string; craftId: string };
+  GearCount: { vesselKey: string; craftId: string };
+  StarterList: { vesselKey: string };
+  OrderList: { vesselKey: string };
+  NewInspection: { vesselKey: string; craftId?: string; kind?: InspectionKind };
+  EditInspection: { recordId: string };
+  InspectionHistory: { craftId: string };
+  InspectionsDue: { vesselKey: string };
+  Schedules: { vesselKey: string };
+  Checklists: undefined;
+  ChecklistViewer: { checklistId: string };
+  RenameChecklist: { checklistId: string };
+  Settings: undefined;
+  ExpiryWarning: undefined;
+  DefaultVessel: undefined;
+  Departments: undefined;
+  DepartmentForm: { departmentId?: string };
+  About: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<

@@ -1,0 +1,74 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { applyStarterGear } from '../database/craftSetup';
+import { saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
+import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
+import { deleteRecord } from '../database/records';
+import {
+  loadGearEntryFormData,
+  loadGearItemFormData,
+  loadGearMatrix,
+  loadVesselGear,
+  type GearEntryFormData,
+  type GearItemFormData,
+  type VesselGear,
+  type VesselGearMatrix,
+} from '../database/vesselGearQueries';
+import { useRecordQuery, useWriteMutation, type Mutation } from './useRecords';
+import { useToday } from './useToday';
+
+export function useVesselGear(vesselKey: string): UseQueryResult<VesselGear> {
+  return useRecordQuery(['vesselGear', vesselKey], database => loadVesselGear(database, vesselKey));
+}
+
+export function useGearMatrix(vesselKey: string): UseQueryResult<VesselGearMatrix> {
+  const { today } = useToday();
+  return useRecordQuery(['gearMatrix', vesselKey, today], database =>
+    loadGearMatrix(database, vesselKey, today),
+  );
+}
+
+export function useGearItemFormData(
+  vesselKey: string,
+  gearItemId: string | undefined,
+): UseQueryResult<GearItemFormData> {
+  return useRecordQuery(['gearItemForm', vesselKey, gearItemId], database =>
+    loadGearItemFormData(database, vesselKey, gearItemId),
+  );
+}
+
+export function useGearEntryFormData(
+  gearItemId: string,
+  craftId: string,
+): UseQueryResult<GearEntryFormData> {
+  return useRecordQuery(['gearEntryForm', gearItemId, craftId], database =>
+    loadGearEntryFormData(database, gearItemId, craftId),
+  );
+}
+
+export function useAddGearItem(): Mutation<typeof addGearItem> {
+  return useWriteMutation(addGearItem);
+}
+
+export function useUpdateGearItem(): Mutation<typeof updateGearItem> {
+  return useWriteMutation(updateGearItem);
+}
+
+export function useDeleteGearItem(): Mutation<typeof deleteGearItem> {
+  return useWriteMutation(deleteGearItem);
+}
+
+export function useSaveGearEntry(): Mutation<typeof saveGearEntry> {
+  return useWriteMutation(saveGearEntry);
+}
+
+export function useRemoveGearEntry(): (entryId: string) => Promise<void> {
+  return useWriteMutation((context, entryId) => deleteRecord(context, 'gearEntries', entryId));
+}
+
+export function useSaveGearCounts(): Mutation<typeof saveGearCounts> {
+  return useWriteMutation(saveGearCounts, { affectsReminders: false });
+}
+
+export function useApplyStarterGear(): Mutation<typeof applyStarterGear> {
+  return useWriteMutation(applyStarterGear);
+}

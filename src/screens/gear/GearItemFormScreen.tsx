@@ -1,0 +1,160 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ListCard } from '../../components/Card';
+import { EqualColumns } from '../../components/EqualColumns';
+import {
+  FormCraftSelector,
+  FormNumberField,
+  FormSwitchRow,
+  FormTextField,
+} from '../../components/FormFields';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Caption } from '../../components/Text';
+import type { GearItemFormData } from '../../database/vesselGearQueries';
+import {
+  buildEditGearItemSchema,
+  getVesselRequiredQty,
+  newGearItemSchema,
+  type GearItemFormValues,
+  type GearItemInput,
+} from '../../domain/gearForms';
+import type { GearLine } from '../../domain/gearStatus';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import {
+  useAddGearItem,
+  useDeleteGearItem,
+  useGearItemFormData,
+  useUpdateGearItem,
+} from '../../hooks/useGear';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../types/routes';
+import { DeleteButton } from '../shared/DeleteButton';
+import { FormContent } from '../shared/FormContent';
+
+function getInitialValues(
+  lines: GearLine[],
+  craftId: string | undefined,
+  defaultUnit: string,
+): GearItemFormValues {
+  if (lines.length === 0) {
+    return {
+      name: '',
+      unit: defaultUnit,
+      requiredQty: '1',
+      hasExpiry: false,
+      craftIds: craftId ? [craftId] : [],
+    };
+  }
+  const [{ name, unit, hasExpiry }] = lines;
+  return { name, unit, requiredQty: String(getVesselRequiredQty(lines)), hasExpiry, craftIds: [] };
+}
+
+function GearItemForm({
+  data: { craftList, lines, otherItemNames },
+  craftId,
+}: {
+  data: GearItemFormData;
+  craftId?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isNew = lines.length === 0;
+  const form = useSchemaForm(
+    isNew ? newGearItemSchema : buildEditGearItemSchema(otherItemNames),
+    getInitialValues(lines, craftId, t('gear.itemForm.defaultUnit')),
+  );
+  const formScreen = useFormScreen(form.formState.isDirty);
+  const addGearItem = useAddGearItem();
+  const updateGearItem = useUpdateGearItem();
+  const deleteGearItem = useDeleteGearItem();
+  const unequippedCraft = craftList.filter(craft => !lines.some(line => line.craftId === craft.id));
+
+  async function saveItem(input: GearItemInput): Promise<void> {
+    if (isNew) {
+      const count = await addGearItem(input);
+      formScreen.closeScreen(t('gear.itemForm.added', { name: input.name, count }));
+    } else {
+      await updateGearItem(lines, input);
+      formScreen.closeScreen(t('common.saved', { name: input.name }));
+    }
+  }
+
+  async function deleteItem(): Promise<void> {
+    await deleteGearItem(lines);
+    formScreen.closeScreen(t('common.deleted', { name: lines[0].name }));
+  }
+
+  return (
+    <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveItem)}>
+      <Card>
+        <FormTextField
+          form={form}
+          name="name"
+          nextName="requiredQty"
+          label={t('common.name')}
+          placeholder={t('gear.itemForm.namePlaceholder')}
+          autoFocus={isNew}
+        />
+        <EqualColumns>
+          <FormNumberField
+            form={form}
+            name="requiredQty"
+            nextName="unit"
+            label={t('gear.requiredQty')}
+          />
+          <FormTextField
+            form={form}
+            name="unit"
+            label={t('gear.unit')}
+            autoCapitalize="none"
+            returnKeyType="done"
+            selectTextOnFocus
+          />
+        </EqualColumns>
+        {!isNew && <Caption>{t('gear.itemForm.overrideHint')}</Caption>}
+      </Card>
+      <ListCard>
+        <FormSwitchRow
+          form={form}
+          name="hasExpiry"
+          icon="calendar-clock-outline"
+          title={t('gear.itemForm.hasExpiry')}
+          subtitle={t('gear.itemForm.hasExpiryHint')}
+        />
+      </ListCard>
+      {unequippedCraft.length > 0 && (
+        <Card>
+          <FormCraftSelector
+            form={form}
+            name="craftIds"
+            title={t('gear.itemForm.addToCraft')}
+            craftList={unequippedCraft}
+          />
+        </Card>
+      )}
+      {!isNew && (
+        <DeleteButton
+          formScreen={formScreen}
+          question={t('common.deleteQuestion', { name: lines[0].name })}
+          consequence={t('gear.itemForm.deleteBody', { count: lines.length })}
+          onDelete={deleteItem}
+        />
+      )}
+    </FormContent>
+  );
+}
+
+export function GearItemFormScreen({ route }: ScreenProps<'GearItemForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { vesselKey, gearItemId, craftId } = route.params;
+  return (
+    <Screen
+      title={t(gearItemId ? 'gear.itemForm.editTitle' : 'gear.itemForm.newTitle')}
+      backIcon="close"
+    >
+      <QueryView query={useGearItemFormData(vesselKey, gearItemId)}>
+        {data => <GearItemForm data={data} craftId={craftId} />}
+      </QueryView>
+    </Screen>
+  );
+}

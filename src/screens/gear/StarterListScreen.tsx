@@ -1,0 +1,168 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, ListCard } from '../../components/Card';
+import { EqualColumns } from '../../components/EqualColumns';
+import { FormCraftSelector, FormNumberField, type Form } from '../../components/FormFields';
+import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Caption } from '../../components/Text';
+import { CheckboxRow } from '../../components/ToggleRows';
+import type { VesselGear } from '../../database/vesselGearQueries';
+import { planStarterGear, type GearAddition } from '../../domain/gearPlans';
+import {
+  getSelectedCraft,
+  starterFormSchema,
+  type StarterFormValues,
+} from '../../domain/starterForm';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import { useApplyStarterGear, useVesselGear } from '../../hooks/useGear';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { getCraftLabels, joinDetails, summarizeCraftLabels } from '../../i18n/format';
+import type { ScreenProps } from '../../types/routes';
+import { groupBy, listIds, toggleItem } from '../../utils/collections';
+import { FormContent } from '../shared/FormContent';
+
+interface StarterCardProps {
+  form: Form<StarterFormValues, StarterFormValues>;
+  gear: VesselGear;
+}
+
+function CapacityCard({ form, gear }: StarterCardProps): ReactNode {
+  const { t } = useTranslation();
+  const craftIds = useWatch({ control: form.control, name: 'craftIds' });
+  const fields = Array.from(getCraftLabels(gear.craftList), ([craftId, label], index) => ({
+    craftId,
+    label,
+    name: `capacities.${index}.text` as const,
+  })).filter(({ craftId }) => craftIds.includes(craftId));
+
+  return (
+    <Card title={t('gear.starter.capacityTitle')}>
+      <EqualColumns minColumnWidth={120}>
+        {fields.map(({ name, label }, index) => (
+          <FormNumberField
+            key={name}
+            form={form}
+            name={name}
+            nextName={fields.at(index + 1)?.name}
+            label={t('gear.starter.capacity', { craft: label })}
+          />
+        ))}
+      </EqualColumns>
+      <Caption>{t('gear.starter.capacityHint')}</Caption>
+    </Card>
+  );
+}
+
+function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [craftIds, capacities] = useWatch({
+    control: form.control,
+    name: ['craftIds', 'capacities'],
+  });
+  const { field } = useController({ control: form.control, name: 'excludedNames' });
+  const additions = planStarterGear(
+    getSelectedCraft(gear.craftList, { craftIds, capacities }),
+    gear.lines,
+  );
+  const craftLabels = getCraftLabels(gear.craftList);
+
+  /** Returns text such as "4 pcs: LB1 and LB2 · 2 pcs: FRC 1". */
+  function describeAddition({ targets, unit }: GearAddition): string {
+    const targetsByQty = groupBy(targets, target => target.requiredQty);
+    return joinDetails(
+      Array.from(
+        targetsByQty,
+        ([requiredQty, group]) =>
+          `${requiredQty} ${unit}: ${summarizeCraftLabels(group.map(({ craftId }) => craftLabels.get(craftId) ?? ''))}`,
+      ),
+    );
+  }
+
+  if (additions.length === 0) {
+    return (
+      <Notice
+        icon="check-circle-outline"
+        title={t('gear.starter.completeTitle')}
+        body={t('gear.starter.completeBody')}
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {additions.map(addition => (
+        <CheckboxRow
+          key={addition.name}
+          title={addition.name}
+          subtitle={describeAddition(addition)}
+          value={!field.value.includes(addition.name)}
+          onChange={() => field.onChange(toggleItem(field.value, addition.name))}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
+  const { t } = useTranslation();
+  const { craftList, lines } = gear;
+  const form = useSchemaForm(starterFormSchema, {
+    craftIds: listIds(craftList),
+    capacities: craftList.map(({ id, personCapacity }) => ({
+      craftId: id,
+      text: String(personCapacity ?? ''),
+    })),
+    excludedNames: [],
+  });
+  const formScreen = useFormScreen(form.formState.isDirty);
+  const applyStarterGear = useApplyStarterGear();
+
+  async function applyList(values: StarterFormValues): Promise<void> {
+    const selectedCraft = getSelectedCraft(craftList, values);
+    const additions = planStarterGear(selectedCraft, lines).filter(
+      ({ name }) => !values.excludedNames.includes(name),
+    );
+    const count = await applyStarterGear(selectedCraft, additions);
+    formScreen.closeScreen(t('gear.starter.added', { count }));
+  }
+
+  return (
+    <FormContent
+      formScreen={formScreen}
+      submitLabel={t('gear.starter.apply')}
+      onSubmit={form.handleSubmit(applyList)}
+    >
+      <Notice
+        tone="warning"
+        icon="clipboard-alert-outline"
+        title={t('gear.starter.noticeTitle')}
+        body={t('gear.starter.noticeBody')}
+      />
+      <Card>
+        <FormCraftSelector
+          form={form}
+          name="craftIds"
+          title={t('craft.title')}
+          craftList={craftList}
+        />
+      </Card>
+      <CapacityCard form={form} gear={gear} />
+      <SectionHeading title={t('gear.starter.items')} />
+      <ItemsCard form={form} gear={gear} />
+    </FormContent>
+  );
+}
+
+export function StarterListScreen({ route }: ScreenProps<'StarterList'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('gear.starter.title')} backIcon="close">
+      <QueryView query={useVesselGear(route.params.vesselKey)}>
+        {gear => <StarterListForm gear={gear} />}
+      </QueryView>
+    </Screen>
+  );
+}

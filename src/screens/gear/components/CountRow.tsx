@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { FieldError } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Stepper } from '../../../components/Stepper';
+import { Caption, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { formatDate } from '../../../domain/dates';
+import { MAX_QUANTITY, quantitySchema } from '../../../domain/gearForms';
+import type { GearCell } from '../../../domain/gearMatrix';
+import { joinDetails } from '../../../i18n/format';
+import { SPACING } from '../../../theme/tokens';
+import { GEAR_APPEARANCE } from '../gearAppearance';
+import type { GearCounter } from '../useGearCounter';
+
+export function CountRow({
+  cell: { line, status },
+  counter,
+}: {
+  cell: GearCell;
+  counter: GearCounter;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, gearItemId, craftId, name, unit, expiresAt } = line;
+  const text = useStore(counter.store, state => state.textByEntryId[id]) ?? String(line.quantity);
+  const isCounted = useStore(counter.store, state => state.countedIds.has(id));
+  const isInvalid = !quantitySchema.safeParse(text).success;
+  const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
+  const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
+
+  function openEntryForm(): void {
+    // The form can also change the quantity.
+    counter.changeText(id, undefined);
+    navigation.navigate('GearEntryForm', { gearItemId, craftId });
+  }
+
+  return (
+    <Column gap="xs" style={styles.row}>
+      <Row>
+        {isCounted && <Icon name="check-circle" tone="success" />}
+        <Column isFlexible>
+          <Text variant="label">{name}</Text>
+          <Caption>
+            {joinDetails([
+              t('gear.required', { quantity: status.requiredQty, unit }),
+              status.shortQty > 0 && t('gear.statuses.SHORT', { count: status.shortQty }),
+            ])}
+          </Caption>
+        </Column>
+        <Touchable
+          aria-label={t('gear.count.setExpiry', { name })}
+          aria-valuetext={expiryText}
+          onPress={openEntryForm}
+          style={styles.expiry}
+        >
+          {expiresAt || line.hasExpiry ? (
+            <Badge icon="calendar-outline" {...expiryAppearance} label={expiryText} />
+          ) : (
+            <Icon name="calendar-plus-outline" size="sm" color="secondaryText" />
+          )}
+        </Touchable>
+      </Row>
+      <Row>
+        {/* The key stops a recycled row from keeping the focus of another item's field. */}
+        <Stepper
+          key={id}
+          label={name}
+          value={text}
+          hasError={isInvalid}
+          onChange={value => counter.changeText(id, value)}
+        />
+        <Button
+          variant="outlined"
+          icon="check"
+          label={t('gear.full')}
+          accessibleName={t('gear.count.fullItem', { name })}
+          onPress={() => counter.saveCounts([{ id, quantity: status.requiredQty }])}
+        />
+      </Row>
+      {isInvalid && <FieldError error={t('validation.integer', { min: 0, max: MAX_QUANTITY })} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  expiry: { alignItems: 'flex-end' },
+});

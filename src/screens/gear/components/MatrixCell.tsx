@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Caption, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { formatDate } from '../../../domain/dates';
+import type { GearCell } from '../../../domain/gearMatrix';
+import { describeGearStatus } from '../../../i18n/descriptions';
+import { t } from '../../../i18n/i18n';
+import { useColors } from '../../../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../../../theme/tokens';
+import { GEAR_APPEARANCE } from '../gearAppearance';
+
+interface MatrixCellProps {
+  gearItemId: string;
+  itemName: string;
+  craftId: string;
+  craftLabel: string;
+  /** Undefined if the craft does not carry the item. */
+  cell: GearCell | undefined;
+  width: number;
+}
+
+function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellProps): string {
+  if (!cell) {
+    return t('gear.matrix.addToCraft', { item, craft });
+  }
+  const { quantity, expiresAt } = cell.line;
+  return [
+    t('gear.matrix.cell', { item, craft, quantity, requiredQty: cell.status.requiredQty }),
+    expiresAt && t('gear.matrix.expires', { date: formatDate(expiresAt) }),
+    describeGearStatus(cell.status),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function CellContent({ line, status }: GearCell): ReactNode {
+  const colors = useColors();
+  const { tone, icon } = GEAR_APPEARANCE[status.level];
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.content, tone && { backgroundColor: colors.status[tone].background }]}
+    >
+      <Row justify="center" isWrapping style={styles.quantity}>
+        {icon && <Icon name={icon} size="xs" tone={tone} />}
+        <Text variant="label" tone={tone}>{`${line.quantity}/${status.requiredQty}`}</Text>
+      </Row>
+      {line.expiresAt !== null && (
+        <Caption tone={tone}>{formatDate(line.expiresAt, 'shortYear')}</Caption>
+      )}
+      {status.isDateMissing && <Caption tone={tone}>{t('gear.statuses.NO_DATE')}</Caption>}
+      {status.shortQty > 0 && status.level !== 'SHORT' && (
+        <Caption variant="captionStrong" align="center" tone={tone}>
+          {t('gear.statuses.SHORT', { count: status.shortQty })}
+        </Caption>
+      )}
+    </Column>
+  );
+}
+
+export const MatrixCell = memo(function MatrixCell(props: MatrixCellProps): ReactNode {
+  const navigation = useNavigation();
+  const { gearItemId, craftId, cell, width } = props;
+  return (
+    <Touchable
+      aria-label={describeCell(props)}
+      onPress={() => navigation.navigate('GearEntryForm', { gearItemId, craftId })}
+      style={[styles.cell, { width }]}
+    >
+      {cell ? <CellContent {...cell} /> : <Icon name="plus" size="sm" color="secondaryText" />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', padding: SPACING.xs - 1 },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field,
+  },
+  quantity: { gap: 2 },
+});

@@ -1,0 +1,82 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PinnedBelowHeader, ScrollingList } from '../../../components/CollapsingHeader';
+import { InlineEmptyState } from '../../../components/EmptyState';
+import { Column } from '../../../components/Layout';
+import type { VesselGearMatrix } from '../../../database/vesselGearQueries';
+import { SIZE } from '../../../theme/tokens';
+import { useLayoutSize } from '../../../utils/useLayoutSize';
+import { useMatrixColumns } from '../useMatrixColumns';
+import { MatrixControls } from './MatrixControls';
+import { MatrixHeaderRow, MatrixRow } from './MatrixRow';
+
+interface MatrixTableProps {
+  vesselKey: string;
+  /** The craft that takes the first column. */
+  craftId?: string;
+  matrix: VesselGearMatrix;
+}
+
+/** Scrolls both ways under fixed item and craft names, and mounts only the cells near the viewport. */
+export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [isFiltered, setIsFiltered] = useState(false);
+  const [controlsSize, handleControlsLayout] = useLayoutSize();
+  const [overlaySize, handleOverlayLayout] = useLayoutSize();
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
+  const craftList = useMemo(
+    () => [
+      ...matrix.craftList.filter(({ id }) => id === craftId),
+      ...matrix.craftList.filter(({ id }) => id !== craftId),
+    ],
+    [matrix.craftList, craftId],
+  );
+  const layoutProps = { vesselKey, scrollX, columns: useMatrixColumns(craftList, scrollX) };
+  const rows = isFiltered ? matrix.rows.filter(row => row.needsAttention) : matrix.rows;
+
+  return (
+    <Column isFlexible style={{ marginLeft: insets.left, marginRight: insets.right, zIndex: 0 }}>
+      <PinnedBelowHeader collapsibleHeight={controlsSize.height} onLayout={handleOverlayLayout}>
+        <View onLayout={handleControlsLayout}>
+          <MatrixControls
+            vesselKey={vesselKey}
+            craftId={craftId}
+            matrix={matrix}
+            isFiltered={isFiltered}
+            onFilterChange={setIsFiltered}
+          />
+        </View>
+        {rows.length > 0 ? (
+          <MatrixHeaderRow {...layoutProps} />
+        ) : (
+          <InlineEmptyState
+            icon="shield-check-outline"
+            title={t('gear.matrix.allClearTitle')}
+            body={t('gear.matrix.allClearBody')}
+          />
+        )}
+      </PinnedBelowHeader>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        onScroll={handleScroll}
+      >
+        <View style={{ width: layoutProps.columns.totalWidth }}>
+          <ScrollingList
+            data={rows}
+            keyExtractor={row => row.gearItemId}
+            renderItem={({ item }) => <MatrixRow row={item} {...layoutProps} />}
+            header={<View style={{ height: overlaySize.height }} />}
+            contentContainerStyle={{ paddingBottom: insets.bottom + SIZE.fabClearance }}
+          />
+        </View>
+      </Animated.ScrollView>
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Field } from '../../../components/Field';
+import { FormNumberField, type Form } from '../../../components/FormFields';
+import { Row } from '../../../components/Layout';
+import { Stepper } from '../../../components/Stepper';
+import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gearForms';
+import type { GearItem } from '../../../types/entities';
+
+export function QuantityCard({
+  form,
+  item,
+}: {
+  form: Form<GearEntryFormValues, GearEntryInput>;
+  item: GearItem;
+}): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'quantity' });
+  return (
+    <Card title={item.name}>
+      <Field label={t('gear.quantity')} counter={item.unit} error={fieldState.error?.message}>
+        <Row>
+          <Stepper
+            inputRef={ref}
+            label={t('gear.quantity')}
+            value={value}
+            onChange={onChange}
+            hasError={fieldState.invalid}
+          />
+          <Button
+            variant="outlined"
+            label={t('gear.full')}
+            onPress={() => onChange(form.getValues('requiredQty'))}
+          />
+        </Row>
+      </Field>
+      <FormNumberField
+        form={form}
+        name="requiredQty"
+        label={t('gear.requiredQty')}
+        hint={t('gear.entryForm.requiredHint')}
+      />
+    </Card>
+  );
+}
