@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { LinkRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { formatCompactDate } from '../../domain/dates';
+import type { DatedInspection } from '../../domain/dueInspections';
+import type { DueRow } from '../../domain/dueList';
+import { getVesselKey } from '../../domain/vessels';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/format';
+
+function DueDate({ state, dueAt, daysUntilDue }: DatedInspection): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useToday();
+  switch (state) {
+    case 'OVERDUE':
+      return <Badge tone="danger" label={t('common.dayCount', { count: -daysUntilDue })} />;
+    case 'DUE_TODAY':
+      return <Badge tone="warning" label={t('inspections.due.today')} />;
+    case 'UPCOMING':
+      return <Text variant="label">{formatCompactDate(dueAt, today)}</Text>;
+  }
+}
+
+export function DueInspectionRow({
+  craft,
+  inspection,
+  craftLabel,
+}: DueRow & { craftLabel?: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today } = useToday();
+  const { kind } = inspection;
+  const title = joinDetails([craftLabel, t(`inspections.kinds.${kind}`)]);
+
+  function openForm(): void {
+    navigation.navigate('NewInspection', {
+      vesselKey: getVesselKey(craft),
+      craftId: craft.id,
+      kind,
+    });
+  }
+
+  if (inspection.state === 'NO_RECORD') {
+    return (
+      <LinkRow title={title} subtitle={t('inspections.due.startTracking')} onPress={openForm} />
+    );
+  }
+  const { interval, lastInspectedAt } = inspection;
+  const subtitle = joinDetails([
+    t(kind === 'ROUTINE' ? 'inspections.everyDays' : 'inspections.everyMonths', {
+      count: interval,
+    }),
+    lastInspectedAt &&
+      t('inspections.due.lastDate', { date: formatCompactDate(lastInspectedAt, today) }),
+  ]);
+  return (
+    <LinkRow
+      title={title}
+      subtitle={subtitle}
+      trailing={<DueDate {...inspection} />}
+      onPress={openForm}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenContent';
+import { Text } from '../../components/Text';
+import { SwitchRow } from '../../components/ToggleRows';
+import type { CraftOverview } from '../../domain/craftOverview';
+import { useAction } from '../../hooks/useAction';
+import { useVesselOverview } from '../../hooks/useCraft';
+import { useSetSchedulesEnabled } from '../../hooks/useInspections';
+import { SCHEDULE_KINDS, type ScheduleKind } from '../../types/entities';
+import type { ScreenProps } from '../../types/routes';
+import { countWhere } from '../../utils/collections';
+
+const SCHEDULE_ICONS: Record<ScheduleKind, IconName> = {
+  MONTHLY: 'calendar-month-outline',
+  LAUNCH: 'waves',
+  ANNUAL: 'clipboard-search-outline',
+  FIVE_YEARLY: 'hook',
+};
+
+/** The switch is on only when every craft tracks `kind`. */
+function VesselScheduleRow({
+  kind,
+  overviews,
+}: {
+  kind: ScheduleKind;
+  overviews: CraftOverview[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const setSchedulesEnabled = useSetSchedulesEnabled();
+  const { runTask } = useAction();
+  const craftList = overviews.map(({ craft }) => craft);
+  const enabledCount = countWhere(overviews, ({ scheduledInspections }) =>
+    scheduledInspections.some(inspection => inspection.kind === kind),
+  );
+
+  return (
+    <SwitchRow
+      icon={SCHEDULE_ICONS[kind]}
+      title={t(`inspections.kinds.${kind}`)}
+      subtitle={t('inspections.schedules.trackedCount', {
+        enabledCount,
+        craftCount: craftList.length,
+      })}
+      value={enabledCount === craftList.length}
+      onChange={isEnabled => runTask(() => setSchedulesEnabled(craftList, kind, isEnabled))}
+    />
+  );
+}
+
+export function SchedulesScreen({ route }: ScreenProps<'Schedules'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('inspections.schedules.title')}>
+      <QueryView query={useVesselOverview(route.params.vesselKey)}>
+        {overviews => (
+          <ScreenContent>
+            <ListCard>
+              {SCHEDULE_KINDS.map(kind => (
+                <VesselScheduleRow key={kind} kind={kind} overviews={overviews} />
+              ))}
+            </ListCard>
+            <Text color="secondaryText">{t('inspections.schedules.hint')}</Text>
+          </ScreenContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
