@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listChecklists } from '../database/checklistRepository';
+import { updateRecord } from '../database/records';
+import type { NamedChecklist } from '../domain/checklists';
+import { importChecklist } from '../services/checklistImport';
+import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
+import { useRecordQuery, useServiceMutation, useWriteMutation, type Mutation } from './useRecords';
+
+const MUTATION_OPTIONS = { affectsReminders: false };
+
+export function useChecklists(): UseQueryResult<NamedChecklist[]> {
+  return useRecordQuery(['checklists'], listChecklists);
+}
+
+export function useImportChecklist(): Mutation<typeof importChecklist> {
+  return useServiceMutation(importChecklist, MUTATION_OPTIONS);
+}
+
+export function useRenameChecklist(): (checklistId: string, displayName: string) => Promise<void> {
+  return useWriteMutation(
+    (context, checklistId, displayName) =>
+      updateRecord(context, 'checklistDocs', checklistId, { displayName }),
+    MUTATION_OPTIONS,
+  );
+}
+
+export function useDeleteChecklist(): (checklistId: string) => Promise<void> {
+  return useServiceMutation(
+    (services, checklistId) => deleteRecordWithFiles(services, 'checklistDocs', checklistId),
+    MUTATION_OPTIONS,
+  );
+}
