@@ -2,26 +2,27 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { listCraftOverviews } from '../database/craftOverviewQueries';
 import {
   countCraftRecords,
-  createCraft,
   listCraft,
   listVesselCraft,
-  updateCraft,
   type CraftRecordCounts,
 } from '../database/craftRepository';
+import { createCraftWithGear, updateCraftWithGear } from '../database/craftSetup';
+import { listGearLines } from '../database/gearLineQueries';
 import { getRecord } from '../database/records';
 import { listSchedules } from '../database/scheduleRepository';
 import { getSettings } from '../database/settingsRepository';
-import type { CraftInput } from '../domain/craft';
 import { groupByVessel, type CraftOverview, type VesselOverview } from '../domain/craftOverview';
+import type { GearLine } from '../domain/gearStatus';
 import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
 import type { Craft, InspectionSchedule } from '../types/entities';
-import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
+import { useRecordQuery, useServiceMutation, useWriteMutation, type Mutation } from './useRecords';
 import { useToday } from './useToday';
 
 export interface CraftFormData {
   /** The craft that is edited or copied, or null for a blank form. */
   craft: Craft | null;
   schedules: InspectionSchedule[];
+  gearLines: GearLine[];
   recordCounts: CraftRecordCounts | null;
   allCraft: Craft[];
   defaultVessel: string;
@@ -54,18 +55,19 @@ export function useCraftFormData(craftId: string | undefined): UseQueryResult<Cr
   return useRecordQuery(['craftForm', craftId], async database => ({
     craft: craftId ? await getRecord(database, 'craft', craftId) : null,
     schedules: craftId ? await listSchedules(database, [craftId]) : [],
+    gearLines: craftId ? await listGearLines(database, [craftId]) : [],
     recordCounts: craftId ? await countCraftRecords(database, craftId) : null,
     allCraft: await listCraft(database),
     defaultVessel: (await getSettings(database)).defaultVessel,
   }));
 }
 
-export function useCreateCraft(): (input: CraftInput) => Promise<string> {
-  return useWriteMutation(createCraft);
+export function useCreateCraft(): Mutation<typeof createCraftWithGear> {
+  return useWriteMutation(createCraftWithGear);
 }
 
-export function useUpdateCraft(): (craftId: string, input: CraftInput) => Promise<void> {
-  return useWriteMutation(updateCraft);
+export function useUpdateCraft(): Mutation<typeof updateCraftWithGear> {
+  return useWriteMutation(updateCraftWithGear);
 }
 
 export function useDeleteCraft(): (craftId: string) => Promise<void> {

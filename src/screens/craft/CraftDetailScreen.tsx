@@ -16,9 +16,10 @@ import { BannerTheme } from '../../theme/ThemeProvider';
 import type { DefectStatus } from '../../types/entities';
 import type { ScreenProps } from '../../types/routes';
 import { DefectList } from '../defects/components/DefectList';
+import { GearMatrixView } from '../gear/components/GearMatrixView';
 import { CraftBanner } from './components/CraftBanner';
 
-type Tab = DefectStatus;
+type Tab = DefectStatus | 'GEAR';
 
 interface CraftDetailProps {
   overview: CraftOverview;
@@ -44,6 +45,11 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
     <BannerTheme>
       <CraftBanner overview={overview}>
         <Button
+          icon="check"
+          label={t('inspections.done')}
+          onPress={() => navigation.navigate('NewInspection', craftParams)}
+        />
+        <Button
           variant="outlined"
           icon="file-document-outline"
           label={t('reports.generate')}
@@ -59,14 +65,21 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
       segments={[
         { value: 'ACTIVE', label: t('defects.tabs.ACTIVE'), count: activeDefectCount },
         { value: 'COMPLETED', label: t('defects.tabs.COMPLETED') },
+        { value: 'GEAR', label: t('gear.title') },
       ]}
     />
   );
 
   return (
     <CollapsingHeader banner={banner} pinned={tabBar} onCollapsedChange={onCollapsedChange}>
-      <DefectList key={tab} craftList={[craft]} status={tab} filterStore={filterStore} />
-      <Fab label={t('defects.add')} onPress={addDefect} />
+      {tab === 'GEAR' ? (
+        <GearMatrixView {...craftParams} />
+      ) : (
+        <>
+          <DefectList key={tab} craftList={[craft]} status={tab} filterStore={filterStore} />
+          <Fab label={t('defects.add')} onPress={addDefect} />
+        </>
+      )}
     </CollapsingHeader>
   );
 }
@@ -78,6 +91,16 @@ export function CraftDetailScreen({ navigation, route }: ScreenProps<'CraftDetai
   const [isBannerCollapsed, setIsBannerCollapsed] = useState(false);
   const actions = (
     <>
+      <IconButton
+        icon="history"
+        label={t('inspections.history.title')}
+        onPress={() => navigation.navigate('InspectionHistory', { craftId })}
+      />
+      <IconButton
+        icon="content-copy"
+        label={t('craft.copy.action')}
+        onPress={() => navigation.navigate('CopyCraft', { craftId })}
+      />
       <IconButton
         icon="pencil-outline"
         label={t('craft.edit')}

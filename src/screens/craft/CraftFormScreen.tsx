@@ -1,5 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { buildCraftFormSchema, type CraftInput } from '../../domain/craft';
@@ -19,39 +21,74 @@ import { FormContent } from '../shared/FormContent';
 import { CraftIdentityCard } from './components/CraftIdentityCard';
 import { CraftScheduleCards } from './components/CraftScheduleCards';
 import { DeleteCraftButton } from './components/DeleteCraftButton';
-import { getInitialCraftValues } from './craftFormValues';
+import { getCopiedCraftValues, getInitialCraftValues } from './craftFormValues';
+import { useCapacityPrompt } from './useCapacityPrompt';
 
-function CraftForm({ data }: { data: CraftFormData }): ReactNode {
+/** With `isCopy`, `data.craft` is the original and Save creates a new craft. */
+function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { craft, allCraft, recordCounts } = data;
-  const otherCraft = allCraft.filter(({ id }) => id !== craft?.id);
+  const navigation = useNavigation();
+  const shownVesselKey = usePreference('vesselKey');
+  const { allCraft, gearLines, recordCounts } = data;
+  const editedCraft = isCopy ? null : data.craft;
   const form = useSchemaForm(
-    buildCraftFormSchema(otherCraft),
-    getInitialCraftValues(data, usePreference('vesselKey')),
+    buildCraftFormSchema(allCraft.filter(({ id }) => id !== editedCraft?.id)),
+    isCopy ? getCopiedCraftValues(data) : getInitialCraftValues(data, shownVesselKey),
   );
   const formScreen = useFormScreen(form.formState.isDirty);
   const createCraft = useCreateCraft();
   const updateCraft = useUpdateCraft();
+  const promptCapacityChange = useCapacityPrompt(data);
   const showVessel = useShowVessel();
 
   async function saveCraft(input: CraftInput): Promise<void> {
-    await (craft ? updateCraft(craft.id, input) : createCraft(input));
-    showVessel(getVesselKey(input));
-    formScreen.closeScreen(t('common.saved', { name: input.name }));
+    const message = t('common.saved', { name: input.name });
+    if (editedCraft) {
+      await updateCraft(editedCraft.id, input, await promptCapacityChange(input));
+      formScreen.closeScreen(message);
+    } else {
+      await createCraft(input, gearLines);
+      formScreen.closeScreen(message, () => navigation.dispatch(StackActions.popToTop()));
+    }
+    if (!editedCraft || getVesselKey(editedCraft) !== getVesselKey(input)) {
+      showVessel(getVesselKey(input));
+    }
   }
 
   return (
     <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveCraft)}>
+      {isCopy && (
+        <Notice
+          icon="content-copy"
+          title={t('craft.copy.noticeTitle', { name: data.craft?.name })}
+          body={t('craft.copy.noticeBody')}
+        />
+      )}
       <CraftIdentityCard
         form={form}
         vesselNames={listVesselNames(allCraft)}
-        isNew={craft === null}
+        isNew={data.craft === null}
       />
       <CraftScheduleCards form={form} />
-      {craft && recordCounts && (
-        <DeleteCraftButton craft={craft} recordCounts={recordCounts} formScreen={formScreen} />
+      {editedCraft && recordCounts && (
+        <DeleteCraftButton
+          craft={editedCraft}
+          recordCounts={recordCounts}
+          formScreen={formScreen}
+        />
       )}
     </FormContent>
+  );
+}
+
+export function CopyCraftScreen({ route }: ScreenProps<'CopyCraft'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('craft.copy.action')} backIcon="close">
+      <QueryView query={useCraftFormData(route.params.craftId)}>
+        {data => <CraftForm data={data} isCopy />}
+      </QueryView>
+    </Screen>
   );
 }
 

@@ -9,6 +9,7 @@ import { useVesselOverviews } from '../../hooks/useCraft';
 import { usePreference } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
 import { HomeHeader } from './components/HomeHeader';
+import { HomeMenu } from './components/HomeMenu';
 import { VesselCraftList } from './components/VesselCraftList';
 
 /** Home. */
@@ -29,6 +30,7 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
             onPress={() => navigation.navigate('ReportOptions', { vesselKey: vessel.key })}
           />
         )}
+        <HomeMenu />
       </HomeHeader>
       <QueryView query={vesselsQuery}>
         {() =>

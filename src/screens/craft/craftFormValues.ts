@@ -1,5 +1,6 @@
 import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftFormValues } from '../../domain/craft';
 import { DEFAULT_INTERVAL_MONTHS } from '../../domain/dueInspections';
+import { suggestNextName } from '../../domain/names';
 import { getVesselKey } from '../../domain/vessels';
 import type { CraftFormData } from '../../hooks/useCraft';
 import { SCHEDULE_KINDS } from '../../types/entities';
@@ -37,5 +38,18 @@ export function getInitialCraftValues(
         intervalMonths: String(schedule?.intervalMonths ?? DEFAULT_INTERVAL_MONTHS[type][kind]),
       };
     }),
+  };
+}
+
+/** Returns the values of the original craft under the next free name. */
+export function getCopiedCraftValues(data: CraftFormData): CraftFormValues {
+  const values = getInitialCraftValues(data, null);
+  const vesselCraft = data.allCraft.filter(craft => getVesselKey(craft) === getVesselKey(values));
+  return {
+    ...values,
+    name: suggestNextName(
+      values.name,
+      vesselCraft.map(({ name }) => name),
+    ),
   };
 }

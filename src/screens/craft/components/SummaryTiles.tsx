@@ -41,10 +41,22 @@ export function SummaryTiles({
   return (
     <EqualColumns minColumnWidth={88}>
       <Tile
+        count={totals.dueInspectionCount}
+        label={t('home.inspectionsDue')}
+        icon="calendar-clock-outline"
+        onPress={() => navigation.navigate('InspectionsDue', { vesselKey })}
+      />
+      <Tile
         count={totals.activeDefectCount}
         label={t('home.activeDefects')}
         icon="wrench-outline"
         onPress={() => navigation.navigate('AllDefects', { vesselKey })}
+      />
+      <Tile
+        count={totals.gearAttentionCount}
+        label={t('home.gearToCheck')}
+        icon="lifebuoy"
+        onPress={() => navigation.navigate('GearMatrix', { vesselKey })}
       />
     </EqualColumns>
   );

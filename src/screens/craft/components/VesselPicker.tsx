@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DividedRows } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { RadioRow } from '../../../components/ToggleRows';
 import { Touchable } from '../../../components/Touchable';
@@ -47,7 +48,7 @@ export function VesselPicker({ vessels, selectedVessel }: VesselPickerProps): Re
       </Touchable>
       {isOpen && (
         <Dialog title={t('home.chooseVessel')} onCancel={() => setIsOpen(false)}>
-          <Column>
+          <DividedRows>
             {vessels.map(vessel => (
               <RadioRow
                 key={vessel.key}
@@ -58,7 +59,7 @@ export function VesselPicker({ vessels, selectedVessel }: VesselPickerProps): Re
                 onChange={() => selectVessel(vessel.key)}
               />
             ))}
-          </Column>
+          </DividedRows>
         </Dialog>
       )}
     </>

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipGroup } from '../../../components/Chip';
 import { useConfirmation } from '../../../components/ConfirmProvider';
-import { Dialog } from '../../../components/Dialog';
+import { CraftChoiceDialog } from '../../../components/CraftChoiceDialog';
 import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
 import type { DraftOffer } from '../../../database/defectFormQueries';
 import { useAction } from '../../../hooks/useAction';
 import { useDiscardDraft, useDraftOffers } from '../../../hooks/useDefects';
@@ -68,17 +66,13 @@ function DraftNotice({
         ]}
       />
       {isChoosingCraft && (
-        <Dialog
+        <CraftChoiceDialog
           title={t('defects.draft.chooseCraftTitle')}
+          body={t('defects.draft.chooseCraftBody')}
+          craftList={craftList}
+          onChoose={openForm}
           onCancel={() => setIsChoosingCraft(false)}
-        >
-          <Text color="secondaryText">{t('defects.draft.chooseCraftBody')}</Text>
-          <ChipGroup>
-            {Array.from(craftLabels, ([craftId, label]) => (
-              <Chip key={craftId} role="button" label={label} onPress={() => openForm(craftId)} />
-            ))}
-          </ChipGroup>
-        </Dialog>
+        />
       )}
     </>
   );

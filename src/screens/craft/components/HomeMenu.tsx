@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverflowMenu } from '../../../components/OverflowMenu';
+
+export function HomeMenu(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <OverflowMenu
+      label={t('home.menu')}
+      items={[
+        {
+          label: t('checklists.title'),
+          icon: 'clipboard-text-outline',
+          onPress: () => navigation.navigate('Checklists'),
+        },
+        {
+          label: t('settings.title'),
+          icon: 'cog-outline',
+          onPress: () => navigation.navigate('Settings'),
+        },
+      ]}
+    />
+  );
+}
