@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ConfirmProvider } from './src/components/ConfirmProvider';
+import { DialogBackground } from './src/components/Dialog';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ErrorState } from './src/components/ErrorState';
 import { ToastHost } from './src/components/Toast';
@@ -60,9 +61,11 @@ function StartedApp({ services, stores }: StartupResult): ReactNode {
         <TodayProvider>
           <ThemedRoot appearance={appearance}>
             <ErrorBoundary onError={error => services.logger.logError('render', error)}>
-              <ConfirmProvider onConfirm={() => services.haptics.triggerFeedback('warning')}>
-                <AppNavigator />
-              </ConfirmProvider>
+              <DialogBackground>
+                <ConfirmProvider onConfirm={() => services.haptics.triggerFeedback('warning')}>
+                  <AppNavigator />
+                </ConfirmProvider>
+              </DialogBackground>
             </ErrorBoundary>
             <ToastHost />
           </ThemedRoot>

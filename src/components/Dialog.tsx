@@ -1,6 +1,15 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useColors } from '../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
@@ -9,6 +18,8 @@ import { EqualColumns } from './EqualColumns';
 import { Text } from './Text';
 
 const MAX_HEIGHT_RATIO = 0.85;
+
+const OpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 
 interface DialogProps {
   title: string;
@@ -31,8 +42,6 @@ function DialogWindow({
   const colors = useColors();
   const window = useWindowDimensions();
   const width = Math.min(SIZE.dialogMaxWidth, window.width - 2 * SPACING.lg);
-
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
@@ -63,6 +72,14 @@ function DialogWindow({
 
 /** A modal dialog that is open while it is mounted. Text input belongs in a route, not here. */
 export function Dialog(props: PropsWithChildren<DialogProps>): ReactNode {
+  const setOpenCount = use(OpenCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpenCount(count => count + 1);
+    return () => setOpenCount(count => count - 1);
+  }, [setOpenCount]);
+
   return (
     <Portal>
       <DialogWindow {...props} />
@@ -70,7 +87,20 @@ export function Dialog(props: PropsWithChildren<DialogProps>): ReactNode {
   );
 }
 
+/** Hides `children` from screen readers while a dialog inside them is open. */
+export function DialogBackground({ children }: PropsWithChildren): ReactNode {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <OpenCountContext value={setOpenCount}>
+      <View aria-hidden={openCount > 0} collapsable={false} style={styles.background}>
+        {children}
+      </View>
+    </OpenCountContext>
+  );
+}
+
 const styles = StyleSheet.create({
+  background: { flex: 1 },
   window: { alignSelf: 'center', borderRadius: RADIUS.dialog },
   content: { gap: SPACING.lg, padding: SPACING.xl },
 });
