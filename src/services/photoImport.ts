@@ -25,28 +25,38 @@ async function storePhoto(
   });
 }
 
+export interface SkippedPhotoCounts {
+  unreadableCount: number;
+  excessCount: number;
+}
+
 /**
- * Stores the picked files one at a time, deletes them, and returns how many could not be decoded.
+ * Stores up to `maxCount` of the picked files, one at a time, and deletes the picked files.
  * `referencePhoto` must save a row, such as the draft, that refers to the stored file.
  */
-export function importPhotos(
+export async function importPhotos(
   services: AppServices,
   sourcePaths: readonly string[],
+  maxCount: number,
   referencePhoto: (photo: FormPhoto) => Promise<void>,
-): Promise<{ unreadableCount: number }> {
-  return services.storedFileMutex.runExclusive(async () => {
-    let unreadableCount = 0;
-    for (const sourcePath of sourcePaths) {
-      try {
-        await referencePhoto(await storePhoto(services, sourcePath));
-      } catch (error) {
-        if (hasErrorCode(error, 'STORAGE_FULL')) {
-          throw error;
-        }
-        unreadableCount += 1;
+): Promise<SkippedPhotoCounts> {
+  let storedCount = 0;
+  let unreadableCount = 0;
+  for (const sourcePath of sourcePaths) {
+    try {
+      if (storedCount < maxCount) {
+        await services.storedFileMutex.runExclusive(async () =>
+          referencePhoto(await storePhoto(services, sourcePath)),
+        );
+        storedCount += 1;
       }
-      await services.fileSystem.deletePath(sourcePath);
+    } catch (error) {
+      if (hasErrorCode(error, 'STORAGE_FULL')) {
+        throw error;
+      }
+      unreadableCount += 1;
     }
-    return { unreadableCount };
-  });
+    await services.fileSystem.deletePath(sourcePath);
+  }
+  return { unreadableCount, excessCount: sourcePaths.length - storedCount - unreadableCount };
 }

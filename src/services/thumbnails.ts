@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import type { PlatformServices, ResizedImage, ResizeOptions } from '../types/platform';
+import type { AppServices } from './appServices';
 import { getPhotoPath, getThumbnailDirectory } from './directories';
 import { runWithFreeStorage } from './freeStorage';
 
@@ -11,7 +11,7 @@ interface ThumbnailProfile {
   attempts: ResizeOptions[];
 }
 
-export const THUMBNAIL_PROFILES: Record<ThumbnailSize, ThumbnailProfile> = {
+const THUMBNAIL_PROFILES: Record<ThumbnailSize, ThumbnailProfile> = {
   STANDARD: {
     maxSizeBytes: 16_000,
     attempts: [
@@ -33,9 +33,6 @@ export const THUMBNAIL_PROFILES: Record<ThumbnailSize, ThumbnailProfile> = {
     ],
   },
 };
-
-// Decoding one photo at a time limits memory use, and no thumbnail is written twice.
-const encoderMutex = new Mutex();
 
 /** Returns the first attempt within `maxSizeBytes`, or else the last attempt. */
 async function encodeThumbnail(
@@ -59,11 +56,11 @@ async function encodeThumbnail(
  * the cache lacks it. Returns null if the photo file is missing.
  */
 export async function ensureThumbnail(
-  services: PlatformServices,
+  services: AppServices,
   fileName: string,
   size: ThumbnailSize = 'STANDARD',
 ): Promise<string | null> {
-  const { fileSystem, deviceInfo } = services;
+  const { fileSystem, deviceInfo, storedFileMutex } = services;
   const profile = THUMBNAIL_PROFILES[size];
   const photoPath = getPhotoPath(fileSystem, fileName);
   const directory = `${getThumbnailDirectory(fileSystem)}/${fileName}`;
@@ -72,19 +69,19 @@ export async function ensureThumbnail(
   if (await fileSystem.exists(thumbnailPath)) {
     return thumbnailPath;
   }
-  if (!(await fileSystem.exists(photoPath))) {
-    return null;
-  }
-  await encoderMutex.runExclusive(async () => {
-    // Another caller may have written the file while this one waited for the mutex.
-    if (await fileSystem.exists(thumbnailPath)) {
-      return;
+  // The mutex also decodes one photo at a time, which limits memory use.
+  return storedFileMutex.runExclusive(async () => {
+    if (!(await fileSystem.exists(photoPath))) {
+      return null;
     }
-    await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
-      const image = await encodeThumbnail(services, photoPath, profile);
-      await fileSystem.createDirectory(directory);
-      await fileSystem.moveFile(image.path, thumbnailPath);
-    });
+    // Another caller may have written the file while this one waited for the mutex.
+    if (!(await fileSystem.exists(thumbnailPath))) {
+      await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
+        const image = await encodeThumbnail(services, photoPath, profile);
+        await fileSystem.createDirectory(directory);
+        await fileSystem.moveFile(image.path, thumbnailPath);
+      });
+    }
+    return thumbnailPath;
   });
-  return thumbnailPath;
 }

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import type { FormScreen } from '../../hooks/useFormScreen';
 import { useServices } from '../../hooks/useServices';
-import { importPhotos } from '../../services/photoImport';
+import { importPhotos, type SkippedPhotoCounts } from '../../services/photoImport';
 
 type PhotoSource = 'camera' | 'library';
 
@@ -21,7 +21,7 @@ interface AddPhotosState {
   addPhotos(source: PhotoSource): void;
   isPending: boolean;
   error: unknown;
-  skippedCounts: typeof NOTHING_SKIPPED;
+  skippedCounts: SkippedPhotoCounts;
 }
 
 /** Adds picked photos to `form`. It runs as a task of the form, so Save cannot overtake it. */
@@ -47,12 +47,7 @@ export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions)
     const paths = await (source === 'camera'
       ? photoPicker.capturePhoto()
       : photoPicker.pickPhotos(freeCount));
-    const { unreadableCount } = await importPhotos(
-      services,
-      paths.slice(0, freeCount),
-      appendPhoto,
-    );
-    setSkippedCounts({ unreadableCount, excessCount: Math.max(0, paths.length - freeCount) });
+    setSkippedCounts(await importPhotos(services, paths, freeCount, appendPhoto));
   }
 
   function addPhotos(source: PhotoSource): void {

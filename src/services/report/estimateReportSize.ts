@@ -1,6 +1,6 @@
 import { listSectionDefects, listSectionPhotos, type ReportModel } from '../../domain/reportModel';
-import type { PlatformServices } from '../../types/platform';
 import { sumBy } from '../../utils/collections';
+import type { AppServices } from '../appServices';
 import { findReportThumbnail } from './reportThumbnails';
 
 // Fitted to PDFs that Chromium prints. `npm run benchmark` reports the error of the estimate.
@@ -43,7 +43,7 @@ export function getReportOutline({ sections, request }: ReportModel): ReportOutl
 
 /** Measures the thumbnails of the sample photos. The report then finds them in the cache. */
 export async function estimateReportSize(
-  services: PlatformServices,
+  services: AppServices,
   outline: ReportOutline,
 ): Promise<number> {
   let meanPhotoBytes = 0;

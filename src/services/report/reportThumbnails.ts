@@ -1,11 +1,11 @@
 import { hasErrorCode } from '../../domain/errors';
 import type { ReportSwitches } from '../../domain/reportOptions';
-import type { PlatformServices } from '../../types/platform';
+import type { AppServices } from '../appServices';
 import { ensureThumbnail } from '../thumbnails';
 
 /** Returns the thumbnail's path, or null for a missing or damaged photo, which must not fail the report. */
 export async function findReportThumbnail(
-  services: PlatformServices,
+  services: AppServices,
   fileName: string,
   { isSmallestFile }: Pick<ReportSwitches, 'isSmallestFile'>,
 ): Promise<string | null> {

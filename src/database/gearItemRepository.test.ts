@@ -1,0 +1,91 @@
+import { buildCraft } from '../../test/builders';
+import { buildCraftWithFlares } from '../../test/scenarios';
+import { createTestServices, listRows } from '../../test/testServices';
+import { getRequiredQty } from '../domain/gearStatus';
+import { listIds } from '../utils/collections';
+import { addGearItem, deleteGearItem, updateGearItem } from './gearItemRepository';
+import { listGearLines } from './gearLineQueries';
+import { runWrite } from './runWrite';
+
+const FLARES_INPUT = {
+  name: 'Hand flares',
+  unit: 'pcs',
+  requiredQty: 6,
+  hasExpiry: false,
+  craftIds: [],
+};
+
+async function listLines(services, craftList) {
+  const lines = await Promise.all(
+    craftList.map(craft => listGearLines(services.database, [craft.id])),
+  );
+  return lines.flat();
+}
+
+/** Each of two vessels has one craft with hand flares. */
+async function createTwoVessels() {
+  const records = buildCraftWithFlares([{}, {}]);
+  const craft = [records.craft[0], { ...records.craft[1], vesselName: 'MV Borealis' }];
+  const services = await createTestServices({ ...records, craft });
+  return { services, craft, firstVesselLines: await listLines(services, [craft[0]]) };
+}
+
+it('leaves an existing entry alone when its item is added again', async () => {
+  const records = buildCraftWithFlares([{ quantity: 5 }]);
+  const services = await createTestServices(records);
+
+  await runWrite(services, context =>
+    addGearItem(context, { ...FLARES_INPUT, requiredQty: 9, craftIds: listIds(records.craft) }),
+  );
+
+  expect(await listRows(services, 'gearEntries')).toEqual(records.gearEntries);
+});
+
+it('reuses an item by name and stores a different required quantity as an override', async () => {
+  const records = buildCraftWithFlares([{}]);
+  const newCraft = buildCraft({ name: 'LB2' });
+  const services = await createTestServices({ ...records, craft: [...records.craft, newCraft] });
+
+  await runWrite(services, context =>
+    addGearItem(context, {
+      ...FLARES_INPUT,
+      name: 'HAND FLARES',
+      requiredQty: 9,
+      craftIds: [newCraft.id],
+    }),
+  );
+
+  expect(await listLines(services, [newCraft])).toMatchObject([
+    { gearItemId: records.gearItems[0].id, requiredQtyOverride: 9, quantity: 0 },
+  ]);
+});
+
+it('keeps the own figure of a craft when the required quantity is edited', async () => {
+  const records = buildCraftWithFlares([{}, { requiredQtyOverride: 12 }]);
+  const services = await createTestServices(records);
+  const lines = await listLines(services, records.craft);
+
+  await runWrite(services, context =>
+    updateGearItem(context, lines, { ...FLARES_INPUT, requiredQty: 8 }),
+  );
+
+  expect((await listLines(services, records.craft)).map(getRequiredQty)).toEqual([8, 12]);
+});
+
+it('edits the required quantity on the shown vessel only', async () => {
+  const { services, craft, firstVesselLines } = await createTwoVessels();
+
+  await runWrite(services, context =>
+    updateGearItem(context, firstVesselLines, { ...FLARES_INPUT, requiredQty: 8 }),
+  );
+
+  expect((await listLines(services, craft)).map(getRequiredQty)).toEqual([8, 6]);
+});
+
+it('deletes an item from the shown vessel only', async () => {
+  const { services, craft, firstVesselLines } = await createTwoVessels();
+
+  await runWrite(services, context => deleteGearItem(context, firstVesselLines));
+
+  expect(await listLines(services, craft)).toMatchObject([{ craftId: craft[1].id }]);
+});

@@ -1,0 +1,19 @@
+import { buildChecklistDoc } from '../../test/builders';
+import { getUniqueChecklistName, nameChecklists } from './checklists';
+
+it('cuts a long name so that its number fits in 80 characters', () => {
+  expect(getUniqueChecklistName('x'.repeat(90), ['x'.repeat(80)])).toBe(`${'x'.repeat(76)} (2)`);
+});
+
+it('does not cut an emoji in half', () => {
+  expect(getUniqueChecklistName(`${'x'.repeat(79)}🚢`, [])).toBe('x'.repeat(79));
+});
+
+it('numbers the checklist with the greater id when a merge brings two of one name', () => {
+  const checklists = [buildChecklistDoc({ id: 'b' }), buildChecklistDoc({ id: 'a' })];
+
+  expect(nameChecklists(checklists)).toMatchObject([
+    { id: 'a', name: 'Weekly checks' },
+    { id: 'b', name: 'Weekly checks (2)' },
+  ]);
+});

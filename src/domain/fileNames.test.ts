@@ -1,0 +1,11 @@
+import { toFileNameSegment } from './fileNames';
+
+it.each([
+  ['M/V Aurora', 'M-V-Aurora'],
+  ['Nordlys Ærø #2?', 'Nordlys-AEro-2'],
+  ['../São Tomé', 'Sao-Tome'],
+  ['海洋', 'vessel'],
+  ['', 'vessel'],
+])('"%s" becomes "%s"', (vesselName, expectedSegment) => {
+  expect(toFileNameSegment(vesselName)).toBe(expectedSegment);
+});

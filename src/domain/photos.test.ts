@@ -1,0 +1,21 @@
+import { buildPhoto } from '../../test/builders';
+import { listIds } from '../utils/collections';
+import { selectReportPhotos, toggleReportPhoto } from './photos';
+
+const photos = ['a', 'b', 'c'].map(id => buildPhoto({ id }));
+
+it('prints the first two photos by default', () => {
+  expect(listIds(selectReportPhotos(photos))).toEqual(['a', 'b']);
+});
+
+it('replaces the later printed photo with a chosen one', () => {
+  expect(listIds(selectReportPhotos(toggleReportPhoto(photos, 'c')))).toEqual(['a', 'c']);
+});
+
+it('takes a printed photo out', () => {
+  expect(listIds(selectReportPhotos(toggleReportPhoto(photos, 'a')))).toEqual(['b']);
+});
+
+it('prints two photos when a merge has left three chosen', () => {
+  expect(selectReportPhotos(photos.map(photo => ({ ...photo, isInReport: true })))).toHaveLength(2);
+});
