@@ -1,0 +1,117 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { getPhotoDirectory } from '../../src/services/directories';
+import { buildCraft } from '../builders';
+import { createJpeg } from '../files';
+import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';
+import { buildCraftWithDefect } from '../scenarios';
+import { listRows } from '../testServices';
+
+function waitForDraft(services) {
+  return waitFor(async () => expect(await listRows(services, 'defectDrafts')).toHaveLength(1));
+}
+
+async function interruptNewDefect() {
+  const services = await renderApp({ craft: [buildCraft()] });
+  services.photoPicker.queueResult([await createJpeg()]);
+  await pressControls('LB1', 'Add defect');
+  await enterText('Title', 'Rudder stiff');
+  await pressControls('Camera');
+  await findControl('Photo 1');
+  await relaunchApp(services);
+  return services;
+}
+
+async function editNotesWithoutSaving() {
+  const services = await renderApp(buildCraftWithDefect());
+  await pressControls('LB1', 'Release cable stiff');
+  await enterText('Notes', 'Greased');
+  await waitForDraft(services);
+  return services;
+}
+
+it('restores the text after a restart', async () => {
+  await interruptNewDefect();
+
+  await pressControls('Continue');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Rudder stiff');
+});
+
+it('keeps the photo file through a restart', async () => {
+  const services = await interruptNewDefect();
+
+  await pressControls('Continue', 'Save');
+
+  await screen.findByText('Defect saved');
+  const [photo] = await listRows(services, 'photos');
+  expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([photo.fileName]);
+});
+
+it('is written before the camera opens', async () => {
+  const services = await renderApp({ craft: [buildCraft()] });
+  const draftsAtCapture = new Promise(resolve => {
+    services.photoPicker.capturePhoto = async () => {
+      resolve(await listRows(services, 'defectDrafts'));
+      return [];
+    };
+  });
+  await pressControls('LB1', 'Add defect');
+
+  await enterText('Title', 'Rudder stiff');
+  await pressControls('Camera');
+
+  expect(await draftsAtCapture).toHaveLength(1);
+});
+
+it('is deleted by Save', async () => {
+  const services = await interruptNewDefect();
+
+  await pressControls('Continue', 'Save');
+
+  await screen.findByText('Defect saved');
+  expect(await listRows(services, 'defectDrafts')).toEqual([]);
+});
+
+it('deletes its photo file when it is discarded', async () => {
+  const services = await interruptNewDefect();
+
+  await pressControls('Discard', 'Discard');
+
+  await waitFor(() => expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([]));
+});
+
+it('is deleted when the user leaves the form and discards', async () => {
+  const services = await editNotesWithoutSaving();
+
+  await pressControls('Back', 'Discard');
+
+  await findControl('Add defect');
+  expect(await listRows(services, 'defectDrafts')).toEqual([]);
+});
+
+it('keeps a field that changed after the draft was written', async () => {
+  const services = await editNotesWithoutSaving();
+  await services.database.updateTable('defects').set({ workOrderNo: 'WO-7' }).execute();
+  await relaunchApp(services);
+
+  await pressControls('Continue', 'Save');
+
+  await screen.findByText('Defect saved');
+  expect(await listRows(services, 'defects')).toMatchObject([
+    { notes: 'Greased', workOrderNo: 'WO-7' },
+  ]);
+});
+
+it('becomes a new defect on a chosen craft when its defect is gone', async () => {
+  const services = await editNotesWithoutSaving();
+  await services.database.deleteFrom('defects').execute();
+  await relaunchApp(services);
+
+  await pressControls('Continue', 'LB1', 'Save');
+
+  await screen.findByText('Defect saved');
+  expect(await listRows(services, 'defects')).toMatchObject([
+    { title: 'Release cable stiff', notes: 'Greased' },
+  ]);
+});
