@@ -54,7 +54,7 @@ export default defineConfig(
   typescriptEslint.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['test/browser/**'],
+    ignores: ['dev/playwright/**'],
     extends: [reactHooks.configs.flat.recommended],
   },
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },

@@ -24,5 +24,6 @@ export const viteConfig: UserConfig = {
     port: Number(process.env.PORT ?? 5173),
     strictPort: true,
     cors: false,
+    forwardConsole: false,
   },
 };

@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
+import { clock } from '../../src/adapters/clock';
 import type { FileSystem, KeyValueStorage, PlatformServices } from '../../src/types/platform';
-import { systemClock } from '../systemClock';
 import { DateTimePicker } from './DateTimePicker';
 import { DEVICE_CONDITIONS } from './deviceConditions';
 import { PdfView } from './PdfView';
@@ -64,7 +64,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
     shareSheet: { shareFile: downloadFile },
     preferences: createKeyValueStorage(`${fileSystem.dataDirectory}:preferences:`),
     encryptedStorage: createKeyValueStorage(`${fileSystem.dataDirectory}:encrypted:`),
-    clock: systemClock,
+    clock,
     deviceInfo: {
       getAppVersion: () => version,
       getDeviceName: async () => `Preview ${location.port}`,

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { clock } from '../../src/adapters/clock';
 import { openDatabase } from '../../src/database/openDatabase';
 import { addDays } from '../../src/domain/dates';
 import { getLocalDay } from '../../src/domain/localTime';
@@ -7,7 +8,6 @@ import type { ChecklistDoc, Instant, Photo } from '../../src/types/entities';
 import type { FileSystem } from '../../src/types/platform';
 import { groupBy } from '../../src/utils/collections';
 import type { NodeStorage } from '../node/nodeStorage';
-import { systemClock } from '../systemClock';
 import { buildChecklistDoc } from './builders';
 import { renderChecklist, SAMPLE_CHECKLISTS } from './checklists';
 import { buildCruise } from './cruise';
@@ -62,7 +62,7 @@ export async function loadDataset(storage: NodeStorage, datasetName: DatasetName
   if (datasetName === 'empty') {
     return;
   }
-  const { today } = getLocalDay(systemClock);
+  const { today } = getLocalDay(clock);
   const lastWeek = `${addDays(today, -7)}T16:00:00.000Z`;
   const records = datasetName === 'tanker' ? buildTanker(today) : buildCruise(today);
 
@@ -73,7 +73,7 @@ export async function loadDataset(storage: NodeStorage, datasetName: DatasetName
   await insertRecordSet(database, { ...records, checklistDocs });
   await database
     .updateTable('backupState')
-    .set({ lastChangeAt: systemClock.getNow(), lastFullExportAt: lastWeek })
+    .set({ lastChangeAt: clock.getNow(), lastFullExportAt: lastWeek })
     .execute();
   storage.closeSqlConnection();
 }

@@ -1,5 +1,6 @@
 import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { t } from '../i18n/i18n';
 import { LIGHT_COLORS } from '../theme/colors';
 import type { NotificationPermission, ReminderScheduler } from '../types/platform';
 import { REMINDER_CHANNEL_ID } from './reminderChannel';
@@ -18,7 +19,11 @@ export function createReminderScheduler(permission: NotificationPermission): Rem
       if ((await permission.getStatus()) !== 'GRANTED') {
         return;
       }
-      await notifee.createChannel({ id: REMINDER_CHANNEL_ID, name: 'Reminders', sound: 'default' });
+      await notifee.createChannel({
+        id: REMINDER_CHANNEL_ID,
+        name: t('settings.reminders'),
+        sound: 'default',
+      });
       await notifee.createTriggerNotification(
         {
           id,

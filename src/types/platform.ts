@@ -36,6 +36,7 @@ export interface FileSystem {
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory tree. Resolves if `path` does not exist. */
   deletePath(path: string): Promise<void>;
+  /** On iOS, rejects for invalid UTF-8. Android substitutes replacement characters. */
   readFile(path: string, encoding: 'utf8' | 'base64'): Promise<string>;
   /** Returns the first `byteCount` bytes, or all bytes of a shorter file. */
   readFileHeader(path: string, byteCount: number): Promise<number[]>;
@@ -112,7 +113,10 @@ export interface NotificationPermission {
 export interface PhotoPicker {
   /** Rejects with the `AppError` code CAMERA_DENIED or CAMERA_UNAVAILABLE. */
   capturePhoto(): Promise<string[]>;
-  /** `maxCount` is at least 1. Older pickers ignore it and return more files. */
+  /**
+   * `maxCount` is at least 1; older pickers ignore it and return more files. Rejects with the
+   * `AppError` code FILE_UNREADABLE.
+   */
   pickPhotos(maxCount: number): Promise<string[]>;
 }
 

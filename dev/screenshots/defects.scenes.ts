@@ -1,0 +1,59 @@
+import { scene, scrollScreen } from './scene';
+
+scene('defects and photos @main', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Active defects/);
+  await captureScreen('defects-all');
+  await app.pressControls(/Aft hook/);
+  await captureScreen('defect-form');
+  await app.pressControls('Photo 1');
+  await captureScreen('photo-viewer');
+  await app.pressControls('Mark up');
+  await captureScreen('photo-markup');
+});
+
+scene('defect list states', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^LB1/, 'Completed');
+  await captureScreen('defects-completed');
+  await app.enterText('Search defects', 'propeller');
+  await captureScreen('defects-no-match');
+  await app.pressControls('Show all', /^Reflective tape/, 'Delete');
+  await captureScreen('defect-delete');
+  await app.pressControls('Cancel');
+  await captureScreen('defect-form-completed');
+  await page.route('/device/file?*', route => route.abort());
+  await app.pressControls('Photo 1');
+  await captureScreen('photo-missing');
+  await app.pressControls('Delete');
+  await captureScreen('photo-removed');
+});
+
+scene('defect form states', async ({ app, page, captureScreen }) => {
+  await app.openHome('?camera=denied');
+  await app.pressControls(/^LB1/, 'Add defect');
+  await app.enterText('Title', 'hook');
+  await captureScreen('defect-form-new');
+  await app.pressControls('Camera');
+  await captureScreen('photo-camera-denied');
+  await page.goto('/?camera=missing');
+  await app.waitForText('unsaved defect');
+  await captureScreen('home-draft');
+  await app.pressControls('Continue', 'Camera');
+  await captureScreen('photo-camera-unavailable');
+  await app.runWhilePending('resizeImage', '', async () => {
+    await app.chooseFiles('Library', {
+      name: 'a.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from('text'),
+    });
+    await captureScreen('photo-adding');
+  });
+  await captureScreen('photo-unreadable');
+  await app.pressControls('Also on other craft', 'LB2');
+  await scrollScreen(page, 0, 1000);
+  await captureScreen('defect-form-other-craft');
+  await app.failProcedure('executeSql', 'database or disk is full', 'insert');
+  await app.pressControls('Save');
+  await captureScreen('defect-form-storage-full');
+});

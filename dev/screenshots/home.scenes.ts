@@ -1,0 +1,135 @@
+import { scene, scrollScreen } from './scene';
+
+scene('first launch and craft @main', async ({ app, page, captureScreen }) => {
+  await page.goto('/');
+  await app.waitForText('A support tool only');
+  await captureScreen('disclaimer');
+  await app.pressControls('I understand');
+  await captureScreen('home');
+  await app.pressControls(/^LB1/);
+  await captureScreen('craft-detail');
+  await app.pressControls('Edit craft');
+  await captureScreen('craft-form-edit');
+});
+
+scene('craft form states', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^LB1/, 'Copy craft');
+  await captureScreen('craft-form-copy');
+  await app.pressControls('Back', 'Edit craft', 'Delete');
+  await captureScreen('craft-delete');
+  await app.pressControls('Cancel');
+  await app.enterText('Capacity (persons)', '40');
+  await app.pressControls('Back');
+  await captureScreen('craft-form-discard');
+  await app.pressControls('Keep editing', 'Save');
+  await captureScreen('craft-form-capacity');
+  await app.pressControls('Update');
+  await app.waitForText('LB1 saved');
+  await page.reload();
+  await app.pressControls('Add craft', 'Save');
+  await captureScreen('craft-form-invalid');
+  await app.enterText('Name', 'LB1');
+  await app.enterText('Vessel name', 'MV Southern Cross');
+  await app.pressControls('Save', /^MV Southern Cross/);
+  await captureScreen('home-vessel-picker');
+  await app.pressControls('Cancel', 'Menu');
+  await captureScreen('home-menu');
+});
+
+scene('failures and loading', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await app.failProcedure('openSqlConnection', 'disk I/O error');
+  await page.reload();
+  await app.waitForText('Something went wrong');
+  await captureScreen('startup-failure');
+  await app.restoreProcedures();
+  await app.runWhilePending('executeSql', 'gearEntries', async () => {
+    await app.pressControls('Retry');
+    await captureScreen('home-loading');
+  });
+  await app.waitForText('LB1');
+  await app.failProcedure('executeSql', 'disk I/O error', 'photos');
+  await app.pressControls(/^LB1/);
+  await captureScreen('defects-error');
+  await app.restoreProcedures();
+  await app.pressControls('Retry');
+  await app.waitForText('Aft hook pivot pin corroded');
+  await page.evaluate(() =>
+    fetch('/device/executeSql', { method: 'POST', body: '["DELETE FROM defects", []]' }),
+  );
+  await app.pressControls(/^Aft hook/);
+  await captureScreen('record-deleted');
+});
+
+scene.describe('new phone', () => {
+  scene.use({ datasetName: 'empty' });
+
+  scene('empty states', async ({ app, page, captureScreen }) => {
+    await app.openHome();
+    await captureScreen('home-empty');
+    await app.pressControls('Menu', 'Checklists');
+    await captureScreen('checklists-empty');
+    await app.pressControls('Back', 'Menu', 'Backup');
+    await captureScreen('backup-empty');
+    await app.pressControls('Back', 'Add craft');
+    await app.enterText('Name', 'LB1');
+    await app.pressControls('Save');
+    await app.waitForText('LB1 saved');
+    await page.reload();
+    await app.pressControls(/^LB1/);
+    await captureScreen('defects-empty');
+    await app.pressControls('Inspection history');
+    await captureScreen('inspection-history-empty');
+    await app.pressControls('Back', 'Small gear');
+    await captureScreen('gear-matrix-empty');
+    await app.pressControls('Starter list');
+    await app.enterText('LB1 capacity', '32');
+    await captureScreen('gear-starter-list');
+  });
+
+  scene('longest text @main', async ({ app, page, captureScreen }) => {
+    await app.openHome();
+    await app.pressControls('Add craft');
+    await app.enterText('Name', 'Totally enclosed freefall lifeboat number 12, forward davits');
+    await app.enterText(
+      'Vessel name',
+      'MS Grand Duchess of the Northern and Southern Seas Explorer',
+    );
+    await app.pressControls('Save', /^Totally/, 'Add defect');
+    await app.enterText(
+      'Title',
+      'Hydrostatic interlock diaphragm perished and release cable chafed through its outer sheath beside the helmsman’s console',
+    );
+    await app.enterText(
+      'AMOS work order',
+      '26/001234-DRYDOCK-SPECIFICATION-ITEM-0045-REVISION-B-PENDING',
+    );
+    await app.pressControls('Critical', 'Save');
+    await app.waitForText('Defect saved');
+    await page.reload();
+    await app.waitForText('1 critical defect');
+    await captureScreen('long-home');
+    await app.pressControls(/^Totally/);
+    await captureScreen('long-craft-detail');
+    await app.pressControls(/^Hydrostatic/);
+    await captureScreen('long-defect-form');
+    await app.pressControls('Back', 'Back', 'Generate report');
+    await captureScreen('long-report-options');
+  });
+});
+
+scene.describe('26 craft', () => {
+  scene.use({ datasetName: 'cruise' });
+
+  scene('cruise ship', async ({ app, page, captureScreen }) => {
+    await app.openHome();
+    await captureScreen('cruise-home');
+    await app.pressControls(/^Inspections due/, 'Inspection done', 'All port');
+    await captureScreen('cruise-inspection');
+    await app.pressControls('Back', 'Discard', 'Back', /^Gear to check/);
+    await app.waitForText('Bailer');
+    await scrollScreen(page, 440, 600);
+    await captureScreen('cruise-gear-matrix');
+  });
+});

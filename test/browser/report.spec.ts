@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+import { test } from '../../dev/playwright/fixtures';
+import { readPageTexts } from './pdf';
+import { startFirstDefect } from './steps';
+
+test('every page has the notice and its page number', async ({ app }) => {
+  await app.openHome();
+
+  await app.pressControls('Generate report', 'Create PDF');
+  const pageTexts = await readPageTexts(await app.readSharedFile('Share'));
+
+  expect(pageTexts).toEqual(
+    pageTexts.map((_, index) =>
+      expect.stringContaining(`statutoryrules.Page${index + 1}of${pageTexts.length}`),
+    ),
+  );
+});
+
+test.describe('user text', () => {
+  test.use({ datasetName: 'empty' });
+
+  async function printDefect(app, title, notes) {
+    await startFirstDefect(app, title);
+    await app.enterText('Notes', notes);
+    await app.pressControls('Save', 'Generate report', 'Create PDF');
+    return (await readPageTexts(await app.readSharedFile('Share'))).join('');
+  }
+
+  test('markup, Cyrillic and Chinese print as text', async ({ app }) => {
+    expect(await printDefect(app, '<b>Трос</b>救生艇', '')).toContain('<b>Трос</b>救生艇');
+  });
+
+  test('a note of 4,000 characters prints whole across a page break', async ({ app }) => {
+    const notes = 'Ж\n'.repeat(100) + 'Ж'.repeat(3800);
+
+    expect((await printDefect(app, 'Long note', notes)).match(/Ж/g)).toHaveLength(3900);
+  });
+});
