@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
 import { IconButton } from '../../components/IconButton';
@@ -37,7 +38,14 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
           vessel ? (
             <VesselCraftList key={vessel.key} vessel={vessel} />
           ) : (
-            <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')} />
+            <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')}>
+              <Button
+                variant="text"
+                icon="backup-restore"
+                label={t('backup.haveFile')}
+                onPress={() => navigation.navigate('Backup')}
+              />
+            </EmptyState>
           )
         }
       </QueryView>

@@ -16,6 +16,11 @@ export function HomeMenu(): ReactNode {
           onPress: () => navigation.navigate('Checklists'),
         },
         {
+          label: t('backup.title'),
+          icon: 'backup-restore',
+          onPress: () => navigation.navigate('Backup'),
+        },
+        {
           label: t('settings.title'),
           icon: 'cog-outline',
           onPress: () => navigation.navigate('Settings'),

@@ -6,6 +6,7 @@ import type { VesselOverview } from '../../../domain/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
 import { CraftCard } from './CraftCard';
+import { ExportPrompt } from './ExportPrompt';
 import { SideFilter } from './SideFilter';
 import { SummaryTiles } from './SummaryTiles';
 
@@ -27,6 +28,7 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
         <>
           <DraftNotices craftList={craftList} />
           <SummaryTiles vessel={vessel} />
+          <ExportPrompt />
           {sides.length > 1 && (
             <SideFilter
               overviews={overviews}
