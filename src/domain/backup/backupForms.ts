@@ -4,9 +4,7 @@ import { attachMessage, buildRequiredTextSchema } from '../validation';
 
 const MAX_DEVICE_NAME_LENGTH = 60;
 
-export const deviceNameFormSchema = z.object({
-  deviceName: buildRequiredTextSchema(MAX_DEVICE_NAME_LENGTH),
-});
+export const deviceNameSchema = buildRequiredTextSchema(MAX_DEVICE_NAME_LENGTH);
 
 export const restoreFormSchema = z.object({
   confirmation: z

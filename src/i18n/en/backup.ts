@@ -16,9 +16,7 @@ export const backup = {
   },
   deviceName: {
     title: 'Phone name',
-    placeholder: 'For example Port phone',
-    hint: 'Colleagues see this name when they open your backup.',
-    saved: 'Phone name saved',
+    hint: 'Colleagues see this name when they open your backup, for example Port phone.',
   },
   export: {
     heading: 'What to export',
@@ -117,8 +115,6 @@ export const backup = {
     displayName: 'Checklist name',
   },
   values: {
-    ACTIVE: 'Active',
-    COMPLETED: 'Completed',
     blank: 'None',
     yes: 'Yes',
     no: 'No',
@@ -157,6 +153,7 @@ export const backup = {
       joinedRecords: 'Joined records',
       deletedRecords: 'Deleted records',
     },
+    backToReview: 'Return to review',
     showAll: 'Show all {{count}}',
     deletedCraftTitle: 'You deleted {{name}} from this phone',
     deletedCraftBody_zero: 'This backup still has it, with no active defects.',

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { CardList } from '../../components/CardList';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { GroupedList } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenContent';
 import { useMergePreview } from '../../hooks/useBackupImport';
+import { SPACING } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/routes';
 import { listIds } from '../../utils/collections';
 import { PreviewView } from './components/BackupProgressView';
@@ -11,22 +14,21 @@ import { DecisionChips } from './components/DecisionChips';
 import { MergeListRow } from './components/MergeListRow';
 
 /** Shows one list of the merge review in full. */
-export function MergeDetailsScreen({ route }: ScreenProps<'MergeDetails'>): ReactNode {
+export function MergeDetailsScreen({ navigation, route }: ScreenProps<'MergeDetails'>): ReactNode {
   const { t } = useTranslation();
   const { listName } = route.params;
   return (
     <Screen title={t(`backup.merge.listTitles.${listName}`)}>
       <PreviewView query={useMergePreview()}>
         {summary => (
-          <CardList
-            items={[...summary[listName].keys()]}
+          <GroupedList
+            sections={[{ rows: [...summary[listName].keys()] }]}
             getKey={String}
-            renderCard={index => (
-              <Card>
+            renderRow={index => (
+              <View style={styles.row}>
                 <MergeListRow listName={listName} summary={summary} index={index} />
-              </Card>
+              </View>
             )}
-            topSpacing={listName === 'deletedRecords' ? 'lg' : 'xs'}
             header={
               listName === 'deletedRecords' && (
                 <DecisionChips ids={listIds(summary.deletedRecords)} />
@@ -35,6 +37,17 @@ export function MergeDetailsScreen({ route }: ScreenProps<'MergeDetails'>): Reac
           />
         )}
       </PreviewView>
+      <ScreenFooter>
+        <Button
+          variant="outlined"
+          label={t('backup.merge.backToReview')}
+          onPress={navigation.goBack}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+});

@@ -56,7 +56,7 @@ export function formatFieldValue(fieldName: ListedFieldName, value: unknown): st
   }
   switch (fieldName) {
     case 'status':
-      return t(`backup.values.${value as DefectStatus}`);
+      return t(`defects.statuses.${value as DefectStatus}`);
     case 'type':
       return t(`craft.types.${value as CraftType}`);
     case 'side':

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { Column } from '../../../components/Layout';
@@ -29,8 +28,8 @@ export function ExportFooter({ overview, selection, onExport }: ExportFooterProp
     (includesChecklists ? overview.checklistSizeBytes : 0);
 
   return (
-    <EqualColumns>
-      <Column justify="center" style={styles.summary}>
+    <EqualColumns align="center">
+      <Column>
         <Text variant="label">
           {joinDetails([
             t('common.craftCount', { count: craftSizes.length }),
@@ -52,7 +51,3 @@ export function ExportFooter({ overview, selection, onExport }: ExportFooterProp
     </EqualColumns>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexGrow: 1 },
-});
