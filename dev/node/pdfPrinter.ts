@@ -1,4 +1,5 @@
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'node:crypto';
 import { PDF_PAGE_STYLE } from '../../src/constants/pdfPage';
 import type { PdfPrinter } from '../../src/types/platform';
@@ -8,28 +9,30 @@ export interface ChromiumPdfPrinter extends PdfPrinter {
   close(): Promise<void>;
 }
 
-/** Starts Chromium for the first document and reuses it until `close`. */
+async function openPage(): Promise<Page> {
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    // Hinting for the screen spaces letters unevenly in print.
+    args: ['--font-render-hinting=none'],
+  });
+  return browser.newPage();
+}
+
+/** Starts Chromium for the first document, and prints one document at a time, as the adapter does. */
 export function createChromiumPdfPrinter(outputDirectory: string): ChromiumPdfPrinter {
-  let browserPromise: Promise<Browser> | undefined;
+  const mutex = new Mutex();
+  let page: Page | undefined;
   return {
-    async printHtml(html) {
-      browserPromise ??= chromium.launch({
-        executablePath: findChromiumPath(),
-        // Hinting for the screen spaces letters unevenly in print.
-        args: ['--font-render-hinting=none'],
-      });
-      const page = await (await browserPromise).newPage();
-      const path = `${outputDirectory}/${randomUUID()}.pdf`;
-      try {
+    printHtml: html =>
+      mutex.runExclusive(async () => {
+        page ??= await openPage();
+        const path = `${outputDirectory}/${randomUUID()}.pdf`;
         await page.setContent(html + PDF_PAGE_STYLE);
         await page.pdf({ path, preferCSSPageSize: true, printBackground: true });
-      } finally {
-        await page.close();
-      }
-      return path;
-    },
+        return path;
+      }),
     async close() {
-      await (await browserPromise)?.close();
+      await page?.context().browser()?.close();
     },
   };
 }

@@ -2,6 +2,7 @@ import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from 'pdf-lib';
 import { PDF_PAGE } from '../../constants/pdfPage';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
+import { decodeBase64, encodeBase64 } from '../../utils/base64';
 import { runWithFreeStorage } from '../freeStorage';
 import { writeShareableFile } from '../shareableFile';
 
@@ -26,7 +27,7 @@ export async function printDocument(
   );
   const base64 = await fileSystem.readFile(printedPath, 'base64');
   await fileSystem.deletePath(printedPath);
-  const document = await PDFDocument.load(base64, {
+  const document = await PDFDocument.load(decodeBase64(base64), {
     parseSpeed: ParseSpeeds.Fast,
     updateMetadata: false,
   });
@@ -73,7 +74,7 @@ export async function writePdfFile(
   const path = await writeShareableFile(
     services,
     `${baseName}.pdf`,
-    await document.saveAsBase64(),
+    encodeBase64(await document.save()),
     'base64',
   );
   return { path, sizeBytes: await services.fileSystem.getFileSize(path) };
