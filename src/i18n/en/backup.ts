@@ -11,7 +11,7 @@ export const backup = {
   status: {
     title: 'Last full export',
     never: 'None yet',
-    changed: 'Made {{time}} · changes since',
+    changed: 'Made {{time}} · changed since',
     current: 'Made {{time}} · up to date',
   },
   deviceName: {
@@ -39,7 +39,7 @@ export const backup = {
     heading: 'Open a backup file',
     from: 'From {{deviceName}}',
     fromUnnamed: 'From another phone',
-    exportedAt: 'exported {{time}}',
+    exportedAt: 'Exported {{time}}',
     missingPhotos_one: '{{count}} photo is missing from the file',
     missingPhotos_other: '{{count}} photos are missing from the file',
     missingPhotosBody: 'A placeholder is shown until you merge a backup that has the picture.',
@@ -177,7 +177,7 @@ export const backup = {
     localColumn: 'This phone',
     incomingColumn: 'The file',
     comparisonRow: '{{name}}: {{localCount}} on this phone, {{incomingCount}} in the file',
-    settingsHint: 'Departments and reminder settings also come from the file.',
+    settingsHint: 'Departments and settings come from the file too.',
     checklistsKept: 'The checklists on this phone are kept.',
     partialTitle: 'This backup holds only some craft',
     lostCraftTitle: 'Some of your craft are not in this backup',

@@ -67,9 +67,10 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
           />
         </ListCard>
       )}
+      {/* Above the counts, which grow with each answer and would move the next question. */}
+      <DeletedCraftCards summary={preview} />
       <MergeCountsCard preview={preview} />
       <MergeListCard listName="replacedValues" summary={preview} />
-      <DeletedCraftCards summary={preview} />
       <MergeListCard listName="deletedRecords" summary={preview} />
       <MergeListCard listName="joinedRecords" summary={preview} />
       <MissingFileNotices />

@@ -14,6 +14,11 @@ export function BackupSourceCard(): ReactNode {
   const { data, archiveSizeBytes } = useStagedBackup();
   const { deviceName, exportedAt, records } = data;
   const time = formatInstant(exportedAt, useToday());
+  const vesselNames = formatList(listVesselNames(records.craft));
+  const fileDetails = joinDetails([
+    t('backup.import.exportedAt', { time }),
+    formatFileSize(archiveSizeBytes),
+  ]);
   return (
     <ListCard>
       <ListRow
@@ -21,11 +26,7 @@ export function BackupSourceCard(): ReactNode {
         title={
           deviceName ? t('backup.import.from', { deviceName }) : t('backup.import.fromUnnamed')
         }
-        subtitle={joinDetails([
-          formatList(listVesselNames(records.craft)),
-          t('backup.import.exportedAt', { time }),
-          formatFileSize(archiveSizeBytes),
-        ])}
+        subtitle={vesselNames ? `${vesselNames}\n${fileDetails}` : fileDetails}
       />
     </ListCard>
   );
