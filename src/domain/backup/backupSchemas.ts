@@ -6,6 +6,7 @@ import {
   INSPECTION_KINDS,
   RECORD_TABLE_NAMES,
   SCHEDULE_KINDS,
+  type Instant,
   type RecordTableName,
   type RecordTables,
 } from '../../types/entities';
@@ -20,6 +21,8 @@ const MAX_INTERVAL_DAYS = 36_600;
 const MAX_INTERVAL_MONTHS = 1_200;
 const SUPPORTED_YEAR_PATTERN = /^[1-8]/;
 
+const NORMALIZED_INSTANT_PATTERN = z.regexes.datetime({ precision: 3 });
+
 /** Accepts null and an absent key, and gives `fallback` for both. */
 function addFallback<Value>(schema: z.ZodType<Value>, fallback: NoInfer<Value>): z.ZodType<Value> {
   return schema.nullish().transform(value => value ?? fallback);
@@ -31,8 +34,21 @@ function allowNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
 }
 
 /** Instants are compared as strings, so each must have the form that `toISOString` prints. */
-function normalizeInstant(text: string): string {
-  return text.length === EPOCH.length && text.endsWith('Z') ? text : new Date(text).toISOString();
+function isNormalizedInstant(value: unknown): boolean {
+  return (
+    typeof value === 'string' &&
+    NORMALIZED_INSTANT_PATTERN.test(value) &&
+    SUPPORTED_YEAR_PATTERN.test(value)
+  );
+}
+
+function hasNormalizedInstants(value: unknown): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    !Array.isArray(value) &&
+    Object.values(value).every(isNormalizedInstant)
+  );
 }
 
 const id = z.string().regex(/^[\w.:-]{1,100}$/);
@@ -44,16 +60,25 @@ const flag = addFallback(z.boolean(), false);
 const count = z.int32().min(0);
 const positiveCount = z.int32().min(1);
 const date = z.string().refine(isCalendarDate);
-const instant = z.iso
-  .datetime({ offset: true })
-  .regex(SUPPORTED_YEAR_PATTERN)
-  .transform(normalizeInstant);
+// Half of all values are instants. The first alternatives accept an export of this app without
+// converting or copying them, which is several times faster.
+const instant = z.union([
+  z.custom<Instant>(isNormalizedInstant),
+  z.iso
+    .datetime({ offset: true })
+    .regex(SUPPORTED_YEAR_PATTERN)
+    .transform(value => new Date(value).toISOString()),
+]);
+const stamps = z.union([
+  z.custom<Record<string, Instant>>(hasNormalizedInstants),
+  z.record(z.string(), instant),
+]);
 const fileName = name.refine(value => !/[/\\]|^\.\.?$/.test(value));
 
 const stampedRow = z.object({
   id,
   updatedAt: addFallback(instant, EPOCH),
-  fieldUpdatedAt: addFallback(z.record(z.string(), instant), {}),
+  fieldUpdatedAt: addFallback(stamps, {}),
 });
 const aliasedRow = stampedRow.extend({ aliasIds: addFallback(z.array(id), []) });
 

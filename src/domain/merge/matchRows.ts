@@ -21,13 +21,6 @@ export function listSourceRows<Row>({ localRows, incomingRows }: RowGroup<Row>):
   return localRows.concat(incomingRows);
 }
 
-function combineGroups<Row>(group: RowGroup<Row>, otherGroup: RowGroup<Row>): RowGroup<Row> {
-  return {
-    localRows: group.localRows.concat(otherGroup.localRows),
-    incomingRows: group.incomingRows.concat(otherGroup.incomingRows),
-  };
-}
-
 /** Groups the rows that share an id or an alias, directly or through another row. */
 function groupByIds<Row extends StampedRecord>(
   localRows: readonly Row[],
@@ -35,10 +28,21 @@ function groupByIds<Row extends StampedRecord>(
 ): RowGroup<Row>[] {
   const groupsById = new Map<string, RowGroup<Row>>();
 
-  function addRow(row: Row, ownGroup: RowGroup<Row>): void {
-    const relatedGroups = new Set(listRowIds(row).flatMap(id => groupsById.get(id) ?? []));
-    const group = [...relatedGroups, ownGroup].reduce(combineGroups);
-    for (const id of listSourceRows(group).flatMap(listRowIds)) {
+  /** Moves the rows of `otherGroup` into `group`. */
+  function combineGroups(group: RowGroup<Row>, otherGroup: RowGroup<Row>): void {
+    group.localRows.unshift(...otherGroup.localRows);
+    group.incomingRows.unshift(...otherGroup.incomingRows);
+    for (const row of listSourceRows(otherGroup)) {
+      listRowIds(row).forEach(id => groupsById.set(id, group));
+    }
+  }
+
+  function addRow(row: Row, group: RowGroup<Row>): void {
+    for (const id of listRowIds(row)) {
+      const relatedGroup = groupsById.get(id);
+      if (relatedGroup && relatedGroup !== group) {
+        combineGroups(group, relatedGroup);
+      }
       groupsById.set(id, group);
     }
   }

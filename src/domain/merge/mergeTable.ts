@@ -11,7 +11,7 @@ export interface MergeInput {
   undeletedIds: ReadonlySet<string>;
 }
 
-export interface MergedTable<Row> {
+interface MergedTable<Row> {
   /** One match for each row of the result. */
   matches: RowMatch<Row>[];
   /** The incoming records that were deleted on this phone, whether brought back or not. */

@@ -1,5 +1,5 @@
 import type { RecordSet, RecordTableName, RecordTables } from '../../types/entities';
-import { getRequiredValue, indexById } from '../../utils/collections';
+import { getRequiredValue, groupBy, indexById } from '../../utils/collections';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { mapTables } from '../backup/recordSets';
 import type { RecordLabel } from './recordLabels';
@@ -78,7 +78,25 @@ function createValueReader(
   };
 }
 
-/** Lists the local values that the merge overwrites. Filling a blank field replaces nothing. */
+/** Filling a blank field replaces nothing. */
+function compareValues(
+  record: RecordLabel,
+  oldValues: ListedValues,
+  newValues: ListedValues,
+): ReplacedValue[] {
+  const replacedValues: ReplacedValue[] = [];
+  for (const fieldName of Object.keys(oldValues) as ListedFieldName[]) {
+    const oldValue = oldValues[fieldName];
+    const newValue = newValues[fieldName];
+    const isCandidate = oldValue !== newValue && LISTED_FIELD_NAMES.includes(fieldName);
+    if (isCandidate && !isDeepEqual(oldValue, newValue) && !isBlankValue(oldValue)) {
+      replacedValues.push({ record, fieldName, oldValue, newValue });
+    }
+  }
+  return replacedValues;
+}
+
+/** Lists the local values that the merge overwrites. */
 export function listReplacedValues(
   updatedRecords: readonly UpdatedRecord[],
   localRecords: RecordSet,
@@ -86,23 +104,15 @@ export function listReplacedValues(
 ): ReplacedValue[] {
   const readOldValues = createValueReader(localRecords);
   const readNewValues = createValueReader(mergedRecords);
-  const comparisons = updatedRecords.flatMap(({ record, localIds }) =>
-    localIds.map(localId => ({
-      record,
-      oldValues: readOldValues(record.tableName, localId),
-      newValues: readNewValues(record.tableName, record.id),
-    })),
+  const replacedValues = updatedRecords.flatMap(({ record, localIds }) =>
+    localIds.flatMap(localId =>
+      compareValues(
+        record,
+        readOldValues(record.tableName, localId),
+        readNewValues(record.tableName, record.id),
+      ),
+    ),
   );
-
-  const replacedValues: ReplacedValue[] = [];
-  for (const fieldName of LISTED_FIELD_NAMES) {
-    for (const { record, oldValues, newValues } of comparisons) {
-      const oldValue = oldValues[fieldName];
-      const newValue = newValues[fieldName];
-      if (!isDeepEqual(oldValue, newValue) && !isBlankValue(oldValue)) {
-        replacedValues.push({ record, fieldName, oldValue, newValue });
-      }
-    }
-  }
-  return replacedValues;
+  const valuesByFieldName = groupBy(replacedValues, value => value.fieldName);
+  return LISTED_FIELD_NAMES.flatMap(fieldName => valuesByFieldName.get(fieldName) ?? []);
 }

@@ -15,7 +15,7 @@ import type { MergedTables, MergeInput } from './mergeTable';
 import { createRecordLabeler, type GetRecordLabel, type RecordLabel } from './recordLabels';
 import { listReplacedValues, type ReplacedValue, type UpdatedRecord } from './replacedValues';
 
-export interface TableCounts {
+interface TableCounts {
   tableName: RecordTableName;
   newCount: number;
   updatedCount: number;
@@ -28,7 +28,7 @@ interface UnitConflict {
   otherUnit: string;
 }
 
-export interface DeletedCraft {
+interface DeletedCraft {
   craft: Craft;
   activeDefectCount: number;
 }

@@ -13,7 +13,7 @@ import type { AppServices } from '../appServices';
 import { getStoredFileSizes } from './storedFiles';
 
 // Typical sizes inside an archive.
-const COMPRESSED_ROW_BYTES = 70;
+const COMPRESSED_ROW_BYTES = 90;
 const ENTRY_HEADER_BYTES = 180;
 
 /** What one craft adds to an export. */

@@ -11,7 +11,7 @@ const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklis
 /** Names that need no escaping in a path, a URI or HTML. */
 const SAFE_FILE_NAME_PATTERN = /^\w[\w.-]{0,120}$/;
 
-export interface FileCopy {
+interface FileCopy {
   stagedPath: string;
   targetPath: string;
   sizeBytes: number;
