@@ -26,7 +26,7 @@ export interface CruiseOptions {
 }
 
 /** Returns a seeded generator of integers from 0 up to, but not including, `limit`. */
-function createRandomGenerator(seed: number): (limit: number) => number {
+export function createRandomGenerator(seed: number): (limit: number) => number {
   let state = seed;
   return limit => {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;

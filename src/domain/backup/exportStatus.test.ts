@@ -1,0 +1,24 @@
+import { isExportOverdue } from './exportStatus';
+
+const LOCAL_DAY = { today: '2027-03-20', timeZone: 'UTC' };
+
+function getInstant(dayOfMonth) {
+  return dayOfMonth && new Date(Date.UTC(2027, 2, dayOfMonth, 12)).toISOString();
+}
+
+it.each([
+  ['a change after an export of 15 days ago', { firstDay: 1, exportDay: 5, changeDay: 6 }, true],
+  ['a change after an export of 14 days ago', { firstDay: 1, exportDay: 6, changeDay: 7 }, false],
+  ['no change after an old export', { firstDay: 1, exportDay: 3, changeDay: 2 }, false],
+  ['no export of a record of 15 days ago', { firstDay: 5, exportDay: null, changeDay: 5 }, true],
+  ['no export of a record of 14 days ago', { firstDay: 6, exportDay: null, changeDay: 6 }, false],
+  ['no records', { firstDay: null, exportDay: null, changeDay: null }, false],
+])('judges %s', (_description, { firstDay, exportDay, changeDay }, isOverdue) => {
+  const status = {
+    firstRecordAt: getInstant(firstDay),
+    lastFullExportAt: getInstant(exportDay),
+    lastChangeAt: getInstant(changeDay),
+  };
+
+  expect(isExportOverdue(status, LOCAL_DAY)).toBe(isOverdue);
+});

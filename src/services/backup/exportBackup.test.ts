@@ -1,0 +1,140 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { createZip, readDocument, readZip } from '../../../test/backup/archives';
+import { exportArchive, listTemporaryFiles, restoreArchive } from '../../../test/backup/devices';
+import { buildFullRecords } from '../../../test/backup/vessel';
+import { buildCraft } from '../../../test/builders';
+import { createTestServices, listRows, NOW } from '../../../test/testServices';
+import { getBackupState } from '../../database/backupStateRepository';
+import { MAX_DATA_SIZE_BYTES } from '../../domain/backup/backupFormat';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { getPhotoPath } from '../directories';
+
+const PORT_RECORDS = buildFullRecords();
+const starboardCraft = buildCraft({ name: 'LB2', side: 'STBD' });
+const RECORDS = { ...PORT_RECORDS, craft: [...PORT_RECORDS.craft, starboardCraft] };
+const PHOTO_ENTRY = `photos/${RECORDS.photos[0].fileName}`;
+const CHECKLIST_ENTRY = `checklists/${RECORDS.checklistDocs[0].fileName}`;
+
+function listEntryNames(archive) {
+  return Object.keys(readZip(archive)).sort();
+}
+
+it.each([
+  ['everything by default', {}, [CHECKLIST_ENTRY, 'data.json', PHOTO_ENTRY]],
+  ['no PDF without checklists', { includesChecklists: false }, ['data.json', PHOTO_ENTRY]],
+  ['no photo of other craft', { craftIds: [starboardCraft.id] }, [CHECKLIST_ENTRY, 'data.json']],
+])('packs %s', async (_description, options, expectedNames) => {
+  const services = await createTestServices(RECORDS);
+
+  const archive = await exportArchive(services, options);
+
+  expect(listEntryNames(archive)).toEqual(expectedNames);
+});
+
+it.each([
+  ['M/V Aurora', 'lbreport-M-V-Aurora-20270310-2000.zip'],
+  ['', 'lbreport-vessel-20270310-2000.zip'],
+  ['海洋之星', 'lbreport-vessel-20270310-2000.zip'],
+])('names the file after the vessel "%s" and the local time', async (vesselName, expectedName) => {
+  const craft = [buildCraft({ vesselName })];
+  const services = await createTestServices({ craft, timeZone: 'Asia/Singapore' });
+
+  await exportArchive(services);
+
+  expect(basename(services.shareSheet.sharedFiles[0].path)).toBe(expectedName);
+});
+
+it('marks an export of chosen craft as partial and leaves out the others’ records', async () => {
+  const services = await createTestServices(RECORDS);
+
+  const archive = await exportArchive(services, { craftIds: [starboardCraft.id] });
+
+  expect(readDocument(archive)).toMatchObject({
+    isPartial: true,
+    craft: [starboardCraft],
+    defects: [],
+    photos: [],
+    gearItems: [],
+    gearEntries: [],
+    inspectionRecords: [],
+    inspectionSchedules: [],
+  });
+});
+
+it('writes a partial export that can be imported', async () => {
+  const source = await createTestServices(RECORDS);
+  const target = await createTestServices();
+
+  await restoreArchive(target, await exportArchive(source, { craftIds: [RECORDS.craft[0].id] }));
+
+  expect(await listRows(target, 'gearEntries')).toEqual(RECORDS.gearEntries);
+});
+
+it.each([
+  ['records a full export', null, NOW],
+  ['records an export in which every craft was chosen', RECORDS.craft.map(({ id }) => id), NOW],
+  ['does not record a partial export', [starboardCraft.id], null],
+])('%s', async (_description, craftIds, lastFullExportAt) => {
+  const services = await createTestServices(RECORDS);
+
+  await exportArchive(services, { craftIds });
+
+  expect(await getBackupState(services.database)).toMatchObject({ lastFullExportAt });
+});
+
+it('exports the row of a photo whose file is missing', async () => {
+  const services = await createTestServices(RECORDS);
+  rmSync(getPhotoPath(services.fileSystem, RECORDS.photos[0].fileName));
+
+  const archive = await exportArchive(services);
+
+  expect(readDocument(archive).photos).toEqual(RECORDS.photos);
+});
+
+it('keeps the archive and deletes the staging copy', async () => {
+  const services = await createTestServices(RECORDS);
+
+  await exportArchive(services);
+
+  expect(listTemporaryFiles(services)).toEqual([expect.stringMatching(/\.zip$/)]);
+});
+
+it('reads no file into JavaScript', async () => {
+  const services = await createTestServices(RECORDS);
+  const readFile = jest.spyOn(services.fileSystem, 'readFile');
+
+  await exportArchive(services);
+
+  expect(readFile).not.toHaveBeenCalled();
+});
+
+it('discards an incomplete archive instead of sharing it', async () => {
+  const services = await createTestServices(RECORDS);
+  services.archiver.createArchive = async (_sourceDirectory, archivePath) =>
+    writeFileSync(archivePath, createZip({ 'data.json': '{' }));
+
+  await expect(exportArchive(services)).rejects.toMatchObject({ code: 'EXPORT_FAILED' });
+
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+  expect(listTemporaryFiles(services)).toEqual([]);
+});
+
+it('reports full storage unless both the staging copy and the archive fit', async () => {
+  const services = await createTestServices(RECORDS);
+  const megabyte = 1024 * 1024;
+  const photoPath = getPhotoPath(services.fileSystem, RECORDS.photos[0].fileName);
+  writeFileSync(photoPath, Buffer.alloc(2 * megabyte));
+  services.deviceInfo.getFreeStorageBytes.mockResolvedValue(8 * megabyte);
+
+  await expect(exportArchive(services)).rejects.toMatchObject({ code: 'STORAGE_FULL' });
+});
+
+it('refuses to write a data.json that an import would refuse as too large', async () => {
+  const services = await createTestServices(RECORDS);
+  jest.spyOn(services.fileSystem, 'getFileSize').mockResolvedValue(MAX_DATA_SIZE_BYTES + 1);
+
+  const { hint } = await exportArchive(services).catch(getErrorMessage);
+
+  expect(hint).toContain('Export fewer craft at a time');
+});

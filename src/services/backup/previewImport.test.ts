@@ -1,0 +1,105 @@
+import { buildArchive } from '../../../test/backup/archives';
+import {
+  addRecord,
+  createDevicePair,
+  editRecord,
+  mergeArchive,
+  mergeDevice,
+} from '../../../test/backup/devices';
+import { buildFullRecords } from '../../../test/backup/vessel';
+import { buildCraft, buildDefect, buildGearItem, DEPARTMENT_IDS } from '../../../test/builders';
+import { createTestServices } from '../../../test/testServices';
+
+const RECORDS = buildFullRecords();
+const [craft] = RECORDS.craft;
+const [defect] = RECORDS.defects;
+const [gearEntry] = RECORDS.gearEntries;
+
+it('counts new and updated rows by table', async () => {
+  const [port, starboard] = await createDevicePair(RECORDS);
+  await addRecord(starboard, 'defects', buildDefect({ craftId: craft.id }));
+  await editRecord(starboard, 'defects', defect.id, { notes: 'Greased' });
+
+  const { counts } = await mergeDevice({ from: starboard, into: port });
+
+  expect(counts).toEqual([{ tableName: 'defects', newCount: 1, updatedCount: 1 }]);
+});
+
+it('finds no change in a phone’s own export', async () => {
+  const port = await createTestServices(RECORDS);
+
+  const { hasChanges } = await mergeDevice({ from: port, into: port });
+
+  expect(hasChanges).toBe(false);
+});
+
+it('counts a recount of the same quantity as an update', async () => {
+  const [port, starboard] = await createDevicePair(RECORDS);
+  await editRecord(starboard, 'gearEntries', gearEntry.id, {}, ['quantity']);
+
+  const { counts } = await mergeDevice({ from: starboard, into: port });
+
+  expect(counts).toEqual([{ tableName: 'gearEntries', newCount: 0, updatedCount: 1 }]);
+});
+
+it('lists replaced values with status and notes first', async () => {
+  const [port, starboard] = await createDevicePair(RECORDS);
+  await editRecord(starboard, 'craft', craft.id, { name: 'Boat 1' });
+  await editRecord(starboard, 'defects', defect.id, {
+    departmentId: DEPARTMENT_IDS.Deck,
+    notes: 'Greased',
+    status: 'ACTIVE',
+    completedAt: null,
+  });
+
+  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+
+  expect(replacedValues).toMatchObject([
+    { fieldName: 'status', oldValue: 'COMPLETED', newValue: 'ACTIVE' },
+    { fieldName: 'notes', oldValue: defect.notes, newValue: 'Greased' },
+    { fieldName: 'departmentId', oldValue: 'Electrical', newValue: 'Deck' },
+    { fieldName: 'name', oldValue: 'LB1', newValue: 'Boat 1' },
+  ]);
+});
+
+it('does not list a filled blank as a replaced value', async () => {
+  const [port, starboard] = await createDevicePair({ craft: [{ ...craft, personCapacity: null }] });
+  await editRecord(starboard, 'craft', craft.id, { personCapacity: 32 });
+
+  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+
+  expect(replacedValues).toEqual([]);
+});
+
+it('flags joined gear items with different units', async () => {
+  const port = await createTestServices({
+    gearItems: [buildGearItem({ name: 'Water', unit: 'l' })],
+  });
+  const archive = buildArchive({ gearItems: [buildGearItem({ name: 'Water', unit: 'sachets' })] });
+
+  const { unitConflicts } = await mergeArchive(port, archive);
+
+  expect(unitConflicts).toEqual([{ itemName: 'Water', keptUnit: 'sachets', otherUnit: 'l' }]);
+});
+
+it.each([
+  ['mv  aurora', []],
+  ['MV Borealis', ['MV Borealis']],
+])('compares the vessel "%s" with this phone’s', async (vesselName, expectedNames) => {
+  const port = await createTestServices({ craft: [craft] });
+
+  const preview = await mergeArchive(port, buildArchive({ craft: [buildCraft({ vesselName })] }));
+
+  expect(preview.otherVesselNames).toEqual(expectedNames);
+});
+
+it.each([
+  ['2027-03-11T12:00:00.000Z', false],
+  ['2027-03-11T12:01:00.000Z', true],
+])('gives a file exported at %s isDatedAhead=%s', async (exportedAt, expectedFlag) => {
+  const port = await createTestServices({ now: '2027-03-10T12:00:00.000Z' });
+
+  const { isDatedAhead } = await mergeArchive(port, buildArchive({ exportedAt }));
+
+  expect(isDatedAhead).toBe(expectedFlag);
+});

@@ -1,0 +1,122 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { readDeviceData } from '../../src/database/backupRecords';
+import { createRecords, deleteRecord, updateRecord } from '../../src/database/records';
+import { runWrite } from '../../src/database/runWrite';
+import { buildRecordSet } from '../../src/domain/backup/recordSets';
+import { listValueFieldNames } from '../../src/domain/merge/mergeRows';
+import { compareStrings } from '../../src/domain/names';
+import { startAppServices } from '../../src/services/appServices';
+import { exportBackup } from '../../src/services/backup/exportBackup';
+import { mergeBackup, restoreBackup } from '../../src/services/backup/importBackup';
+import { previewMerge } from '../../src/services/backup/previewImport';
+import { pickBackup } from '../../src/services/backup/stageBackup';
+import { createTestServices } from '../testServices';
+
+export function ignoreProgress() {}
+
+/** Two phones that start with the same records. */
+export function createDevicePair(records) {
+  return Promise.all([createTestServices(records), createTestServices(records)]);
+}
+
+/** Runs the next launch on the same storage, and waits until it has deleted orphaned files. */
+export async function restartServices(services) {
+  const restartedServices = await startAppServices(services);
+  await restartedServices.storedFileMutex.waitForUnlock();
+  return restartedServices;
+}
+
+export function readSharedArchive(services) {
+  return readFileSync(services.shareSheet.sharedFiles.at(-1).path);
+}
+
+export async function exportArchive(services, { craftIds = null, includesChecklists = true } = {}) {
+  await exportBackup(services, { craftIds, includesChecklists }, ignoreProgress);
+  return readSharedArchive(services);
+}
+
+export function queueArchive(services, content, name = 'backup.zip') {
+  services.documentPicker.queueResult({ name, content });
+}
+
+export function stageArchive(services, archive, operation = 'RESTORE') {
+  queueArchive(services, archive);
+  return pickBackup(services, operation, ignoreProgress);
+}
+
+/** Merges `archive` and returns the preview that the user would have seen. */
+export async function mergeArchive(services, archive, undeletedIds = []) {
+  const backup = await stageArchive(services, archive, 'MERGE');
+  const preview = await previewMerge(services, backup, undeletedIds);
+  await mergeBackup(services, backup, undeletedIds, ignoreProgress);
+  return preview;
+}
+
+export async function mergeDevice({ from, into, undeletedIds }) {
+  return mergeArchive(into, await exportArchive(from), undeletedIds);
+}
+
+export async function restoreArchive(services, archive) {
+  await restoreBackup(services, await stageArchive(services, archive), ignoreProgress);
+}
+
+/** Saves the values of a builder's `row` as a form does, and returns the new record's id. */
+export async function addRecord(services, tableName, row, defaults) {
+  const fields = Object.fromEntries(listValueFieldNames(row).map(name => [name, row[name]]));
+  const [id] = await runWrite(services, context =>
+    createRecords(context, tableName, [fields], defaults),
+  );
+  return id;
+}
+
+export function editRecord(services, tableName, id, changes, observedFieldNames) {
+  return runWrite(services, context =>
+    updateRecord(context, tableName, id, changes, observedFieldNames),
+  );
+}
+
+export function removeRecord(services, tableName, id) {
+  return runWrite(services, context => deleteRecord(context, tableName, id));
+}
+
+export function advanceClock({ clock }, hourCount) {
+  clock.now = new Date(Date.parse(clock.now) + hourCount * 3_600_000).toISOString();
+}
+
+export function sortRecords(records) {
+  return buildRecordSet(tableName =>
+    records[tableName].toSorted((first, second) => compareStrings(first.id, second.id)),
+  );
+}
+
+/** Returns the rows of every table, sorted by id. */
+export async function readRecords({ database }) {
+  return sortRecords((await readDeviceData(database)).records);
+}
+
+function listFilePaths(directory) {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => join(entry.parentPath, entry.name));
+}
+
+/** Maps the relative path of each photo and checklist file to its bytes, as Latin-1 text. */
+export function readStoredFiles({ fileSystem: { dataDirectory } }) {
+  const paths = ['photos', 'checklists'].flatMap(name => listFilePaths(join(dataDirectory, name)));
+  return Object.fromEntries(
+    paths.map(path => [
+      relative(dataDirectory, path).replaceAll('\\', '/'),
+      readFileSync(path, 'latin1'),
+    ]),
+  );
+}
+
+export function listTemporaryFiles({ fileSystem, temporaryDirectory }) {
+  return [fileSystem.cacheDirectory, temporaryDirectory].flatMap(listFilePaths);
+}
+
+export async function readDeviceState(services) {
+  const { records, deletedIds } = await readDeviceData(services.database);
+  return { records: sortRecords(records), deletedIds, files: readStoredFiles(services) };
+}

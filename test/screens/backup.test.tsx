@@ -1,0 +1,157 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
+import { buildArchive, readDocument, readZip } from '../backup/archives';
+import { editRecord, queueArchive, readSharedArchive } from '../backup/devices';
+import { buildChecklistDoc, buildCraft } from '../builders';
+import {
+  enterText,
+  findControl,
+  launchApp,
+  pressControls,
+  renderApp,
+  waitUntilAbsent,
+} from '../renderApp';
+import { createTestServices } from '../testServices';
+
+const CRAFT = [
+  buildCraft({ name: 'LB1', side: 'STBD' }),
+  buildCraft({ name: 'LB2', side: 'PORT' }),
+  buildCraft({ name: 'LB4', side: 'PORT' }),
+];
+
+async function openBackupScreen(records) {
+  const services = await renderApp({ craft: CRAFT, ...records });
+  await pressControls('Menu', 'Backup');
+  return services;
+}
+
+describe('export', () => {
+  it.each([
+    [[], ['LB1', 'LB2', 'LB4']],
+    [['Port'], ['LB2', 'LB4']],
+    [['Choose craft', 'LB4'], ['LB4']],
+  ])('after pressing %j shares the craft %j', async (controlNames, expectedNames) => {
+    const services = await openBackupScreen();
+
+    await pressControls(...controlNames, 'Export');
+
+    const { craft } = readDocument(await waitFor(() => readSharedArchive(services)));
+    expect(craft.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it('is disabled until a craft is chosen', async () => {
+    await openBackupScreen();
+
+    await pressControls('Choose craft');
+
+    expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+  });
+
+  it('shows the size first', async () => {
+    await openBackupScreen({ checklistDocs: [buildChecklistDoc({ sizeBytes: 3 * 1024 * 1024 })] });
+
+    expect(await screen.findByText('About 3.0 MB')).toBeOnTheScreen();
+  });
+
+  it('leaves out the checklists on request', async () => {
+    const services = await openBackupScreen({ checklistDocs: [buildChecklistDoc()] });
+
+    await pressControls('Include checklists', 'Export');
+
+    const files = readZip(await waitFor(() => readSharedArchive(services)));
+    expect(Object.keys(files)).toEqual(['data.json']);
+  });
+
+  it('names its current step until it has finished', async () => {
+    const services = await openBackupScreen();
+    const { createArchive } = services.archiver;
+    const archiverMutex = new Mutex();
+    const resumeArchiver = await archiverMutex.acquire();
+    services.archiver.createArchive = (...args) =>
+      archiverMutex.runExclusive(() => createArchive(...args));
+
+    await pressControls('Export');
+
+    await screen.findByText('Packing the backup').finally(resumeArchiver);
+    expect(await findControl('Export')).toBeOnTheScreen();
+  });
+
+  it('shows when the last full export was made', async () => {
+    await openBackupScreen();
+
+    await pressControls('Export');
+
+    expect(await screen.findByText('Made today 12:00 · up to date')).toBeOnTheScreen();
+  });
+
+  it('reports full storage', async () => {
+    const services = await openBackupScreen();
+    services.deviceInfo.getFreeStorageBytes.mockResolvedValue(0);
+
+    await pressControls('Export');
+
+    expect(await screen.findByText('Device storage full')).toBeOnTheScreen();
+  });
+});
+
+describe('phone name', () => {
+  it('defaults to the device’s name', async () => {
+    await openBackupScreen();
+
+    expect(await screen.findByText('Test phone')).toBeOnTheScreen();
+  });
+
+  it('is exported as edited', async () => {
+    const services = await openBackupScreen();
+    await pressControls('Phone name');
+    await enterText('Name', 'Port phone');
+
+    await pressControls('Save', 'Export');
+
+    const { deviceName } = readDocument(await waitFor(() => readSharedArchive(services)));
+    expect(deviceName).toBe('Port phone');
+  });
+});
+
+it('stays on Backup when the file picker is cancelled', async () => {
+  await openBackupScreen();
+
+  await pressControls('Merge');
+
+  expect(await findControl('Export')).toBeOnTheScreen();
+});
+
+describe('Home', () => {
+  async function launchWithOldChanges() {
+    const craft = buildCraft({ createdAt: '2027-02-01T08:00:00.000Z' });
+    const services = await createTestServices({ craft: [craft] });
+    await editRecord(services, 'craft', craft.id, { personCapacity: 32 });
+    await launchApp(services);
+  }
+
+  it('prompts for an export when the first record is over 14 days old', async () => {
+    await launchWithOldChanges();
+
+    expect(await findControl('Time for a backup')).toBeOnTheScreen();
+  });
+
+  it('drops the prompt after a full export', async () => {
+    await launchWithOldChanges();
+    await pressControls('Time for a backup', 'Export');
+    await screen.findByText(/up to date/);
+
+    await pressControls('Back');
+
+    await findControl('Add craft');
+    await waitUntilAbsent('Time for a backup');
+  });
+
+  it('offers a backup file when it is empty', async () => {
+    const services = await renderApp();
+    queueArchive(services, buildArchive({ craft: CRAFT }));
+
+    await pressControls('I have a backup file', 'Restore');
+
+    expect(await screen.findByLabelText('Craft: 0 on this phone, 3 in the file')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { buildArchive } from '../backup/archives';
+import { queueArchive, readDeviceState } from '../backup/devices';
+import { buildFullRecords } from '../backup/vessel';
+import { buildCraft } from '../builders';
+import { enterText, pressControls, relaunchApp, renderApp } from '../renderApp';
+import { listRows } from '../testServices';
+
+const LOCAL_RECORDS = buildFullRecords();
+const incomingCraft = buildCraft({ name: 'LB2' });
+
+async function openReview(fields) {
+  const services = await renderApp(LOCAL_RECORDS);
+  queueArchive(services, buildArchive({ craft: [incomingCraft], ...fields }));
+  await pressControls('Menu', 'Backup', 'Restore');
+  await screen.findByText('What will be replaced');
+  return services;
+}
+
+async function confirmRestore() {
+  await enterText('Type RESTORE to confirm', 'RESTORE');
+  await pressControls('Replace all data');
+  await screen.findByText('Backup restored');
+}
+
+it('sets this phone’s records beside the file’s', async () => {
+  await openReview();
+
+  expect(screen.getByLabelText('Defects: 1 on this phone, 0 in the file')).toBeOnTheScreen();
+});
+
+it('names the craft that a partial backup would lose', async () => {
+  await openReview({ isPartial: true });
+
+  expect(screen.getByText(/You would lose LB1\. We recommend Merge/)).toBeOnTheScreen();
+});
+
+it.each(['', 'REST'])('refuses the confirmation "%s"', async confirmation => {
+  const services = await openReview();
+
+  await enterText('Type RESTORE to confirm', confirmation);
+  await pressControls('Replace all data');
+
+  expect(await screen.findByText('Type the word RESTORE to go ahead')).toBeOnTheScreen();
+  expect(await listRows(services, 'craft')).toEqual(LOCAL_RECORDS.craft);
+});
+
+it('replaces the records after the typed confirmation', async () => {
+  const services = await openReview();
+
+  await confirmRestore();
+
+  expect(await listRows(services, 'craft')).toEqual([incomingCraft]);
+});
+
+it('merges the same file instead on request', async () => {
+  const services = await openReview();
+
+  await pressControls('Merge instead', 'Apply merge');
+
+  await screen.findByText('Backup merged');
+  expect(await listRows(services, 'craft')).toHaveLength(2);
+});
+
+it('can be undone after a relaunch', async () => {
+  const services = await openReview();
+  const expectedState = await readDeviceState(services);
+  await confirmRestore();
+  await relaunchApp(services);
+
+  await pressControls('Menu', 'Backup', 'Undo');
+
+  await screen.findByText('Restore undone');
+  expect(await readDeviceState(services)).toEqual(expectedState);
+});
