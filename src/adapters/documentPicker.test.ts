@@ -67,6 +67,15 @@ it('accepts a file whose provider gives no name or size', async () => {
   expect(await pickDocument()).toMatchObject({ name: '', sizeBytes: 8 });
 });
 
+it('returns an empty file, which Android refuses to copy', async () => {
+  setPickedFile({ size: 0 });
+  setCopyStatus('error');
+
+  const { path } = await pickDocument();
+
+  expect(await fileSystem.getFileSize(path)).toBe(0);
+});
+
 it('returns null on cancel', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 

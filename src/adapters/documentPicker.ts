@@ -7,7 +7,8 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { AppError } from '../domain/errors';
+import { AppError, hasErrorCode } from '../domain/errors';
+import { createTemporaryDirectory } from '../services/directories';
 import { runWithFreeStorage } from '../services/freeStorage';
 import type {
   DeviceInfo,
@@ -94,6 +95,12 @@ export function createDocumentPicker(
         return { path, name: file.name ?? '', sizeBytes };
       } catch (error) {
         await deleteCopies(fileSystem, file.uri, fileName);
+        // Android reports the copy of an empty file as a failure; iOS returns the empty copy.
+        if (file.size === 0 && hasErrorCode(error, 'FILE_UNREADABLE')) {
+          const path = `${await createTemporaryDirectory(fileSystem)}/${fileName}`;
+          await fileSystem.writeFile(path, '', 'utf8');
+          return { path, name: file.name ?? '', sizeBytes: 0 };
+        }
         throw error;
       }
     },
