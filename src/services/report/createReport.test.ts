@@ -160,9 +160,9 @@ describe('photos', () => {
     expect(countPrintedImages(services)).toBe(1);
   });
 
-  it('joins the parts of a report with more than 150 photos', async () => {
+  it('joins the parts of a report with more than 100 photos', async () => {
     const craft = buildCraftList(2);
-    const defects = Array.from({ length: 76 }, (_, index) =>
+    const defects = Array.from({ length: 52 }, (_, index) =>
       buildDefect({ craftId: craft[index % 2].id }),
     );
     const services = await createTestServices({

@@ -18,7 +18,7 @@ import { renderReportHtml } from './renderReportHtml';
 import { findReportThumbnail } from './reportThumbnails';
 
 /** A larger report is printed in parts, which bounds the memory and the time of one conversion. */
-const MAX_PART_PHOTO_COUNT = 150;
+const MAX_PART_PHOTO_COUNT = 100;
 
 export interface ReportProgress {
   step: 'PHOTOS' | 'PAGES' | 'FOOTER';

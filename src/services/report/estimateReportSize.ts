@@ -4,9 +4,9 @@ import type { AppServices } from '../appServices';
 import { findReportThumbnail } from './reportThumbnails';
 
 // Fitted to PDFs that Chromium prints. `npm run benchmark` reports the error of the estimate.
-const DOCUMENT_BYTES = 21_000;
-const SECTION_BYTES = 1_500;
-const DEFECT_BYTES = 350;
+const DOCUMENT_BYTES = 17_500;
+const SECTION_BYTES = 3_000;
+const DEFECT_BYTES = 250;
 const TABLE_ROW_BYTES = 90;
 const IMAGE_OBJECT_BYTES = 250;
 

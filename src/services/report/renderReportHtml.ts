@@ -62,6 +62,8 @@ function renderSection(
   { overview, activeDefects, completedDefects, gearRows, logRecords }: CraftSection,
   thumbnails: ThumbnailData,
 ): HtmlContent {
+  // A table can start a new page, so each heading names its craft.
+  const addCraftName = (title: string): string => joinDetails([title, overview.craft.name]);
   const craftBar = safeHtml`<div class="craft"><table><tr>
     <td><h2>${overview.craft.name}</h2></td><td class="end">${describeCraft(overview.craft)}</td>
   </tr></table></div>`;
@@ -73,16 +75,17 @@ function renderSection(
     ),
     completedDefects &&
       renderDefects(
-        renderHeading(t('pdf.completedDefects', { count: completedDefects.length })),
+        renderHeading(addCraftName(t('pdf.completedDefects', { count: completedDefects.length }))),
         completedDefects,
         thumbnails,
       ),
     // The summary already gives the dates of the routine inspection.
     gearRows && [
-      renderGearTable(gearRows),
-      overview.scheduledInspections.length > 0 && renderScheduleTable(overview),
+      renderGearTable(addCraftName(t('gear.title')), gearRows),
+      overview.scheduledInspections.length > 0 &&
+        renderScheduleTable(addCraftName(t('pdf.schedules')), overview),
     ],
-    logRecords && renderInspectionLog(logRecords),
+    logRecords && renderInspectionLog(addCraftName(t('pdf.log')), logRecords),
   ];
 }
 

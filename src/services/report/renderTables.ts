@@ -104,9 +104,12 @@ export function renderSummary(sections: readonly CraftSection[], hasOnlyDefects:
   return renderTable(t('pdf.summary'), [craftColumn, ...columns], sections);
 }
 
-export function renderGearTable(rows: NonNullable<CraftSection['gearRows']>): Html[] {
+export function renderGearTable(
+  title: string,
+  rows: NonNullable<CraftSection['gearRows']>,
+): Html[] {
   return renderTable(
-    t('gear.title'),
+    title,
     [
       { title: t('gear.item'), renderCell: ({ line }) => line.name },
       {
@@ -134,12 +137,12 @@ export function renderGearTable(rows: NonNullable<CraftSection['gearRows']>): Ht
   );
 }
 
-export function renderScheduleTable({
-  routineInspection,
-  scheduledInspections,
-}: CraftOverview): Html[] {
+export function renderScheduleTable(
+  title: string,
+  { routineInspection, scheduledInspections }: CraftOverview,
+): Html[] {
   return renderTable(
-    t('pdf.schedules'),
+    title,
     [
       {
         title: t('inspections.form.kinds'),
@@ -159,12 +162,12 @@ function renderLogNotes({ isSkipped, notes }: LogRecord): HtmlContent {
   ];
 }
 
-export function renderInspectionLog(records: readonly LogRecord[]): Html[] {
+export function renderInspectionLog(title: string, records: readonly LogRecord[]): Html[] {
   if (records.length === 0) {
-    return renderBlocks(renderHeading(t('pdf.log')), [t('pdf.emptyLog')]);
+    return renderBlocks(renderHeading(title), [t('pdf.emptyLog')]);
   }
   return renderTable(
-    t('pdf.log'),
+    title,
     [
       {
         title: t('inspections.form.date'),
