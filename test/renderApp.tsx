@@ -51,7 +51,7 @@ export async function changeAppState(state) {
   await flushPromises();
 }
 
-export function waitUntilLoaded() {
+function waitUntilLoaded() {
   return waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 }
 

@@ -39,3 +39,8 @@ textarea {
   min-width: 0;
   outline-style: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -19,7 +19,7 @@ const ACTIVE_DEFECT_COUNT = 300;
 const INSPECTION_COUNT = 1500;
 const WEEK_COUNT = 56;
 
-export interface CruiseOptions {
+interface CruiseOptions {
   seed?: number;
   /** Multiplies the number of craft and of all their records. */
   scale?: number;

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export const TONE_ICONS: Record<StatusTone, IconName> = {
+const TONE_ICONS: Record<StatusTone, IconName> = {
   danger: 'alert-octagon',
   warning: 'clock-outline',
   neutral: 'help-circle-outline',

@@ -3,7 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
-import { ICON_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { ICON_SIZE, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -46,7 +46,7 @@ export function Button({
   const variantStyles: Record<ButtonVariant, ViewStyle> = {
     filled: { backgroundColor: colors.accent },
     outlined: { borderWidth: 1, borderColor: colors.outline },
-    text: { paddingHorizontal: 0 },
+    text: { minWidth: SIZE.touchTarget, paddingHorizontal: 0 },
   };
 
   return (
@@ -71,5 +71,5 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.card, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  button: { borderRadius: RADIUS.card, minWidth: 72, padding: SPACING.sm - 2 },
 });

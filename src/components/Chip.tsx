@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
-import { SIZE, SPACING } from '../theme/tokens';
+import { ICON_SIZE, SIZE, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -42,7 +42,15 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, colorStyle]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[
+          styles.chip,
+          role === 'checkbox' && (isSelected ? styles.ticked : styles.unticked),
+          colorStyle,
+        ]}
+      >
         {iconName && <Icon name={iconName} size="xs" color={isSelected ? 'card' : 'accent'} />}
         <Text variant="label" color={isSelected ? 'card' : 'text'}>
           {label}
@@ -85,6 +93,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SIZE.chipHeight / 2,
   },
+  // The two states have one width, so that ticking a chip does not move the chips after it.
+  ticked: { paddingHorizontal: SPACING.sm + 1 },
+  unticked: { paddingHorizontal: SPACING.sm + 1 + (ICON_SIZE.xs + SPACING.xs) / 2 },
   group: { rowGap: 0, marginVertical: -TOUCH_INSET },
   scroller: {
     flexGrow: 0,

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -39,26 +40,28 @@ const AnimatedFlashList = Animated.createAnimatedComponent(
   FlashList,
 ) as unknown as typeof FlashList;
 
-interface HeaderLayerProps extends ViewProps {
-  /** The height of the layer's own top part, which scrolls away after the banner. */
-  collapsibleHeight?: number;
-}
-
-function HeaderLayer({ collapsibleHeight = 0, style, ...props }: HeaderLayerProps): ReactNode {
-  const { scrollOffset, bannerHeight } = use(HeaderContext);
-  const translation = useAnimatedStyle(() => {
-    const collapsedHeight = Math.min(
-      Math.max(scrollOffset?.get() ?? 0, 0),
-      bannerHeight + collapsibleHeight,
-    );
-    return { transform: [{ translateY: -collapsedHeight }] };
-  });
+/** Moves up with the list, by at most `maxTravel`. */
+function HeaderLayer({ maxTravel, style, ...props }: ViewProps & { maxTravel: number }): ReactNode {
+  const { scrollOffset } = use(HeaderContext);
+  const translation = useAnimatedStyle(() => ({
+    transform: [{ translateY: -clamp(scrollOffset?.get() ?? 0, 0, maxTravel) }],
+  }));
   return <Animated.View style={[styles.layer, style, translation]} {...props} />;
 }
 
-/** Pins `children` over the list, directly below the header. */
-export function PinnedBelowHeader(props: HeaderLayerProps): ReactNode {
-  return <HeaderLayer style={{ top: use(HeaderContext).totalHeight }} {...props} />;
+/** Starts `listOffset` into the list's content, and stays below the header once it reaches it. */
+export function PinnedOverList({
+  listOffset,
+  ...props
+}: ViewProps & { listOffset: number }): ReactNode {
+  const { bannerHeight, totalHeight } = use(HeaderContext);
+  return (
+    <HeaderLayer
+      maxTravel={bannerHeight + listOffset}
+      style={{ top: totalHeight + listOffset }}
+      {...props}
+    />
+  );
 }
 
 /** Keeps content that does not scroll clear of the header. */
@@ -129,7 +132,7 @@ export function CollapsingHeader({
   return (
     <HeaderContext value={layout}>
       <View style={styles.container}>
-        <HeaderLayer>
+        <HeaderLayer maxTravel={bannerHeight}>
           <View
             style={styles.passThrough}
             onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     borderRadius: RADIUS.pill,
   },
-  actions: { minWidth: 200, marginTop: SPACING.sm },
+  actions: { minWidth: 232, marginTop: SPACING.sm },
 });

@@ -17,14 +17,17 @@ interface OverflowMenuProps {
 export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
+  const anchor = <IconButton icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
+  // A Paper menu that mounts closed takes the focus and ignores taps for 250 ms.
+  if (!isOpen) {
+    return anchor;
+  }
   return (
     <Menu
-      // Without the key, Paper ignores a tap within 250 ms of mounting the menu.
-      key={String(isOpen)}
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
-      anchor={<IconButton icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />}
+      anchor={anchor}
       contentStyle={[styles.menu, { borderColor: colors.divider }]}
     >
       {items.map(item => (

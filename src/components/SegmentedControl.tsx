@@ -1,6 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import Animated, {
+  LayoutAnimationConfig,
+  useAnimatedStyle,
+  withTiming,
+  ZoomIn,
+} from 'react-native-reanimated';
 import { useColors } from '../theme/ThemeProvider';
 import { MOTION_DURATION_MS, RADIUS, SHADOW, SPACING } from '../theme/tokens';
 import { Row } from './Layout';
@@ -8,6 +13,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const INDICATOR_INSET = SPACING.xs;
+const MIN_WIDTH_FOR_FULL_SIZE_LABELS = 385;
+/** Beyond this, three labels cannot share a phone's width without breaking words. */
+const MAX_LABEL_SCALE = 1.3;
 
 export interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string; count?: number }[];
@@ -31,6 +39,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
   const [layouts, setLayouts] = useState<Partial<Record<string | number, LayoutRectangle>>>({});
+  const variant =
+    useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE_LABELS ? 'captionStrong' : 'label';
   const selectedLayout = layouts[value];
 
   return (
@@ -49,19 +59,32 @@ export function SegmentedControl<Value extends string | number>({
             }
             style={styles.segment}
           >
-            <Row gap="xs" justify="center">
-              <Text variant="label" align="center" color={isSelected ? 'text' : 'secondaryText'}>
+            <Row gap="xs" justify="center" isWrapping>
+              <Text
+                variant={variant}
+                align="center"
+                color={isSelected ? 'text' : 'secondaryText'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {segment.label}
               </Text>
-              {segment.count ? (
-                <Text
-                  variant="label"
-                  color={isSelected ? 'accent' : 'secondaryText'}
-                  style={styles.count}
-                >
-                  {segment.count}
-                </Text>
-              ) : null}
+              <LayoutAnimationConfig skipEntering>
+                {segment.count ? (
+                  // The key replays the animation when a defect is added or completed.
+                  <Animated.View
+                    key={segment.count}
+                    entering={ZoomIn.duration(2 * MOTION_DURATION_MS)}
+                  >
+                    <Text
+                      variant={variant}
+                      color={isSelected ? 'accent' : 'secondaryText'}
+                      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                    >
+                      {segment.count}
+                    </Text>
+                  </Animated.View>
+                ) : null}
+              </LayoutAnimationConfig>
             </Row>
           </Touchable>
         );
@@ -78,7 +101,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  count: { flexShrink: 0 },
   indicator: {
     position: 'absolute',
     top: INDICATOR_INSET,

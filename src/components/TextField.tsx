@@ -37,6 +37,9 @@ export function OutlinedInput({
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(hasError, isFocused);
 
+  // A multiline input whose return key submits is one paragraph that grows from a single line.
+  const isTextArea = props.multiline && props.submitBehavior !== 'submit';
+
   function changeFocus(value: boolean): void {
     setIsFocused(value);
     onFocusChange?.(value);
@@ -47,7 +50,7 @@ export function OutlinedInput({
       {...props}
       onFocus={() => changeFocus(true)}
       onBlur={() => changeFocus(false)}
-      style={[boxStyle, props.multiline && styles.multiline, style]}
+      style={[boxStyle, props.multiline && styles.multiline, isTextArea && styles.textArea, style]}
     />
   );
 }
@@ -79,8 +82,8 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.input.fontSize,
     paddingVertical: SPACING.sm,
   },
+  textArea: { minHeight: 104 },
   multiline: {
-    minHeight: 104,
     maxHeight: 240,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,

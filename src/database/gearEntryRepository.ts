@@ -8,7 +8,7 @@ import type { WriteContext } from './runWrite';
 
 export type GearCount = Pick<GearEntry, 'id' | 'quantity'>;
 
-export interface GearEntryTarget {
+interface GearEntryTarget {
   item: GearItem;
   craftId: string;
   /** Undefined if the craft does not carry the item yet. */

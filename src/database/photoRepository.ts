@@ -27,14 +27,9 @@ export async function addPhotos(
     Date.parse(context.now),
     ...storedPhotos.map(photo => Date.parse(photo.createdAt) + 1),
   );
-  const rows = photos.map(({ fileName, width, height, caption, markup, isInReport }, index) => ({
+  const rows = photos.map((photo, index) => ({
+    ...photo,
     defectId,
-    fileName,
-    width,
-    height,
-    caption,
-    markup,
-    isInReport,
     createdAt: new Date(firstCreatedMs + index).toISOString(),
   }));
   await createRecords(context, 'photos', rows, { markup: [], isInReport: false });

@@ -61,15 +61,15 @@ export async function insertRows<Table extends keyof Schema>(
 export async function createRecords<Table extends RecordTableName>(
   { transaction, now }: WriteContext,
   tableName: Table,
-  fieldsList: readonly RecordFields<Table>[],
+  fieldsList: readonly (RecordFields<Table> & { id?: string })[],
   defaults: Partial<RecordFields<Table>> = {},
 ): Promise<string[]> {
-  const rows = fieldsList.map(fields => {
+  const rows = fieldsList.map(({ id = createId(), ...fields }) => {
     const typedFieldNames = Object.entries(pickChangedFields(fields, defaults))
       .filter(([, value]) => value !== null && value !== '')
       .map(([fieldName]) => fieldName);
     const stamps = stampFields({ updatedAt: EPOCH, fieldUpdatedAt: {} }, typedFieldNames, now);
-    return { id: createId(), ...fields, ...stamps };
+    return { id, ...fields, ...stamps };
   });
   // The rows lack `aliasIds`, which takes its column default in the tables that have it.
   await insertRows(transaction, tableName, rows as unknown as Schema[Table][]);

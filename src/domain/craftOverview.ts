@@ -13,7 +13,7 @@ import type { LocalDay } from './localTime';
 import { sortByName } from './names';
 import { getVesselKey } from './vessels';
 
-export interface CraftOverviewData extends CraftInspectionData {
+interface CraftOverviewData extends CraftInspectionData {
   activeDefectCount: number;
   criticalDefectCount: number;
   gearLines: GearLine[];
@@ -36,7 +36,7 @@ export interface VesselOverview {
   overviews: CraftOverview[];
 }
 
-export interface VesselTotals {
+interface VesselTotals {
   dueInspectionCount: number;
   activeDefectCount: number;
   gearAttentionCount: number;

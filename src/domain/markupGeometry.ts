@@ -14,7 +14,7 @@ interface PixelPoint {
 }
 
 /** An unfilled SVG path with round caps and joins, for `viewBox="0 0 <width> <height>"`. */
-export interface MarkupStroke {
+interface MarkupStroke {
   pathData: string;
   color: string;
   width: number;

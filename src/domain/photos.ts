@@ -2,7 +2,7 @@ import type { Photo } from '../types/entities';
 
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 200;
-export const MAX_REPORT_PHOTO_COUNT = 2;
+const MAX_REPORT_PHOTO_COUNT = 2;
 
 /** The fields that the photo viewer edits. */
 export type PhotoEdits = Pick<Photo, 'caption' | 'markup' | 'isInReport'>;

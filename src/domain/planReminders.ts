@@ -26,7 +26,7 @@ export interface ReminderPlan {
   overflowAt: Instant | null;
 }
 
-export interface ReminderOptions extends Pick<
+interface ReminderOptions extends Pick<
   Settings,
   'reminderHour' | 'reminderMinute' | 'expiryWarnDays'
 > {

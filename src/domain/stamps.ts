@@ -28,7 +28,7 @@ export function stampFields(record: Stamps, fieldNames: readonly string[], now: 
 }
 
 /** Compares two field values. Array values, such as `markup`, are compared by content. */
-export function isSameFieldValue(first: unknown, second: unknown): boolean {
+function isSameFieldValue(first: unknown, second: unknown): boolean {
   return Array.isArray(first) ? JSON.stringify(first) === JSON.stringify(second) : first === second;
 }
 

@@ -38,3 +38,17 @@ export function getSelectedCraft(
     }))
     .filter(craft => craftIds.includes(craft.id));
 }
+
+/** Gives each empty capacity the text of the nearest earlier craft of the same type. */
+export function fillEmptyCapacities(
+  craftList: readonly Craft[],
+  capacities: StarterFormValues['capacities'],
+): StarterFormValues['capacities'] {
+  const lastTextByType = new Map<Craft['type'], string>();
+  return capacities.map(({ craftId, text }, index) => {
+    const { type } = craftList[index];
+    const filledText = text || (lastTextByType.get(type) ?? '');
+    lastTextByType.set(type, filledText);
+    return { craftId, text: filledText };
+  });
+}

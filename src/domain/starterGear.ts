@@ -1,9 +1,9 @@
 import type { CraftType } from '../types/entities';
 
 /** A fixed quantity, or one that depends on the craft's capacity in persons. */
-export type QuantityRule = number | ((personCapacity: number) => number);
+type QuantityRule = number | ((personCapacity: number) => number);
 
-export interface StarterItem {
+interface StarterItem {
   name: string;
   unit: string;
   hasExpiry?: boolean;

@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 import { AppError } from '../domain/errors';
 import { t } from './i18n';
 
-export interface ErrorMessage {
+interface ErrorMessage {
   title: string;
   hint: string;
 }

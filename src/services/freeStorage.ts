@@ -5,10 +5,7 @@ import type { DeviceInfo } from '../types/platform';
 const RESERVED_BYTES = 5 * 1024 * 1024;
 
 /** Rejects with STORAGE_FULL unless `requiredBytes` fit or the free space is unknown. */
-export async function assertFreeStorage(
-  deviceInfo: DeviceInfo,
-  requiredBytes: number,
-): Promise<void> {
+async function assertFreeStorage(deviceInfo: DeviceInfo, requiredBytes: number): Promise<void> {
   const freeBytes = await deviceInfo.getFreeStorageBytes();
   if (freeBytes !== null && freeBytes < requiredBytes + RESERVED_BYTES) {
     throw new AppError(

@@ -3,7 +3,7 @@ import type { AppServices } from './appServices';
 import { getPhotoPath, getThumbnailDirectory } from './directories';
 import { runWithFreeStorage } from './freeStorage';
 
-export type ThumbnailSize = 'STANDARD' | 'SMALLEST';
+type ThumbnailSize = 'STANDARD' | 'SMALLEST';
 
 interface ThumbnailProfile {
   maxSizeBytes: number;

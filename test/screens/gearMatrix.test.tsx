@@ -3,7 +3,7 @@ import { addDays } from '../../src/domain/dates';
 import { buildCraft } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { getPrintedText } from '../reports';
-import { buildCraftWithFlares } from '../scenarios';
+import { buildCraftList, buildCraftWithFlares } from '../scenarios';
 import { listRows, TODAY } from '../testServices';
 
 it.each([
@@ -124,4 +124,14 @@ it.each([
   await waitFor(() =>
     expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: expectedMimeType }]),
   );
+});
+
+it('repeats a capacity for the other craft of that type', async () => {
+  await renderApp({ craft: buildCraftList(3) });
+  await pressControls('Gear to check', 'Starter list');
+
+  await enterText('LB1 capacity', '150');
+  await pressControls('Same for the others of this type');
+
+  expect(screen.getByLabelText('LB3 capacity')).toHaveDisplayValue('150');
 });

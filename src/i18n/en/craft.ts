@@ -52,6 +52,6 @@ export const home = {
   criticalCount_other: '{{count}} critical defects',
   shortCount_one: '{{count}} item short',
   shortCount_other: '{{count}} items short',
-  dateMissingCount_one: '{{count}} item with no date',
-  dateMissingCount_other: '{{count}} items with no date',
+  dateMissingCount_one: '{{count}} date missing',
+  dateMissingCount_other: '{{count}} dates missing',
 };

@@ -103,6 +103,7 @@ export const gear = {
     capacityTitle: 'Capacity in persons',
     capacityHint: 'Water, rations and thermal aids depend on it.',
     capacity: '{{craft}} capacity',
+    fillCapacities: 'Same for the others of this type',
     items: 'Items',
     completeTitle: 'Nothing to add',
     completeBody: 'The chosen craft already have every item of the list.',

@@ -40,7 +40,7 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
           ) : (
             <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')}>
               <Button
-                variant="text"
+                variant="outlined"
                 icon="backup-restore"
                 label={t('backup.haveFile')}
                 onPress={() => navigation.navigate('Backup')}

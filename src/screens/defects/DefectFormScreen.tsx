@@ -55,6 +55,7 @@ function DefectFormContent({
             form={form}
             name="title"
             nextName="notes"
+            multiline
             label={t('defects.form.title')}
             placeholder={t('defects.form.titlePlaceholder')}
             characterLimit={MAX_TITLE_LENGTH}

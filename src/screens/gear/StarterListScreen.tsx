@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { EqualColumns } from '../../components/EqualColumns';
 import { FormCraftSelector, FormNumberField, type Form } from '../../components/FormFields';
@@ -13,6 +14,7 @@ import { CheckboxRow } from '../../components/ToggleRows';
 import type { VesselGear } from '../../database/vesselGearQueries';
 import { planStarterGear, type GearAddition } from '../../domain/gearPlans';
 import {
+  fillEmptyCapacities,
   getSelectedCraft,
   starterFormSchema,
   type StarterFormValues,
@@ -28,6 +30,27 @@ import { FormContent } from '../shared/FormContent';
 interface StarterCardProps {
   form: Form<StarterFormValues, StarterFormValues>;
   gear: VesselGear;
+}
+
+function FillCapacitiesButton({ form, gear }: StarterCardProps): ReactNode {
+  const { t } = useTranslation();
+  const capacities = useWatch({ control: form.control, name: 'capacities' });
+  const filledCapacities = fillEmptyCapacities(gear.craftList, capacities);
+  if (filledCapacities.every(({ text }, index) => text === capacities[index].text)) {
+    return null;
+  }
+  return (
+    <Button
+      variant="outlined"
+      label={t('gear.starter.fillCapacities')}
+      onPress={() =>
+        form.setValue('capacities', filledCapacities, {
+          shouldDirty: true,
+          shouldValidate: form.formState.isSubmitted,
+        })
+      }
+    />
+  );
 }
 
 function CapacityCard({ form, gear }: StarterCardProps): ReactNode {
@@ -53,6 +76,7 @@ function CapacityCard({ form, gear }: StarterCardProps): ReactNode {
         ))}
       </EqualColumns>
       <Caption>{t('gear.starter.capacityHint')}</Caption>
+      <FillCapacitiesButton form={form} gear={gear} />
     </Card>
   );
 }

@@ -14,6 +14,7 @@ const NAME_WIDTH_RATIO = 0.32;
 const OVERSCAN_COLUMN_COUNT = 2;
 
 export interface MatrixColumns {
+  viewportWidth: number;
   nameWidth: number;
   cellWidth: number;
   totalWidth: number;
@@ -50,6 +51,7 @@ export function useMatrixColumns(craftList: Craft[], scrollX: SharedValue<number
     const endIndex = firstVisibleIndex + visibleCount + OVERSCAN_COLUMN_COUNT;
     const labels = getCraftLabels(craftList);
     return {
+      viewportWidth,
       nameWidth,
       cellWidth,
       totalWidth: nameWidth + cellWidth * craftList.length,

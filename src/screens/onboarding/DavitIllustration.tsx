@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { G, Path } from 'react-native-svg';
 import { CraftMarkPaths } from '../../components/CraftMark';
 import { Column } from '../../components/Layout';
@@ -19,14 +18,10 @@ export function DavitIllustration(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { width } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const waves = `t${WAVE_LENGTH} 0`.repeat(Math.ceil(width / WAVE_LENGTH));
 
   return (
-    <Column
-      align="center"
-      style={[styles.banner, { paddingTop: insets.top + SPACING.sm, backgroundColor: colors.page }]}
-    >
+    <Column align="center" style={[styles.banner, { backgroundColor: colors.page }]}>
       {/* x = 0 is the centre of the screen, so the arm reaches the left edge at any width. */}
       <Svg
         aria-hidden
@@ -65,6 +60,7 @@ export function DavitIllustration(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: {
+    paddingTop: SPACING.xl,
     overflow: 'hidden',
     borderBottomLeftRadius: RADIUS.dialog,
     borderBottomRightRadius: RADIUS.dialog,

@@ -1,21 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { LightStatusBar, ScreenFrame } from '../../components/Screen';
-import { ScreenFooter, useSidePadding } from '../../components/ScreenContent';
+import { useSidePadding } from '../../components/ScreenContent';
 import { useAction } from '../../hooks/useAction';
 import { useUpdateSettings } from '../../hooks/useSettings';
-import { BannerTheme } from '../../theme/ThemeProvider';
+import { BannerTheme, useColors } from '../../theme/ThemeProvider';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { SupportToolNotice } from '../shared/SupportToolNotice';
 import { DavitIllustration } from './DavitIllustration';
 
+function StatusBarBackground(): ReactNode {
+  return <View style={{ height: useSafeAreaInsets().top, backgroundColor: useColors().page }} />;
+}
+
 export function DisclaimerScreen(): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const sidePadding = useSidePadding();
   const updateSettings = useUpdateSettings();
   const { runTask, isPending } = useAction();
@@ -23,7 +29,13 @@ export function DisclaimerScreen(): ReactNode {
   return (
     <ScreenFrame>
       <LightStatusBar />
-      <ScrollView bounces={false}>
+      <BannerTheme>
+        <StatusBarBackground />
+      </BannerTheme>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+      >
         <BannerTheme>
           <DavitIllustration />
         </BannerTheme>
@@ -42,21 +54,24 @@ export function DisclaimerScreen(): ReactNode {
             />
           </Column>
           <SupportToolNotice />
+          {/* The button follows the notice, so a short screen cannot show it without the notice. */}
+          <View style={styles.action}>
+            <Button
+              label={t('onboarding.accept')}
+              isBusy={isPending}
+              onPress={() => runTask(() => updateSettings({ disclaimerAccepted: true }))}
+            />
+          </View>
         </Column>
       </ScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('onboarding.accept')}
-          isBusy={isPending}
-          onPress={() => runTask(() => updateSettings({ disclaimerAccepted: true }))}
-        />
-      </ScreenFooter>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { marginTop: 'auto', paddingTop: SPACING.sm },
   content: {
+    flexGrow: 1,
     width: '100%',
     maxWidth: SIZE.contentMaxWidth,
     alignSelf: 'center',

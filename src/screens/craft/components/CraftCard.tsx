@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Badge } from '../../../components/Badge';
 import { TouchableCard } from '../../../components/Card';
@@ -31,7 +31,7 @@ function Metric({
   label: string;
 }): ReactNode {
   return (
-    <Column>
+    <Column style={styles.metric}>
       <Row gap="xs">
         <Icon name={icon} size="sm" color="secondaryText" />
         <Text variant="label">{value}</Text>
@@ -78,6 +78,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
   const navigation = useNavigation();
   const colors = useColors();
   const { today } = useToday();
+  const { fontScale } = useWindowDimensions();
   const { craft, routineInspection, gearCounts } = overview;
 
   return (
@@ -86,7 +87,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
         <View style={[styles.mark, { backgroundColor: colors.accentTint }]}>
           <CraftMark type={craft.type} width={48} background="accentTint" />
         </View>
-        <Column isFlexible>
+        <Column isFlexible style={styles.identity}>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="heading">{craft.name}</Text>
             <RoutineBadge inspection={routineInspection} wording="routineStates" />
@@ -97,7 +98,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
         </Column>
       </Row>
       <Divider bold />
-      <Row justify="space-between" align="flex-start" isWrapping>
+      <Row justify="space-between" align="flex-start" isWrapping={fontScale > 1}>
         <Metric
           icon="wrench-outline"
           value={overview.activeDefectCount}
@@ -120,6 +121,8 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
 });
 
 const styles = StyleSheet.create({
+  metric: { flexShrink: 1 },
+  identity: { gap: 2 },
   mark: {
     paddingHorizontal: SPACING.sm - 2,
     paddingVertical: SPACING.sm + 2,

@@ -78,7 +78,6 @@ export function CountRow({
         />
         <Button
           variant="outlined"
-          icon="check"
           label={t('gear.full')}
           accessibleName={t('gear.count.fullItem', { name })}
           onPress={() => counter.saveCounts([{ id, quantity: status.requiredQty }])}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Chip, ChipGroup, ChipScroller } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { CraftChoiceDialog } from '../../../components/CraftChoiceDialog';
 import { Column, Row } from '../../../components/Layout';
 import type { VesselGearMatrix } from '../../../database/vesselGearQueries';
@@ -26,7 +26,7 @@ function CountBadges({ counts, expiryWarnDays }: VesselGearMatrix): ReactNode {
   const { expiredCount, dueCount, shortCount, dateMissingCount } = counts;
   const days = t('common.dayCount', { count: expiryWarnDays });
   return (
-    <Row style={styles.badges}>
+    <Row isWrapping>
       {counts.attentionCount === 0 && <Badge tone="success" label={t('gear.counts.allInOrder')} />}
       {expiredCount > 0 && (
         <Badge
@@ -81,9 +81,8 @@ export function MatrixControls({
             onPress={() => onFilterChange(true)}
           />
         </ChipGroup>
-        <ChipScroller>
-          <CountBadges {...matrix} />
-        </ChipScroller>
+
+        <CountBadges {...matrix} />
       </Column>
       <Row isWrapping style={styles.actions}>
         <Button
@@ -113,6 +112,5 @@ export function MatrixControls({
 
 const styles = StyleSheet.create({
   controls: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
-  badges: { paddingVertical: SPACING.xs },
   actions: { rowGap: 0, columnGap: SPACING.xl },
 });

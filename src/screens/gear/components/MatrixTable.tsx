@@ -1,9 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PinnedBelowHeader, ScrollingList } from '../../../components/CollapsingHeader';
+import { PinnedOverList, ScrollingList } from '../../../components/CollapsingHeader';
 import { InlineEmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
 import type { VesselGearMatrix } from '../../../database/vesselGearQueries';
@@ -26,9 +30,10 @@ export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): R
   const insets = useSafeAreaInsets();
   const [isFiltered, setIsFiltered] = useState(false);
   const [controlsSize, handleControlsLayout] = useLayoutSize();
-  const [overlaySize, handleOverlayLayout] = useLayoutSize();
+  const [headerRowSize, handleHeaderRowLayout] = useLayoutSize();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   const craftList = useMemo(
     () => [
       ...matrix.craftList.filter(({ id }) => id === craftId),
@@ -39,28 +44,34 @@ export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): R
   const layoutProps = { vesselKey, scrollX, columns: useMatrixColumns(craftList, scrollX) };
   const rows = isFiltered ? matrix.rows.filter(row => row.needsAttention) : matrix.rows;
 
+  const listHeader = (
+    <Animated.View style={[{ width: layoutProps.columns.viewportWidth }, pinnedStyle]}>
+      <View onLayout={handleControlsLayout}>
+        <MatrixControls
+          vesselKey={vesselKey}
+          craftId={craftId}
+          matrix={matrix}
+          isFiltered={isFiltered}
+          onFilterChange={setIsFiltered}
+        />
+      </View>
+      {rows.length > 0 ? (
+        <View style={{ height: headerRowSize.height }} />
+      ) : (
+        <InlineEmptyState
+          icon="shield-check-outline"
+          title={t('gear.matrix.allClearTitle')}
+          body={t('gear.matrix.allClearBody')}
+        />
+      )}
+    </Animated.View>
+  );
+
   return (
-    <Column isFlexible style={{ marginLeft: insets.left, marginRight: insets.right, zIndex: 0 }}>
-      <PinnedBelowHeader collapsibleHeight={controlsSize.height} onLayout={handleOverlayLayout}>
-        <View onLayout={handleControlsLayout}>
-          <MatrixControls
-            vesselKey={vesselKey}
-            craftId={craftId}
-            matrix={matrix}
-            isFiltered={isFiltered}
-            onFilterChange={setIsFiltered}
-          />
-        </View>
-        {rows.length > 0 ? (
-          <MatrixHeaderRow {...layoutProps} />
-        ) : (
-          <InlineEmptyState
-            icon="shield-check-outline"
-            title={t('gear.matrix.allClearTitle')}
-            body={t('gear.matrix.allClearBody')}
-          />
-        )}
-      </PinnedBelowHeader>
+    <Column isFlexible style={{ marginLeft: insets.left, marginRight: insets.right }}>
+      <PinnedOverList listOffset={controlsSize.height} onLayout={handleHeaderRowLayout}>
+        {rows.length > 0 && <MatrixHeaderRow {...layoutProps} />}
+      </PinnedOverList>
       <Animated.ScrollView
         horizontal
         bounces={false}
@@ -72,7 +83,7 @@ export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): R
             data={rows}
             keyExtractor={row => row.gearItemId}
             renderItem={({ item }) => <MatrixRow row={item} {...layoutProps} />}
-            header={<View style={{ height: overlaySize.height }} />}
+            header={listHeader}
             contentContainerStyle={{ paddingBottom: insets.bottom + SIZE.fabClearance }}
           />
         </View>
