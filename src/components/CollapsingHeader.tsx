@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
   use,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -18,7 +19,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible';
+import { useIsTyping } from './keyboard';
 
 // The header lies above a list that is padded by the header's height, and follows the list's scroll
 // offset until only its pinned part is visible.
@@ -73,18 +74,41 @@ export function BelowHeader({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+interface ScrollingListProps<Item> extends FlashListProps<Item> {
+  header?: ReactNode;
+  /** The index of the item to keep above the keyboard. */
+  focusedIndex?: number;
+}
+
 /** The app's virtualised list. Inside a `CollapsingHeader`, scrolling it collapses the header. */
 export function ScrollingList<Item>({
   header,
+  focusedIndex,
   ...props
-}: FlashListProps<Item> & { header?: ReactNode }): ReactNode {
+}: ScrollingListProps<Item>): ReactNode {
   const { scrollOffset, totalHeight } = use(HeaderContext);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const isTyping = useIsTyping();
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset?.set(event.contentOffset.y));
 
   useEffect(() => () => scrollOffset?.set(0), [scrollOffset]);
 
+  useEffect(() => {
+    if (isTyping && focusedIndex !== undefined) {
+      void listRef.current?.scrollToIndex({
+        index: focusedIndex,
+        viewPosition: 0.5,
+        animated: true,
+      });
+    } else if (isTyping) {
+      // The input is in `header`, which would slide under the tabs when the banner hides.
+      listRef.current?.scrollToTop();
+    }
+  }, [isTyping, focusedIndex]);
+
   return (
     <AnimatedFlashList
+      ref={listRef}
       ListHeaderComponent={<View style={{ paddingTop: totalHeight }}>{header}</View>}
       // With the default, a row that is added at the top would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -118,10 +142,10 @@ export function CollapsingHeader({
     [scrollOffset, bannerHeight, pinnedHeight],
   );
 
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTyping = useIsTyping();
 
   useAnimatedReaction(
-    () => isKeyboardVisible || scrollOffset.get() > bannerHeight / 2,
+    () => isTyping || scrollOffset.get() > bannerHeight / 2,
     (isCollapsed, wasCollapsed) => {
       if (onCollapsedChange && isCollapsed !== wasCollapsed) {
         scheduleOnRN(onCollapsedChange, isCollapsed);
@@ -137,7 +161,7 @@ export function CollapsingHeader({
             style={styles.passThrough}
             onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
           >
-            {!isKeyboardVisible && banner}
+            {!isTyping && banner}
           </View>
           <View onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}>{pinned}</View>
         </HeaderLayer>

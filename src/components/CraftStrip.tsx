@@ -6,6 +6,7 @@ import { useColors } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import type { Craft } from '../types/entities';
 import { CraftMark } from './CraftMark';
+import { useShouldHideBars } from './keyboard';
 import { Row } from './Layout';
 import { useSidePadding } from './ScreenContent';
 import { Caption, Text } from './Text';
@@ -15,6 +16,9 @@ export function CraftStrip({ craft }: { craft: Craft }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const sidePadding = useSidePadding();
+  if (useShouldHideBars()) {
+    return null;
+  }
   return (
     <Row style={[styles.strip, sidePadding, { backgroundColor: colors.inset }]}>
       <CraftMark type={craft.type} width={28} background="inset" />

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { getErrorMessage } from '../i18n/errorMessages';
+import { useVoiceOverAnnouncement } from '../utils/useVoiceOverAnnouncement';
 import { Notice } from './Notice';
 
 interface ErrorNoticeProps extends Pick<ComponentProps<typeof Notice>, 'actions'> {
@@ -8,11 +9,17 @@ interface ErrorNoticeProps extends Pick<ComponentProps<typeof Notice>, 'actions'
 }
 
 export function ErrorNotice({ error, actions }: ErrorNoticeProps): ReactNode {
-  if (error === null) {
-    return null;
-  }
-  const { title, hint } = getErrorMessage(error);
+  const message = error === null ? null : getErrorMessage(error);
+  useVoiceOverAnnouncement(message?.title);
   return (
-    <Notice tone="danger" icon="alert-circle-outline" title={title} body={hint} actions={actions} />
+    message && (
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        title={message.title}
+        body={message.hint}
+        actions={actions}
+      />
+    )
   );
 }

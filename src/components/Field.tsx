@@ -2,6 +2,7 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { useVoiceOverAnnouncement } from '../utils/useVoiceOverAnnouncement';
 import { useScrollIntoView } from './FormScrollView';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -17,6 +18,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
+  useVoiceOverAnnouncement(error);
   if (!error) {
     return null;
   }
@@ -49,7 +51,12 @@ export function FieldFrame({
   }, [isFocused, error, scrollIntoView]);
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.field}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onLayout={() => isFocused && scrollIntoView(viewRef)}
+      style={styles.field}
+    >
       {children}
       <FieldError error={error} />
     </View>

@@ -11,6 +11,8 @@ interface GroupedListProps<Row> {
   sections: readonly { title?: string; rows: readonly Row[] }[];
   getKey(row: Row): string;
   renderRow(row: Row): ReactNode;
+  /** The index, across all sections, of the row to keep above the keyboard. */
+  focusedIndex?: number;
   header?: ReactNode;
   emptyState?: ReactElement;
 }
@@ -20,6 +22,7 @@ export function GroupedList<Row>({
   sections,
   getKey,
   renderRow,
+  focusedIndex,
   header,
   emptyState,
 }: GroupedListProps<Row>): ReactNode {
@@ -37,6 +40,7 @@ export function GroupedList<Row>({
   return (
     <ScrollingList
       data={items}
+      focusedIndex={focusedIndex}
       keyExtractor={({ row }) => getKey(row)}
       renderItem={({ item: { row, title, isFirst, isLast } }) => (
         <ContentColumn>

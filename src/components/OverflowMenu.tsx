@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useColors } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
@@ -17,6 +17,19 @@ interface OverflowMenuProps {
 export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
+
+  // Paper's own listener does not consume the event, so Android would also leave the screen.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   const anchor = <IconButton icon="dots-vertical" label={label} onPress={() => setIsOpen(true)} />;
   // A Paper menu that mounts closed takes the focus and ignores taps for 250 ms.
   if (!isOpen) {
@@ -27,6 +40,8 @@ export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
       visible
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
+      // Edge-to-edge measurements already include the status bar.
+      statusBarHeight={0}
       anchor={anchor}
       contentStyle={[styles.menu, { borderColor: colors.divider }]}
     >

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/ThemeProvider';
 import { SIZE, SPACING } from '../theme/tokens';
-import { useIsKeyboardVisible } from '../utils/useIsKeyboardVisible';
 import { FormScrollView } from './FormScrollView';
+import { useIsTyping, useShouldHideBars } from './keyboard';
 import { Column } from './Layout';
 
 /** Returns the side margins of a screen, including the safe area in landscape. */
@@ -31,10 +31,10 @@ export function ContentColumn({ children }: PropsWithChildren): ReactNode {
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(
-    useIsKeyboardVisible() ? 0 : insets.bottom + SPACING.xs,
-    SPACING.md,
-  );
+  const paddingBottom = Math.max(useIsTyping() ? 0 : insets.bottom + SPACING.xs, SPACING.md);
+  if (useShouldHideBars()) {
+    return null;
+  }
   return (
     <View
       style={[

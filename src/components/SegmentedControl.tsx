@@ -39,8 +39,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
   const [layouts, setLayouts] = useState<Partial<Record<string | number, LayoutRectangle>>>({});
-  const variant =
-    useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE_LABELS ? 'captionStrong' : 'label';
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width < MIN_WIDTH_FOR_FULL_SIZE_LABELS * fontScale ? 'captionStrong' : 'label';
   const selectedLayout = layouts[value];
 
   return (

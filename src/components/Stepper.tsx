@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { MAX_QUANTITY, quantitySchema } from '../domain/gearForms';
 import { useColors } from '../theme/ThemeProvider';
 import { FONT_FAMILY, RADIUS, SPACING } from '../theme/tokens';
@@ -14,11 +14,19 @@ interface StepperProps {
   value: string;
   onChange(value: string): void;
   hasError: boolean;
+  onFocusChange(isFocused: boolean): void;
   inputRef?: Ref<TextInput>;
 }
 
 /** A quantity field between a minus and a plus button. */
-export function Stepper({ label, value, onChange, hasError, inputRef }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  hasError,
+  onFocusChange,
+  inputRef,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const quantity = quantitySchema.safeParse(value).data ?? 0;
@@ -36,6 +44,10 @@ export function Stepper({ label, value, onChange, hasError, inputRef }: StepperP
         value={value}
         onChangeText={onChange}
         hasError={hasError}
+        onFocusChange={onFocusChange}
+        // On Android, a centred single-line input keeps a drag from scrolling the list around it.
+        multiline={Platform.OS === 'android'}
+        submitBehavior="blurAndSubmit"
         inputMode="numeric"
         returnKeyType="done"
         selectTextOnFocus

@@ -8,6 +8,9 @@ import type { ColorName, StatusTone } from '../theme/colors';
 import { useColors } from '../theme/ThemeProvider';
 import { TYPOGRAPHY, type TextVariant } from '../theme/tokens';
 
+/** The largest text grows less than body text, as the systems' own titles do. */
+const MAX_DISPLAY_SCALE = 1.4;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -29,6 +32,7 @@ export function Text({
   const textColor = tone ? colors.status[tone].text : colors[color];
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_SCALE : undefined}
       style={[TYPOGRAPHY[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

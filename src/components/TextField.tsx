@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useColors } from '../theme/ThemeProvider';
 import { SPACING, TYPOGRAPHY } from '../theme/tokens';
@@ -31,23 +31,32 @@ interface OutlinedInputProps extends InputProps {
 export function OutlinedInput({
   hasError = false,
   onFocusChange,
+  ref,
   style,
   ...props
 }: OutlinedInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const boxStyle = useInputBoxStyle(hasError, isFocused);
 
   // A multiline input whose return key submits is one paragraph that grows from a single line.
-  const isTextArea = props.multiline && props.submitBehavior !== 'submit';
+  const isTextArea = props.multiline && props.submitBehavior === undefined;
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   function changeFocus(value: boolean): void {
     setIsFocused(value);
     onFocusChange?.(value);
+    // iOS ignores `selectTextOnFocus` for a tap, so typing 5 into 12 would give 125.
+    if (value && props.selectTextOnFocus && Platform.OS === 'ios') {
+      inputRef.current?.setSelection(0, props.value?.length ?? 0);
+    }
   }
 
   return (
     <PlainInput
       {...props}
+      ref={inputRef}
       onFocus={() => changeFocus(true)}
       onBlur={() => changeFocus(false)}
       style={[boxStyle, props.multiline && styles.multiline, isTextArea && styles.textArea, style]}

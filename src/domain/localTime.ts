@@ -34,7 +34,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 function getWallClockMs(timestampMs: number, timeZone: string): number {
   const text = getFormatter(timeZone).format(timestampMs);
   const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute);
+  // Some ICU versions print midnight as hour 24 of the same day.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
 }
 
 /** Returns `YYYY-MM-DDTHH:mm` in `timeZone`. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -66,6 +66,7 @@ function CountList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const counter = useGearCounter();
+  const [focusedIndex, setFocusedIndex] = useState<number>();
   const cells = matrix.rows.flatMap(row => row.cellByCraftId[craftId] ?? []);
 
   if (cells.length === 0) {
@@ -87,7 +88,14 @@ function CountList({
       <GroupedList
         sections={[{ rows: cells }]}
         getKey={({ line }) => line.id}
-        renderRow={cell => <CountRow cell={cell} counter={counter} />}
+        renderRow={cell => (
+          <CountRow
+            cell={cell}
+            counter={counter}
+            onFocus={() => setFocusedIndex(cells.indexOf(cell))}
+          />
+        )}
+        focusedIndex={focusedIndex}
       />
       <CountFooter cells={cells} counter={counter} />
     </>

@@ -19,13 +19,13 @@ import { SPACING } from '../../../theme/tokens';
 import { GEAR_APPEARANCE } from '../gearAppearance';
 import type { GearCounter } from '../useGearCounter';
 
-export function CountRow({
-  cell: { line, status },
-  counter,
-}: {
+interface CountRowProps {
   cell: GearCell;
   counter: GearCounter;
-}): ReactNode {
+  onFocus(): void;
+}
+
+export function CountRow({ cell: { line, status }, counter, onFocus }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, gearItemId, craftId, name, unit, expiresAt } = line;
@@ -74,6 +74,7 @@ export function CountRow({
           label={name}
           value={text}
           hasError={isInvalid}
+          onFocusChange={isFocused => isFocused && onFocus()}
           onChange={value => counter.changeText(id, value)}
         />
         <Button

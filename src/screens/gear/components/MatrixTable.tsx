@@ -80,6 +80,8 @@ export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): R
       >
         <View style={{ width: layoutProps.columns.totalWidth }}>
           <ScrollingList
+            bounces={false}
+            overScrollMode="never"
             data={rows}
             keyExtractor={row => row.gearItemId}
             renderItem={({ item }) => <MatrixRow row={item} {...layoutProps} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -22,12 +22,19 @@ export function QuantityCard({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'quantity' });
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Card title={item.name}>
-      <Field label={t('gear.quantity')} counter={item.unit} error={fieldState.error?.message}>
+      <Field
+        label={t('gear.quantity')}
+        counter={item.unit}
+        isFocused={isFocused}
+        error={fieldState.error?.message}
+      >
         <Row>
           <Stepper
             inputRef={ref}
+            onFocusChange={setIsFocused}
             label={t('gear.quantity')}
             value={value}
             onChange={onChange}
