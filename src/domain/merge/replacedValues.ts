@@ -2,9 +2,13 @@ import type { RecordSet, RecordTableName, RecordTables } from '../../types/entit
 import { getRequiredValue, groupBy, indexById } from '../../utils/collections';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { mapTables } from '../backup/recordSets';
+import { EPOCH, getFieldStamp } from '../stamps';
 import type { RecordLabel } from './recordLabels';
 
-/** The fields that a user can edit, in the order in which the summary lists them. */
+/**
+ * The fields that a user can edit, in the order in which the summary lists them. An item's
+ * `requiredQty` is listed as the `requiredQtyOverride` of each entry that it changes.
+ */
 const LISTED_FIELD_NAMES = [
   'status',
   'notes',
@@ -14,7 +18,6 @@ const LISTED_FIELD_NAMES = [
   'isCritical',
   'quantity',
   'expiresAt',
-  'requiredQty',
   'requiredQtyOverride',
   'unit',
   'hasExpiry',
@@ -49,7 +52,7 @@ export interface ReplacedValue {
   newValue: unknown;
 }
 
-export interface UpdatedRecord {
+export interface ComparedRecord {
   record: RecordLabel;
   localIds: string[];
 }
@@ -70,9 +73,14 @@ function createValueReader(
     if ('departmentId' in row && row.departmentId !== null) {
       return { ...row, departmentId: getRequiredValue(departmentsById, row.departmentId).name };
     }
-    if ('gearItemId' in row && row.requiredQtyOverride === null) {
+    if ('gearItemId' in row) {
       const { requiredQty } = getRequiredValue(gearItemsById, row.gearItemId);
-      return { ...row, requiredQtyOverride: requiredQty };
+      const isUncounted = row.quantity === 0 && getFieldStamp(row, 'quantity') === EPOCH;
+      return {
+        ...row,
+        quantity: isUncounted ? null : row.quantity,
+        requiredQtyOverride: row.requiredQtyOverride ?? requiredQty,
+      };
     }
     return row;
   };
@@ -98,13 +106,13 @@ function compareValues(
 
 /** Lists the local values that the merge overwrites. */
 export function listReplacedValues(
-  updatedRecords: readonly UpdatedRecord[],
+  comparedRecords: readonly ComparedRecord[],
   localRecords: RecordSet,
   mergedRecords: RecordSet,
 ): ReplacedValue[] {
   const readOldValues = createValueReader(localRecords);
   const readNewValues = createValueReader(mergedRecords);
-  const replacedValues = updatedRecords.flatMap(({ record, localIds }) =>
+  const replacedValues = comparedRecords.flatMap(({ record, localIds }) =>
     localIds.flatMap(localId =>
       compareValues(
         record,

@@ -13,7 +13,7 @@ import { getVesselKey, listVesselNames } from '../vessels';
 import { listSourceRows, type RowMatch } from './matchRows';
 import type { MergedTables, MergeInput } from './mergeTable';
 import { createRecordLabeler, type GetRecordLabel, type RecordLabel } from './recordLabels';
-import { listReplacedValues, type ReplacedValue, type UpdatedRecord } from './replacedValues';
+import { listReplacedValues, type ComparedRecord, type ReplacedValue } from './replacedValues';
 
 interface TableCounts {
   tableName: RecordTableName;
@@ -53,7 +53,7 @@ export interface MergeSummary {
 
 interface TableSummary {
   counts: TableCounts;
-  updatedRecords: UpdatedRecord[];
+  comparedRecords: ComparedRecord[];
   joinedRecords: RecordLabel[];
   deletedRecords: RecordLabel[];
 }
@@ -79,18 +79,18 @@ function summarizeTable<Table extends RecordTableName>(
 ): TableSummary {
   const { matches, deletedMatches } = tables[tableName];
   const mergedRowsById = indexById<StampedRecord>(records[tableName]);
-  const updatedRecords = matches
-    .filter(({ row, localRows }) =>
-      localRows.some(localRow => isRowUpdated(localRow, mergedRowsById.get(row.id))),
-    )
-    .map(({ row, localRows }) => ({
-      record: getLabel(tableName, row),
-      localIds: listIds(localRows),
-    }));
+  const updatedMatches = matches.filter(({ row, localRows }) =>
+    localRows.some(localRow => isRowUpdated(localRow, mergedRowsById.get(row.id))),
+  );
+  // The required quantity of an unchanged gear entry can change through its item.
+  const comparedMatches = tableName === 'gearEntries' ? matches : updatedMatches;
   const newCount = countWhere(matches, match => match.localRows.length === 0);
   return {
-    counts: { tableName, newCount, updatedCount: updatedRecords.length },
-    updatedRecords,
+    counts: { tableName, newCount, updatedCount: updatedMatches.length },
+    comparedRecords: comparedMatches.map(({ row, localRows }) => ({
+      record: getLabel(tableName, row),
+      localIds: listIds(localRows),
+    })),
     joinedRecords: matches.filter(isJoined).map(({ row }) => getLabel(tableName, row)),
     deletedRecords: deletedMatches.map(({ row }) => getLabel(tableName, row)),
   };
@@ -133,14 +133,14 @@ export function summarizeMerge(
   const summaries = RECORD_TABLE_NAMES.map(tableName =>
     summarizeTable(tableName, tables, records, getLabel),
   );
-  const updatedRecords = summaries.flatMap(summary => summary.updatedRecords);
+  const comparedRecords = summaries.flatMap(summary => summary.comparedRecords);
   const deletedCraft = listDeletedCraft(input, tables);
   return {
     counts: summaries
       .map(summary => summary.counts)
       .filter(({ newCount, updatedCount }) => newCount + updatedCount > 0),
     joinedRecords: summaries.flatMap(summary => summary.joinedRecords),
-    replacedValues: listReplacedValues(updatedRecords, input.localData.records, records),
+    replacedValues: listReplacedValues(comparedRecords, input.localData.records, records),
     unitConflicts: listUnitConflicts(tables),
     deletedCraft,
     deletedRecords: summaries

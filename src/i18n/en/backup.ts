@@ -92,7 +92,6 @@ export const backup = {
     isCritical: 'Critical',
     quantity: 'Quantity',
     expiresAt: 'Earliest expiry',
-    requiredQty: 'Required quantity',
     requiredQtyOverride: 'Required quantity',
     unit: 'Unit',
     hasExpiry: 'Has an expiry date',

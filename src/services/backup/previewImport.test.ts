@@ -8,7 +8,7 @@ import {
 } from '../../../test/backup/devices';
 import { buildFullRecords } from '../../../test/backup/vessel';
 import { buildCraft, buildDefect, buildGearItem, DEPARTMENT_IDS } from '../../../test/builders';
-import { createTestServices } from '../../../test/testServices';
+import { createTestServices, NOW } from '../../../test/testServices';
 
 const RECORDS = buildFullRecords();
 const [craft] = RECORDS.craft;
@@ -69,6 +69,19 @@ it('does not list a filled blank as a replaced value', async () => {
   const { replacedValues } = await mergeDevice({ from: starboard, into: port });
 
   expect(replacedValues).toEqual([]);
+});
+
+it.each([
+  ['does not list the 0 of a blank cell as a replaced value', {}, []],
+  ['lists a counted 0 as a replaced value', { quantity: NOW }, [{ oldValue: 0, newValue: 6 }]],
+])('%s', async (_description, fieldUpdatedAt, expectedValues) => {
+  const gearEntries = [{ ...gearEntry, quantity: 0, fieldUpdatedAt }];
+  const [port, starboard] = await createDevicePair({ ...RECORDS, gearEntries });
+  await editRecord(starboard, 'gearEntries', gearEntry.id, { quantity: 6 });
+
+  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+
+  expect(replacedValues).toMatchObject(expectedValues);
 });
 
 it('flags joined gear items with different units', async () => {
