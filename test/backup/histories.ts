@@ -3,6 +3,7 @@ import { createRandomGenerator } from '../../dev/datasets/cruise';
 import { openNodeSqlConnection } from '../../dev/node/sqlConnection';
 import { writeImport } from '../../src/database/backupImportRepository';
 import { readDeviceData } from '../../src/database/backupRecords';
+import { updateInspection } from '../../src/database/inspectionRepository';
 import { openDatabase } from '../../src/database/openDatabase';
 import { runWrite } from '../../src/database/runWrite';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
@@ -107,6 +108,13 @@ export function mergeData(device, incomingData) {
   });
 }
 
+/** Recomputes `lastInspectionAt` after a write to an inspection record, as the form does. */
+async function updateDerivedFields(device, tableName, id) {
+  if (tableName === 'inspectionRecords') {
+    await runWrite(device, context => updateInspection(context, id, {}));
+  }
+}
+
 /** Skips a step that no form would allow: a missing parent or a repeated natural key. */
 async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
   const { buildRow, getKey = row => row.id } = TABLE_MODELS[tableName];
@@ -122,6 +130,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
   }
   if (action === 'EDIT' && row && isKeyFree({ ...row, ...changes })) {
     await editRecord(device, tableName, row.id, changes);
+    await updateDerivedFields(device, tableName, row.id);
   }
   if (action === 'CREATE') {
     const parentEntries = await Promise.all(
@@ -134,7 +143,8 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
     );
     const newRow = buildRow({ ...changes, ...Object.fromEntries(parentEntries) });
     if (parentEntries.every(([, id]) => id) && isKeyFree(newRow)) {
-      await addRecord(device, tableName, newRow);
+      const id = await addRecord(device, tableName, newRow);
+      await updateDerivedFields(device, tableName, id);
     }
   }
 }

@@ -25,7 +25,7 @@ export function deriveLastInspectionDates({ craft, inspectionRecords }: RecordSe
 
 /**
  * Returns the merged craft with `lastInspectionAt` recomputed from the merged records. A date that
- * either phone holds without any routine record counts like a record.
+ * either phone holds without its routine record counts like a record.
  */
 export function mergeLastInspectionDates(input: MergeInput, tables: MergedTables): Craft[] {
   const localDates = getRecordedDates(input.localData.records.inspectionRecords);
@@ -34,8 +34,8 @@ export function mergeLastInspectionDates(input: MergeInput, tables: MergedTables
 
   return tables.craft.matches.map(({ row, localRows, incomingRows }) => {
     const unrecordedDates = [
-      ...localRows.filter(craft => !localDates.has(craft.id)),
-      ...incomingRows.filter(craft => !incomingDates.has(craft.id)),
+      ...localRows.filter(craft => craft.lastInspectionAt !== localDates.get(craft.id)),
+      ...incomingRows.filter(craft => craft.lastInspectionAt !== incomingDates.get(craft.id)),
     ].map(craft => craft.lastInspectionAt);
     const dates = [mergedDates.get(row.id), ...unrecordedDates].filter(Boolean);
     return { ...row, lastInspectionAt: dates.sort().at(-1) ?? null };

@@ -241,4 +241,17 @@ describe('lastInspectionAt', () => {
 
     expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
   });
+
+  it('keeps a date without a record through a later merge', async () => {
+    const port = await createTestServices({
+      craft: [{ ...craft, lastInspectionAt: '2027-03-05' }],
+    });
+    const starboard = await createTestServices(RECORDS);
+    await addInspection(starboard, '2027-03-01');
+    await mergeDevice({ from: starboard, into: port });
+
+    await mergeDevice({ from: starboard, into: port });
+
+    expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
+  });
 });
