@@ -1,11 +1,15 @@
-import { getUniqueChecklistName, nameChecklists, type NamedChecklist } from '../domain/checklists';
+import {
+  assignUniqueNames,
+  getUniqueChecklistName,
+  type NamedChecklist,
+} from '../domain/checklists';
 import type { ChecklistDoc } from '../types/entities';
 import { createRecords } from './records';
 import type { WriteContext } from './runWrite';
 import type { Database } from './schema';
 
 export async function listChecklists(database: Database): Promise<NamedChecklist[]> {
-  return nameChecklists(await database.selectFrom('checklistDocs').selectAll().execute());
+  return assignUniqueNames(await database.selectFrom('checklistDocs').selectAll().execute());
 }
 
 /** Returns the unique name that the checklist gets. */

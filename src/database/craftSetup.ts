@@ -15,9 +15,10 @@ export async function createCraftWithGear(
   context: WriteContext,
   input: CraftInput,
   copiedLines: readonly GearLine[],
+  gearChanges: readonly RequiredQtyChange[],
 ): Promise<void> {
   const craftId = await createCraft(context, input);
-  await addGear(context, planGearCopy(copiedLines, craftId));
+  await addGear(context, planGearCopy(copiedLines, gearChanges, craftId));
 }
 
 export async function updateCraftWithGear(
@@ -35,9 +36,11 @@ export async function applyStarterGear(
   context: WriteContext,
   craftList: readonly Craft[],
   additions: readonly GearAddition[],
+  gearChanges: readonly RequiredQtyChange[],
 ): Promise<number> {
   for (const { id, personCapacity } of craftList) {
     await updateRecord(context, 'craft', id, { personCapacity });
   }
+  await saveRequiredQtyChanges(context, gearChanges);
   return addGear(context, additions);
 }

@@ -82,7 +82,7 @@ export async function saveGearEntry(
   );
   await updateRecord(context, 'gearEntries', id, changes);
 
-  // Setting another field of a blank entry does not confirm its 0 as a count.
+  // Saving a blank entry as it is confirms its 0 as a count. Setting only another field does not.
   const isStillBlank =
     quantity === 0 && getFieldStamp(entry, 'quantity') === EPOCH && entry.quantity === 0;
   if (!isStillBlank || Object.keys(changes).length === 0) {

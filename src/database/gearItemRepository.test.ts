@@ -89,3 +89,14 @@ it('deletes an item from the shown vessel only', async () => {
 
   expect(await listLines(services, craft)).toMatchObject([{ craftId: craft[1].id }]);
 });
+
+it('replaces an item that no craft carries when its name is added again', async () => {
+  const records = buildCraftWithFlares([{}]);
+  const services = await createTestServices({ ...records, gearEntries: [] });
+
+  await runWrite(services, context =>
+    addGearItem(context, { ...FLARES_INPUT, unit: 'boxes', craftIds: listIds(records.craft) }),
+  );
+
+  expect(await listRows(services, 'gearItems')).toMatchObject([{ unit: 'boxes' }]);
+});

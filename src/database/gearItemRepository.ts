@@ -1,8 +1,6 @@
 import { getVesselRequiredQty, type GearItemInput } from '../domain/gearForms';
-import type { GearAddition } from '../domain/gearPlans';
+import { findItemByName, type GearAddition, type GearItemSummary } from '../domain/gearPlans';
 import { getRequiredQty, toRequiredQtyOverride, type GearLine } from '../domain/gearStatus';
-import { normalizeName } from '../domain/names';
-import type { GearItem } from '../types/entities';
 import { listIds } from '../utils/collections';
 import { createBlankEntries } from './gearEntryRepository';
 import { createRecords, deleteRecord, updateRecord } from './records';
@@ -11,10 +9,21 @@ import type { Database } from './schema';
 
 // Items are shared by all vessels on the phone. `vesselLines` are one item's lines on one vessel.
 
-type ItemSummary = Pick<GearItem, 'id' | 'name' | 'requiredQty'>;
+/** Returns the items that at least one craft carries. */
+export function listGearItems(database: Database): Promise<GearItemSummary[]> {
+  return database
+    .selectFrom('gearItems')
+    .select(['id', 'name', 'unit', 'requiredQty'])
+    .where('id', 'in', database.selectFrom('gearEntries').select('gearItemId'))
+    .execute();
+}
 
-export function listGearItems(database: Database): Promise<ItemSummary[]> {
-  return database.selectFrom('gearItems').select(['id', 'name', 'requiredQty']).execute();
+/** Frees the names of items without entries, which no screen shows. Their ids are not recorded. */
+async function deleteUnusedItems(transaction: Database): Promise<void> {
+  await transaction
+    .deleteFrom('gearItems')
+    .where('id', 'not in', transaction.selectFrom('gearEntries').select('gearItemId'))
+    .execute();
 }
 
 function listItemEntries(
@@ -28,7 +37,7 @@ function listItemEntries(
     .execute();
 }
 
-async function isOnOtherVessels(
+export async function isOnOtherVessels(
   database: Database,
   vesselLines: readonly GearLine[],
 ): Promise<boolean> {
@@ -39,7 +48,7 @@ async function isOnOtherVessels(
 async function createItem(
   context: WriteContext,
   { targets, ...fields }: GearAddition,
-): Promise<ItemSummary> {
+): Promise<GearItemSummary> {
   const item = { ...fields, requiredQty: targets[0].requiredQty, createdAt: context.now };
   const [id] = await createRecords(context, 'gearItems', [item], { hasExpiry: false });
   return { ...item, id };
@@ -50,12 +59,11 @@ export async function addGear(
   context: WriteContext,
   additions: readonly GearAddition[],
 ): Promise<number> {
+  await deleteUnusedItems(context.transaction);
   const items = await listGearItems(context.transaction);
-  const itemsByName = new Map(items.map(item => [normalizeName(item.name), item]));
   let entryCount = 0;
   for (const addition of additions) {
-    const item =
-      itemsByName.get(normalizeName(addition.name)) ?? (await createItem(context, addition));
+    const item = findItemByName(items, addition.name) ?? (await createItem(context, addition));
     const entries = await listItemEntries(context.transaction, item.id);
     const targets = addition.targets.filter(
       target => !entries.some(entry => entry.craftId === target.craftId),
@@ -66,10 +74,15 @@ export async function addGear(
   return entryCount;
 }
 
-export function addGearItem(
+/** An existing item of that name gains `hasExpiry`, and is otherwise unchanged. */
+export async function addGearItem(
   context: WriteContext,
   { craftIds, requiredQty, ...fields }: GearItemInput,
 ): Promise<number> {
+  const existingItem = findItemByName(await listGearItems(context.transaction), fields.name);
+  if (existingItem && fields.hasExpiry) {
+    await updateRecord(context, 'gearItems', existingItem.id, { hasExpiry: true });
+  }
   return addGear(context, [
     { ...fields, targets: craftIds.map(craftId => ({ craftId, requiredQty })) },
   ]);

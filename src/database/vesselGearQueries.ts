@@ -1,11 +1,19 @@
-import { buildGearMatrix, type GearMatrix } from '../domain/gearMatrix';
+import {
+  buildGearMatrix,
+  listGearCells,
+  type GearCell,
+  type GearMatrix,
+} from '../domain/gearMatrix';
+import type { GearItemSummary } from '../domain/gearPlans';
 import type { GearLine } from '../domain/gearStatus';
-import { listOtherNames } from '../domain/names';
+import { toInstant, type LocalDay } from '../domain/localTime';
+import { sortByName } from '../domain/names';
+import { getFieldStamp } from '../domain/stamps';
 import { getVesselKey } from '../domain/vessels';
 import type { CalendarDate, Craft, GearItem } from '../types/entities';
 import { listIds } from '../utils/collections';
 import { listVesselCraft } from './craftRepository';
-import { listGearItems } from './gearItemRepository';
+import { isOnOtherVessels, listGearItems } from './gearItemRepository';
 import { listGearLines } from './gearLineQueries';
 import { getRecord } from './records';
 import type { Database } from './schema';
@@ -14,6 +22,8 @@ import { getSettings } from './settingsRepository';
 export interface VesselGear {
   craftList: Craft[];
   lines: GearLine[];
+  /** The items of every vessel. */
+  items: GearItemSummary[];
 }
 
 export interface VesselGearMatrix extends GearMatrix {
@@ -23,7 +33,7 @@ export interface VesselGearMatrix extends GearMatrix {
 
 /** `lines` holds only the lines of the edited item, and is empty for a new item. */
 export interface GearItemFormData extends VesselGear {
-  otherItemNames: string[];
+  isSharedWithOtherVessels: boolean;
 }
 
 /** `lines` holds only the lines of `item`. */
@@ -32,9 +42,20 @@ export interface GearEntryFormData extends VesselGear {
   craft: Craft;
 }
 
+export interface GearCountData {
+  craft: Craft;
+  cells: GearCell[];
+  /** The entries whose quantity was saved today, on any screen. */
+  countedIds: string[];
+}
+
 export async function loadVesselGear(database: Database, vesselKey: string): Promise<VesselGear> {
   const craftList = await listVesselCraft(database, vesselKey);
-  return { craftList, lines: await listGearLines(database, listIds(craftList)) };
+  return {
+    craftList,
+    lines: await listGearLines(database, listIds(craftList)),
+    items: await listGearItems(database),
+  };
 }
 
 async function loadItemGear(
@@ -42,8 +63,8 @@ async function loadItemGear(
   vesselKey: string,
   gearItemId: string | undefined,
 ): Promise<VesselGear> {
-  const { craftList, lines } = await loadVesselGear(database, vesselKey);
-  return { craftList, lines: lines.filter(line => line.gearItemId === gearItemId) };
+  const gear = await loadVesselGear(database, vesselKey);
+  return { ...gear, lines: gear.lines.filter(line => line.gearItemId === gearItemId) };
 }
 
 export async function loadGearMatrix(
@@ -61,8 +82,12 @@ export async function loadGearItemFormData(
   vesselKey: string,
   gearItemId: string | undefined,
 ): Promise<GearItemFormData> {
-  const otherItemNames = listOtherNames(await listGearItems(database), gearItemId);
-  return { ...(await loadItemGear(database, vesselKey, gearItemId)), otherItemNames };
+  const gear = await loadItemGear(database, vesselKey, gearItemId);
+  return {
+    ...gear,
+    isSharedWithOtherVessels:
+      gear.lines.length > 0 && (await isOnOtherVessels(database, gear.lines)),
+  };
 }
 
 export async function loadGearEntryFormData(
@@ -73,4 +98,27 @@ export async function loadGearEntryFormData(
   const craft = await getRecord(database, 'craft', craftId);
   const item = await getRecord(database, 'gearItems', gearItemId);
   return { ...(await loadItemGear(database, getVesselKey(craft), gearItemId)), craft, item };
+}
+
+export async function loadGearCountData(
+  database: Database,
+  craftId: string,
+  { today, timeZone }: LocalDay,
+): Promise<GearCountData> {
+  const { expiryWarnDays } = await getSettings(database);
+  const startOfDay = toInstant(today, '00:00', timeZone);
+  const entries = await database
+    .selectFrom('gearEntries')
+    .selectAll()
+    .where('craftId', '=', craftId)
+    .execute();
+  return {
+    craft: await getRecord(database, 'craft', craftId),
+    cells: listGearCells(
+      sortByName(await listGearLines(database, [craftId])),
+      today,
+      expiryWarnDays,
+    ),
+    countedIds: listIds(entries.filter(entry => getFieldStamp(entry, 'quantity') >= startOfDay)),
+  };
 }

@@ -1,5 +1,5 @@
 import { buildChecklistDoc } from '../../test/builders';
-import { getUniqueChecklistName, nameChecklists } from './checklists';
+import { assignUniqueNames, getUniqueChecklistName } from './checklists';
 
 it('cuts a long name so that its number fits in 80 characters', () => {
   expect(getUniqueChecklistName('x'.repeat(90), ['x'.repeat(80)])).toBe(`${'x'.repeat(76)} (2)`);
@@ -12,7 +12,7 @@ it('does not cut an emoji in half', () => {
 it('numbers the checklist with the greater id when a merge brings two of one name', () => {
   const checklists = [buildChecklistDoc({ id: 'b' }), buildChecklistDoc({ id: 'a' })];
 
-  expect(nameChecklists(checklists)).toMatchObject([
+  expect(assignUniqueNames(checklists)).toMatchObject([
     { id: 'a', name: 'Weekly checks' },
     { id: 'b', name: 'Weekly checks (2)' },
   ]);

@@ -17,8 +17,8 @@ function truncateName(name: string, maxLength: number): string {
 
 /** Cuts `baseName` to fit, and adds " (2)", " (3)" and so on until it differs from `usedNames`. */
 export function getUniqueChecklistName(baseName: string, usedNames: readonly string[]): string {
-  for (let number = 1; ; number += 1) {
-    const suffix = number === 1 ? '' : ` (${number})`;
+  for (let suffixNumber = 1; ; suffixNumber += 1) {
+    const suffix = suffixNumber === 1 ? '' : ` (${suffixNumber})`;
     const name = truncateName(baseName, MAX_CHECKLIST_NAME_LENGTH - suffix.length) + suffix;
     if (!usedNames.some(usedName => isSameName(usedName, name))) {
       return name;
@@ -32,7 +32,7 @@ export function getChecklistBaseName(fileName: string): string {
 }
 
 /** Returns the checklists in name order. Of two with one name, the greater id gets a number. */
-export function nameChecklists(checklists: readonly ChecklistDoc[]): NamedChecklist[] {
+export function assignUniqueNames(checklists: readonly ChecklistDoc[]): NamedChecklist[] {
   const namedChecklists: NamedChecklist[] = [];
   for (const checklist of [...checklists].sort((first, second) =>
     compareStrings(first.id, second.id),

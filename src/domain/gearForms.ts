@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { areUnitsDifferent, findItemByName, type GearItemSummary } from './gearPlans';
 import { getRequiredQty, type GearLine } from './gearStatus';
 import {
   attachMessage,
   buildIntegerSchema,
+  buildRequiredTextSchema,
   buildTextSchema,
   buildUniqueNameSchema,
   craftIdsSchema,
@@ -14,9 +16,8 @@ const MAX_UNIT_LENGTH = 20;
 
 export const quantitySchema = buildIntegerSchema(0, MAX_QUANTITY);
 
-/** A name that exists is accepted: the existing item is then added to the craft. */
-export const newGearItemSchema = z.object({
-  name: buildUniqueNameSchema(MAX_NAME_LENGTH, []),
+const gearItemSchema = z.object({
+  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
   unit: buildTextSchema(MAX_UNIT_LENGTH),
   requiredQty: quantitySchema,
   hasExpiry: z.boolean(),
@@ -24,13 +25,29 @@ export const newGearItemSchema = z.object({
   craftIds: craftIdsSchema,
 });
 
-export type GearItemFormValues = z.input<typeof newGearItemSchema>;
-export type GearItemInput = z.output<typeof newGearItemSchema>;
+export type GearItemFormValues = z.input<typeof gearItemSchema>;
+export type GearItemInput = z.output<typeof gearItemSchema>;
+
+/** The name of one of `items` is accepted with that item's unit: the item is then reused. */
+export function buildNewGearItemSchema(
+  items: readonly GearItemSummary[],
+): z.ZodType<GearItemInput, GearItemFormValues> {
+  return gearItemSchema.superRefine(({ name, unit }, context) => {
+    const item = findItemByName(items, name);
+    if (item && areUnitsDifferent(item.unit, unit)) {
+      context.addIssue({
+        code: 'custom',
+        path: ['name'],
+        ...attachMessage('gear.itemForm.unitConflict', { name: item.name, unit: item.unit }),
+      });
+    }
+  });
+}
 
 export function buildEditGearItemSchema(
   otherItemNames: readonly string[],
 ): z.ZodType<GearItemInput, GearItemFormValues> {
-  return newGearItemSchema.extend({
+  return gearItemSchema.extend({
     name: buildUniqueNameSchema(MAX_NAME_LENGTH, otherItemNames),
     craftIds: z.array(z.string()),
   });

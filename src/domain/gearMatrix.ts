@@ -27,13 +27,21 @@ export interface GearMatrix {
   counts: GearCounts;
 }
 
+export function listGearCells(
+  lines: readonly GearLine[],
+  today: CalendarDate,
+  expiryWarnDays: number,
+): GearCell[] {
+  return lines.map(line => ({ line, status: getGearStatus(line, today, expiryWarnDays) }));
+}
+
 /** Returns one row for each item in `lines`, in name order. */
 export function buildGearMatrix(
   lines: readonly GearLine[],
   today: CalendarDate,
   expiryWarnDays: number,
 ): GearMatrix {
-  const cells = lines.map(line => ({ line, status: getGearStatus(line, today, expiryWarnDays) }));
+  const cells = listGearCells(lines, today, expiryWarnDays);
   const rows = Array.from(
     groupBy(cells, ({ line }) => line.gearItemId),
     ([gearItemId, itemCells]) => ({

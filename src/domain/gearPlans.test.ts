@@ -2,6 +2,8 @@ import { buildCraft } from '../../test/builders';
 import { buildGearLine } from '../../test/scenarios';
 import { planCapacityChange, planStarterGear } from './gearPlans';
 
+const NO_GEAR = { lines: [], items: [] };
+
 it.each([
   [32, 'Fresh water', 96],
   [32, 'Thermal protective aids', 4],
@@ -9,7 +11,7 @@ it.each([
   [150, 'Thermal protective aids', 15],
   [6, 'Thermal protective aids', 2],
 ])('%i persons need "%s" in a quantity of %i', (personCapacity, itemName, expectedQty) => {
-  const additions = planStarterGear([buildCraft({ personCapacity })], []);
+  const additions = planStarterGear([buildCraft({ personCapacity })], NO_GEAR);
 
   expect(additions.find(({ name }) => name === itemName).targets).toMatchObject([
     { requiredQty: expectedQty },
@@ -17,7 +19,7 @@ it.each([
 });
 
 it('gives an FRC no pyrotechnics', () => {
-  const additions = planStarterGear([buildCraft({ type: 'FRC', personCapacity: 6 })], []);
+  const additions = planStarterGear([buildCraft({ type: 'FRC', personCapacity: 6 })], NO_GEAR);
 
   expect(additions.map(({ name }) => name)).not.toContain('Hand flares');
 });
@@ -25,10 +27,10 @@ it('gives an FRC no pyrotechnics', () => {
 it('skips an item that the craft carries under another spelling', () => {
   const craft = buildCraft({ personCapacity: 32 });
 
-  const additions = planStarterGear(
-    [craft],
-    [buildGearLine({ craftId: craft.id, name: 'HAND  FLARES' })],
-  );
+  const additions = planStarterGear([craft], {
+    ...NO_GEAR,
+    lines: [buildGearLine({ craftId: craft.id, name: 'HAND  FLARES' })],
+  });
 
   expect(additions.map(({ name }) => name)).not.toContain('Hand flares');
 });
@@ -36,5 +38,19 @@ it('skips an item that the craft carries under another spelling', () => {
 it('leaves a fixed quantity out of a capacity change', () => {
   const line = buildGearLine({ name: 'Hand flares', requiredQtyOverride: 12 });
 
-  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), [line])).toEqual([]);
+  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), 32, [line])).toEqual([]);
+});
+
+it('adds a separate item when its name is in use with another unit', () => {
+  const items = [{ name: 'Fresh water', unit: 'sachets' }];
+
+  const additions = planStarterGear([buildCraft({ personCapacity: 32 })], { lines: [], items });
+
+  expect(additions.map(({ name }) => name)).toContain('Fresh water (litres)');
+});
+
+it('leaves an item in another unit out of a capacity change', () => {
+  const line = buildGearLine({ name: 'Fresh water', unit: 'sachets' });
+
+  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), 32, [line])).toEqual([]);
 });

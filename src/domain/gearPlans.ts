@@ -2,7 +2,9 @@ import type { Craft, GearItem } from '../types/entities';
 import { groupBy } from '../utils/collections';
 import { getRequiredQty, type GearLine } from './gearStatus';
 import { isSameName, normalizeName } from './names';
-import { getStarterQuantity, STARTER_ITEMS } from './starterGear';
+import { getStarterQuantity, STARTER_ITEMS, type StarterItem } from './starterGear';
+
+export type GearItemSummary = Pick<GearItem, 'id' | 'name' | 'unit' | 'requiredQty'>;
 
 /** An item to add to craft, each with its own required quantity. */
 export interface GearAddition extends Pick<GearItem, 'name' | 'unit' | 'hasExpiry'> {
@@ -14,49 +16,91 @@ export interface RequiredQtyChange {
   requiredQty: number;
 }
 
-/** Returns the starter items that `craftList` lacks, given the gear lines that it has. */
+export function findItemByName<Item extends { name: string }>(
+  items: readonly Item[],
+  name: string,
+): Item | undefined {
+  return items.find(item => isSameName(item.name, name));
+}
+
+/** An empty unit agrees with any unit. */
+export function areUnitsDifferent(firstUnit: string, secondUnit: string): boolean {
+  return firstUnit !== '' && secondUnit !== '' && !isSameName(firstUnit, secondUnit);
+}
+
+/** Units are never converted: beside "Fresh water" in sachets, the list adds "Fresh water (litres)". */
+function getStarterItemName(
+  { name, unit }: StarterItem,
+  items: readonly GearItemSummary[],
+): string {
+  const existingItem = findItemByName(items, name);
+  return existingItem && areUnitsDifferent(existingItem.unit, unit) ? `${name} (${unit})` : name;
+}
+
+function findStarterLine(
+  lines: readonly GearLine[],
+  { name, unit }: StarterItem,
+): GearLine | undefined {
+  return findItemByName(lines, name) ?? findItemByName(lines, `${name} (${unit})`);
+}
+
+/** Returns the starter items that `craftList` lacks. `items` are the items of every vessel. */
 export function planStarterGear(
   craftList: readonly Craft[],
-  lines: readonly GearLine[],
+  { lines, items }: { lines: readonly GearLine[]; items: readonly GearItemSummary[] },
 ): GearAddition[] {
   const linesByName = groupBy(lines, line => normalizeName(line.name));
   const additions = STARTER_ITEMS.map(item => {
-    const equippedCraftIds = (linesByName.get(normalizeName(item.name)) ?? []).map(
-      line => line.craftId,
-    );
+    const name = getStarterItemName(item, items);
+    const equippedCraftIds = [item.name, name]
+      .flatMap(itemName => linesByName.get(normalizeName(itemName)) ?? [])
+      .map(line => line.craftId);
     const targets = craftList.flatMap(craft => {
       const requiredQty = getStarterQuantity(item, craft);
       return requiredQty === null || equippedCraftIds.includes(craft.id)
         ? []
         : [{ craftId: craft.id, requiredQty }];
     });
-    return { name: item.name, unit: item.unit, hasExpiry: item.hasExpiry ?? false, targets };
+    return { name, unit: item.unit, hasExpiry: item.hasExpiry ?? false, targets };
   });
   return additions.filter(({ targets }) => targets.length > 0);
 }
 
-/** Returns the new figure of each of the craft's `lines` that depends on its capacity and differs. */
+/** Returns the new figure of each of the craft's `lines` that depends on a changed capacity. */
 export function planCapacityChange(
   craft: Pick<Craft, 'type' | 'personCapacity'>,
+  previousCapacity: number | null | undefined,
   lines: readonly GearLine[],
 ): RequiredQtyChange[] {
+  if (craft.personCapacity === previousCapacity) {
+    return [];
+  }
   return STARTER_ITEMS.filter(item => typeof item.quantities[craft.type] === 'function').flatMap(
     item => {
-      const line = lines.find(({ name }) => isSameName(name, item.name));
+      const line = findStarterLine(lines, item);
       const requiredQty = getStarterQuantity(item, craft);
-      return line && requiredQty !== null && requiredQty !== getRequiredQty(line)
-        ? [{ line, requiredQty }]
-        : [];
+      if (!line || requiredQty === null || areUnitsDifferent(line.unit, item.unit)) {
+        return [];
+      }
+      return requiredQty === getRequiredQty(line) ? [] : [{ line, requiredQty }];
     },
   );
 }
 
-/** Gives `craftId` the items and required quantities of `sourceLines`. */
-export function planGearCopy(sourceLines: readonly GearLine[], craftId: string): GearAddition[] {
-  return sourceLines.map(line => ({
-    name: line.name,
-    unit: line.unit,
-    hasExpiry: line.hasExpiry,
-    targets: [{ craftId, requiredQty: getRequiredQty(line) }],
-  }));
+/** Gives `craftId` the items and required quantities of `sourceLines`, after `changes`. */
+export function planGearCopy(
+  sourceLines: readonly GearLine[],
+  changes: readonly RequiredQtyChange[],
+  craftId: string,
+): GearAddition[] {
+  return sourceLines.map(line => {
+    const requiredQty =
+      changes.find(change => change.line.id === line.id)?.requiredQty ?? getRequiredQty(line);
+    return {
+      name: line.name,
+      unit: line.unit,
+      hasExpiry: line.hasExpiry,
+      targets: [{ craftId, requiredQty }],
+    };
+  });
 }

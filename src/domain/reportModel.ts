@@ -8,8 +8,8 @@ import {
   type DefectFilter,
   type DefectRow,
 } from './defectFilter';
-import type { GearCell } from './gearMatrix';
-import { getGearStatus, type GearLine } from './gearStatus';
+import { listGearCells, type GearCell } from './gearMatrix';
+import { type GearLine } from './gearStatus';
 import { toLocalDate, type LocalDay } from './localTime';
 import { sortByName } from './names';
 import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './photos';
@@ -102,10 +102,11 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
   }
 
   function listGearRows(craftId: string): CraftSection['gearRows'] {
-    return sortByName(gearByCraftId.get(craftId) ?? []).map(line => ({
-      line,
-      status: getGearStatus(line, localDay.today, expiryWarnDays),
-    }));
+    return listGearCells(
+      sortByName(gearByCraftId.get(craftId) ?? []),
+      localDay.today,
+      expiryWarnDays,
+    );
   }
 
   function listLogRecords(craftId: string): LogRecord[] {

@@ -3,7 +3,7 @@ import type { CraftType } from '../types/entities';
 /** A fixed quantity, or one that depends on the craft's capacity in persons. */
 type QuantityRule = number | ((personCapacity: number) => number);
 
-interface StarterItem {
+export interface StarterItem {
   name: string;
   unit: string;
   hasExpiry?: boolean;

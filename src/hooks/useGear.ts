@@ -4,10 +4,12 @@ import { saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
 import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
 import { deleteRecord } from '../database/records';
 import {
+  loadGearCountData,
   loadGearEntryFormData,
   loadGearItemFormData,
   loadGearMatrix,
   loadVesselGear,
+  type GearCountData,
   type GearEntryFormData,
   type GearItemFormData,
   type VesselGear,
@@ -24,6 +26,13 @@ export function useGearMatrix(vesselKey: string): UseQueryResult<VesselGearMatri
   const { today } = useToday();
   return useRecordQuery(['gearMatrix', vesselKey, today], database =>
     loadGearMatrix(database, vesselKey, today),
+  );
+}
+
+export function useGearCountData(craftId: string): UseQueryResult<GearCountData> {
+  const localDay = useToday();
+  return useRecordQuery(['gearCount', craftId, localDay], database =>
+    loadGearCountData(database, craftId, localDay),
   );
 }
 

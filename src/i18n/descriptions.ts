@@ -2,6 +2,7 @@ import type { DefectFilter } from '../domain/defectFilter';
 import type { GearStatus } from '../domain/gearStatus';
 import type { OrderItem } from '../domain/orderList';
 import type { Department, InspectionKind } from '../types/entities';
+import { groupBy } from '../utils/collections';
 import { joinDetails } from './format';
 import { t } from './i18n';
 
@@ -44,12 +45,20 @@ export function describeInspectionKinds(kinds: readonly InspectionKind[]): strin
   return kinds.map(kind => t(`inspections.shortKinds.${kind}`)).join(', ');
 }
 
-/** Returns text such as "LB1: 6 · LB2: 4". */
+/** Returns text such as "6 each for LB1, LB3 · 4 for LB2". */
 export function describeCraftOrders(
   { craftOrders }: OrderItem,
   craftLabels: ReadonlyMap<string, string>,
 ): string {
   return joinDetails(
-    craftOrders.map(({ craftId, quantity }) => `${craftLabels.get(craftId)}:\u00A0${quantity}`),
+    Array.from(
+      groupBy(craftOrders, order => order.quantity),
+      ([quantity, orders]) =>
+        t('gear.order.craftOrder', {
+          quantity,
+          count: orders.length,
+          craft: orders.map(({ craftId }) => craftLabels.get(craftId)).join(', '),
+        }),
+    ),
   );
 }

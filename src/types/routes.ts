@@ -29,7 +29,7 @@ export type RouteParams = {
   GearMatrix: { vesselKey: string };
   GearItemForm: { vesselKey: string; gearItemId?: string; craftId?: string };
   GearEntryForm: { gearItemId: string; craftId: string };
-  GearCount: { vesselKey: string; craftId: string };
+  GearCount: { craftId: string };
   StarterList: { vesselKey: string };
   OrderList: { vesselKey: string };
   NewInspection: { vesselKey: string; craftId?: string; kind?: InspectionKind };

@@ -58,3 +58,21 @@ it('shows the stored quantity again after a failed save', async () => {
   await screen.findByText('Device storage full');
   expect(screen.getByLabelText('Flares')).toHaveDisplayValue('0');
 });
+
+it('leaves a shortage that was counted before the screen was reopened', async () => {
+  const services = await openCount();
+  await enterText('Flares', '4');
+
+  await pressControls('Back', 'Count a boat', 'Mark the rest as full', 'Mark as full');
+
+  expect(await listQuantities(services)).toEqual([2, 4]);
+});
+
+it('takes back the digits that led to an invalid quantity', async () => {
+  const services = await openCount();
+
+  await enterText('Flares', '1234');
+  await enterText('Flares', '12345');
+
+  expect(await listQuantities(services)).toEqual([0, 0]);
+});

@@ -135,3 +135,29 @@ it('repeats a capacity for the other craft of that type', async () => {
 
   expect(screen.getByLabelText('LB3 capacity')).toHaveDisplayValue('150');
 });
+
+it('offers the quantities for a capacity that the starter list changes', async () => {
+  const services = await renderApp(
+    buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres' }),
+  );
+  await pressControls('Gear to check', 'Starter list');
+
+  await enterText('LB1 capacity', '60');
+  await pressControls('Add to craft', 'Update');
+
+  await screen.findByText(/gear entries added/);
+  expect(await listRows(services, 'gearEntries')).toContainEqual(
+    expect.objectContaining({ requiredQtyOverride: 180 }),
+  );
+});
+
+it('refuses the name of an existing item with another unit', async () => {
+  await renderApp(buildCraftWithFlares([{}]));
+  await pressControls('LB1', 'Small gear', 'Add item');
+
+  await enterText('Name', 'hand flares');
+  await enterText('Unit', 'boxes');
+  await pressControls('Save');
+
+  expect(await screen.findByText(/Hand flares is already counted in pcs/)).toBeOnTheScreen();
+});

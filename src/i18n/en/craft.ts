@@ -28,7 +28,7 @@ export const craft = {
     noticeBody: 'It gets the same schedules and gear list, without counts, dates or defects.',
   },
   capacityChange: {
-    title: 'Update the gear for {{count}} persons?',
+    title: 'Update the gear to the new capacity?',
     line: '{{name}}: {{previousQty}} to {{requiredQty}} {{unit}}',
     confirm: 'Update',
     cancel: 'Keep as is',

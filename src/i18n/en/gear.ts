@@ -49,6 +49,10 @@ export const gear = {
     hasExpiry: 'Has an expiry date',
     hasExpiryHint: 'A craft with no date for it needs attention',
     addToCraft: 'Add to craft',
+    unitConflict: '{{name}} is already counted in {{unit}}. Use that unit, or another name.',
+    sharedTitle: 'Another vessel also carries this item',
+    sharedBody:
+      'A new name, unit or expiry switch applies there too. The required quantity does not.',
     overrideHint: 'Craft with their own required quantity keep it.',
     deleteBody_one:
       'Its count and date on {{count}} craft of this vessel are deleted. It cannot be undone.',
@@ -89,10 +93,13 @@ export const gear = {
     markRest: 'Mark the rest as full',
     markRestQuestion_one: 'Mark {{count}} item as full?',
     markRestQuestion_other: 'Mark {{count}} items as full?',
-    markRestBody:
-      'Each item that you have not counted here is recorded with at least its required quantity.',
+    markRestBody_zero: 'Each item that has not been counted today gets its required quantity.',
+    markRestBody_one:
+      'Each item that has not been counted today gets its required quantity. That includes {{names}}, which is short now.',
+    markRestBody_other:
+      'Each item that has not been counted today gets its required quantity. That includes {{names}}, which are short now.',
     markRestConfirm: 'Mark as full',
-    progress: '{{countedCount}} of {{itemCount}} counted · each change is saved at once',
+    progress: '{{countedCount}} of {{itemCount}} counted today · saved as you go',
     emptyTitle: 'Nothing to count',
     emptyBody: 'This craft carries no small gear yet.',
   },
@@ -119,6 +126,8 @@ export const gear = {
     horizon: 'Shortages, and stock that expires by {{date}}',
     quantity: 'To order',
     forCraft: 'For',
+    craftOrder_one: '{{quantity}} for {{craft}}',
+    craftOrder_other: '{{quantity}} each for {{craft}}',
     sharePdf: 'Share PDF',
     shareCsv: 'Share CSV',
     emptyTitle: 'Nothing to order',

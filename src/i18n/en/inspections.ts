@@ -81,6 +81,7 @@ export const inspections = {
   schedules: {
     title: 'Schedules',
     hint: 'Each switch applies to every craft of this vessel. Check the intervals against your company’s procedures; you can change them under Edit craft.',
+    disableAll: 'Switch {{kind}} off for all',
     trackedCount: 'Tracked on {{enabledCount}} of {{craftCount}} craft',
   },
 };

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { buildCraftFormSchema, type CraftInput } from '../../domain/craft';
+import { planCapacityChange } from '../../domain/gearPlans';
 import { getVesselKey, listVesselNames } from '../../domain/vessels';
 import {
   useCraftFormData,
@@ -18,11 +19,11 @@ import { useShowVessel } from '../../hooks/useShowVessel';
 import { usePreference } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
 import { FormContent } from '../shared/FormContent';
+import { useCapacityPrompt } from '../shared/useCapacityPrompt';
 import { CraftIdentityCard } from './components/CraftIdentityCard';
 import { CraftScheduleCards } from './components/CraftScheduleCards';
 import { DeleteCraftButton } from './components/DeleteCraftButton';
 import { getCopiedCraftValues, getInitialCraftValues } from './craftFormValues';
-import { useCapacityPrompt } from './useCapacityPrompt';
 
 /** With `isCopy`, `data.craft` is the original and Save creates a new craft. */
 function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boolean }): ReactNode {
@@ -38,16 +39,19 @@ function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boo
   const formScreen = useFormScreen(form.formState.isDirty);
   const createCraft = useCreateCraft();
   const updateCraft = useUpdateCraft();
-  const promptCapacityChange = useCapacityPrompt(data);
+  const promptCapacityChange = useCapacityPrompt();
   const showVessel = useShowVessel();
 
   async function saveCraft(input: CraftInput): Promise<void> {
+    const gearChanges = await promptCapacityChange(
+      planCapacityChange(input, data.craft?.personCapacity, gearLines),
+    );
     const message = t('common.saved', { name: input.name });
     if (editedCraft) {
-      await updateCraft(editedCraft.id, input, await promptCapacityChange(input));
+      await updateCraft(editedCraft.id, input, gearChanges);
       formScreen.closeScreen(message);
     } else {
-      await createCraft(input, gearLines);
+      await createCraft(input, gearLines, gearChanges);
       formScreen.closeScreen(message, () => navigation.dispatch(StackActions.popToTop()));
     }
     if (!editedCraft || getVesselKey(editedCraft) !== getVesselKey(input)) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/ConfirmProvider';
 import { CraftStrip } from '../../components/CraftStrip';
@@ -11,24 +10,35 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenContent';
 import { Caption } from '../../components/Text';
-import type { VesselGearMatrix } from '../../database/vesselGearQueries';
-import type { GearCell } from '../../domain/gearMatrix';
-import { useGearMatrix } from '../../hooks/useGear';
-import type { RouteParams, ScreenProps } from '../../types/routes';
+import type { GearCountData } from '../../database/vesselGearQueries';
+import { getVesselKey } from '../../domain/vessels';
+import { useGearCountData } from '../../hooks/useGear';
+import { formatList } from '../../i18n/format';
+import type { ScreenProps } from '../../types/routes';
 import { CountRow } from './components/CountRow';
 import { useGearCounter, type GearCounter } from './useGearCounter';
 
-function CountFooter({ cells, counter }: { cells: GearCell[]; counter: GearCounter }): ReactNode {
+function CountFooter({
+  cells,
+  countedIds,
+  counter,
+}: GearCountData & { counter: GearCounter }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const countedIds = useStore(counter.store, state => state.countedIds);
-  const uncountedCells = cells.filter(({ line }) => !countedIds.has(line.id));
+  const uncountedCells = cells.filter(({ line }) => !countedIds.includes(line.id));
+  // A quantity of 0 usually means that the entry has never been counted.
+  const shortNames = uncountedCells
+    .filter(({ line, status }) => status.shortQty > 0 && line.quantity > 0)
+    .map(({ line }) => line.name);
 
   async function markRestAsFull(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('gear.count.markRestQuestion', { count: uncountedCells.length }),
-      body: t('gear.count.markRestBody'),
+      body: t('gear.count.markRestBody', {
+        count: shortNames.length,
+        names: formatList(shortNames),
+      }),
       confirmLabel: t('gear.count.markRestConfirm'),
     });
     if (isConfirmed) {
@@ -58,16 +68,12 @@ function CountFooter({ cells, counter }: { cells: GearCell[]; counter: GearCount
   );
 }
 
-function CountList({
-  matrix,
-  vesselKey,
-  craftId,
-}: RouteParams['GearCount'] & { matrix: VesselGearMatrix }): ReactNode {
+function CountList(data: GearCountData): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const counter = useGearCounter();
   const [focusedIndex, setFocusedIndex] = useState<number>();
-  const cells = matrix.rows.flatMap(row => row.cellByCraftId[craftId] ?? []);
+  const { craft, cells, countedIds } = data;
 
   if (cells.length === 0) {
     return (
@@ -78,7 +84,7 @@ function CountList({
       >
         <Button
           label={t('gear.starter.title')}
-          onPress={() => navigation.navigate('StarterList', { vesselKey })}
+          onPress={() => navigation.navigate('StarterList', { vesselKey: getVesselKey(craft) })}
         />
       </EmptyState>
     );
@@ -91,25 +97,25 @@ function CountList({
         renderRow={cell => (
           <CountRow
             cell={cell}
+            isCounted={countedIds.includes(cell.line.id)}
             counter={counter}
             onFocus={() => setFocusedIndex(cells.indexOf(cell))}
           />
         )}
         focusedIndex={focusedIndex}
       />
-      <CountFooter cells={cells} counter={counter} />
+      <CountFooter {...data} counter={counter} />
     </>
   );
 }
 
 export function GearCountScreen({ route: { params } }: ScreenProps<'GearCount'>): ReactNode {
   const { t } = useTranslation();
-  const query = useGearMatrix(params.vesselKey);
-  const craft = query.data?.craftList.find(({ id }) => id === params.craftId);
+  const query = useGearCountData(params.craftId);
   return (
     <Screen title={t('gear.count.title')}>
-      {craft && <CraftStrip craft={craft} />}
-      <QueryView query={query}>{matrix => <CountList matrix={matrix} {...params} />}</QueryView>
+      {query.data && <CraftStrip craft={query.data.craft} />}
+      <QueryView query={query}>{data => <CountList {...data} />}</QueryView>
     </Screen>
   );
 }

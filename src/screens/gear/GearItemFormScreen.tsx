@@ -8,18 +8,20 @@ import {
   FormSwitchRow,
   FormTextField,
 } from '../../components/FormFields';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
 import type { GearItemFormData } from '../../database/vesselGearQueries';
 import {
   buildEditGearItemSchema,
+  buildNewGearItemSchema,
   getVesselRequiredQty,
-  newGearItemSchema,
   type GearItemFormValues,
   type GearItemInput,
 } from '../../domain/gearForms';
 import type { GearLine } from '../../domain/gearStatus';
+import { listOtherNames } from '../../domain/names';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import {
   useAddGearItem,
@@ -51,7 +53,7 @@ function getInitialValues(
 }
 
 function GearItemForm({
-  data: { craftList, lines, otherItemNames },
+  data: { craftList, lines, items, isSharedWithOtherVessels },
   craftId,
 }: {
   data: GearItemFormData;
@@ -60,7 +62,9 @@ function GearItemForm({
   const { t } = useTranslation();
   const isNew = lines.length === 0;
   const form = useSchemaForm(
-    isNew ? newGearItemSchema : buildEditGearItemSchema(otherItemNames),
+    isNew
+      ? buildNewGearItemSchema(items)
+      : buildEditGearItemSchema(listOtherNames(items, lines[0].gearItemId)),
     getInitialValues(lines, craftId, t('gear.itemForm.defaultUnit')),
   );
   const formScreen = useFormScreen(form.formState.isDirty);
@@ -86,6 +90,14 @@ function GearItemForm({
 
   return (
     <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveItem)}>
+      {isSharedWithOtherVessels && (
+        <Notice
+          tone="warning"
+          icon="ferry"
+          title={t('gear.itemForm.sharedTitle')}
+          body={t('gear.itemForm.sharedBody')}
+        />
+      )}
       <Card>
         <FormTextField
           form={form}

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
-import { EqualColumns } from '../../components/EqualColumns';
-import { FormCraftSelector, FormNumberField, type Form } from '../../components/FormFields';
+import { Card } from '../../components/Card';
+import { FormCraftSelector } from '../../components/FormFields';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Caption } from '../../components/Text';
-import { CheckboxRow } from '../../components/ToggleRows';
 import type { VesselGear } from '../../database/vesselGearQueries';
-import { planStarterGear, type GearAddition } from '../../domain/gearPlans';
+import { planCapacityChange, planStarterGear } from '../../domain/gearPlans';
 import {
-  fillEmptyCapacities,
   getSelectedCraft,
   starterFormSchema,
   type StarterFormValues,
@@ -22,113 +16,11 @@ import {
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useApplyStarterGear, useVesselGear } from '../../hooks/useGear';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { getCraftLabels, joinDetails, summarizeCraftLabels } from '../../i18n/format';
 import type { ScreenProps } from '../../types/routes';
-import { groupBy, listIds, toggleItem } from '../../utils/collections';
+import { listIds } from '../../utils/collections';
 import { FormContent } from '../shared/FormContent';
-
-interface StarterCardProps {
-  form: Form<StarterFormValues, StarterFormValues>;
-  gear: VesselGear;
-}
-
-function FillCapacitiesButton({ form, gear }: StarterCardProps): ReactNode {
-  const { t } = useTranslation();
-  const capacities = useWatch({ control: form.control, name: 'capacities' });
-  const filledCapacities = fillEmptyCapacities(gear.craftList, capacities);
-  if (filledCapacities.every(({ text }, index) => text === capacities[index].text)) {
-    return null;
-  }
-  return (
-    <Button
-      variant="outlined"
-      label={t('gear.starter.fillCapacities')}
-      onPress={() =>
-        form.setValue('capacities', filledCapacities, {
-          shouldDirty: true,
-          shouldValidate: form.formState.isSubmitted,
-        })
-      }
-    />
-  );
-}
-
-function CapacityCard({ form, gear }: StarterCardProps): ReactNode {
-  const { t } = useTranslation();
-  const craftIds = useWatch({ control: form.control, name: 'craftIds' });
-  const fields = Array.from(getCraftLabels(gear.craftList), ([craftId, label], index) => ({
-    craftId,
-    label,
-    name: `capacities.${index}.text` as const,
-  })).filter(({ craftId }) => craftIds.includes(craftId));
-
-  return (
-    <Card title={t('gear.starter.capacityTitle')}>
-      <EqualColumns minColumnWidth={120}>
-        {fields.map(({ name, label }, index) => (
-          <FormNumberField
-            key={name}
-            form={form}
-            name={name}
-            nextName={fields.at(index + 1)?.name}
-            label={t('gear.starter.capacity', { craft: label })}
-          />
-        ))}
-      </EqualColumns>
-      <Caption>{t('gear.starter.capacityHint')}</Caption>
-      <FillCapacitiesButton form={form} gear={gear} />
-    </Card>
-  );
-}
-
-function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
-  const { t } = useTranslation();
-  const [craftIds, capacities] = useWatch({
-    control: form.control,
-    name: ['craftIds', 'capacities'],
-  });
-  const { field } = useController({ control: form.control, name: 'excludedNames' });
-  const additions = planStarterGear(
-    getSelectedCraft(gear.craftList, { craftIds, capacities }),
-    gear.lines,
-  );
-  const craftLabels = getCraftLabels(gear.craftList);
-
-  /** Returns text such as "4 pcs: LB1 and LB2 · 2 pcs: FRC 1". */
-  function describeAddition({ targets, unit }: GearAddition): string {
-    const targetsByQty = groupBy(targets, target => target.requiredQty);
-    return joinDetails(
-      Array.from(
-        targetsByQty,
-        ([requiredQty, group]) =>
-          `${requiredQty} ${unit}: ${summarizeCraftLabels(group.map(({ craftId }) => craftLabels.get(craftId) ?? ''))}`,
-      ),
-    );
-  }
-
-  if (additions.length === 0) {
-    return (
-      <Notice
-        icon="check-circle-outline"
-        title={t('gear.starter.completeTitle')}
-        body={t('gear.starter.completeBody')}
-      />
-    );
-  }
-  return (
-    <ListCard>
-      {additions.map(addition => (
-        <CheckboxRow
-          key={addition.name}
-          title={addition.name}
-          subtitle={describeAddition(addition)}
-          value={!field.value.includes(addition.name)}
-          onChange={() => field.onChange(toggleItem(field.value, addition.name))}
-        />
-      ))}
-    </ListCard>
-  );
-}
+import { useCapacityPrompt } from '../shared/useCapacityPrompt';
+import { CapacityCard, ItemsCard } from './components/StarterCards';
 
 function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
   const { t } = useTranslation();
@@ -143,13 +35,25 @@ function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
   });
   const formScreen = useFormScreen(form.formState.isDirty);
   const applyStarterGear = useApplyStarterGear();
+  const promptCapacityChange = useCapacityPrompt();
 
   async function applyList(values: StarterFormValues): Promise<void> {
     const selectedCraft = getSelectedCraft(craftList, values);
-    const additions = planStarterGear(selectedCraft, lines).filter(
+    const additions = planStarterGear(selectedCraft, gear).filter(
       ({ name }) => !values.excludedNames.includes(name),
     );
-    const count = await applyStarterGear(selectedCraft, additions);
+    const gearChanges = selectedCraft.flatMap(craft =>
+      planCapacityChange(
+        craft,
+        craftList.find(({ id }) => id === craft.id)?.personCapacity,
+        lines.filter(line => line.craftId === craft.id),
+      ),
+    );
+    const count = await applyStarterGear(
+      selectedCraft,
+      additions,
+      await promptCapacityChange(gearChanges),
+    );
     formScreen.closeScreen(t('gear.starter.added', { count }));
   }
 

@@ -2,23 +2,17 @@ import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { showErrorToast } from '../../components/Toast';
 import type { GearCount } from '../../database/gearEntryRepository';
-import { quantitySchema } from '../../domain/gearForms';
 import { logUnexpectedError } from '../../hooks/queryClient';
 import { useSaveGearCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
-import { listIds } from '../../utils/collections';
 
-interface CounterState {
-  /** The input of each edited entry, which runs ahead of the stored quantity. */
-  textByEntryId: Partial<Record<string, string>>;
-  /** The entries that have been counted since the screen opened. */
-  countedIds: ReadonlySet<string>;
-}
+/** The input of each edited entry, by entry id. It runs ahead of the stored quantity. */
+type InputTexts = Partial<Record<string, string>>;
 
 export interface GearCounter {
-  store: StoreApi<CounterState>;
-  /** Shows `text`, and saves it if it is a valid quantity. Undefined shows the stored quantity. */
-  changeText(entryId: string, text: string | undefined): void;
+  textStore: StoreApi<InputTexts>;
+  /** Undefined shows the stored quantity. */
+  setText(entryId: string, text: string | undefined): void;
   saveCounts(counts: GearCount[]): Promise<void>;
 }
 
@@ -26,14 +20,10 @@ export interface GearCounter {
 export function useGearCounter(): GearCounter {
   const { haptics, logger } = useServices();
   const saveGearCounts = useSaveGearCounts();
-  const [store] = useState(() =>
-    createStore<CounterState>(() => ({ textByEntryId: {}, countedIds: new Set() })),
-  );
+  const [textStore] = useState(() => createStore<InputTexts>(() => ({})));
 
   function setText(entryId: string, text: string | undefined): void {
-    store.setState(({ textByEntryId }) => ({
-      textByEntryId: { ...textByEntryId, [entryId]: text },
-    }));
+    textStore.setState({ [entryId]: text });
   }
 
   async function saveCounts(counts: GearCount[]): Promise<void> {
@@ -41,9 +31,6 @@ export function useGearCounter(): GearCounter {
     haptics.triggerFeedback('selection');
     try {
       await saveGearCounts(counts);
-      store.setState(({ countedIds }) => ({
-        countedIds: new Set([...countedIds, ...listIds(counts)]),
-      }));
     } catch (error) {
       counts.forEach(({ id }) => setText(id, undefined));
       logUnexpectedError(logger, 'saveGearCounts', error);
@@ -51,14 +38,5 @@ export function useGearCounter(): GearCounter {
     }
   }
 
-  function changeText(entryId: string, text: string | undefined): void {
-    const { data: quantity } = quantitySchema.safeParse(text);
-    if (quantity === undefined) {
-      setText(entryId, text);
-    } else {
-      void saveCounts([{ id: entryId, quantity }]);
-    }
-  }
-
-  return { store, changeText, saveCounts };
+  return { textStore, setText, saveCounts };
 }

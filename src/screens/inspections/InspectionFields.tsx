@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ListCard } from '../../components/Card';
@@ -12,12 +12,11 @@ import { INSPECTION_KINDS } from '../../types/entities';
 import { toggleItem } from '../../utils/collections';
 import { DateField } from '../shared/DateField';
 
-/** The fields that a new and a corrected inspection record share. */
+/** The fields that a new and a corrected record share. `children` follow the kind and the date. */
 export function InspectionFields({
   form,
-}: {
-  form: Form<InspectionInput, InspectionInput>;
-}): ReactNode {
+  children,
+}: PropsWithChildren<{ form: Form<InspectionInput, InspectionInput> }>): ReactNode {
   const { t } = useTranslation();
   const { today } = useToday();
   const { control } = form;
@@ -64,6 +63,9 @@ export function InspectionFields({
             autoCapitalize="words"
           />
         </EqualColumns>
+      </Card>
+      {children}
+      <Card>
         <FormTextField
           form={form}
           name="notes"

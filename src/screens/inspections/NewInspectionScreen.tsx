@@ -52,17 +52,18 @@ function NewInspectionForm({
     <>
       {fixedCraft && <CraftStrip craft={fixedCraft} />}
       <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveInspection)}>
-        {!fixedCraft && (
-          <Card>
-            <FormCraftSelector
-              form={form}
-              name="craftIds"
-              title={t('craft.title')}
-              craftList={craftList}
-            />
-          </Card>
-        )}
-        <InspectionFields form={form} />
+        <InspectionFields form={form}>
+          {!fixedCraft && (
+            <Card>
+              <FormCraftSelector
+                form={form}
+                name="craftIds"
+                title={t('craft.title')}
+                craftList={craftList}
+              />
+            </Card>
+          )}
+        </InspectionFields>
       </FormContent>
     </>
   );

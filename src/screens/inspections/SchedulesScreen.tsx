@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { QueryView } from '../../components/QueryView';
@@ -39,16 +40,27 @@ function VesselScheduleRow({
   );
 
   return (
-    <SwitchRow
-      icon={SCHEDULE_ICONS[kind]}
-      title={t(`inspections.kinds.${kind}`)}
-      subtitle={t('inspections.schedules.trackedCount', {
-        enabledCount,
-        craftCount: craftList.length,
-      })}
-      value={enabledCount === craftList.length}
-      onChange={isEnabled => runTask(() => setSchedulesEnabled(craftList, kind, isEnabled))}
-    />
+    <>
+      <SwitchRow
+        icon={SCHEDULE_ICONS[kind]}
+        title={t(`inspections.kinds.${kind}`)}
+        subtitle={t('inspections.schedules.trackedCount', {
+          enabledCount,
+          craftCount: craftList.length,
+        })}
+        value={enabledCount === craftList.length}
+        onChange={isEnabled => runTask(() => setSchedulesEnabled(craftList, kind, isEnabled))}
+      />
+      {enabledCount > 0 && enabledCount < craftList.length && (
+        <Button
+          variant="text"
+          label={t('inspections.schedules.disableAll', {
+            kind: t(`inspections.shortKinds.${kind}`),
+          })}
+          onPress={() => runTask(() => setSchedulesEnabled(craftList, kind, false))}
+        />
+      )}
+    </>
   );
 }
 

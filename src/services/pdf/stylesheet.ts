@@ -30,6 +30,7 @@ td, th { padding: 0; text-align: left; }
 .icon { width: 8.5pt; height: 8.5pt; margin-right: 3pt; vertical-align: -1pt; }
 .header { border-bottom: 2.5pt solid ${accent}; }
 .header td { padding-bottom: 7pt; }
+.unbroken > .data:first-child { margin-top: 8pt; }
 .data th { padding: 3pt 5pt; font-size: 7.5pt; border-bottom: 0.75pt solid ${text}; }
 .data td { padding: 2.5pt 5pt; vertical-align: top; border-bottom: 0.5pt solid ${divider}; }
 .data tr { page-break-inside: avoid; }

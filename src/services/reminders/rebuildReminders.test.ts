@@ -27,9 +27,8 @@ it('ends 48 days of reminders for 26 craft with a request to open the app', asyn
 
   const { pendingReminders } = await rebuildFor({ craft, gearItems, gearEntries });
 
-  expect(pendingReminders.slice(48)).toMatchObject([
-    { title: 'Open Davit to keep your reminders coming' },
-  ]);
+  expect(pendingReminders).toHaveLength(49);
+  expect(pendingReminders[48].title).toBe('Open Davit to keep your reminders coming');
 });
 
 it('counts the reminders that share a day', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,22 +22,44 @@ import type { GearCounter } from '../useGearCounter';
 interface CountRowProps {
   cell: GearCell;
   counter: GearCounter;
+  isCounted: boolean;
   onFocus(): void;
 }
 
-export function CountRow({ cell: { line, status }, counter, onFocus }: CountRowProps): ReactNode {
+export function CountRow({
+  cell: { line, status },
+  counter,
+  isCounted,
+  onFocus,
+}: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, gearItemId, craftId, name, unit, expiresAt } = line;
-  const text = useStore(counter.store, state => state.textByEntryId[id]) ?? String(line.quantity);
-  const isCounted = useStore(counter.store, state => state.countedIds.has(id));
+  const text = useStore(counter.textStore, texts => texts[id]) ?? String(line.quantity);
+  const quantityAtFocusRef = useRef(line.quantity);
   const isInvalid = !quantitySchema.safeParse(text).success;
   const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
   const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
 
+  function changeFocus(isFocused: boolean): void {
+    if (isFocused) {
+      quantityAtFocusRef.current = quantitySchema.safeParse(text).data ?? line.quantity;
+      onFocus();
+    }
+  }
+
+  /** Invalid text takes back the digits that were saved on the way to it, such as 4 for 450. */
+  function changeText(value: string): void {
+    const quantity = quantitySchema.safeParse(value).data;
+    if (quantity !== undefined || (!isInvalid && text !== String(quantityAtFocusRef.current))) {
+      void counter.saveCounts([{ id, quantity: quantity ?? quantityAtFocusRef.current }]);
+    }
+    counter.setText(id, value);
+  }
+
   function openEntryForm(): void {
     // The form can also change the quantity.
-    counter.changeText(id, undefined);
+    counter.setText(id, undefined);
     navigation.navigate('GearEntryForm', { gearItemId, craftId });
   }
 
@@ -74,8 +96,8 @@ export function CountRow({ cell: { line, status }, counter, onFocus }: CountRowP
           label={name}
           value={text}
           hasError={isInvalid}
-          onFocusChange={isFocused => isFocused && onFocus()}
-          onChange={value => counter.changeText(id, value)}
+          onFocusChange={changeFocus}
+          onChange={changeText}
         />
         <Button
           variant="outlined"

@@ -63,7 +63,7 @@ export function MatrixControls({
 
   function openCount(countedCraftId: string): void {
     setIsChoosingCraft(false);
-    navigation.navigate('GearCount', { vesselKey, craftId: countedCraftId });
+    navigation.navigate('GearCount', { craftId: countedCraftId });
   }
 
   return (

@@ -18,7 +18,7 @@ interface MatrixLayoutProps {
 }
 
 /** The craft names. They lie outside the horizontal scroll view and follow its offset. */
-export function MatrixHeaderRow({ vesselKey, columns, scrollX }: MatrixLayoutProps): ReactNode {
+export function MatrixHeaderRow({ columns, scrollX }: MatrixLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
@@ -35,7 +35,7 @@ export function MatrixHeaderRow({ vesselKey, columns, scrollX }: MatrixLayoutPro
           <Touchable
             key={craft.id}
             aria-label={t('gear.count.open', { craft: label })}
-            onPress={() => navigation.navigate('GearCount', { vesselKey, craftId: craft.id })}
+            onPress={() => navigation.navigate('GearCount', { craftId: craft.id })}
             style={[styles.craft, { width: columns.cellWidth }]}
           >
             <Text variant="label" align="center" numberOfLines={2}>

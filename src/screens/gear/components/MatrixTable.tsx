@@ -74,6 +74,7 @@ export function MatrixTable({ vesselKey, craftId, matrix }: MatrixTableProps): R
       </PinnedOverList>
       <Animated.ScrollView
         horizontal
+        snapToInterval={layoutProps.columns.cellWidth}
         bounces={false}
         overScrollMode="never"
         onScroll={handleScroll}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../components/ConfirmProvider';
+import type { RequiredQtyChange } from '../../domain/gearPlans';
+import { getRequiredQty } from '../../domain/gearStatus';
+
+/** Returns a function that offers the gear changes of a new capacity, and returns all or none. */
+export function useCapacityPrompt(): (
+  changes: RequiredQtyChange[],
+) => Promise<RequiredQtyChange[]> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+
+  function describeChange({ line, requiredQty }: RequiredQtyChange): string {
+    return t('craft.capacityChange.line', {
+      name: line.name,
+      unit: line.unit,
+      previousQty: getRequiredQty(line),
+      requiredQty,
+    });
+  }
+
+  return async changes => {
+    if (changes.length === 0) {
+      return [];
+    }
+    const isAccepted = await requestConfirmation({
+      title: t('craft.capacityChange.title'),
+      // Sister boats have the same changes.
+      body: Array.from(new Set(changes.map(describeChange))).join('\n'),
+      confirmLabel: t('craft.capacityChange.confirm'),
+      cancelLabel: t('craft.capacityChange.cancel'),
+    });
+    return isAccepted ? changes : [];
+  };
+}
