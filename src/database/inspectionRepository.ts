@@ -1,4 +1,4 @@
-import { getLastInspectionDate } from '../domain/dueInspections';
+import { getLastInspectionDate, isCountedAs } from '../domain/dueInspections';
 import type { InspectionInput } from '../domain/inspectionForm';
 import type { LogRecord } from '../domain/reportModel';
 import { listLatestOutcomes } from './craftOverviewQueries';
@@ -20,6 +20,7 @@ export function listLogRecords(
       'inspectionKinds',
       'inspectorName',
       'isSkipped',
+      'isVoided',
       'notes',
     ])
     .where('craftId', 'in', craftIds)
@@ -29,7 +30,10 @@ export function listLogRecords(
     .execute();
 }
 
-/** `lastInspectionAt` is derived, so it is written without a stamp. */
+/**
+ * `lastInspectionAt` is derived, so it is written without a stamp. Only a routine record triggers
+ * this, because an imported craft can have the date without any record.
+ */
 async function updateLastInspectionDate(transaction: Database, craftId: string): Promise<void> {
   const lastInspectionAt = getLastInspectionDate(
     await listLatestOutcomes(transaction, [craftId]),
@@ -49,7 +53,7 @@ export async function createInspections(
 ): Promise<void> {
   const rows = craftIds.map(craftId => ({ ...fields, craftId, isVoided: false }));
   await createRecords(context, 'inspectionRecords', rows, { isVoided: false });
-  for (const craftId of craftIds) {
+  for (const { craftId } of rows.filter(row => isCountedAs(row, 'ROUTINE'))) {
     await updateLastInspectionDate(context.transaction, craftId);
   }
 }
@@ -60,7 +64,9 @@ export async function updateInspection(
   recordId: string,
   changes: Partial<RecordFields<'inspectionRecords'>>,
 ): Promise<void> {
+  const record = await getRecord(context.transaction, 'inspectionRecords', recordId);
   await updateRecord(context, 'inspectionRecords', recordId, changes);
-  const { craftId } = await getRecord(context.transaction, 'inspectionRecords', recordId);
-  await updateLastInspectionDate(context.transaction, craftId);
+  if (isCountedAs(record, 'ROUTINE') || isCountedAs({ ...record, ...changes }, 'ROUTINE')) {
+    await updateLastInspectionDate(context.transaction, record.craftId);
+  }
 }

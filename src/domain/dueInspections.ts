@@ -43,15 +43,16 @@ export interface DatedInspection {
 
 export type DueInspection = DatedInspection | { kind: ScheduleKind; state: 'NO_RECORD' };
 
-/** Returns the latest date among the records of `kind` that are neither skipped nor voided. */
+export function isCountedAs(outcome: InspectionOutcome, kind: InspectionKind): boolean {
+  return !outcome.isSkipped && !outcome.isVoided && outcome.inspectionKinds.includes(kind);
+}
+
 export function getLastInspectionDate(
   outcomes: readonly InspectionOutcome[],
   kind: InspectionKind,
 ): CalendarDate | null {
   const dates = outcomes
-    .filter(
-      outcome => !outcome.isSkipped && !outcome.isVoided && outcome.inspectionKinds.includes(kind),
-    )
+    .filter(outcome => isCountedAs(outcome, kind))
     .map(outcome => outcome.inspectedAt);
   return dates.sort().at(-1) ?? null;
 }

@@ -105,6 +105,16 @@ describe('Not done', () => {
     expect(await screen.findByText('Say why it was not done')).toBeOnTheScreen();
   });
 
+  it('keeps an imported lastInspectionAt that has no record', async () => {
+    const services = await renderApp({ craft: [buildCraft({ lastInspectionAt: '2027-03-09' })] });
+    await pressControls('LB1', 'Inspection done', 'Not done');
+
+    await enterText('Reason', 'Force 9');
+    await saveInspection();
+
+    expect(await listRows(services, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-09' }]);
+  });
+
   it('leaves the due date alone', async () => {
     const services = await renderApp(buildInspectedCraft('2027-03-01'));
     await pressControls('LB1', 'Inspection done', 'Not done');
