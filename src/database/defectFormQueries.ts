@@ -18,7 +18,7 @@ export interface DefectFormIds {
   craftId: string;
   /** Absent for a new defect. */
   defectId?: string;
-  /** The draft to continue. */
+  /** The draft of a new defect to continue. An existing defect's draft has the defect's id. */
   draftId?: string;
 }
 
@@ -32,6 +32,7 @@ export interface DefectFormData {
   baseValues: DefectFormValues;
   /** `baseValues` with the draft applied. */
   initialValues: DefectFormValues;
+  restoredDraftId: string | undefined;
 }
 
 export interface DraftOffer {
@@ -43,7 +44,7 @@ export interface DraftOffer {
 /** Drops the draft's references to rows that have been deleted since it was written. */
 function getDraftValues(
   draft: DefectDraft,
-  data: Omit<DefectFormData, 'initialValues'>,
+  data: Omit<DefectFormData, 'initialValues' | 'restoredDraftId'>,
 ): DefectFormValues {
   const { title, reportedAt, changes } = draft;
   const startValues = data.defect ? data.baseValues : { ...data.baseValues, title, reportedAt };
@@ -63,7 +64,7 @@ export async function loadDefectFormData(
   const craft = await getRecord(database, 'craft', craftId);
   const vesselCraft = await listVesselCraft(database, getVesselKey(craft));
   const defect = defectId ? await getRecord(database, 'defects', defectId) : null;
-  const draft = (await listDrafts(database)).find(({ id }) => id === draftId);
+  const draft = (await listDrafts(database)).find(({ id }) => id === (draftId ?? defectId));
   const data = {
     craft,
     otherCraft: vesselCraft.filter(({ id }) => id !== craftId),
@@ -73,7 +74,11 @@ export async function loadDefectFormData(
       ? getStoredDefectValues(defect, await listPhotos(database, defect.id))
       : getBlankDefectValues(today),
   };
-  return { ...data, initialValues: draft ? getDraftValues(draft, data) : data.baseValues };
+  return {
+    ...data,
+    restoredDraftId: draft?.id,
+    initialValues: draft ? getDraftValues(draft, data) : data.baseValues,
+  };
 }
 
 async function buildDraftOffer(database: Database, draft: DefectDraft): Promise<DraftOffer> {

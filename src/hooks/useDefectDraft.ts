@@ -19,7 +19,7 @@ interface DraftWriter {
   error: unknown;
 }
 
-/** Keeps the draft `draftId` in step with the unsaved changes of `form`. */
+/** Synchronises the draft `draftId` with the unsaved changes of `form`. */
 export function useDefectDraft(
   form: DefectForm,
   { craft, defect, baseValues }: DefectFormData,

@@ -115,3 +115,11 @@ it('becomes a new defect on a chosen craft when its defect is gone', async () =>
     { title: 'Release cable stiff', notes: 'Greased' },
   ]);
 });
+
+it('is continued when its defect is opened from the list', async () => {
+  await relaunchApp(await editNotesWithoutSaving());
+
+  await pressControls('LB1', 'Release cable stiff');
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Greased');
+});

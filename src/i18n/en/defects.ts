@@ -53,6 +53,8 @@ export const defects = {
   draft: {
     title: 'You have an unsaved defect',
     continue: 'Continue',
+    restoredTitle: 'Your unsaved changes are back',
+    restoredBody: 'Save to keep them, or close to discard them.',
     chooseCraftTitle: 'Which craft is it for?',
     chooseCraftBody:
       'The craft or defect that you were editing is no longer on this phone. Your input becomes a new defect.',

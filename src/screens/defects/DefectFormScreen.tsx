@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CraftStrip } from '../../components/CraftStrip';
 import { FormTextField } from '../../components/FormFields';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { DefectFormData } from '../../database/defectFormQueries';
@@ -23,19 +24,11 @@ const STATUS_ACTIONS = {
   COMPLETED: { labelKey: 'defects.form.reopen', nextStatus: 'ACTIVE' },
 } as const;
 
-function DefectFormContent({
-  data,
-  draftId,
-}: {
-  data: DefectFormData;
-  draftId?: string;
-}): ReactNode {
+function DefectFormContent({ data }: { data: DefectFormData }): ReactNode {
   const { t } = useTranslation();
   const { craft, defect, otherCraft, baseValues } = data;
-  const { form, formScreen, writeDraft, submitForm, deleteAndClose } = useDefectEditor(
-    data,
-    draftId,
-  );
+  const { form, formScreen, isRestored, writeDraft, submitForm, deleteAndClose } =
+    useDefectEditor(data);
   const statusAction = defect && STATUS_ACTIONS[defect.status];
   const statusButton = statusAction && (
     <Button
@@ -50,6 +43,14 @@ function DefectFormContent({
     <>
       <CraftStrip craft={craft} />
       <FormContent formScreen={formScreen} onSubmit={submitForm} footerAccessory={statusButton}>
+        {isRestored && (
+          <Notice
+            tone="warning"
+            icon="pencil-outline"
+            title={t('defects.draft.restoredTitle')}
+            body={t('defects.draft.restoredBody')}
+          />
+        )}
         <Card>
           <FormTextField
             form={form}
@@ -59,7 +60,7 @@ function DefectFormContent({
             label={t('defects.form.title')}
             placeholder={t('defects.form.titlePlaceholder')}
             characterLimit={MAX_TITLE_LENGTH}
-            autoFocus={!defect && !draftId}
+            autoFocus={!defect && !isRestored}
           />
           {!defect && <TitleSuggestions form={form} />}
           <PhotoField form={form} formScreen={formScreen} writeDraft={writeDraft} />
@@ -98,7 +99,7 @@ export function DefectFormScreen({ route: { params } }: ScreenProps<'DefectForm'
       backIcon="close"
     >
       <QueryView query={useDefectFormData(params)}>
-        {data => <DefectFormContent data={data} draftId={params.draftId} />}
+        {data => <DefectFormContent data={data} />}
       </QueryView>
     </Screen>
   );

@@ -24,7 +24,7 @@ interface AddPhotosState {
   skippedCounts: SkippedPhotoCounts;
 }
 
-/** Adds picked photos to `form`. It runs as a task of the form, so Save cannot overtake it. */
+/** Adds picked photos to `form`. It runs as a task of the form, so Save is disabled meanwhile. */
 export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions): AddPhotosState {
   const services = useServices();
   const [error, setError] = useState<unknown>(null);
@@ -43,11 +43,11 @@ export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions)
     // Android can kill the app while the picker is open.
     await writeDraft();
     const { photoPicker } = services;
-    const freeCount = MAX_PHOTO_COUNT - form.getValues('photos').length;
+    const remainingPhotoCount = MAX_PHOTO_COUNT - form.getValues('photos').length;
     const paths = await (source === 'camera'
       ? photoPicker.capturePhoto()
-      : photoPicker.pickPhotos(freeCount));
-    setSkippedCounts(await importPhotos(services, paths, freeCount, appendPhoto));
+      : photoPicker.pickPhotos(remainingPhotoCount));
+    setSkippedCounts(await importPhotos(services, paths, remainingPhotoCount, appendPhoto));
   }
 
   function addPhotos(source: PhotoSource): void {

@@ -15,28 +15,28 @@ import { createId } from '../../utils/ids';
 interface DefectEditor {
   form: DefectForm;
   formScreen: FormScreen;
+  /** True if the form started from a draft. */
+  isRestored: boolean;
   writeDraft(): Promise<void>;
   /** The one path for Save, Mark completed and Reopen. `status` overrides the status control. */
   submitForm(status?: DefectStatus): Promise<void>;
   deleteAndClose(defectId: string): Promise<void>;
 }
 
-/** The state and the actions of the defect form. `resumedDraftId` is the draft that it continues. */
-export function useDefectEditor(
-  data: DefectFormData,
-  resumedDraftId: string | undefined,
-): DefectEditor {
+/** The state and the actions of the defect form. */
+export function useDefectEditor(data: DefectFormData): DefectEditor {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { today } = useToday();
   const { craft, defect, baseValues, initialValues } = data;
-  const [draftId] = useState(() => resumedDraftId ?? createId());
+  const [draftId] = useState(() => data.restoredDraftId ?? defect?.id ?? createId());
+  const [isRestored] = useState(data.restoredDraftId !== undefined);
   const form = useSchemaForm(buildDefectFormSchema(defect?.reportedAt ?? today), initialValues);
   const { writeDraft, closeDraft, error: draftError } = useDefectDraft(form, data, draftId);
   const saveDefect = useSaveDefect();
   const deleteDefect = useDeleteDefect();
   const discardDraft = useDiscardDraft();
-  const formScreen = useFormScreen(form.formState.isDirty || resumedDraftId !== undefined, () =>
+  const formScreen = useFormScreen(form.formState.isDirty || isRestored, () =>
     closeDraft(() => discardDraft(draftId)).catch(showErrorToast),
   );
 
@@ -69,6 +69,7 @@ export function useDefectEditor(
   return {
     form,
     formScreen: { ...formScreen, error: formScreen.error ?? draftError },
+    isRestored,
     writeDraft,
     submitForm,
     deleteAndClose,

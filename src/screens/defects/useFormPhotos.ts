@@ -9,7 +9,7 @@ import { listIds } from '../../utils/collections';
 interface FormPhotos {
   photos: FormPhoto[];
   openViewer(photoId: string): void;
-  /** Puts the last removed photo back. Null if there is none, or no room for it. */
+  /** Reinserts the last removed photo. Null if there is none, or the photo limit is reached. */
   undoRemoval: (() => void) | null;
 }
 
