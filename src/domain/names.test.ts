@@ -4,6 +4,7 @@ it.each([
   ['ÆRØ', 'ærø'],
   [' MV\u00A0 Aurora ', 'mv aurora'],
   ['ＬＢ１', 'LB1'],
+  ['LB\u200B1', 'LB1'],
   ['Ba\u030At', 'Båt'],
 ])('"%s" is the same name as "%s"', (firstName, secondName) => {
   expect(isSameName(firstName, secondName)).toBe(true);

@@ -1,8 +1,11 @@
 const SORT_KEY_DIGIT_COUNT = 12;
 
+/** Pasted text can hold this invisible character, which `\s` does not match. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** Trims `text` and reduces each run of white space to one space. */
 export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text.replaceAll(ZERO_WIDTH_SPACE, '').trim().replace(/\s+/g, ' ');
 }
 
 /** Returns the form in which names and search text are compared. SQLite folds ASCII case only. */

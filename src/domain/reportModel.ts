@@ -1,4 +1,11 @@
-import type { CalendarDate, Department, InspectionRecord, Photo } from '../types/entities';
+import {
+  SCHEDULE_KINDS,
+  type CalendarDate,
+  type Department,
+  type InspectionRecord,
+  type Photo,
+  type ScheduleKind,
+} from '../types/entities';
 import { groupBy } from '../utils/collections';
 import type { CraftOverview } from './craftOverview';
 import { getDefectAgeDays } from './defectAge';
@@ -8,6 +15,7 @@ import {
   type DefectFilter,
   type DefectRow,
 } from './defectFilter';
+import { getLastInspectionDate } from './dueInspections';
 import { listGearCells, type GearCell } from './gearMatrix';
 import { type GearLine } from './gearStatus';
 import { toLocalDate, type LocalDay } from './localTime';
@@ -24,7 +32,7 @@ export interface ReportRequest extends ReportSwitches {
 }
 
 export type ReportPhoto = PhotoImage & PhotoEdits & Pick<Photo, 'defectId'>;
-export type LogRecord = Omit<InspectionRecord, 'isVoided' | 'updatedAt' | 'fieldUpdatedAt'>;
+export type LogRecord = Omit<InspectionRecord, 'updatedAt' | 'fieldUpdatedAt'>;
 
 /** The rows that a report can draw on. Defects and log records are in date order. */
 export interface ReportData {
@@ -47,12 +55,20 @@ export interface ReportDefect {
   photoCount: number;
 }
 
+/** A kind of inspection that has been recorded although its schedule is switched off. */
+export interface UntrackedInspection {
+  kind: ScheduleKind;
+  state: 'UNTRACKED';
+  lastInspectedAt: CalendarDate;
+}
+
 /** A part that is null is left out of the report. */
 export interface CraftSection {
   overview: CraftOverview;
   activeDefects: ReportDefect[];
   completedDefects: ReportDefect[] | null;
   gearRows: GearCell[] | null;
+  untrackedInspections: UntrackedInspection[];
   logRecords: LogRecord[] | null;
 }
 
@@ -66,6 +82,17 @@ export interface ReportModel {
 /** A report that is filtered by more than the side is a work list, which holds only defects. */
 export function isWorkList({ defectFilter }: Pick<ReportRequest, 'defectFilter'>): boolean {
   return isFilterActive({ ...defectFilter, side: null });
+}
+
+function listUntrackedInspections(
+  { scheduledInspections }: CraftOverview,
+  records: readonly LogRecord[],
+): UntrackedInspection[] {
+  return SCHEDULE_KINDS.flatMap(kind => {
+    const isTracked = scheduledInspections.some(inspection => inspection.kind === kind);
+    const lastInspectedAt = isTracked ? null : getLastInspectionDate(records, kind);
+    return lastInspectedAt ? [{ kind, state: 'UNTRACKED', lastInspectedAt }] : [];
+  });
 }
 
 export function buildReportModel(data: ReportData, request: ReportRequest): ReportModel {
@@ -123,6 +150,7 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
       activeDefects: (activeByCraftId.get(craftId) ?? []).map(buildReportDefect),
       completedDefects: request.includesCompleted ? listCompletedDefects(craftId) : null,
       gearRows: isFullReport ? listGearRows(craftId) : null,
+      untrackedInspections: listUntrackedInspections(overview, logByCraftId.get(craftId) ?? []),
       logRecords: isFullReport && request.includesInspectionLog ? listLogRecords(craftId) : null,
     };
   }

@@ -19,7 +19,7 @@ async function deleteUnreferencedEntries(
 }
 
 /**
- * The only code that deletes stored files. It spares those that a record, a draft or the undo
+ * The only code that deletes stored files. It skips those that a record, a draft or the undo
  * snapshot refers to. It acquires `storedFileMutex`, so the caller must not hold it. A failure is
  * logged and not thrown, because the next launch repeats the work.
  */

@@ -10,17 +10,20 @@ async function createPhoto() {
   return { services: await createTestServices(records), fileName: records.photos[0].fileName };
 }
 
-it('keeps the first encoding that fits 16,000 bytes', async () => {
+it.each([
+  ['STANDARD', 14_400],
+  ['SMALLEST', 7_200],
+])('keeps the first encoding that fits the %s limit', async (size, expectedBytes) => {
   const { services, fileName } = await createPhoto();
-  services.imageResizer.resizeImage = async (_path, { quality }) => {
-    const sizeBytes = quality * 300;
+  services.imageResizer.resizeImage = async (_path, { maxEdgePx, quality }) => {
+    const sizeBytes = (maxEdgePx * quality * 3) / 5;
     return {
       sizeBytes,
       path: writeTemporaryFile(services.temporaryDirectory, Buffer.alloc(sizeBytes)),
     };
   };
 
-  expect(statSync(await ensureThumbnail(services, fileName)).size).toBe(15_000);
+  expect(statSync(await ensureThumbnail(services, fileName, size)).size).toBe(expectedBytes);
 });
 
 it('encodes once for concurrent callers', async () => {

@@ -16,6 +16,16 @@ test('every page has the notice and its page number', async ({ app }) => {
   );
 });
 
+test('"Smallest file" gives a smaller PDF', async ({ app }) => {
+  await app.openHome();
+  await app.pressControls('Generate report', 'Create PDF');
+  const standardPdf = await app.readSharedFile('Share');
+
+  await app.pressControls('Back', 'Smallest file', 'Create PDF');
+
+  expect((await app.readSharedFile('Share')).length).toBeLessThan(standardPdf.length * 0.95);
+});
+
 test.describe('user text', () => {
   test.use({ datasetName: 'empty' });
 

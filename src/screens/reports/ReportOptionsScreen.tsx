@@ -57,10 +57,12 @@ function ReportOptionsForm({
   const formScreen = useFormScreen(false);
 
   function openPreview(values: ReportFormValues): void {
+    // The list of completed defects turns that switch on for this report only.
+    const { includesCompleted } = params.includesCompleted ? options : values.content.options;
     // Craft, custom dates and filters are not remembered, so they cannot drop records next time.
     preferences.setState({
       inspectorName: values.inspectorName,
-      reportOptions: values.content.options,
+      reportOptions: { ...values.content.options, includesCompleted },
     });
     navigation.navigate('ReportPreview', toReportRequest(values, today));
   }

@@ -1,4 +1,5 @@
 import { CRAFT_MARK_SIZE, CRAFT_MARKS } from '../../assets/craftMarks';
+import { t } from '../../i18n/i18n';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { splitIntoChunks } from '../../utils/collections';
 import { safeHtml, type Html, type HtmlContent } from './html';
@@ -98,5 +99,9 @@ export function renderTable<Row>(
   const tables = splitIntoChunks(rows, Math.ceil(rows.length / chunkCount)).map(
     chunk => safeHtml`<table class="data"><tr>${titleCells}</tr>${chunk.map(renderRow)}</table>`,
   );
-  return renderBlocks(renderHeading(title), tables);
+  const caption = safeHtml`<p class="continued secondary">${t('pdf.continued', { title })}</p>`;
+  return renderBlocks(
+    renderHeading(title),
+    tables.map((table, index) => [index > 0 && caption, table]),
+  );
 }

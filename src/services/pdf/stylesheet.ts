@@ -22,6 +22,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 td, th { padding: 0; text-align: left; }
 .unbroken { page-break-inside: avoid; }
 .secondary { color: ${secondaryText}; }
+.phrase { display: inline-block; max-width: 210pt; vertical-align: top; }
 .multiline { white-space: pre-wrap; }
 .end { text-align: right; }
 .danger { color: ${status.danger.text}; }
@@ -30,7 +31,7 @@ td, th { padding: 0; text-align: left; }
 .icon { width: 8.5pt; height: 8.5pt; margin-right: 3pt; vertical-align: -1pt; }
 .header { border-bottom: 2.5pt solid ${accent}; }
 .header td { padding-bottom: 7pt; }
-.unbroken > .data:first-child { margin-top: 8pt; }
+.continued { padding-top: 6pt; font-size: 7.5pt; }
 .data th { padding: 3pt 5pt; font-size: 7.5pt; border-bottom: 0.75pt solid ${text}; }
 .data td { padding: 2.5pt 5pt; vertical-align: top; border-bottom: 0.5pt solid ${divider}; }
 .data tr { page-break-inside: avoid; }

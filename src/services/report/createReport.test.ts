@@ -85,6 +85,31 @@ describe('content', () => {
     expect(getPrintedHtml(services)).toContain('&#60;script&#62;&#34;&#38;');
   });
 
+  it('prints each gear row with its status', async () => {
+    expect(await printText(buildCraftWithFlares([{ quantity: 4 }]))).toContain(
+      'Hand flares 4 6 pcs Short by 2',
+    );
+  });
+
+  it('says that a craft has no gear', async () => {
+    expect(await printText({ craft: [buildCraft()] })).toContain('No gear recorded');
+  });
+
+  it('summarises the dates, defects and gear of each craft', async () => {
+    const records = buildCraftWithFlares([{ quantity: 4, expiresAt: '2027-01-31' }]);
+    const defects = [buildDefect({ craftId: records.craft[0].id, reportedAt: '2027-03-01' })];
+
+    expect(await printText({ ...records, defects })).toContain(
+      'LB1 Starboard No record yet 17 Mar 2027 1 9 days 1 0 1 0',
+    );
+  });
+
+  it('ends with the signature lines', async () => {
+    expect(await printText({ craft: [buildCraft()] })).toMatch(
+      /Inspector: name, signature and date Master: name, signature and date $/,
+    );
+  });
+
   it('leaves gear out of a work list', async () => {
     const defectFilter = { ...EMPTY_DEFECT_FILTER, isCriticalOnly: true };
 
@@ -128,6 +153,20 @@ describe('inspections', () => {
       );
     },
   );
+
+  it('names an overdue schedule in the summary', async () => {
+    expect(
+      await printText(buildRecords({ inspectedAt: '2026-11-30', inspectionKinds: ['LAUNCH'] })),
+    ).toContain('17 Mar 2027 Launch overdue');
+  });
+
+  it('gives the last date of a kind whose schedule is switched off', async () => {
+    const records = buildRecords({ inspectedAt: '2026-09-01', inspectionKinds: ['ANNUAL'] });
+
+    expect(await printText(records, { period: MARCH })).toContain(
+      'Annual examination 1 Sep 2026 Not tracked',
+    );
+  });
 
   it('gives the last and next date of a schedule whose record is before the period', async () => {
     const records = buildRecords({ inspectedAt: '2026-11-30', inspectionKinds: ['LAUNCH'] });

@@ -49,26 +49,29 @@ function describePhotos({ printedPhotos, photoCount }: ReportDefect): string {
 
 export function renderDefect(
   reportDefect: ReportDefect,
-  number: number,
+  { craftName, defectNumber }: { craftName: string; defectNumber: number },
   thumbnails: ThumbnailData,
 ): Html {
   const { defect, ageDays, completedDate, printedPhotos } = reportDefect;
-  const dates = joinDetails([
+  const origin = joinDetails([
+    craftName,
     t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),
     completedDate && t('defects.completedOn', { date: formatDate(completedDate) }),
   ]);
   const age = t(completedDate ? 'defects.daysOpen' : 'common.dayCount', { count: ageDays });
   const assignment = joinDetails([
     defect.departmentName,
-    defect.workOrderNo || t('defects.noWorkOrder'),
+    defect.workOrderNo
+      ? t('pdf.workOrder', { workOrderNo: defect.workOrderNo })
+      : t('defects.noWorkOrder'),
   ]);
   const criticalMark = defect.isCritical && renderStatus('alert', t('defects.critical'));
 
   return safeHtml`<div class="defect">
     <div class="photos">${printedPhotos.map(photo => renderPhoto(photo, thumbnails))}</div>
-    <h4>${number}. <bdi>${defect.title}</bdi></h4>
+    <h4>${defectNumber}. <bdi>${defect.title}</bdi></h4>
     <p>${criticalMark}</p>
-    <p class="secondary">${dates} · <b>${age}</b> · ${assignment}</p>
+    <p class="secondary">${origin} · <b>${age}</b> · <span class="phrase">${assignment}</span></p>
     <p class="multiline" dir="auto">${defect.notes}</p>
     <p class="secondary">${describePhotos(reportDefect)}</p>
   </div>`;

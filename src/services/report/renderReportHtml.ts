@@ -14,12 +14,8 @@ import { groupBy } from '../../utils/collections';
 import { renderBlocks, renderDocument, renderHeader, renderHeading } from '../pdf/blocks';
 import { safeHtml, type Html, type HtmlContent } from '../pdf/html';
 import { renderDefect, type ThumbnailData } from './renderDefect';
-import {
-  renderGearTable,
-  renderInspectionLog,
-  renderScheduleTable,
-  renderSummary,
-} from './renderTables';
+import { renderSummary } from './renderSummary';
+import { renderGearTable, renderInspectionLog, renderScheduleTable } from './renderTables';
 
 function describePeriod({ startDate, endDate }: Period): string {
   return startDate
@@ -27,7 +23,12 @@ function describePeriod({ startDate, endDate }: Period): string {
     : t('pdf.openPeriod', { endDate: formatDate(endDate) });
 }
 
-function renderOpening({ request, today, sections, departments }: ReportModel): HtmlContent {
+function renderHeaderAndSummary({
+  request,
+  today,
+  sections,
+  departments,
+}: ReportModel): HtmlContent {
   const craftList = sections.map(({ overview }) => overview.craft);
   const craftNames = Array.from(
     groupBy(craftList, craft => craft.side),
@@ -49,41 +50,35 @@ function renderOpening({ request, today, sections, departments }: ReportModel): 
   ];
 }
 
-function renderDefects(
-  heading: HtmlContent,
-  defects: readonly ReportDefect[],
-  thumbnails: ThumbnailData,
-): Html[] {
-  const blocks = defects.map((defect, index) => renderDefect(defect, index + 1, thumbnails));
-  return renderBlocks(heading, blocks.length > 0 ? blocks : [t('pdf.none')]);
-}
-
-function renderSection(
-  { overview, activeDefects, completedDefects, gearRows, logRecords }: CraftSection,
-  thumbnails: ThumbnailData,
-): HtmlContent {
-  // A table can start a new page, so each heading names its craft.
-  const addCraftName = (title: string): string => joinDetails([title, overview.craft.name]);
+/** Any block can start a new page, so each defect and each table names its craft. */
+function renderSection(section: CraftSection, thumbnails: ThumbnailData): HtmlContent {
+  const { activeDefects, completedDefects, gearRows, logRecords } = section;
+  const { craft } = section.overview;
+  const addCraftName = (title: string): string => joinDetails([title, craft.name]);
   const craftBar = safeHtml`<div class="craft"><table><tr>
-    <td><h2>${overview.craft.name}</h2></td><td class="end">${describeCraft(overview.craft)}</td>
+    <td><h2>${craft.name}</h2></td><td class="end">${describeCraft(craft)}</td>
   </tr></table></div>`;
+
+  function renderDefects(heading: HtmlContent, defects: readonly ReportDefect[]): Html[] {
+    const blocks = defects.map((defect, index) =>
+      renderDefect(defect, { craftName: craft.name, defectNumber: index + 1 }, thumbnails),
+    );
+    return renderBlocks(heading, blocks.length > 0 ? blocks : [t('pdf.none')]);
+  }
+
   return [
     renderDefects(
       [craftBar, renderHeading(t('pdf.activeDefects', { count: activeDefects.length }))],
       activeDefects,
-      thumbnails,
     ),
     completedDefects &&
       renderDefects(
-        renderHeading(addCraftName(t('pdf.completedDefects', { count: completedDefects.length }))),
+        renderHeading(t('pdf.completedDefects', { count: completedDefects.length })),
         completedDefects,
-        thumbnails,
       ),
-    // The summary already gives the dates of the routine inspection.
     gearRows && [
       renderGearTable(addCraftName(t('gear.title')), gearRows),
-      overview.scheduledInspections.length > 0 &&
-        renderScheduleTable(addCraftName(t('pdf.schedules')), overview),
+      renderScheduleTable(addCraftName(t('pdf.schedules')), section),
     ],
     logRecords && renderInspectionLog(addCraftName(t('pdf.log')), logRecords),
   ];
@@ -110,7 +105,7 @@ export function renderReportHtml(
     section => !isWorkList(model.request) || listSectionDefects(section).length > 0,
   );
   return renderDocument([
-    sections[0] === model.sections[0] && renderOpening(model),
+    sections[0] === model.sections[0] && renderHeaderAndSummary(model),
     printedSections.map(section => renderSection(section, thumbnails)),
     sections.at(-1) === model.sections.at(-1) && renderSignatures(),
   ]);

@@ -1,18 +1,15 @@
-import type { CraftOverview } from '../../domain/craftOverview';
 import { formatDate } from '../../domain/dates';
 import type { DueInspection } from '../../domain/dueInspections';
 import type { GearLevel, GearStatus } from '../../domain/gearStatus';
-import type { CraftSection, LogRecord } from '../../domain/reportModel';
+import type { CraftSection, LogRecord, UntrackedInspection } from '../../domain/reportModel';
 import { describeGearStatus, describeInspectionKinds } from '../../i18n/descriptions';
 import { t } from '../../i18n/i18n';
-import { countWhere } from '../../utils/collections';
 import {
   renderBlocks,
   renderHeading,
   renderStatus,
   renderTable,
   type StatusMark,
-  type TableColumn,
 } from '../pdf/blocks';
 import { safeHtml, type Html, type HtmlContent } from '../pdf/html';
 
@@ -23,13 +20,15 @@ const GEAR_MARKS: Record<Exclude<GearLevel, 'OK'>, StatusMark> = {
   NO_DATE: 'square',
 };
 
-function renderLastDate(inspection: DueInspection): string {
+export function renderLastDate(inspection: DueInspection | UntrackedInspection): string {
   const lastInspectedAt = inspection.state !== 'NO_RECORD' && inspection.lastInspectedAt;
   return lastInspectedAt ? formatDate(lastInspectedAt) : t('inspections.noRecord');
 }
 
-function renderDueDate(inspection: DueInspection): HtmlContent {
+export function renderDueDate(inspection: DueInspection | UntrackedInspection): HtmlContent {
   switch (inspection.state) {
+    case 'UNTRACKED':
+      return t('pdf.untracked');
     case 'NO_RECORD':
       return renderStatus('square', t('inspections.noRecord'));
     case 'OVERDUE':
@@ -41,73 +40,18 @@ function renderDueDate(inspection: DueInspection): HtmlContent {
   }
 }
 
-function renderActiveCount({ activeDefects }: CraftSection): HtmlContent {
-  const count = countWhere(activeDefects, ({ defect }) => defect.isCritical);
-  return [
-    activeDefects.length,
-    count > 0 && safeHtml` <b class="danger">(${t('pdf.criticalCount', { count })})</b>`,
-  ];
-}
-
 function renderGearStatus(status: GearStatus): HtmlContent {
   const label = describeGearStatus(status);
   return status.level === 'OK' ? label : renderStatus(GEAR_MARKS[status.level], label);
-}
-
-export function renderSummary(sections: readonly CraftSection[], hasOnlyDefects: boolean): Html[] {
-  const craftColumn: TableColumn<CraftSection> = {
-    title: t('craft.title'),
-    renderCell: ({ overview: { craft } }) =>
-      safeHtml`<b>${craft.name}</b> ${t(`craft.sides.${craft.side}`)}`,
-  };
-  const inspectionColumns: TableColumn<CraftSection>[] = [
-    {
-      title: t('pdf.columns.lastInspection'),
-      widthPercent: 14,
-      renderCell: ({ overview }) => renderLastDate(overview.routineInspection),
-    },
-    {
-      title: t('home.nextInspection'),
-      widthPercent: 22,
-      renderCell: ({ overview }) => renderDueDate(overview.routineInspection),
-    },
-  ];
-  const defectColumns: TableColumn<CraftSection>[] = [
-    { title: t('home.activeDefects'), widthPercent: 14, renderCell: renderActiveCount },
-    {
-      title: t('pdf.columns.oldest'),
-      widthPercent: 10,
-      renderCell: ({ activeDefects: [oldest] }) =>
-        oldest ? t('common.dayCount', { count: oldest.ageDays }) : '',
-    },
-  ];
-  const gearColumns: TableColumn<CraftSection>[] = [
-    {
-      title: t('pdf.columns.expired'),
-      widthPercent: 8,
-      renderCell: ({ overview }) => overview.gearCounts.expiredCount,
-    },
-    {
-      title: t('pdf.columns.due'),
-      widthPercent: 6,
-      renderCell: ({ overview }) => overview.gearCounts.dueCount,
-    },
-    {
-      title: t('pdf.columns.short'),
-      widthPercent: 7,
-      renderCell: ({ overview }) => overview.gearCounts.shortCount,
-    },
-  ];
-  const columns = hasOnlyDefects
-    ? defectColumns
-    : [...inspectionColumns, ...defectColumns, ...gearColumns];
-  return renderTable(t('pdf.summary'), [craftColumn, ...columns], sections);
 }
 
 export function renderGearTable(
   title: string,
   rows: NonNullable<CraftSection['gearRows']>,
 ): Html[] {
+  if (rows.length === 0) {
+    return renderBlocks(renderHeading(title), [t('pdf.noGear')]);
+  }
   return renderTable(
     title,
     [
@@ -119,9 +63,10 @@ export function renderGearTable(
       },
       {
         title: t('pdf.columns.required'),
-        widthPercent: 15,
-        renderCell: ({ line, status }) => `${status.requiredQty} ${line.unit}`,
+        widthPercent: 10,
+        renderCell: ({ status }) => status.requiredQty,
       },
+      { title: t('gear.unit'), widthPercent: 10, renderCell: ({ line }) => line.unit },
       {
         title: t('gear.earliestExpiry'),
         widthPercent: 15,
@@ -129,7 +74,7 @@ export function renderGearTable(
       },
       {
         title: t('pdf.columns.status'),
-        widthPercent: 28,
+        widthPercent: 24,
         renderCell: ({ status }) => renderGearStatus(status),
       },
     ],
@@ -139,8 +84,13 @@ export function renderGearTable(
 
 export function renderScheduleTable(
   title: string,
-  { routineInspection, scheduledInspections }: CraftOverview,
+  { overview, untrackedInspections }: CraftSection,
 ): Html[] {
+  const otherInspections = [...overview.scheduledInspections, ...untrackedInspections];
+  // The summary already gives the dates of the routine inspection.
+  if (otherInspections.length === 0) {
+    return [];
+  }
   return renderTable(
     title,
     [
@@ -151,7 +101,7 @@ export function renderScheduleTable(
       { title: t('pdf.columns.lastDone'), widthPercent: 40, renderCell: renderLastDate },
       { title: t('pdf.columns.nextDue'), widthPercent: 28, renderCell: renderDueDate },
     ],
-    [routineInspection, ...scheduledInspections],
+    [overview.routineInspection, ...otherInspections],
   );
 }
 

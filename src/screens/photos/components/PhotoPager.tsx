@@ -13,7 +13,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { FormPhoto } from '../../../domain/photos';
+import { fitInside, type FormPhoto, type Size } from '../../../domain/photos';
 import { useLayoutSize } from '../../../utils/useLayoutSize';
 import { useZoom, type Zoom } from '../useZoom';
 import { FullPhoto } from './FullPhoto';
@@ -24,22 +24,24 @@ const FLING_SECONDS = 0.25;
 interface PageProps {
   photo: FormPhoto;
   pageIndex: number;
-  pageWidth: number;
+  viewport: Size;
   /** The scroll position, in pages. */
   position: SharedValue<number>;
   /** Null for the pages beside the current one. */
   zoom: SharedValue<Zoom> | null;
 }
 
-function Page({ photo, pageIndex, pageWidth, position, zoom }: PageProps): ReactNode {
+function Page({ photo, pageIndex, viewport, position, zoom }: PageProps): ReactNode {
   const transformStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom?.get() ?? { scale: 1, x: 0, y: 0 };
-    const pageOffset = (pageIndex - position.get()) * pageWidth;
+    const pageOffset = (pageIndex - position.get()) * viewport.width;
     return { transform: [{ translateX: pageOffset + x }, { translateY: y }, { scale }] };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
-      <FullPhoto photo={photo} />
+    <Animated.View style={[StyleSheet.absoluteFill, styles.page, transformStyle]}>
+      <View style={fitInside(photo, viewport)}>
+        <FullPhoto photo={photo} />
+      </View>
     </Animated.View>
   );
 }
@@ -89,7 +91,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
                   key={photo.id}
                   photo={photo}
                   pageIndex={pageIndex}
-                  pageWidth={viewport.width}
+                  viewport={viewport}
                   position={position}
                   zoom={pageIndex === index ? zoom : null}
                 />
@@ -101,5 +103,6 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
 }
 
 const styles = StyleSheet.create({
+  page: { alignItems: 'center', justifyContent: 'center' },
   viewport: { flex: 1, overflow: 'hidden' },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import type { FormPhoto } from '../../../domain/photos';
+import { selectReportPhotos, type FormPhoto } from '../../../domain/photos';
+import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -18,6 +20,7 @@ interface PhotoStripProps {
 export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const reportPhotos = selectReportPhotos(photos);
   return (
     <ScrollView
       horizontal
@@ -37,7 +40,13 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
             { borderColor: index === selectedIndex ? colors.text : colors.page },
           ]}
         >
-          <PhotoThumbnail photo={photo} />
+          <PhotoThumbnail photo={photo}>
+            {reportPhotos.includes(photo) && (
+              <View style={styles.reportMark}>
+                <Icon name="check-circle" size="xs" />
+              </View>
+            )}
+          </PhotoThumbnail>
         </Touchable>
       ))}
     </ScrollView>
@@ -45,6 +54,14 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
 }
 
 const styles = StyleSheet.create({
+  reportMark: {
+    position: 'absolute',
+    right: 2,
+    bottom: 2,
+    padding: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: PHOTO_OVERLAY_COLOR,
+  },
   strip: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   tile: {

@@ -15,14 +15,23 @@ export function FilterNotice({ form, data }: ReportFormProps): ReactNode {
   if (!isFilterActive(defectFilter)) {
     return null;
   }
+
+  function removeFilter(): void {
+    if (defectFilter.side !== null) {
+      form.setValue(
+        'content.craftIds',
+        data.overviews.map(({ craft }) => craft.id),
+      );
+    }
+    field.onChange(EMPTY_DEFECT_FILTER);
+  }
+
   return (
     <Notice
       icon="filter-outline"
       title={describeDefectFilter(defectFilter, data.departments)}
       body={isWorkList({ defectFilter }) ? t('reports.workListHint') : undefined}
-      actions={[
-        { label: t('reports.removeFilter'), onPress: () => field.onChange(EMPTY_DEFECT_FILTER) },
-      ]}
+      actions={[{ label: t('reports.removeFilter'), onPress: removeFilter }]}
     />
   );
 }
