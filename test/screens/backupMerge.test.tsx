@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildArchive } from '../backup/archives';
 import { listTemporaryFiles, queueArchive, readStoredFiles, removeRecord } from '../backup/devices';
 import { buildChecklistDoc, buildCraft, buildDefect, buildPhoto } from '../builders';
@@ -122,6 +122,19 @@ describe('records that were deleted on this phone', () => {
     await applyMerge();
 
     expect((await listRows(services, 'craft')).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it('offers Apply merge as soon as the only difference is brought back', async () => {
+    const services = await createTestServices(RECORDS);
+    await removeRecord(services, 'craft', craft.id);
+    await openReview(services, buildArchive(RECORDS));
+
+    // `pressControls` would wait for the next comparison.
+    fireEvent.press(await findControl('Bring back'));
+    const applyButton = screen.queryByRole('button', { name: 'Apply merge' });
+    await screen.findAllByText('1 new');
+
+    expect(applyButton).not.toBeNull();
   });
 
   it('brings back a defect on request', async () => {

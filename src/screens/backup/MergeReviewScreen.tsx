@@ -24,12 +24,14 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
     useMergeBackup(),
     t('backup.merge.done'),
   );
-  const { decisions } = useDeletionDecisions();
+  const { decisions, undeletedIds } = useDeletionDecisions();
   const [isJoinConfirmed, setIsJoinConfirmed] = useState(false);
-  const { craftList, deletedCraft, unnamedVesselCraft, hasChanges } = preview;
+  const { craftList, deletedCraft, unnamedVesselCraft } = preview;
+  // After a decision, `preview` is stale until the next comparison has finished.
+  const hasChanges = preview.hasChanges || undeletedIds.length > 0;
   const needsJoinConfirmation = unnamedVesselCraft.length > 0;
 
-  function getOpenQuestion(): string | null {
+  function getBlockingMessage(): string | null {
     if (needsJoinConfirmation && !isJoinConfirmed) {
       return t('backup.merge.sameCraftRequired');
     }
@@ -47,7 +49,7 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
       footer={
         <MergeFooter
           error={formScreen.error}
-          openQuestion={getOpenQuestion()}
+          blockingMessage={getBlockingMessage()}
           hasChanges={hasChanges}
           onApply={() => formScreen.runTask(applyImport)}
         />

@@ -8,36 +8,36 @@ import { Caption } from '../../../components/Text';
 
 interface MergeFooterProps {
   error: unknown;
-  /** Names the answer that the merge still waits for. */
-  openQuestion: string | null;
+  /** Names the missing decision that disables Apply, or is null. */
+  blockingMessage: string | null;
   hasChanges: boolean;
   onApply(): void;
 }
 
 export function MergeFooter({
   error,
-  openQuestion,
+  blockingMessage,
   hasChanges,
   onApply,
 }: MergeFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!hasChanges && openQuestion === null) {
+  if (!hasChanges && blockingMessage === null) {
     return <Button label={t('common.done')} onPress={navigation.goBack} />;
   }
   return (
     <>
       <ErrorNotice error={error} />
-      {openQuestion !== null && (
+      {blockingMessage !== null && (
         <Caption align="center" aria-live="polite">
-          {openQuestion}
+          {blockingMessage}
         </Caption>
       )}
       <EqualColumns>
         <Button variant="outlined" label={t('common.cancel')} onPress={navigation.goBack} />
         <Button
           label={t('backup.merge.apply')}
-          isDisabled={openQuestion !== null}
+          isDisabled={blockingMessage !== null}
           onPress={onApply}
         />
       </EqualColumns>
