@@ -5,6 +5,7 @@ import {
   listCraftPhotoFiles,
   type UndoableImport,
 } from '../../database/backupStateRepository';
+import { listChecklists } from '../../database/checklistRepository';
 import { listCraft } from '../../database/craftRepository';
 import type { ExportStatus } from '../../domain/backup/exportStatus';
 import type { Craft } from '../../types/entities';
@@ -61,7 +62,7 @@ async function estimateCraftSizes({
 
 export async function getBackupOverview(services: AppServices): Promise<BackupOverview> {
   const { database } = services;
-  const checklists = await database.selectFrom('checklistDocs').select('sizeBytes').execute();
+  const checklists = await listChecklists(database);
   return {
     status: await getBackupState(database),
     deviceName: await getDeviceName(services),
