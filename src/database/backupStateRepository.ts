@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { ExportStatus } from '../domain/backup/exportStatus';
-import type { BackupState } from '../types/entities';
+import type { BackupState, Instant } from '../types/entities';
 import type { Database, UndoSnapshotRow } from './schema';
 
 export type UndoableImport = Pick<UndoSnapshotRow, 'operation' | 'createdAt'>;
@@ -18,6 +18,21 @@ export async function updateBackupState(
   changes: Partial<BackupState>,
 ): Promise<void> {
   await database.updateTable('backupState').set(changes).execute();
+}
+
+/** `exportedChangeAt` is the `lastChangeAt` of the exported records. A later change stays marked. */
+export async function saveFullExport(
+  database: Database,
+  exportedAt: Instant,
+  exportedChangeAt: Instant | null,
+): Promise<void> {
+  await database
+    .updateTable('backupState')
+    .set({
+      lastFullExportAt: exportedAt,
+      lastChangeAt: sql`nullif(lastChangeAt, ${exportedChangeAt})`,
+    })
+    .execute();
 }
 
 export async function findUndoableImport(database: Database): Promise<UndoableImport | null> {

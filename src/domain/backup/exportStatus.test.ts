@@ -9,7 +9,7 @@ function getInstant(dayOfMonth) {
 it.each([
   ['a change after an export of 15 days ago', { firstDay: 1, exportDay: 5, changeDay: 6 }, true],
   ['a change after an export of 14 days ago', { firstDay: 1, exportDay: 6, changeDay: 7 }, false],
-  ['no change after an old export', { firstDay: 1, exportDay: 3, changeDay: 2 }, false],
+  ['no change after an old export', { firstDay: 1, exportDay: 3, changeDay: null }, false],
   ['no export of a record of 15 days ago', { firstDay: 5, exportDay: null, changeDay: 5 }, true],
   ['no export of a record of 14 days ago', { firstDay: 6, exportDay: null, changeDay: 6 }, false],
   ['no records', { firstDay: null, exportDay: null, changeDay: null }, false],

@@ -9,8 +9,9 @@ export interface ExportStatus extends Pick<BackupState, 'lastChangeAt' | 'lastFu
   firstRecordAt: Instant | null;
 }
 
-export function hasUnexportedChanges({ lastChangeAt, lastFullExportAt }: ExportStatus): boolean {
-  return lastChangeAt !== null && (lastFullExportAt === null || lastChangeAt > lastFullExportAt);
+/** A full export clears `lastChangeAt`, so the result does not depend on the clock. */
+export function hasUnexportedChanges({ lastChangeAt }: ExportStatus): boolean {
+  return lastChangeAt !== null;
 }
 
 /** True if there are changes and the last full export, or else the first record, is too old. */

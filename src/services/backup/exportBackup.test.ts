@@ -1,12 +1,19 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createZip, readDocument, readZip } from '../../../test/backup/archives';
-import { exportArchive, listTemporaryFiles, restoreArchive } from '../../../test/backup/devices';
+import {
+  advanceClock,
+  editRecord,
+  exportArchive,
+  listTemporaryFiles,
+  restoreArchive,
+} from '../../../test/backup/devices';
 import { buildFullRecords } from '../../../test/backup/vessel';
 import { buildCraft } from '../../../test/builders';
 import { createTestServices, listRows, NOW } from '../../../test/testServices';
 import { getBackupState } from '../../database/backupStateRepository';
 import { MAX_DATA_SIZE_BYTES } from '../../domain/backup/backupFormat';
+import { hasUnexportedChanges } from '../../domain/backup/exportStatus';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { getPhotoPath } from '../directories';
 
@@ -81,6 +88,35 @@ it.each([
   await exportArchive(services, { craftIds });
 
   expect(await getBackupState(services.database)).toMatchObject({ lastFullExportAt });
+});
+
+describe('unexported changes', () => {
+  function renameCraft(services) {
+    return editRecord(services, 'craft', starboardCraft.id, { name: 'Boat 2' });
+  }
+
+  it('include a change that was made after the clock was set back', async () => {
+    const services = await createTestServices(RECORDS);
+    await exportArchive(services);
+    advanceClock(services, -72);
+
+    await renameCraft(services);
+
+    expect(hasUnexportedChanges(await getBackupState(services.database))).toBe(true);
+  });
+
+  it('include a change that was made while the share sheet was open', async () => {
+    const services = await createTestServices(RECORDS);
+    const { shareFile } = services.shareSheet;
+    services.shareSheet.shareFile = async (...args) => {
+      await renameCraft(services);
+      await shareFile(...args);
+    };
+
+    await exportArchive(services);
+
+    expect(hasUnexportedChanges(await getBackupState(services.database))).toBe(true);
+  });
 });
 
 it('exports the row of a photo whose file is missing', async () => {

@@ -1,5 +1,5 @@
 import { readDeviceData } from '../../database/backupRecords';
-import { updateBackupState } from '../../database/backupStateRepository';
+import { getBackupState, saveFullExport } from '../../database/backupStateRepository';
 import {
   ARCHIVE_DIRECTORIES,
   DATA_FILE_NAME,
@@ -142,6 +142,7 @@ export async function exportBackup(
   const { database, clock, shareSheet } = services;
   onProgress({ step: 'COLLECTING' });
   const exportedAt = clock.getNow();
+  const { lastChangeAt } = await getBackupState(database);
   const plan = planExport(await database.transaction().execute(readDeviceData), {
     craftIds,
     deviceName: await getDeviceName(services),
@@ -152,6 +153,6 @@ export async function exportBackup(
   onProgress({ step: 'SHARING' });
   await shareSheet.shareFile(archivePath, 'application/zip');
   if (!plan.isPartial) {
-    await updateBackupState(database, { lastFullExportAt: exportedAt });
+    await saveFullExport(database, exportedAt, lastChangeAt);
   }
 }
