@@ -61,11 +61,14 @@ export async function restoreArchive(services, archive) {
   await restoreBackup(services, await stageArchive(services, archive), ignoreProgress);
 }
 
+export function pickValueFields(row) {
+  return Object.fromEntries(listValueFieldNames(row).map(name => [name, row[name]]));
+}
+
 /** Saves the values of a builder's `row` as a form does, and returns the new record's id. */
 export async function addRecord(services, tableName, row, defaults) {
-  const fields = Object.fromEntries(listValueFieldNames(row).map(name => [name, row[name]]));
   const [id] = await runWrite(services, context =>
-    createRecords(context, tableName, [fields], defaults),
+    createRecords(context, tableName, [pickValueFields(row)], defaults),
   );
   return id;
 }

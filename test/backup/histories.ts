@@ -3,7 +3,7 @@ import { createRandomGenerator } from '../../dev/datasets/cruise';
 import { openNodeSqlConnection } from '../../dev/node/sqlConnection';
 import { writeImport } from '../../src/database/backupImportRepository';
 import { readDeviceData } from '../../src/database/backupRecords';
-import { updateInspection } from '../../src/database/inspectionRepository';
+import { createInspections, updateInspection } from '../../src/database/inspectionRepository';
 import { openDatabase } from '../../src/database/openDatabase';
 import { runWrite } from '../../src/database/runWrite';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
@@ -15,7 +15,7 @@ import * as builders from '../builders';
 import { createFakeClock } from '../fakes/clock';
 import { registerTeardown } from '../teardown';
 import { listRows, NOW } from '../testServices';
-import { addRecord, advanceClock, editRecord, removeRecord } from './devices';
+import { addRecord, advanceClock, editRecord, pickValueFields, removeRecord } from './devices';
 
 // Random histories of three phones, run on in-memory databases through the real write functions.
 // Values come from short lists, so that names collide and edits conflict often.
@@ -108,11 +108,20 @@ export function mergeData(device, incomingData) {
   });
 }
 
-/** Recomputes `lastInspectionAt` after a write to an inspection record, as the form does. */
-async function updateDerivedFields(device, tableName, id) {
-  if (tableName === 'inspectionRecords') {
-    await runWrite(device, context => updateInspection(context, id, {}));
+// Inspection records go through their repository, which also maintains `lastInspectionAt`.
+
+function createRow(device, tableName, row) {
+  if (tableName !== 'inspectionRecords') {
+    return addRecord(device, tableName, row);
   }
+  const input = { ...pickValueFields(row), craftIds: [row.craftId] };
+  return runWrite(device, context => createInspections(context, input));
+}
+
+function updateRow(device, tableName, id, changes) {
+  return tableName === 'inspectionRecords'
+    ? runWrite(device, context => updateInspection(context, id, changes))
+    : editRecord(device, tableName, id, changes);
 }
 
 /** Skips a step that no form would allow: a missing parent or a repeated natural key. */
@@ -129,8 +138,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
     await removeRecord(device, tableName, row.id);
   }
   if (action === 'EDIT' && row && isKeyFree({ ...row, ...changes })) {
-    await editRecord(device, tableName, row.id, changes);
-    await updateDerivedFields(device, tableName, row.id);
+    await updateRow(device, tableName, row.id, changes);
   }
   if (action === 'CREATE') {
     const parentEntries = await Promise.all(
@@ -143,8 +151,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
     );
     const newRow = buildRow({ ...changes, ...Object.fromEntries(parentEntries) });
     if (parentEntries.every(([, id]) => id) && isKeyFree(newRow)) {
-      const id = await addRecord(device, tableName, newRow);
-      await updateDerivedFields(device, tableName, id);
+      await createRow(device, tableName, newRow);
     }
   }
 }
