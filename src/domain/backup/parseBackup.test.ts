@@ -54,6 +54,18 @@ it('recomputes lastInspectionAt from the records', () => {
   expect(records.craft).toMatchObject([{ lastInspectionAt: '2027-03-01' }]);
 });
 
+it('keeps the lastInspectionAt of a craft whose only record is skipped', () => {
+  const { craft, inspectionRecords } = buildFullRecords();
+  const document = buildDocument({
+    craft,
+    inspectionRecords: [{ ...inspectionRecords[0], isSkipped: true }],
+  });
+
+  const { records } = parseBackup(JSON.stringify(document));
+
+  expect(records.craft).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
+});
+
 describe('a mutated data.json', () => {
   const DOCUMENT = buildDocument({
     ...buildFullRecords({ aliasIds: ['alias'], fieldUpdatedAt: { name: NOW }, updatedAt: NOW }),

@@ -3,9 +3,11 @@ import { groupBy } from '../../utils/collections';
 import { getLastInspectionDate } from '../dueInspections';
 import type { MergedTables, MergeInput } from './mergeTable';
 
-/** Maps the id of each craft that has routine records to the date that they give. */
+/** Maps the id of each craft with unskipped routine records to their date: null if all are voided. */
 function getRecordedDates(records: readonly InspectionRecord[]): Map<string, CalendarDate | null> {
-  const routineRecords = records.filter(record => record.inspectionKinds.includes('ROUTINE'));
+  const routineRecords = records.filter(
+    record => record.inspectionKinds.includes('ROUTINE') && !record.isSkipped,
+  );
   return new Map(
     Array.from(
       groupBy(routineRecords, record => record.craftId),
@@ -14,7 +16,7 @@ function getRecordedDates(records: readonly InspectionRecord[]): Map<string, Cal
   );
 }
 
-/** Recomputes `lastInspectionAt`. A craft without routine records keeps its date. */
+/** Recomputes `lastInspectionAt`. A craft without an unskipped routine record keeps its date. */
 export function deriveLastInspectionDates({ craft, inspectionRecords }: RecordSet): Craft[] {
   const recordedDates = getRecordedDates(inspectionRecords);
   return craft.map(row => {
