@@ -1,7 +1,7 @@
 import type { GearEntryInput } from '../domain/gearForms';
 import type { GearAddition, RequiredQtyChange } from '../domain/gearPlans';
 import { toRequiredQtyOverride } from '../domain/gearStatus';
-import { EPOCH, getFieldStamp, pickChangedFields } from '../domain/stamps';
+import { pickChangedFields } from '../domain/stamps';
 import type { GearEntry, GearItem } from '../types/entities';
 import { createRecords, getRecord, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
@@ -82,10 +82,9 @@ export async function saveGearEntry(
   );
   await updateRecord(context, 'gearEntries', id, changes);
 
-  // Saving a blank entry as it is confirms its 0 as a count. Setting only another field does not.
-  const isStillBlank =
-    quantity === 0 && getFieldStamp(entry, 'quantity') === EPOCH && entry.quantity === 0;
-  if (!isStillBlank || Object.keys(changes).length === 0) {
+  // Saving the form as it is confirms the count. Editing only another field does not, so that an
+  // old quantity cannot replace a newer count in a merge.
+  if (quantity !== entry.quantity || Object.keys(changes).length === 0) {
     await saveGearCounts(context, [{ id, quantity }]);
   }
   await applyDelivery(context, input);

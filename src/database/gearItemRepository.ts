@@ -104,9 +104,11 @@ async function changeVesselRequiredQty(
     : requiredQty;
   await updateRecord(context, 'gearItems', gearItemId, { requiredQty: itemQty });
   for (const line of vesselLines.filter(candidate => getRequiredQty(candidate) === previousQty)) {
-    await updateRecord(context, 'gearEntries', line.id, {
-      requiredQtyOverride: toRequiredQtyOverride(requiredQty, itemQty),
-    });
+    const requiredQtyOverride = toRequiredQtyOverride(requiredQty, itemQty);
+    // The stamp tells a merge that this craft's figure changed, even if its override stays null.
+    await updateRecord(context, 'gearEntries', line.id, { requiredQtyOverride }, [
+      'requiredQtyOverride',
+    ]);
   }
 }
 

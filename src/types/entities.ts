@@ -189,6 +189,7 @@ export interface DeletedId {
 export interface BackupState {
   /** Null until the user replaces the device's own name. */
   deviceName: string | null;
+  /** Null if no record has changed since the last full export. */
   lastChangeAt: Instant | null;
   lastFullExportAt: Instant | null;
 }
