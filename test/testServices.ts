@@ -36,7 +36,7 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   let sqlConnection;
 
   registerTeardown(() => {
-    // Background work, such as a reminder rebuild, fails once the storage is gone.
+    // Background work, such as a reminder rebuild, fails once the storage is deleted.
     logger.logError = () => {};
     storage.closeSqlConnection();
     rmSync(rootDirectory, { recursive: true, force: true, maxRetries: 5 });

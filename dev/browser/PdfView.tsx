@@ -19,8 +19,8 @@ function toggleZoom(viewer: PDFViewer): void {
 
 export function PdfView({ path, onPageChange, onError }: PdfViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
-  const reportPage = useEffectEvent(onPageChange);
-  const reportError = useEffectEvent(onError);
+  const handlePageChange = useEffectEvent(onPageChange);
+  const handleError = useEffectEvent(onError);
 
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
@@ -39,14 +39,14 @@ export function PdfView({ path, onPageChange, onError }: PdfViewProps): ReactNod
       });
       eventBus.on('pagesinit', () => {
         viewer.currentScaleValue = FIT_SCALE;
-        reportPage(1, pdf.numPages);
+        handlePageChange(1, pdf.numPages);
       });
-      eventBus.on('pagechanging', () => reportPage(viewer.currentPageNumber, pdf.numPages));
+      eventBus.on('pagechanging', () => handlePageChange(viewer.currentPageNumber, pdf.numPages));
       container.ondblclick = () => toggleZoom(viewer);
       viewer.setDocument(pdf);
     }
 
-    showDocument().catch(() => !loadingTask.destroyed && reportError());
+    showDocument().catch(() => !loadingTask.destroyed && handleError());
     return () => void loadingTask.destroy();
   }, [path]);
 

@@ -8,7 +8,7 @@ import {
   type StampedRecord,
 } from '../types/entities';
 import { listIds, splitIntoChunks } from '../utils/collections';
-import { eraseSchema, INSERT_CHUNK_ROW_COUNT } from './records';
+import { eraseSchema, MAX_STATEMENT_ROW_COUNT } from './records';
 import type { Database } from './schema';
 import { getSettings } from './settingsRepository';
 
@@ -35,7 +35,7 @@ async function deleteRows(
   tableName: RecordTableName,
   ids: readonly string[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(ids, INSERT_CHUNK_ROW_COUNT)) {
+  for (const chunk of splitIntoChunks(ids, MAX_STATEMENT_ROW_COUNT)) {
     await transaction.deleteFrom(tableName).where('id', 'in', chunk).execute();
   }
 }
@@ -46,7 +46,7 @@ async function upsertRows(
   tableName: RecordTableName,
   rows: readonly StampedRecord[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks<object>(rows, INSERT_CHUNK_ROW_COUNT)) {
+  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
     const assignments = Object.keys(chunk[0])
       .filter(column => column !== 'id')
       .map(column => [column, sql.ref(`excluded.${column}`)]);

@@ -30,7 +30,7 @@ async function createTwoVessels() {
   return { services, craft, firstVesselLines: await listLines(services, [craft[0]]) };
 }
 
-it('leaves an existing entry alone when its item is added again', async () => {
+it('does not change an existing entry when its item is added again', async () => {
   const records = buildCraftWithFlares([{ quantity: 5 }]);
   const services = await createTestServices(records);
 
@@ -60,7 +60,7 @@ it('reuses an item by name and stores a different required quantity as an overri
   ]);
 });
 
-it('keeps the own figure of a craft when the required quantity is edited', async () => {
+it('keeps the override of a craft when the item’s required quantity is edited', async () => {
   const records = buildCraftWithFlares([{}, { requiredQtyOverride: 12 }]);
   const services = await createTestServices(records);
   const lines = await listLines(services, records.craft);

@@ -18,7 +18,7 @@ export function listGearItems(database: Database): Promise<GearItemSummary[]> {
     .execute();
 }
 
-/** Frees the names of items without entries, which no screen shows. Their ids are not recorded. */
+/** Deletes items without entries, so that their names can be reused. Stores no deleted ids. */
 async function deleteUnusedItems(transaction: Database): Promise<void> {
   await transaction
     .deleteFrom('gearItems')
@@ -54,7 +54,7 @@ async function createItem(
   return { ...item, id };
 }
 
-/** Reuses items by name and leaves existing entries alone. Returns the number of new entries. */
+/** Reuses items by name and changes no existing entry. Returns the number of new entries. */
 export async function addGear(
   context: WriteContext,
   additions: readonly GearAddition[],
@@ -88,7 +88,7 @@ export async function addGearItem(
   ]);
 }
 
-/** Other vessels, and craft with their own figure, keep their required quantity. */
+/** Other vessels, and craft with a different override, keep their required quantity. */
 async function changeVesselRequiredQty(
   context: WriteContext,
   vesselLines: readonly GearLine[],
@@ -105,7 +105,7 @@ async function changeVesselRequiredQty(
   await updateRecord(context, 'gearItems', gearItemId, { requiredQty: itemQty });
   for (const line of vesselLines.filter(candidate => getRequiredQty(candidate) === previousQty)) {
     const requiredQtyOverride = toRequiredQtyOverride(requiredQty, itemQty);
-    // The stamp tells a merge that this craft's figure changed, even if its override stays null.
+    // The stamp tells a merge that this entry was edited, even if its override stays null.
     await updateRecord(context, 'gearEntries', line.id, { requiredQtyOverride }, [
       'requiredQtyOverride',
     ]);

@@ -71,6 +71,6 @@ it('stores SQL syntax in a name as text', async () => {
   expect((await updateCraft(buildCraft(), { name })).name).toBe(name);
 });
 
-it('drops a NUL character, at which the phone would cut the text', async () => {
+it('drops a NUL character, at which nitro-sqlite would truncate the text', async () => {
   expect((await updateCraft(buildCraft(), { name: 'LB\u00009' })).name).toBe('LB9');
 });

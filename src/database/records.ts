@@ -7,11 +7,11 @@ import { createId } from '../utils/ids';
 import type { WriteContext } from './runWrite';
 import type { Database, Schema } from './schema';
 
-// Repositories change records only through this module, which keeps the stamps and the deleted ids
-// that a merge relies on.
+// Repositories write a user's edits through this module, which maintains the stamps and the deleted
+// ids that a merge relies on. Imports and derived values are written without stamps.
 
 // SQLite accepts at most 32,766 parameters in one statement.
-export const INSERT_CHUNK_ROW_COUNT = 500;
+export const MAX_STATEMENT_ROW_COUNT = 500;
 
 /** The fields of a record, without its id and merge metadata. */
 export type RecordFields<Table extends RecordTableName> = Omit<
@@ -49,7 +49,7 @@ export async function insertRows<Table extends keyof Schema>(
   tableName: Table,
   rows: readonly Schema[Table][],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks<object>(rows, INSERT_CHUNK_ROW_COUNT)) {
+  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
     await eraseSchema(transaction).insertInto<string>(tableName).values(chunk).execute();
   }
 }

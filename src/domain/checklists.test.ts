@@ -1,15 +1,15 @@
 import { buildChecklistDoc } from '../../test/builders';
 import { assignUniqueNames, getUniqueChecklistName } from './checklists';
 
-it('cuts a long name so that its number fits in 80 characters', () => {
+it('truncates a long name so that its suffix fits in 80 characters', () => {
   expect(getUniqueChecklistName('x'.repeat(90), ['x'.repeat(80)])).toBe(`${'x'.repeat(76)} (2)`);
 });
 
-it('does not cut an emoji in half', () => {
+it('does not split a surrogate pair', () => {
   expect(getUniqueChecklistName(`${'x'.repeat(79)}🚢`, [])).toBe('x'.repeat(79));
 });
 
-it('numbers the checklist with the greater id when a merge brings two of one name', () => {
+it('numbers the checklist with the greater id when two have the same name', () => {
   const checklists = [buildChecklistDoc({ id: 'b' }), buildChecklistDoc({ id: 'a' })];
 
   expect(assignUniqueNames(checklists)).toMatchObject([

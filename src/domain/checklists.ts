@@ -4,18 +4,18 @@ import { collapseWhitespace, compareStrings, isSameName, sortByName } from './na
 export const MAX_CHECKLIST_BYTES = 52_428_800;
 export const MAX_CHECKLIST_NAME_LENGTH = 80;
 
-/** `name` is `displayName`, made unique. A merge can bring in a second checklist of one name. */
+/** `name` is `displayName`, made unique. A merge can add a duplicate `displayName`. */
 export type NamedChecklist = ChecklistDoc & { name: string };
 
 function truncateName(name: string, maxLength: number): string {
-  // The pattern drops the first half of a surrogate pair that the cut has split.
+  // The pattern drops the first half of a surrogate pair that `slice` has split.
   return name
     .slice(0, maxLength)
     .replace(/[\uD800-\uDBFF]$/, '')
     .trimEnd();
 }
 
-/** Cuts `baseName` to fit, and adds " (2)", " (3)" and so on until it differs from `usedNames`. */
+/** Truncates `baseName` and appends " (2)", " (3)" and so on until it differs from `usedNames`. */
 export function getUniqueChecklistName(baseName: string, usedNames: readonly string[]): string {
   for (let suffixNumber = 1; ; suffixNumber += 1) {
     const suffix = suffixNumber === 1 ? '' : ` (${suffixNumber})`;

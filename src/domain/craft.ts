@@ -41,7 +41,7 @@ const craftFormSchema = z.object({
 export type CraftFormValues = z.input<typeof craftFormSchema>;
 export type CraftInput = z.output<typeof craftFormSchema>;
 
-/** Two craft with the same natural key are the same boat. */
+/** Two craft with the same natural key are duplicates, which a merge joins. */
 export function getCraftNaturalKey(
   craft: Pick<Craft, 'vesselName' | 'name' | 'side' | 'type'>,
 ): string {

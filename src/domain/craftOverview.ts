@@ -8,7 +8,12 @@ import {
   type DatedInspection,
   type DueInspection,
 } from './dueInspections';
-import { countGearStatuses, getGearStatus, type GearCounts, type GearLine } from './gearStatus';
+import {
+  countGearStatuses,
+  getGearStatus,
+  type GearStatusCounts,
+  type GearLine,
+} from './gearStatus';
 import type { LocalDay } from './localTime';
 import { sortByName } from './names';
 import { getVesselKey } from './vessels';
@@ -27,7 +32,7 @@ export interface CraftOverview {
   criticalDefectCount: number;
   routineInspection: DatedInspection;
   scheduledInspections: DueInspection[];
-  gearCounts: GearCounts;
+  gearCounts: GearStatusCounts;
 }
 
 export interface VesselOverview {

@@ -8,6 +8,6 @@ export function getDefectAgeDays(
   { today, timeZone }: LocalDay,
 ): number {
   const endDate = defect.completedAt === null ? today : toLocalDate(defect.completedAt, timeZone);
-  // `reportedAt` can be after `endDate` once the ship has crossed the date line eastwards.
+  // `reportedAt` can be after `endDate` once the device has crossed the date line eastwards.
   return Math.max(0, countDaysBetween(defect.reportedAt, endDate));
 }

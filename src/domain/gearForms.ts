@@ -76,7 +76,7 @@ export type GearEntryInput = z.output<typeof gearEntryFormSchema>;
 
 /**
  * Returns an item's required quantity on one vessel, whose entries for it are `lines`. It differs
- * from the item's own figure when another vessel created the item.
+ * from the item's `requiredQty` when another vessel created the item.
  */
 export function getVesselRequiredQty(lines: readonly GearLine[]): number {
   return getRequiredQty(lines.find(line => line.requiredQtyOverride === null) ?? lines[0]);

@@ -3,7 +3,7 @@ import { groupBy } from '../utils/collections';
 import {
   countGearStatuses,
   getGearStatus,
-  type GearCounts,
+  type GearStatusCounts,
   type GearLine,
   type GearStatus,
 } from './gearStatus';
@@ -24,7 +24,7 @@ export interface GearRow {
 
 export interface GearMatrix {
   rows: GearRow[];
-  counts: GearCounts;
+  counts: GearStatusCounts;
 }
 
 export function listGearCells(

@@ -66,7 +66,7 @@ export function planStarterGear(
   return additions.filter(({ targets }) => targets.length > 0);
 }
 
-/** Returns the new figure of each of the craft's `lines` that depends on a changed capacity. */
+/** Returns the new required quantity of each of `lines` that depends on a changed capacity. */
 export function planCapacityChange(
   craft: Pick<Craft, 'type' | 'personCapacity'>,
   previousCapacity: number | null | undefined,

@@ -24,7 +24,7 @@ export interface GearStatus {
   daysUntilExpiry: number | null;
 }
 
-export interface GearCounts {
+export interface GearStatusCounts {
   expiredCount: number;
   dueCount: number;
   shortCount: number;
@@ -68,7 +68,7 @@ export function getGearStatus(
   return { ...status, level: getGearLevel(status, expiryWarnDays) };
 }
 
-export function countGearStatuses(statuses: readonly GearStatus[]): GearCounts {
+export function countGearStatuses(statuses: readonly GearStatus[]): GearStatusCounts {
   return {
     expiredCount: countWhere(statuses, status => status.level === 'EXPIRED'),
     dueCount: countWhere(statuses, status => status.level === 'DUE'),

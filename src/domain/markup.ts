@@ -37,7 +37,7 @@ function getDistance(first: MarkupPoint, second: MarkupPoint): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Returns `shape` after the finger has moved to `point`. */
+/** Returns `shape` extended to the touch position `point`. */
 export function extendShape(shape: MarkupShape, point: MarkupPoint): MarkupShape {
   const { kind, points } = shape;
   if (kind !== 'FREEHAND') {
@@ -49,7 +49,7 @@ export function extendShape(shape: MarkupShape, point: MarkupPoint): MarkupShape
     : { ...shape, points: [...points, point] };
 }
 
-/** Tells a drawn shape from an accidental tap. */
+/** False for a shape smaller than `MIN_SHAPE_EXTENT`, as an accidental tap creates. */
 export function isShapeVisible({ points }: MarkupShape): boolean {
   return points.some(point => getDistance(points[0], point) >= MIN_SHAPE_EXTENT);
 }

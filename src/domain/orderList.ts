@@ -26,8 +26,8 @@ export interface OrderList {
 }
 
 /**
- * Stock that expires within `monthCount` months is replaced in full, and other stock is topped up.
- * Each craft is counted alone, so that one craft's surplus never hides another's shortage.
+ * Stock that expires within `monthCount` months is ordered in full; other stock, by its `shortQty`.
+ * Each craft is counted separately, so that one craft's surplus never offsets another's shortage.
  */
 export function buildOrderList(
   { craftList, lines }: { craftList: Craft[]; lines: readonly GearLine[] },

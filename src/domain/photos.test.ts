@@ -12,7 +12,7 @@ it('replaces the later printed photo with a chosen one', () => {
   expect(listIds(selectReportPhotos(toggleReportPhoto(photos, 'c')))).toEqual(['a', 'c']);
 });
 
-it('takes a printed photo out', () => {
+it('deselects a printed photo', () => {
   expect(listIds(selectReportPhotos(toggleReportPhoto(photos, 'a')))).toEqual(['b']);
 });
 

@@ -23,7 +23,7 @@ export function selectReportPhotos<Row extends Pick<Photo, 'isInReport'>>(
 }
 
 /**
- * Takes the photo `photoId` out of the report, or puts it in. In a full selection it replaces the
+ * Deselects the photo `photoId` for the report, or selects it. In a full selection it replaces the
  * later photo, so that a "before" photo stays when an "after" photo is chosen.
  */
 export function toggleReportPhoto(photos: readonly FormPhoto[], photoId: string): FormPhoto[] {

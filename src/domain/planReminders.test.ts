@@ -30,7 +30,7 @@ it('repeats every 7 days from a past date, for the next four such days', () => {
 it.each([
   ['2027-03-10T07:59:00.000Z', '2027-03-10'],
   ['2027-03-10T08:00:00.000Z', '2027-03-17'],
-])('at %s, the first reminder of something due today is on %s', (now, expectedDate) => {
+])('at %s, the first reminder of a target due today is on %s', (now, expectedDate) => {
   expect(listDates('2027-03-10', { now })[0]).toBe(expectedDate);
 });
 

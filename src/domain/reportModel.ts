@@ -34,7 +34,7 @@ export interface ReportRequest extends ReportSwitches {
 export type ReportPhoto = PhotoImage & PhotoEdits & Pick<Photo, 'defectId'>;
 export type LogRecord = Omit<InspectionRecord, 'updatedAt' | 'fieldUpdatedAt'>;
 
-/** The rows that a report can draw on. Defects and log records are in date order. */
+/** The input rows of a report. Defects and log records are in date order. */
 export interface ReportData {
   localDay: LocalDay;
   expiryWarnDays: number;
@@ -136,7 +136,7 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
     );
   }
 
-  function listLogRecords(craftId: string): LogRecord[] {
+  function listPeriodRecords(craftId: string): LogRecord[] {
     return (logByCraftId.get(craftId) ?? []).filter(record =>
       isInPeriod(record.inspectedAt, period),
     );
@@ -151,7 +151,7 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
       completedDefects: request.includesCompleted ? listCompletedDefects(craftId) : null,
       gearRows: isFullReport ? listGearRows(craftId) : null,
       untrackedInspections: listUntrackedInspections(overview, logByCraftId.get(craftId) ?? []),
-      logRecords: isFullReport && request.includesInspectionLog ? listLogRecords(craftId) : null,
+      logRecords: isFullReport && request.includesInspectionLog ? listPeriodRecords(craftId) : null,
     };
   }
 

@@ -11,7 +11,7 @@ export function logUnexpectedError(logger: Logger, operation: string, error: unk
 
 /**
  * Data changes only through this app's mutations, so a result stays fresh until one invalidates it.
- * A result is dropped with its last screen, so that no form can start from outdated values.
+ * A result is evicted when its last observer unmounts, so that no form starts from stale values.
  */
 export function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { toggleReportPhoto, type FormPhoto, type PhotoEdits } from '../domain/photos';
 
-/** The defect form puts its photos here to open the viewer, and takes over every change. */
+/** The defect form sets `photos` before it opens the viewer, and subscribes to every change. */
 export interface PhotoViewerState {
   photos: FormPhoto[];
   editPhoto(photoId: string, edits: Partial<PhotoEdits>): void;

@@ -5,7 +5,7 @@ import { createImportReviewStore, type ImportReview } from './importReviewStore'
 import { createPhotoViewerStore, type PhotoViewerState } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
 
-/** UI state that several screens share. Records never live here. */
+/** UI state that several screens share. It holds no records. */
 export interface Stores {
   importReview: StoreApi<ImportReview>;
   photoViewer: StoreApi<PhotoViewerState>;

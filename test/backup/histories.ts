@@ -129,7 +129,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
   const { buildRow, getKey = row => row.id } = TABLE_MODELS[tableName];
   const selectRow = candidates => candidates[rowIndex % candidates.length];
   const rows = await listRows(device, tableName);
-  const isKeyFree = row =>
+  const isKeyUnique = row =>
     rows.every(other => other.id === row.id || getKey(other) !== getKey(row));
 
   const row = selectRow(rows);
@@ -137,7 +137,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
   if (action === 'DELETE' && row && tableName !== 'inspectionRecords') {
     await removeRecord(device, tableName, row.id);
   }
-  if (action === 'EDIT' && row && isKeyFree({ ...row, ...changes })) {
+  if (action === 'EDIT' && row && isKeyUnique({ ...row, ...changes })) {
     await updateRow(device, tableName, row.id, changes);
   }
   if (action === 'CREATE') {
@@ -150,7 +150,7 @@ async function runRecordStep(device, { action, tableName, rowIndex, changes }) {
         }),
     );
     const newRow = buildRow({ ...changes, ...Object.fromEntries(parentEntries) });
-    if (parentEntries.every(([, id]) => id) && isKeyFree(newRow)) {
+    if (parentEntries.every(([, id]) => id) && isKeyUnique(newRow)) {
       await createRow(device, tableName, newRow);
     }
   }
@@ -194,7 +194,7 @@ function buildStepArbitrary(actions) {
       changes: fc.constantFrom(...TABLE_MODELS[tableName].changes),
       deviceIndex: fc.nat(DEVICE_COUNT - 1),
       rowIndex: fc.nat(5),
-      // Clocks stand still, which gives equal stamps, and also jump backwards.
+      // 0 gives equal stamps, and a negative count sets the clock back.
       hourCount: fc.constantFrom(0, 0, 1, 5, -72),
     }),
   );

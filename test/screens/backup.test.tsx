@@ -135,7 +135,7 @@ describe('Home', () => {
     expect(await findControl('Time for a backup')).toBeOnTheScreen();
   });
 
-  it('drops the prompt after a full export', async () => {
+  it('hides the prompt after a full export', async () => {
     await launchWithOldChanges();
     await pressControls('Time for a backup', 'Export');
     await screen.findByText(/up to date/);

@@ -23,7 +23,7 @@ async function confirmRestore() {
   await screen.findByText('Backup restored');
 }
 
-it('sets this phone’s records beside the file’s', async () => {
+it('shows the local and the incoming record counts', async () => {
   await openReview();
 
   expect(screen.getByLabelText('Defects: 1 on this phone, 0 in the file')).toBeOnTheScreen();

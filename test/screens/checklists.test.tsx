@@ -54,7 +54,7 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('says so when the viewer cannot open a damaged PDF', async () => {
+it('shows an error when the viewer cannot open a damaged PDF', async () => {
   await importFile({ name: 'Damaged.pdf', content: '%PDF-1.7\n' });
 
   await pressControls('Damaged');

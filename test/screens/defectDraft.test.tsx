@@ -103,7 +103,7 @@ it('keeps a field that changed after the draft was written', async () => {
   ]);
 });
 
-it('becomes a new defect on a chosen craft when its defect is gone', async () => {
+it('becomes a new defect on a chosen craft when its defect was deleted', async () => {
   const services = await editNotesWithoutSaving();
   await services.database.deleteFrom('defects').execute();
   await relaunchApp(services);

@@ -24,7 +24,7 @@ describe('adding photos', () => {
     expect(await findControl('Photo 1')).toBeOnTheScreen();
   });
 
-  it('says so when there is no camera', async () => {
+  it('shows an error when there is no camera', async () => {
     await addPhotos('Camera', new AppError('CAMERA_UNAVAILABLE', 'No camera'));
 
     expect(await screen.findByText('Camera unavailable')).toBeOnTheScreen();

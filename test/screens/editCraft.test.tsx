@@ -7,7 +7,7 @@ import { buildCraftList, buildCraftWithDefect, buildCraftWithFlares } from '../s
 import { listRows } from '../testServices';
 
 describe('deleting a craft', () => {
-  it('names the records that go with it', async () => {
+  it('counts its child records in the confirmation', async () => {
     await renderApp(buildCraftWithDefect({ photoCount: 2 }));
 
     await pressControls('LB1', 'Edit craft', 'Delete');

@@ -68,7 +68,7 @@ it('leaves a shortage that was counted before the screen was reopened', async ()
   expect(await listQuantities(services)).toEqual([2, 4]);
 });
 
-it('takes back the digits that led to an invalid quantity', async () => {
+it('reverts the saved quantity when the input becomes invalid', async () => {
   const services = await openCount();
 
   await enterText('Flares', '1234');

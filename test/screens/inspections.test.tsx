@@ -47,7 +47,7 @@ describe('Inspection done', () => {
     );
   });
 
-  it('leaves the launch date alone after a routine inspection', async () => {
+  it('keeps the launch due date after a routine inspection', async () => {
     await renderApp(buildInspectedCraft('2027-03-01'));
 
     await pressControls('Inspections due', 'Inspection done');
@@ -76,7 +76,7 @@ describe('Inspection done', () => {
     expect(await screen.findByText('Choose today or an earlier day')).toBeOnTheScreen();
   });
 
-  it('remembers the inspector', async () => {
+  it('prefills the previous inspector name', async () => {
     await renderApp({ craft: [buildCraft()] });
     await pressControls('LB1', 'Inspection done');
     await enterText('Inspector', 'Bosun');
@@ -86,7 +86,7 @@ describe('Inspection done', () => {
     expect(await screen.findByLabelText('Inspector')).toHaveDisplayValue('Bosun');
   });
 
-  it('records the 13 boats of one side in 4 taps from Home', async () => {
+  it('records the 13 craft of one side in 4 taps from Home', async () => {
     const services = await renderApp({ craft: buildCraftList(26) });
 
     await pressControls('Inspections due', 'Inspection done', 'All port', 'Save');
@@ -115,7 +115,7 @@ describe('Not done', () => {
     expect(await listRows(services, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-09' }]);
   });
 
-  it('leaves the due date alone', async () => {
+  it('keeps lastInspectionAt', async () => {
     const services = await renderApp(buildInspectedCraft('2027-03-01'));
     await pressControls('LB1', 'Inspection done', 'Not done');
 

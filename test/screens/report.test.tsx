@@ -53,7 +53,7 @@ describe('options', () => {
     expect(await screen.findByText(/^About \d+ KB$/)).toBeOnTheScreen();
   });
 
-  it('remembers the inspector', async () => {
+  it('persists the inspector name', async () => {
     const services = await renderApp({ craft: [buildCraft()] });
     await pressControls('Generate report');
     await enterText('Inspector', 'Third Officer');
@@ -64,7 +64,7 @@ describe('options', () => {
   });
 
   it.each(['Include completed items', 'Smallest file', 'Week'])(
-    'remembers the choice "%s"',
+    'persists the option "%s"',
     async name => {
       const services = await renderApp({ craft: [buildCraft()] });
       await pressControls('Generate report', name);
@@ -101,7 +101,7 @@ describe('failure', () => {
     expect(countPrintedImages(services)).toBe(0);
   });
 
-  it('names a full disk', async () => {
+  it('reports full storage', async () => {
     const services = await renderApp({ craft: [buildCraft()] });
     services.deviceInfo.getFreeStorageBytes.mockResolvedValue(1);
 

@@ -37,7 +37,7 @@ export interface BackupData extends DeviceData {
   unstampedIds: ReadonlySet<string>;
 }
 
-/** A validated backup whose files wait in a temporary directory. */
+/** A validated backup whose files are extracted to a temporary directory. */
 export interface StagedBackup {
   /** Lacks the checklist rows whose PDF is not in the archive. */
   data: BackupData;

@@ -13,12 +13,15 @@ it.each([
   ['no export of a record of 15 days ago', { firstDay: 5, exportDay: null, changeDay: 5 }, true],
   ['no export of a record of 14 days ago', { firstDay: 6, exportDay: null, changeDay: 6 }, false],
   ['no records', { firstDay: null, exportDay: null, changeDay: null }, false],
-])('judges %s', (_description, { firstDay, exportDay, changeDay }, isOverdue) => {
-  const status = {
-    firstRecordAt: getInstant(firstDay),
-    lastFullExportAt: getInstant(exportDay),
-    lastChangeAt: getInstant(changeDay),
-  };
+])(
+  'computes isExportOverdue for %s',
+  (_description, { firstDay, exportDay, changeDay }, expectedResult) => {
+    const status = {
+      firstRecordAt: getInstant(firstDay),
+      lastFullExportAt: getInstant(exportDay),
+      lastChangeAt: getInstant(changeDay),
+    };
 
-  expect(isExportOverdue(status, LOCAL_DAY)).toBe(isOverdue);
-});
+    expect(isExportOverdue(status, LOCAL_DAY)).toBe(expectedResult);
+  },
+);

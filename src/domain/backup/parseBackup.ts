@@ -13,7 +13,7 @@ import { documentSchema, ROW_SCHEMAS, versionSchema } from './backupSchemas';
 import { assertIntegrity } from './integrity';
 import { buildRecordSet } from './recordSets';
 
-/** A file may not know these fields, so their fallback values must not replace typed values. */
+/** A file can omit these fields, so their fallback values must not replace typed values. */
 const EXTENSION_FIELD_NAMES = ['personCapacity', 'isCritical', 'hasExpiry', 'requiredQtyOverride'];
 
 function parseJson(text: string): unknown {

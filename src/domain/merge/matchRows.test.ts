@@ -29,94 +29,94 @@ async function addGear(services, craft, itemFields) {
   return addRecord(services, 'gearEntries', entry, { quantity: 0 });
 }
 
-describe('a boat typed on both phones', () => {
-  function createDeviceWithBoat(craftFields) {
+describe('a craft created on both phones', () => {
+  function createDeviceWithCraft(craftFields) {
     const craft = buildCraft(craftFields);
     return createTestServices({ craft: [craft], defects: [buildDefect({ craftId: craft.id })] });
   }
 
   it('becomes one craft with the smallest id and the defects of both', async () => {
-    const port = await createDeviceWithBoat({ id: 'b', name: 'Båt 1' });
-    const starboard = await createDeviceWithBoat({ id: 'a', name: 'BÅT  1' });
+    const local = await createDeviceWithCraft({ id: 'b', name: 'Båt 1' });
+    const remote = await createDeviceWithCraft({ id: 'a', name: 'BÅT  1' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await readRecords(port)).toMatchObject({
+    expect(await readRecords(local)).toMatchObject({
       craft: [{ id: 'a', aliasIds: ['b'] }],
       defects: [{ craftId: 'a' }, { craftId: 'a' }],
     });
   });
 
   it('is matched by its alias after a rename', async () => {
-    const port = await createDeviceWithBoat({ id: 'a' });
-    const starboard = await createDeviceWithBoat({ id: 'b' });
-    await mergeDevice({ from: starboard, into: port });
-    await editRecord(starboard, 'craft', 'b', { name: 'Boat 1' });
+    const local = await createDeviceWithCraft({ id: 'a' });
+    const remote = await createDeviceWithCraft({ id: 'b' });
+    await mergeDevice({ from: remote, into: local });
+    await editRecord(remote, 'craft', 'b', { name: 'Boat 1' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'craft')).toMatchObject([{ id: 'a', name: 'Boat 1' }]);
+    expect(await listRows(local, 'craft')).toMatchObject([{ id: 'a', name: 'Boat 1' }]);
   });
 
   it.each([{ side: 'STBD' }, { type: 'FRC' }, { vesselName: 'MV Borealis' }])(
-    'stays apart from a namesake with %j',
+    'is not joined to a craft of the same name with %j',
     async craftFields => {
-      const port = await createDeviceWithBoat({});
-      const starboard = await createDeviceWithBoat(craftFields);
+      const local = await createDeviceWithCraft({});
+      const remote = await createDeviceWithCraft(craftFields);
 
-      await mergeDevice({ from: starboard, into: port });
+      await mergeDevice({ from: remote, into: local });
 
-      expect(await listRows(port, 'craft')).toHaveLength(2);
+      expect(await listRows(local, 'craft')).toHaveLength(2);
     },
   );
 });
 
 it('applies renames before it matches by name', async () => {
-  const [port, starboard] = await createDevicePair({ craft: [LB1, LB2] });
-  await editRecord(starboard, 'craft', LB1.id, { name: 'LB2' });
-  await editRecord(starboard, 'craft', LB2.id, { name: 'LB1' });
+  const [local, remote] = await createDevicePair({ craft: [LB1, LB2] });
+  await editRecord(remote, 'craft', LB1.id, { name: 'LB2' });
+  await editRecord(remote, 'craft', LB2.id, { name: 'LB1' });
 
-  await mergeDevice({ from: starboard, into: port });
+  await mergeDevice({ from: remote, into: local });
 
-  expect((await readRecords(port)).craft).toMatchObject([{ name: 'LB2' }, { name: 'LB1' }]);
+  expect((await readRecords(local)).craft).toMatchObject([{ name: 'LB2' }, { name: 'LB1' }]);
 });
 
 it('moves incoming defects to the local department of the same name', async () => {
-  const port = await createTestServices();
+  const local = await createTestServices();
   const archive = buildArchive({
     craft: [LB1],
     departments: [{ id: 'other-deck', name: 'DECK', sortOrder: 0 }],
     defects: [buildDefect({ craftId: LB1.id, departmentId: 'other-deck' })],
   });
 
-  await mergeArchive(port, archive);
+  await mergeArchive(local, archive);
 
-  expect(await listRows(port, 'defects')).toMatchObject([{ departmentId: DEPARTMENT_IDS.Deck }]);
+  expect(await listRows(local, 'defects')).toMatchObject([{ departmentId: DEPARTMENT_IDS.Deck }]);
 });
 
-describe('"Hand flares" added to the same boat on both phones', () => {
+describe('"Hand flares" added to the same craft on both phones', () => {
   it('becomes one item with one entry', async () => {
-    const [port, starboard] = await createDevicePair({ craft: [LB1] });
-    await addGear(port, LB1, { name: 'Hand flares' });
-    await addGear(starboard, LB1, { name: 'hand flares' });
+    const [local, remote] = await createDevicePair({ craft: [LB1] });
+    await addGear(local, LB1, { name: 'Hand flares' });
+    await addGear(remote, LB1, { name: 'hand flares' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    const { gearItems, gearEntries } = await readRecords(port);
+    const { gearItems, gearEntries } = await readRecords(local);
     expect(gearItems).toHaveLength(1);
     expect(gearEntries).toMatchObject([{ gearItemId: gearItems[0].id, craftId: LB1.id }]);
   });
 
   it('keeps the counted cell when the blank cell is newer', async () => {
-    const [port, starboard] = await createDevicePair({ craft: [LB1] });
+    const [local, remote] = await createDevicePair({ craft: [LB1] });
     const count = { quantity: 6, expiresAt: '2028-01-31' };
-    await editRecord(port, 'gearEntries', await addGear(port, LB1), count);
-    advanceClock(starboard, 1);
-    await addGear(starboard, LB1);
+    await editRecord(local, 'gearEntries', await addGear(local, LB1), count);
+    advanceClock(remote, 1);
+    await addGear(remote, LB1);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'gearEntries')).toMatchObject([count]);
+    expect(await listRows(local, 'gearEntries')).toMatchObject([count]);
   });
 });
 
@@ -124,13 +124,13 @@ it.each([
   ['joins checklists with the same name and size', 1024, 1],
   ['keeps checklists with the same name and different sizes', 2048, 2],
 ])('%s', async (_description, sizeBytes, expectedCount) => {
-  const port = await createTestServices({
+  const local = await createTestServices({
     checklistDocs: [buildChecklistDoc({ sizeBytes: 1024 })],
   });
-  const starboard = await createTestServices({ checklistDocs: [buildChecklistDoc({ sizeBytes })] });
+  const remote = await createTestServices({ checklistDocs: [buildChecklistDoc({ sizeBytes })] });
 
-  await mergeDevice({ from: starboard, into: port });
+  await mergeDevice({ from: remote, into: local });
 
-  expect(await listRows(port, 'checklistDocs')).toHaveLength(expectedCount);
-  expect(Object.keys(readStoredFiles(port))).toHaveLength(expectedCount);
+  expect(await listRows(local, 'checklistDocs')).toHaveLength(expectedCount);
+  expect(Object.keys(readStoredFiles(local))).toHaveLength(expectedCount);
 });

@@ -16,94 +16,94 @@ const [craft] = RECORDS.craft;
 const [defect] = RECORDS.defects;
 const [department] = RECORDS.departments;
 
-describe('port deletes the starboard boat', () => {
-  let port;
-  let starboard;
+describe('a craft that was deleted locally', () => {
+  let local;
+  let remote;
 
   beforeEach(async () => {
-    [port, starboard] = await createDevicePair(RECORDS);
-    await deleteRecordWithFiles(port, 'craft', craft.id);
+    [local, remote] = await createDevicePair(RECORDS);
+    await deleteRecordWithFiles(local, 'craft', craft.id);
   });
 
-  it('takes nothing from starboard when starboard merges port’s export', async () => {
-    const expectedState = await readDeviceState(starboard);
+  it('stays on the remote device when that merges the local export', async () => {
+    const expectedState = await readDeviceState(remote);
 
-    await mergeDevice({ from: port, into: starboard });
+    await mergeDevice({ from: local, into: remote });
 
-    expect(await readDeviceState(starboard)).toEqual(expectedState);
+    expect(await readDeviceState(remote)).toEqual(expectedState);
   });
 
-  it('leaves the boat, its records and its files out on port', async () => {
-    const expectedState = await readDeviceState(port);
+  it('is omitted from a local merge, with its records and files', async () => {
+    const expectedState = await readDeviceState(local);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await readDeviceState(port)).toEqual(expectedState);
+    expect(await readDeviceState(local)).toEqual(expectedState);
   });
 
-  it('lists the boat as deleted, and none of its records', async () => {
-    const preview = await mergeDevice({ from: starboard, into: port });
+  it('is listed as deleted, without its child records', async () => {
+    const preview = await mergeDevice({ from: remote, into: local });
 
     expect(preview).toMatchObject({ deletedCraft: [{ craft }], deletedRecords: [] });
   });
 
-  it('brings the boat back with its records and files on request', async () => {
-    await mergeDevice({ from: starboard, into: port, undeletedIds: [craft.id] });
+  it('is undeleted with its records and files on request', async () => {
+    await mergeDevice({ from: remote, into: local, undeletedIds: [craft.id] });
 
-    expect(await readDeviceState(port)).toEqual(await readDeviceState(starboard));
+    expect(await readDeviceState(local)).toEqual(await readDeviceState(remote));
   });
 
-  it('joins the deleted boat to one that port typed again', async () => {
-    await addRecord(port, 'craft', craft);
+  it('is joined to a new local craft with the same natural key', async () => {
+    await addRecord(local, 'craft', craft);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await readRecords(port)).toMatchObject({
+    expect(await readRecords(local)).toMatchObject({
       craft: [{ name: craft.name }],
       defects: [{ id: defect.id }],
     });
   });
 });
 
-describe('port deletes a department', () => {
-  let port;
-  let starboard;
+describe('a department that was deleted locally', () => {
+  let local;
+  let remote;
 
   beforeEach(async () => {
-    [port, starboard] = await createDevicePair(RECORDS);
-    advanceClock(port, 1);
-    await removeRecord(port, 'departments', department.id);
+    [local, remote] = await createDevicePair(RECORDS);
+    advanceClock(local, 1);
+    await removeRecord(local, 'departments', department.id);
   });
 
-  it('leaves the department assigned on starboard', async () => {
-    await mergeDevice({ from: port, into: starboard });
+  it('stays assigned on the remote device', async () => {
+    await mergeDevice({ from: local, into: remote });
 
-    expect(await listRows(starboard, 'defects')).toMatchObject([{ departmentId: department.id }]);
+    expect(await listRows(remote, 'defects')).toMatchObject([{ departmentId: department.id }]);
   });
 
-  it('clears incoming references to it on port', async () => {
-    await mergeDevice({ from: starboard, into: port });
+  it('is cleared from incoming defects', async () => {
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ departmentId: null }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ departmentId: null }]);
   });
 
-  it('assigns it again when it is brought back', async () => {
-    await mergeDevice({ from: starboard, into: port, undeletedIds: [department.id] });
+  it('is assigned again when it is undeleted', async () => {
+    await mergeDevice({ from: remote, into: local, undeletedIds: [department.id] });
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ departmentId: department.id }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ departmentId: department.id }]);
   });
 });
 
 it.each(['defects', 'photos', 'gearItems', 'gearEntries', 'checklistDocs'])(
   'lists a deleted row of %s instead of adding it',
   async tableName => {
-    const [port, starboard] = await createDevicePair(RECORDS);
+    const [local, remote] = await createDevicePair(RECORDS);
     const [{ id }] = RECORDS[tableName];
-    await removeRecord(port, tableName, id);
+    await removeRecord(local, tableName, id);
 
-    const preview = await mergeDevice({ from: starboard, into: port });
+    const preview = await mergeDevice({ from: remote, into: local });
 
     expect(preview.deletedRecords).toMatchObject([{ tableName, id }]);
-    expect(await listRows(port, tableName)).toEqual([]);
+    expect(await listRows(local, tableName)).toEqual([]);
   },
 );

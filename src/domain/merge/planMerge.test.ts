@@ -30,87 +30,87 @@ const COMPLETION = { status: 'COMPLETED', completedAt: NOW };
 
 describe('edits of one record on two phones', () => {
   it('keeps a completion from one phone and a work order from the other', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await editRecord(port, 'defects', defect.id, COMPLETION);
-    advanceClock(starboard, 1);
-    await editRecord(starboard, 'defects', defect.id, { workOrderNo: 'WO-12345' });
+    const [local, remote] = await createDevicePair(RECORDS);
+    await editRecord(local, 'defects', defect.id, COMPLETION);
+    advanceClock(remote, 1);
+    await editRecord(remote, 'defects', defect.id, { workOrderNo: 'WO-12345' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([
+    expect(await listRows(local, 'defects')).toMatchObject([
       { ...COMPLETION, workOrderNo: 'WO-12345' },
     ]);
   });
 
   it('takes status and completedAt together from a later reopening', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await editRecord(port, 'defects', defect.id, COMPLETION);
-    await mergeDevice({ from: port, into: starboard });
-    await editRecord(starboard, 'defects', defect.id, { status: 'ACTIVE', completedAt: null });
+    const [local, remote] = await createDevicePair(RECORDS);
+    await editRecord(local, 'defects', defect.id, COMPLETION);
+    await mergeDevice({ from: local, into: remote });
+    await editRecord(remote, 'defects', defect.id, { status: 'ACTIVE', completedAt: null });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([
+    expect(await listRows(local, 'defects')).toMatchObject([
       { status: 'ACTIVE', completedAt: null },
     ]);
   });
 
   it('takes the greater value when both stamps are equal', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await editRecord(port, 'defects', defect.id, { workOrderNo: 'WO-1' });
-    await editRecord(starboard, 'defects', defect.id, { workOrderNo: 'WO-2' });
+    const [local, remote] = await createDevicePair(RECORDS);
+    await editRecord(local, 'defects', defect.id, { workOrderNo: 'WO-1' });
+    await editRecord(remote, 'defects', defect.id, { workOrderNo: 'WO-2' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ workOrderNo: 'WO-2' }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ workOrderNo: 'WO-2' }]);
   });
 
   it('lets a later recount of an unchanged quantity win', async () => {
     const item = buildGearItem();
     const entry = buildGearEntry({ craftId: craft.id, gearItemId: item.id, quantity: 6 });
     const records = { craft: [craft], gearItems: [item], gearEntries: [entry] };
-    const [port, starboard] = await createDevicePair(records);
-    await editRecord(port, 'gearEntries', entry.id, { quantity: 8 });
-    advanceClock(starboard, 1);
-    await editRecord(starboard, 'gearEntries', entry.id, { quantity: 6 }, ['quantity']);
+    const [local, remote] = await createDevicePair(records);
+    await editRecord(local, 'gearEntries', entry.id, { quantity: 8 });
+    advanceClock(remote, 1);
+    await editRecord(remote, 'gearEntries', entry.id, { quantity: 6 }, ['quantity']);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'gearEntries')).toMatchObject([{ quantity: 6 }]);
+    expect(await listRows(local, 'gearEntries')).toMatchObject([{ quantity: 6 }]);
   });
 
   it('lets a correction win although its phone’s clock is days behind', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    advanceClock(starboard, -5 * 24);
-    await editRecord(port, 'defects', defect.id, { notes: 'Wrong hook' });
-    await mergeDevice({ from: port, into: starboard });
-    await editRecord(starboard, 'defects', defect.id, { notes: 'Aft hook' });
+    const [local, remote] = await createDevicePair(RECORDS);
+    advanceClock(remote, -5 * 24);
+    await editRecord(local, 'defects', defect.id, { notes: 'Wrong hook' });
+    await mergeDevice({ from: local, into: remote });
+    await editRecord(remote, 'defects', defect.id, { notes: 'Aft hook' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ notes: 'Aft hook' }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ notes: 'Aft hook' }]);
   });
 
   it('changes nothing when an old file is merged again', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await editRecord(starboard, 'defects', defect.id, { notes: 'Spare ordered' });
-    const oldArchive = await exportArchive(starboard);
-    await mergeArchive(port, oldArchive);
-    await editRecord(port, 'defects', defect.id, { notes: 'Spare fitted', ...COMPLETION });
-    const expectedRecords = await readRecords(port);
+    const [local, remote] = await createDevicePair(RECORDS);
+    await editRecord(remote, 'defects', defect.id, { notes: 'Spare ordered' });
+    const oldArchive = await exportArchive(remote);
+    await mergeArchive(local, oldArchive);
+    await editRecord(local, 'defects', defect.id, { notes: 'Spare fitted', ...COMPLETION });
+    const expectedRecords = await readRecords(local);
 
-    await mergeArchive(port, oldArchive);
+    await mergeArchive(local, oldArchive);
 
-    expect(await readRecords(port)).toEqual(expectedRecords);
+    expect(await readRecords(local)).toEqual(expectedRecords);
   });
 
   it('never changes reportedAt', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await editRecord(starboard, 'defects', defect.id, { reportedAt: '2027-04-01' });
+    const [local, remote] = await createDevicePair(RECORDS);
+    await editRecord(remote, 'defects', defect.id, { reportedAt: '2027-04-01' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ reportedAt: defect.reportedAt }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ reportedAt: defect.reportedAt }]);
   });
 });
 
@@ -119,21 +119,21 @@ describe('edits on the other phone only', () => {
 
   it('takes a caption edit', async () => {
     const photo = buildPhoto({ defectId: defect.id, caption: 'Hook' });
-    const [port, starboard] = await createDevicePair({ ...RECORDS, photos: [photo] });
-    await editRecord(starboard, 'photos', photo.id, { caption: 'Aft hook' });
+    const [local, remote] = await createDevicePair({ ...RECORDS, photos: [photo] });
+    await editRecord(remote, 'photos', photo.id, { caption: 'Aft hook' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'photos')).toMatchObject([{ caption: 'Aft hook' }]);
+    expect(await listRows(local, 'photos')).toMatchObject([{ caption: 'Aft hook' }]);
   });
 
   it('takes a department rename', async () => {
-    const [port, starboard] = await createDevicePair();
-    await editRecord(starboard, 'departments', DEPARTMENT_IDS.Deck, { name: 'Bridge' });
+    const [local, remote] = await createDevicePair();
+    await editRecord(remote, 'departments', DEPARTMENT_IDS.Deck, { name: 'Bridge' });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    const { departments } = await readRecords(port);
+    const { departments } = await readRecords(local);
     expect(departments.map(({ name }) => name)).toEqual(['Bridge', 'Engine', 'Safety']);
   });
 
@@ -149,22 +149,22 @@ describe('edits on the other phone only', () => {
   ])('takes an edit in %s of %j', async (tableName, changes) => {
     const records = buildFullRecords();
     const [{ id }] = records[tableName];
-    const [port, starboard] = await createDevicePair(records);
-    await editRecord(starboard, tableName, id, changes);
+    const [local, remote] = await createDevicePair(records);
+    await editRecord(remote, tableName, id, changes);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await getRecord(port.database, tableName, id)).toMatchObject(changes);
+    expect(await getRecord(local.database, tableName, id)).toMatchObject(changes);
   });
 
   it('takes no settings', async () => {
-    const port = await createTestServices();
-    const starboard = await createTestServices({ ...RECORDS, settings: { expiryWarnDays: 90 } });
-    const expectedSettings = await getSettings(port.database);
+    const local = await createTestServices();
+    const remote = await createTestServices({ ...RECORDS, settings: { expiryWarnDays: 90 } });
+    const expectedSettings = await getSettings(local.database);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await getSettings(port.database)).toEqual(expectedSettings);
+    expect(await getSettings(local.database)).toEqual(expectedSettings);
   });
 });
 
@@ -185,21 +185,21 @@ describe('a row without fieldUpdatedAt', () => {
     ],
     ['loses whole when it has no updatedAt', undefined, { title: defect.title, notes: 'Local' }],
   ])('%s', async (_description, updatedAt, expectedFields) => {
-    const port = await createTestServices(RECORDS);
-    await editRecord(port, 'defects', defect.id, { notes: 'Local' });
+    const local = await createTestServices(RECORDS);
+    await editRecord(local, 'defects', defect.id, { notes: 'Local' });
 
-    await mergeArchive(port, buildUnstampedArchive({ title: 'From the file', updatedAt }));
+    await mergeArchive(local, buildUnstampedArchive({ title: 'From the file', updatedAt }));
 
-    expect(await listRows(port, 'defects')).toMatchObject([expectedFields]);
+    expect(await listRows(local, 'defects')).toMatchObject([expectedFields]);
   });
 
   it('does not clear an optional field that it lacks', async () => {
-    const port = await createTestServices(RECORDS);
-    await editRecord(port, 'defects', defect.id, { isCritical: true });
+    const local = await createTestServices(RECORDS);
+    await editRecord(local, 'defects', defect.id, { isCritical: true });
 
-    await mergeArchive(port, buildUnstampedArchive({ updatedAt: LATER }));
+    await mergeArchive(local, buildUnstampedArchive({ updatedAt: LATER }));
 
-    expect(await listRows(port, 'defects')).toMatchObject([{ isCritical: true }]);
+    expect(await listRows(local, 'defects')).toMatchObject([{ isCritical: true }]);
   });
 });
 
@@ -210,48 +210,48 @@ describe('lastInspectionAt', () => {
   }
 
   it('is the latest date among the records of both phones', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    await addInspection(port, '2027-03-08');
-    await addInspection(starboard, '2027-03-01');
+    const [local, remote] = await createDevicePair(RECORDS);
+    await addInspection(local, '2027-03-08');
+    await addInspection(remote, '2027-03-01');
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
+    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
   });
 
   it('is cleared when the other phone voided the only record', async () => {
-    const [port, starboard] = await createDevicePair(RECORDS);
-    const recordId = await addInspection(starboard, '2027-03-08');
-    await mergeDevice({ from: starboard, into: port });
-    await editRecord(starboard, 'inspectionRecords', recordId, { isVoided: true });
+    const [local, remote] = await createDevicePair(RECORDS);
+    const recordId = await addInspection(remote, '2027-03-08');
+    await mergeDevice({ from: remote, into: local });
+    await editRecord(remote, 'inspectionRecords', recordId, { isVoided: true });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: null }]);
+    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: null }]);
   });
 
   it('is taken from a file that has the date but no records', async () => {
-    const port = await createTestServices(RECORDS);
-    await addInspection(port, '2027-03-01');
+    const local = await createTestServices(RECORDS);
+    await addInspection(local, '2027-03-01');
 
     await mergeArchive(
-      port,
+      local,
       buildArchive({ craft: [{ ...craft, lastInspectionAt: '2027-03-05' }] }),
     );
 
-    expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
+    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
   });
 
   it('keeps a date without a record through a later merge', async () => {
-    const port = await createTestServices({
+    const local = await createTestServices({
       craft: [{ ...craft, lastInspectionAt: '2027-03-05' }],
     });
-    const starboard = await createTestServices(RECORDS);
-    await addInspection(starboard, '2027-03-01');
-    await mergeDevice({ from: starboard, into: port });
+    const remote = await createTestServices(RECORDS);
+    await addInspection(remote, '2027-03-01');
+    await mergeDevice({ from: remote, into: local });
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(port, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
+    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
   });
 });

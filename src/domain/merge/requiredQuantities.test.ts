@@ -25,11 +25,11 @@ async function createDeviceWithWater(craft, requiredQty, hourCount) {
   return services;
 }
 
-/** Port requires 96 on LB1. Starboard adds its own item an hour later, so its quantity wins. */
-async function createDevices(starboardCraft, starboardQty) {
+/** `local` requires 96 on LB1. `remote` adds its own item an hour later, so its quantity wins. */
+async function createDevices(remoteCraft, remoteQty) {
   return {
-    port: await createDeviceWithWater(LB1, 96, 0),
-    starboard: await createDeviceWithWater(starboardCraft, starboardQty, 1),
+    local: await createDeviceWithWater(LB1, 96, 0),
+    remote: await createDeviceWithWater(remoteCraft, remoteQty, 1),
   };
 }
 
@@ -48,53 +48,53 @@ async function getRequiredQuantities({ database }) {
 }
 
 describe('two items that join', () => {
-  it('leave each boat its own quantity', async () => {
-    const { port, starboard } = await createDevices(LB2, 450);
+  it('leave each craft its own quantity', async () => {
+    const { local, remote } = await createDevices(LB2, 450);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await getRequiredQuantities(port)).toEqual({ lb1: 96, lb2: 450 });
+    expect(await getRequiredQuantities(local)).toEqual({ lb1: 96, lb2: 450 });
   });
 
-  it('list no replaced value when each boat keeps its quantity', async () => {
-    const { port, starboard } = await createDevices(LB2, 450);
+  it('list no replaced value when each craft keeps its quantity', async () => {
+    const { local, remote } = await createDevices(LB2, 450);
 
-    const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+    const { replacedValues } = await mergeDevice({ from: remote, into: local });
 
     expect(replacedValues).toEqual([]);
   });
 
-  it('give the newer quantity to a boat that had both', async () => {
-    const { port, starboard } = await createDevices(LB1, 90);
+  it('give the newer quantity to a craft that had both', async () => {
+    const { local, remote } = await createDevices(LB1, 90);
 
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await getRequiredQuantities(port)).toEqual({ lb1: 90 });
+    expect(await getRequiredQuantities(local)).toEqual({ lb1: 90 });
   });
 });
 
-describe('an edit on a phone that has deleted the other boat', () => {
-  async function mergeEdit({ port, starboard }) {
-    await mergeDevice({ from: starboard, into: port });
-    await mergeDevice({ from: port, into: starboard });
-    await removeRecord(port, 'craft', LB2.id);
-    await editRequiredQty(port, 100);
-    return mergeDevice({ from: port, into: starboard });
+describe('an edit on a phone that has deleted the other craft', () => {
+  async function mergeEdit({ local, remote }) {
+    await mergeDevice({ from: remote, into: local });
+    await mergeDevice({ from: local, into: remote });
+    await removeRecord(local, 'craft', LB2.id);
+    await editRequiredQty(local, 100);
+    return mergeDevice({ from: local, into: remote });
   }
 
   it.each([
-    ['reaches a boat that had the same quantity', LB2, 96, 100],
-    ['does not reach a boat that had another quantity', LB2, 450, 450],
-    ['does not reach a boat of another vessel', { ...LB2, vesselName: 'MV Borealis' }, 96, 96],
-  ])('%s', async (_description, starboardCraft, starboardQty, expectedQty) => {
-    const devices = await createDevices(starboardCraft, starboardQty);
+    ['reaches a craft that had the same quantity', LB2, 96, 100],
+    ['does not reach a craft that had another quantity', LB2, 450, 450],
+    ['does not reach a craft of another vessel', { ...LB2, vesselName: 'MV Borealis' }, 96, 96],
+  ])('%s', async (_description, remoteCraft, remoteQty, expectedQty) => {
+    const devices = await createDevices(remoteCraft, remoteQty);
 
     await mergeEdit(devices);
 
-    expect(await getRequiredQuantities(devices.starboard)).toEqual({ lb1: 100, lb2: expectedQty });
+    expect(await getRequiredQuantities(devices.remote)).toEqual({ lb1: 100, lb2: expectedQty });
   });
 
-  it('is listed as a replaced value of each boat that it reaches', async () => {
+  it('is listed as a replaced value of each craft that it reaches', async () => {
     const { replacedValues } = await mergeEdit(await createDevices(LB2, 96));
 
     expect(replacedValues.map(({ record }) => record.craftId).sort()).toEqual([LB1.id, LB2.id]);
@@ -103,25 +103,25 @@ describe('an edit on a phone that has deleted the other boat', () => {
 
 describe('an edit on a phone that has not merged since the items joined elsewhere', () => {
   it('survives the next exchange', async () => {
-    const { port, starboard } = await createDevices(LB2, 450);
-    await mergeDevice({ from: port, into: starboard });
-    await editRequiredQty(port, 100);
+    const { local, remote } = await createDevices(LB2, 450);
+    await mergeDevice({ from: local, into: remote });
+    await editRequiredQty(local, 100);
 
-    await mergeDevice({ from: port, into: starboard });
-    await mergeDevice({ from: starboard, into: port });
+    await mergeDevice({ from: local, into: remote });
+    await mergeDevice({ from: remote, into: local });
 
-    expect(await getRequiredQuantities(port)).toEqual({ lb1: 100, lb2: 450 });
+    expect(await getRequiredQuantities(local)).toEqual({ lb1: 100, lb2: 450 });
   });
 
-  it('is not undone by an old file in which the boat had the winning quantity', async () => {
-    const port = await createDeviceWithWater(LB1, 450, 0);
-    const oldArchive = await exportArchive(port);
-    await editRequiredQty(port, 96);
-    const starboard = await createDeviceWithWater(LB2, 450, 48);
-    await mergeDevice({ from: port, into: starboard });
+  it('is not undone by an old file in which the craft had the winning quantity', async () => {
+    const local = await createDeviceWithWater(LB1, 450, 0);
+    const oldArchive = await exportArchive(local);
+    await editRequiredQty(local, 96);
+    const remote = await createDeviceWithWater(LB2, 450, 48);
+    await mergeDevice({ from: local, into: remote });
 
-    await mergeArchive(starboard, oldArchive);
+    await mergeArchive(remote, oldArchive);
 
-    expect(await getRequiredQuantities(starboard)).toEqual({ lb1: 96, lb2: 450 });
+    expect(await getRequiredQuantities(remote)).toEqual({ lb1: 96, lb2: 450 });
   });
 });

@@ -5,19 +5,19 @@ import { getVesselKey } from '../vessels';
 import { listSourceRows } from './matchRows';
 import type { MergedTables, MergeInput } from './mergeTable';
 
-interface GearCell {
+interface EntryWithItem {
   entry: GearEntry;
   item: GearItem;
 }
 
-interface MergedCell extends GearCell {
+interface MergedCell extends EntryWithItem {
   /** The cell as each phone held it before the merge. */
-  sourceCells: GearCell[];
+  sourceCells: EntryWithItem[];
   isItemJoined: boolean;
   vesselKey: string;
 }
 
-function indexCellsByEntryId({ gearItems, gearEntries }: RecordSet): Map<string, GearCell> {
+function indexCellsByEntryId({ gearItems, gearEntries }: RecordSet): Map<string, EntryWithItem> {
   const itemsById = indexById(gearItems);
   return new Map(
     gearEntries.map(entry => [
@@ -55,7 +55,7 @@ function listPreviousQuantities({ sourceCells }: MergedCell): number[] {
   return sourceCells.map(({ entry, item }) => entry.requiredQtyOverride ?? item.requiredQty);
 }
 
-/** The item form changes together the boats of one vessel that require the same quantity. */
+/** The item form changes all craft of one vessel that require the same quantity. */
 function getEditKey({ item, vesselKey }: MergedCell, previousQty: number): string {
   return `${item.id}/${previousQty}/${vesselKey}`;
 }
@@ -66,14 +66,14 @@ function hasSameStamp(row: Stamps, otherRow: Stamps, fieldName: string): boolean
 
 function getMergedOverride(cell: MergedCell, editKeys: ReadonlySet<string>): number | null {
   const { entry, item, sourceCells, isItemJoined } = cell;
-  // The items from which the boat took its quantity, unless a user has since typed an override.
+  // The items from which the craft took its quantity, unless a user has since typed an override.
   const ownItems = sourceCells
     .filter(source => source.entry.requiredQtyOverride === null)
     .filter(source => hasSameStamp(source.entry, entry, 'requiredQtyOverride'))
     .map(source => source.item);
   const winningItems = ownItems.filter(({ requiredQty }) => requiredQty === item.requiredQty);
 
-  // An edit of the boat's own item replaces an override that an earlier merge has set.
+  // An edit of the craft's own item replaces an override that an earlier merge has set.
   if (winningItems.some(ownItem => hasSameStamp(ownItem, item, 'requiredQty'))) {
     return null;
   }
@@ -87,8 +87,8 @@ function getMergedOverride(cell: MergedCell, editKeys: ReadonlySet<string>): num
 
 /**
  * Returns the merged gear entries. An item has one `requiredQty`, so the quantity that wins could
- * reach a boat for which nobody chose it. That boat keeps its own quantity as an override, unless
- * an edit has changed the same quantity on another boat of its vessel.
+ * reach a craft for which nobody chose it. That craft keeps its own quantity as an override, unless
+ * an edit has changed the same quantity on another craft of its vessel.
  */
 export function preserveRequiredQuantities(input: MergeInput, tables: MergedTables): GearEntry[] {
   const cells = listMergedCells(input, tables);

@@ -115,7 +115,7 @@ describe.each([
   });
 
   it.each(STEPS)(
-    'leaves the old data and no stray file at the launch after a kill while %s',
+    'leaves the old data and no orphaned file at the launch after a kill while %s',
     async (_step, interceptStep) => {
       await killImport(interceptStep);
 

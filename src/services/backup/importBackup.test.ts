@@ -85,15 +85,15 @@ describe('restore', () => {
 it('does not rewrite an unchanged row in a merge', async () => {
   const { craft } = LOCAL_RECORDS;
   const defects = ['edited', 'unchanged'].map(id => buildDefect({ id, craftId: craft[0].id }));
-  const [port, starboard] = await createDevicePair({ craft, defects });
-  await editRecord(starboard, 'defects', 'edited', { notes: 'Greased' });
-  await sql`CREATE TEMP TABLE writtenRows (id)`.execute(port.database);
+  const [local, remote] = await createDevicePair({ craft, defects });
+  await editRecord(remote, 'defects', 'edited', { notes: 'Greased' });
+  await sql`CREATE TEMP TABLE writtenRows (id)`.execute(local.database);
   await sql`CREATE TEMP TRIGGER recordWrite BEFORE INSERT ON defects
-    BEGIN INSERT INTO writtenRows VALUES (new.id); END`.execute(port.database);
+    BEGIN INSERT INTO writtenRows VALUES (new.id); END`.execute(local.database);
 
-  await mergeDevice({ from: starboard, into: port });
+  await mergeDevice({ from: remote, into: local });
 
-  expect(await listRows(port, 'writtenRows')).toEqual([{ id: 'edited' }]);
+  expect(await listRows(local, 'writtenRows')).toEqual([{ id: 'edited' }]);
 });
 
 describe('undo', () => {
@@ -104,7 +104,7 @@ describe('undo', () => {
     await removeRecord(target, 'departments', DEPARTMENT_IDS.Engine);
   });
 
-  it('brings back the earlier rows and photos after a restore and a relaunch', async () => {
+  it('restores the earlier rows and photos after a restore and a relaunch', async () => {
     const expectedState = await readDeviceState(target);
     await restoreArchive(target, await exportArchive(source));
 
@@ -113,7 +113,7 @@ describe('undo', () => {
     expect(await readDeviceState(target)).toEqual(expectedState);
   });
 
-  it('brings back the earlier rows and files after a merge', async () => {
+  it('restores the earlier rows and files after a merge', async () => {
     const expectedState = await readDeviceState(target);
     await mergeDevice({ from: source, into: target, undeletedIds: [DEPARTMENT_IDS.Engine] });
 
@@ -152,7 +152,7 @@ describe('undo', () => {
     expect(await findUndoableImport(target.database)).toBeNull();
   });
 
-  it('releases the replaced files once it is no longer offered', async () => {
+  it('deletes the replaced files once it is no longer offered', async () => {
     await restoreArchive(target, await exportArchive(source));
     await editRecord(target, 'defects', SOURCE_RECORDS.defects[0].id, { notes: 'Greased' });
 

@@ -41,7 +41,7 @@ describe('a file name that is already in use', () => {
     expect(await readPhotoContents(services)).toEqual({ first: 'local', second: 'incoming' });
   });
 
-  it('does not lend the file to another photo whose own file is missing', async () => {
+  it('does not assign the file to another photo whose own file is missing', async () => {
     await mergeArchive(services, buildPhotoArchive({ id: 'second' }));
 
     expect(await readPhotoContents(services)).toEqual({ first: 'local', second: null });

@@ -16,43 +16,43 @@ const [defect] = RECORDS.defects;
 const [gearEntry] = RECORDS.gearEntries;
 
 it('counts new and updated rows by table', async () => {
-  const [port, starboard] = await createDevicePair(RECORDS);
-  await addRecord(starboard, 'defects', buildDefect({ craftId: craft.id }));
-  await editRecord(starboard, 'defects', defect.id, { notes: 'Greased' });
+  const [local, remote] = await createDevicePair(RECORDS);
+  await addRecord(remote, 'defects', buildDefect({ craftId: craft.id }));
+  await editRecord(remote, 'defects', defect.id, { notes: 'Greased' });
 
-  const { counts } = await mergeDevice({ from: starboard, into: port });
+  const { counts } = await mergeDevice({ from: remote, into: local });
 
   expect(counts).toEqual([{ tableName: 'defects', newCount: 1, updatedCount: 1 }]);
 });
 
 it('finds no change in a phone’s own export', async () => {
-  const port = await createTestServices(RECORDS);
+  const local = await createTestServices(RECORDS);
 
-  const { hasChanges } = await mergeDevice({ from: port, into: port });
+  const { hasChanges } = await mergeDevice({ from: local, into: local });
 
   expect(hasChanges).toBe(false);
 });
 
 it('counts a recount of the same quantity as an update', async () => {
-  const [port, starboard] = await createDevicePair(RECORDS);
-  await editRecord(starboard, 'gearEntries', gearEntry.id, {}, ['quantity']);
+  const [local, remote] = await createDevicePair(RECORDS);
+  await editRecord(remote, 'gearEntries', gearEntry.id, {}, ['quantity']);
 
-  const { counts } = await mergeDevice({ from: starboard, into: port });
+  const { counts } = await mergeDevice({ from: remote, into: local });
 
   expect(counts).toEqual([{ tableName: 'gearEntries', newCount: 0, updatedCount: 1 }]);
 });
 
 it('lists replaced values with status and notes first', async () => {
-  const [port, starboard] = await createDevicePair(RECORDS);
-  await editRecord(starboard, 'craft', craft.id, { name: 'Boat 1' });
-  await editRecord(starboard, 'defects', defect.id, {
+  const [local, remote] = await createDevicePair(RECORDS);
+  await editRecord(remote, 'craft', craft.id, { name: 'Boat 1' });
+  await editRecord(remote, 'defects', defect.id, {
     departmentId: DEPARTMENT_IDS.Deck,
     notes: 'Greased',
     status: 'ACTIVE',
     completedAt: null,
   });
 
-  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+  const { replacedValues } = await mergeDevice({ from: remote, into: local });
 
   expect(replacedValues).toMatchObject([
     { fieldName: 'status', oldValue: 'COMPLETED', newValue: 'ACTIVE' },
@@ -63,10 +63,10 @@ it('lists replaced values with status and notes first', async () => {
 });
 
 it('does not list a filled blank as a replaced value', async () => {
-  const [port, starboard] = await createDevicePair({ craft: [{ ...craft, personCapacity: null }] });
-  await editRecord(starboard, 'craft', craft.id, { personCapacity: 32 });
+  const [local, remote] = await createDevicePair({ craft: [{ ...craft, personCapacity: null }] });
+  await editRecord(remote, 'craft', craft.id, { personCapacity: 32 });
 
-  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+  const { replacedValues } = await mergeDevice({ from: remote, into: local });
 
   expect(replacedValues).toEqual([]);
 });
@@ -76,21 +76,21 @@ it.each([
   ['lists a counted 0 as a replaced value', { quantity: NOW }, [{ oldValue: 0, newValue: 6 }]],
 ])('%s', async (_description, fieldUpdatedAt, expectedValues) => {
   const gearEntries = [{ ...gearEntry, quantity: 0, fieldUpdatedAt }];
-  const [port, starboard] = await createDevicePair({ ...RECORDS, gearEntries });
-  await editRecord(starboard, 'gearEntries', gearEntry.id, { quantity: 6 });
+  const [local, remote] = await createDevicePair({ ...RECORDS, gearEntries });
+  await editRecord(remote, 'gearEntries', gearEntry.id, { quantity: 6 });
 
-  const { replacedValues } = await mergeDevice({ from: starboard, into: port });
+  const { replacedValues } = await mergeDevice({ from: remote, into: local });
 
   expect(replacedValues).toMatchObject(expectedValues);
 });
 
 it('flags joined gear items with different units', async () => {
-  const port = await createTestServices({
+  const local = await createTestServices({
     gearItems: [buildGearItem({ name: 'Water', unit: 'l' })],
   });
   const archive = buildArchive({ gearItems: [buildGearItem({ name: 'Water', unit: 'sachets' })] });
 
-  const { unitConflicts } = await mergeArchive(port, archive);
+  const { unitConflicts } = await mergeArchive(local, archive);
 
   expect(unitConflicts).toEqual([{ itemName: 'Water', keptUnit: 'sachets', otherUnit: 'l' }]);
 });
@@ -99,9 +99,9 @@ it.each([
   ['mv  aurora', []],
   ['MV Borealis', ['MV Borealis']],
 ])('compares the vessel "%s" with this phone’s', async (vesselName, expectedNames) => {
-  const port = await createTestServices({ craft: [craft] });
+  const local = await createTestServices({ craft: [craft] });
 
-  const preview = await mergeArchive(port, buildArchive({ craft: [buildCraft({ vesselName })] }));
+  const preview = await mergeArchive(local, buildArchive({ craft: [buildCraft({ vesselName })] }));
 
   expect(preview.otherVesselNames).toEqual(expectedNames);
 });
@@ -110,9 +110,9 @@ it.each([
   ['2027-03-11T12:00:00.000Z', false],
   ['2027-03-11T12:01:00.000Z', true],
 ])('gives a file exported at %s isDatedAhead=%s', async (exportedAt, expectedFlag) => {
-  const port = await createTestServices({ now: '2027-03-10T12:00:00.000Z' });
+  const local = await createTestServices({ now: '2027-03-10T12:00:00.000Z' });
 
-  const { isDatedAhead } = await mergeArchive(port, buildArchive({ exportedAt }));
+  const { isDatedAhead } = await mergeArchive(local, buildArchive({ exportedAt }));
 
   expect(isDatedAhead).toBe(expectedFlag);
 });

@@ -16,11 +16,11 @@ import { pickBackup } from './stageBackup';
 const RECORDS = buildFullRecords();
 const MEGABYTE = 1024 * 1024;
 
-function changeRow(tableName, fields) {
+function zipChangedRow(tableName, fields) {
   return buildArchive({ ...RECORDS, [tableName]: [{ ...RECORDS[tableName][0], ...fields }] });
 }
 
-function repeatRow(tableName, fields) {
+function zipDuplicateRow(tableName, fields) {
   const [row] = RECORDS[tableName];
   return buildArchive({ ...RECORDS, [tableName]: [row, { ...row, ...fields }] });
 }
@@ -76,7 +76,7 @@ describe('an invalid file', () => {
   it.each([
     ['a text file', Buffer.from('Dear Chief'), 'not a ZIP file'],
     ['an empty file', Buffer.alloc(0), 'not a ZIP file'],
-    ['a file that was cut short', buildArchive(RECORDS).subarray(0, 300), 'cut short'],
+    ['a truncated file', buildArchive(RECORDS).subarray(0, 300), 'cut short'],
     ['damaged compressed data', corruptFirstEntry(buildArchive(RECORDS)), 'ZIP file is damaged'],
     ['an archive without entries', createZip({}), 'no data.json'],
     ['no data.json', createZip({ 'report.pdf': 'x' }), 'no data.json'],
@@ -86,24 +86,28 @@ describe('an invalid file', () => {
     ['an unknown schemaVersion', buildArchive({ schemaVersion: 0 }), '(schemaVersion)'],
     ['a higher schemaVersion', createZip({ 'data.json': '{"schemaVersion":2}' }), 'Update the app'],
     ['a missing table', buildArchive({ defects: undefined }), '(defects)'],
-    ['a wrong type', changeRow('gearEntries', { quantity: '6' }), 'gearEntries.0.quantity'],
-    ['an unknown enum value', changeRow('craft', { side: 'LEFT' }), 'craft.0.side'],
-    ['an impossible date', changeRow('defects', { reportedAt: '2027-02-30' }), 'reportedAt'],
+    ['a wrong type', zipChangedRow('gearEntries', { quantity: '6' }), 'gearEntries.0.quantity'],
+    ['an unknown enum value', zipChangedRow('craft', { side: 'LEFT' }), 'craft.0.side'],
+    ['an impossible date', zipChangedRow('defects', { reportedAt: '2027-02-30' }), 'reportedAt'],
     [
       'an impossible instant',
-      changeRow('craft', { createdAt: '2027-02-30T08:00:00Z' }),
+      zipChangedRow('craft', { createdAt: '2027-02-30T08:00:00Z' }),
       'createdAt',
     ],
-    ['a completion without a time', changeRow('defects', { completedAt: null }), 'completedAt'],
-    ['invalid mark-up', changeRow('photos', { markup: [{ kind: 'STAR' }] }), 'photos.0.markup'],
-    ['a duplicate id', repeatRow('defects', {}), 'same record twice'],
-    ['two entries for one cell', repeatRow('gearEntries', { id: 'other' }), 'same record twice'],
-    ['a missing craft', changeRow('defects', { craftId: 'absent' }), 'defects.0.craftId'],
-    ['a missing defect', changeRow('photos', { defectId: 'absent' }), 'photos.0.defectId'],
-    ['a path as fileName', changeRow('photos', { fileName: '../davit.sqlite' }), 'fileName'],
+    ['a completion without a time', zipChangedRow('defects', { completedAt: null }), 'completedAt'],
+    ['invalid mark-up', zipChangedRow('photos', { markup: [{ kind: 'STAR' }] }), 'photos.0.markup'],
+    ['a duplicate id', zipDuplicateRow('defects', {}), 'same record twice'],
+    [
+      'two entries for one cell',
+      zipDuplicateRow('gearEntries', { id: 'other' }),
+      'same record twice',
+    ],
+    ['a missing craft', zipChangedRow('defects', { craftId: 'absent' }), 'defects.0.craftId'],
+    ['a missing defect', zipChangedRow('photos', { defectId: 'absent' }), 'photos.0.defectId'],
+    ['a path as fileName', zipChangedRow('photos', { fileName: '../davit.sqlite' }), 'fileName'],
     [
       'a Windows path as fileName',
-      changeRow('checklistDocs', { fileName: 'a\\b.pdf' }),
+      zipChangedRow('checklistDocs', { fileName: 'a\\b.pdf' }),
       'fileName',
     ],
   ])('is refused with its cause for %s', async (_description, archive, expectedCause) => {

@@ -76,7 +76,7 @@ export function renderHeading(title: string): Html {
   return safeHtml`<h3>${title}</h3>`;
 }
 
-/** Keeps each block on one page. `heading` goes inside the first block, or WebKit strands it. */
+/** Keeps each block on one page. `heading` is inside the first, or WebKit can break after it. */
 export function renderBlocks(heading: HtmlContent, blocks: readonly HtmlContent[]): Html[] {
   return blocks.map(
     (block, index) => safeHtml`<div class="unbroken">${index === 0 && heading}${block}</div>`,

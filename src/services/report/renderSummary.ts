@@ -1,4 +1,4 @@
-import type { GearCounts } from '../../domain/gearStatus';
+import type { GearStatusCounts } from '../../domain/gearStatus';
 import type { CraftSection } from '../../domain/reportModel';
 import { t } from '../../i18n/i18n';
 import { countWhere } from '../../utils/collections';
@@ -26,7 +26,7 @@ function renderNextInspection({ overview }: CraftSection): HtmlContent {
 function buildGearColumn(
   title: string,
   widthPercent: number,
-  countKey: keyof GearCounts,
+  countKey: keyof GearStatusCounts,
 ): TableColumn<CraftSection> {
   return {
     title,
