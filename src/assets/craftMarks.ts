@@ -2,7 +2,7 @@ import type { CraftType } from '../types/entities';
 
 export const CRAFT_MARK_SIZE = { width: 96, height: 56 } as const;
 
-interface MarkPath {
+export interface MarkPath {
   pathData: string;
   /** The path is stroked with this width, or filled if it is absent. */
   strokeWidth?: number;
