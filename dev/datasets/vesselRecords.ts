@@ -1,5 +1,6 @@
 import { addDays } from '../../src/domain/dates';
 import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/dueInspections';
+import { toRequiredQtyOverride } from '../../src/domain/gearStatus';
 import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/starterGear';
 import {
   SCHEDULE_KINDS,
@@ -88,7 +89,7 @@ export function buildFullGear(
     });
     gearItems.push(item);
     for (const { craft, quantity } of lines) {
-      const requiredQtyOverride = quantity === item.requiredQty ? null : quantity;
+      const requiredQtyOverride = toRequiredQtyOverride(quantity, item.requiredQty);
       gearEntries.push(
         buildGearEntry({
           gearItemId: item.id,

@@ -1,4 +1,5 @@
 import type { Department } from '../types/entities';
+import { listIds } from '../utils/collections';
 import { createRecords, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
 import type { Database } from './schema';
@@ -47,7 +48,7 @@ export async function moveDepartment(
   targetIndex: number,
 ): Promise<void> {
   const departments = await listDepartments(context.transaction);
-  const orderedIds = departments.map(({ id }) => id).filter(id => id !== departmentId);
+  const orderedIds = listIds(departments).filter(id => id !== departmentId);
   orderedIds.splice(targetIndex, 0, departmentId);
   for (const [sortOrder, id] of orderedIds.entries()) {
     await updateRecord(context, 'departments', id, { sortOrder });

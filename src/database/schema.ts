@@ -19,7 +19,7 @@ export interface UndoSnapshotRow {
 }
 
 /** The unsaved input of a defect form. It has no foreign keys, so it outlives its craft. */
-export interface DefectDraftRow {
+interface DefectDraftRow {
   id: string;
   updatedAt: Instant;
   contentJson: string;

@@ -1,5 +1,5 @@
 import type { ChecklistDoc } from '../types/entities';
-import { collapseWhitespace, compareStrings, isSameName, sortByName } from './names';
+import { collapseWhitespace, compareStrings, isNameInUse, sortByName } from './names';
 
 export const MAX_CHECKLIST_BYTES = 52_428_800;
 export const MAX_CHECKLIST_NAME_LENGTH = 80;
@@ -20,7 +20,7 @@ export function getUniqueChecklistName(baseName: string, usedNames: readonly str
   for (let suffixNumber = 1; ; suffixNumber += 1) {
     const suffix = suffixNumber === 1 ? '' : ` (${suffixNumber})`;
     const name = truncateName(baseName, MAX_CHECKLIST_NAME_LENGTH - suffix.length) + suffix;
-    if (!usedNames.some(usedName => isSameName(usedName, name))) {
+    if (!isNameInUse(name, usedNames)) {
       return name;
     }
   }
@@ -34,9 +34,10 @@ export function getChecklistBaseName(fileName: string): string {
 /** Returns the checklists in name order. Of two with one name, the greater id gets a number. */
 export function assignUniqueNames(checklists: readonly ChecklistDoc[]): NamedChecklist[] {
   const namedChecklists: NamedChecklist[] = [];
-  for (const checklist of [...checklists].sort((first, second) =>
+  const sortedChecklists = [...checklists].sort((first, second) =>
     compareStrings(first.id, second.id),
-  )) {
+  );
+  for (const checklist of sortedChecklists) {
     const name = getUniqueChecklistName(
       checklist.displayName,
       namedChecklists.map(named => named.name),

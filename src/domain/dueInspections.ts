@@ -64,19 +64,19 @@ function getDueState(daysUntilDue: number): DatedInspection['state'] {
   return daysUntilDue < 0 ? 'OVERDUE' : 'UPCOMING';
 }
 
+function buildDatedInspection(
+  fields: Omit<DatedInspection, 'state' | 'daysUntilDue'>,
+  today: CalendarDate,
+): DatedInspection {
+  const daysUntilDue = countDaysBetween(today, fields.dueAt);
+  return { ...fields, state: getDueState(daysUntilDue), daysUntilDue };
+}
+
 export function getRoutineInspection(craft: Craft, { today, timeZone }: LocalDay): DatedInspection {
-  const lastInspectedAt = craft.lastInspectionAt;
+  const { lastInspectionAt: lastInspectedAt, inspectionIntervalDays: interval } = craft;
   const startDate = lastInspectedAt ?? toLocalDate(craft.createdAt, timeZone);
-  const dueAt = addDays(startDate, craft.inspectionIntervalDays);
-  const daysUntilDue = countDaysBetween(today, dueAt);
-  return {
-    kind: 'ROUTINE',
-    interval: craft.inspectionIntervalDays,
-    state: getDueState(daysUntilDue),
-    lastInspectedAt,
-    dueAt,
-    daysUntilDue,
-  };
+  const dueAt = addDays(startDate, interval);
+  return buildDatedInspection({ kind: 'ROUTINE', interval, lastInspectedAt, dueAt }, today);
 }
 
 function getScheduledInspection(
@@ -89,15 +89,7 @@ function getScheduledInspection(
     return { kind, state: 'NO_RECORD' };
   }
   const dueAt = addMonths(lastInspectedAt, intervalMonths);
-  const daysUntilDue = countDaysBetween(today, dueAt);
-  return {
-    kind,
-    interval: intervalMonths,
-    state: getDueState(daysUntilDue),
-    lastInspectedAt,
-    dueAt,
-    daysUntilDue,
-  };
+  return buildDatedInspection({ kind, interval: intervalMonths, lastInspectedAt, dueAt }, today);
 }
 
 /** Returns the next inspection of each enabled schedule, in the order of `SCHEDULE_KINDS`. */

@@ -17,6 +17,10 @@ export function isSameName(firstName: string, secondName: string): boolean {
   return normalizeName(firstName) === normalizeName(secondName);
 }
 
+export function isNameInUse(name: string, usedNames: readonly string[]): boolean {
+  return usedNames.some(usedName => isSameName(usedName, name));
+}
+
 /** Compares by code unit, which also orders `CalendarDate` and `Instant` values. */
 export function compareStrings(first: string, second: string): number {
   if (first === second) {
@@ -54,7 +58,5 @@ export function suggestNextName(name: string, usedNames: readonly string[]): str
         String(Number(digits) + 1).padStart(digits.length, '0'),
       )
     : `${name} 2`;
-  return usedNames.some(usedName => isSameName(usedName, nextName))
-    ? suggestNextName(nextName, usedNames)
-    : nextName;
+  return isNameInUse(nextName, usedNames) ? suggestNextName(nextName, usedNames) : nextName;
 }

@@ -1,4 +1,5 @@
 import type { Photo } from '../types/entities';
+import { listIds } from '../utils/collections';
 
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 200;
@@ -27,7 +28,7 @@ export function selectReportPhotos<Row extends Pick<Photo, 'isInReport'>>(
  * later photo, so that a "before" photo stays when an "after" photo is chosen.
  */
 export function toggleReportPhoto(photos: readonly FormPhoto[], photoId: string): FormPhoto[] {
-  const printedIds = selectReportPhotos(photos).map(photo => photo.id);
+  const printedIds = listIds(selectReportPhotos(photos));
   const chosenIds = printedIds.includes(photoId)
     ? printedIds.filter(id => id !== photoId)
     : [...printedIds.slice(0, MAX_REPORT_PHOTO_COUNT - 1), photoId];

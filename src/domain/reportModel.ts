@@ -17,7 +17,7 @@ import {
 } from './defectFilter';
 import { getLastInspectionDate } from './dueInspections';
 import { listGearCells, type GearCell } from './gearMatrix';
-import { type GearLine } from './gearStatus';
+import type { GearLine } from './gearStatus';
 import { toLocalDate, type LocalDay } from './localTime';
 import { sortByName } from './names';
 import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './photos';
@@ -128,7 +128,7 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
       .map(buildReportDefect);
   }
 
-  function listGearRows(craftId: string): CraftSection['gearRows'] {
+  function listGearRows(craftId: string): GearCell[] {
     return listGearCells(
       sortByName(gearByCraftId.get(craftId) ?? []),
       localDay.today,

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 import type { CalendarDate } from '../types/entities';
-import { collapseWhitespace, isSameName } from './names';
+import { collapseWhitespace, isNameInUse } from './names';
 
 /** The i18next key, and its placeholder values, that a form shows under an invalid field. */
 export type ValidationMessage = {
@@ -41,7 +41,7 @@ export function buildUniqueNameSchema(
   usedNames: readonly string[],
 ): z.ZodString {
   return buildRequiredTextSchema(maxLength).refine(
-    name => !usedNames.some(usedName => isSameName(usedName, name)),
+    name => !isNameInUse(name, usedNames),
     attachMessage('validation.duplicateName'),
   );
 }

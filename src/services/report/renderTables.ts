@@ -1,5 +1,6 @@
 import { formatDate } from '../../domain/dates';
 import type { DueInspection } from '../../domain/dueInspections';
+import type { GearCell } from '../../domain/gearMatrix';
 import type { GearLevel, GearStatus } from '../../domain/gearStatus';
 import type { CraftSection, LogRecord, UntrackedInspection } from '../../domain/reportModel';
 import { describeGearStatus, describeInspectionKinds } from '../../i18n/descriptions';
@@ -45,10 +46,7 @@ function renderGearStatus(status: GearStatus): HtmlContent {
   return status.level === 'OK' ? label : renderStatus(GEAR_MARKS[status.level], label);
 }
 
-export function renderGearTable(
-  title: string,
-  rows: NonNullable<CraftSection['gearRows']>,
-): Html[] {
+export function renderGearTable(title: string, rows: readonly GearCell[]): Html[] {
   if (rows.length === 0) {
     return renderBlocks(renderHeading(title), [t('pdf.noGear')]);
   }
