@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
+import type { FileTableName } from '../domain/backup/backupFormat';
 import type { Database } from './schema';
+
+export function listFileReferences(
+  database: Database,
+  tableName: FileTableName,
+): Promise<{ id: string; fileName: string }[]> {
+  return database.selectFrom(tableName).select(['id', 'fileName']).execute();
+}
 
 /** Returns the name of every stored file that a record, a draft or the undo snapshot refers to. */
 export async function listReferencedFileNames(database: Database): Promise<Set<string>> {

@@ -1,12 +1,11 @@
 import {
-  countRowsByCraft,
   findUndoableImport,
   getBackupState,
-  listCraftPhotoFiles,
   type UndoableImport,
 } from '../../database/backupStateRepository';
 import { listChecklists } from '../../database/checklistRepository';
 import { listCraft } from '../../database/craftRepository';
+import { countRowsByCraft, listCraftPhotoFiles } from '../../database/exportSizeQueries';
 import type { ExportStatus } from '../../domain/backup/exportStatus';
 import type { Craft } from '../../types/entities';
 import { groupBy, sumBy } from '../../utils/collections';

@@ -1,3 +1,4 @@
+import { listFileReferences } from '../../database/fileReferenceQueries';
 import type { FileTableName } from '../../domain/backup/backupFormat';
 import type { FileSystem } from '../../types/platform';
 import type { AppServices } from '../appServices';
@@ -22,6 +23,6 @@ export async function getFilePresence(
   tableName: FileTableName,
 ): Promise<Map<string, boolean>> {
   const fileSizes = await getStoredFileSizes(fileSystem, tableName);
-  const rows = await database.selectFrom(tableName).select(['id', 'fileName']).execute();
+  const rows = await listFileReferences(database, tableName);
   return new Map(rows.map(({ id, fileName }) => [id, fileSizes.has(fileName)]));
 }

@@ -1,65 +1,17 @@
-import { listCraftInspectionData } from '../../database/craftOverviewQueries';
 import { listCraft } from '../../database/craftRepository';
-import { listGearLines } from '../../database/gearLineQueries';
 import { replaceScheduledReminders } from '../../database/reminderRepository';
-import type { Database } from '../../database/schema';
 import { getSettings } from '../../database/settingsRepository';
-import { getRoutineInspection, listScheduledInspections } from '../../domain/dueInspections';
-import { getLocalDay, type LocalDay } from '../../domain/localTime';
-import { planReminders, type ReminderPlan, type ReminderTarget } from '../../domain/planReminders';
-import { getCraftLabels } from '../../i18n/format';
+import { getLocalDay } from '../../domain/localTime';
+import { planReminders, type ReminderPlan } from '../../domain/planReminders';
 import { t } from '../../i18n/i18n';
 import type { Instant } from '../../types/entities';
 import type { PermissionStatus } from '../../types/platform';
-import { listIds } from '../../utils/collections';
 import type { AppServices } from '../appServices';
 import { getNotificationText, type NotificationText } from './notificationText';
+import { listReminderTargets } from './reminderTargets';
 
 const OVERFLOW_NOTIFICATION_ID = 'overflow';
 const EMPTY_PLAN: ReminderPlan = { days: [], overflowAt: null };
-
-async function listReminderTargets(
-  database: Database,
-  localDay: LocalDay,
-): Promise<ReminderTarget[]> {
-  const craftList = await listCraft(database);
-  const craftLabels = getCraftLabels(craftList);
-  const targets: ReminderTarget[] = [];
-
-  for (const data of await listCraftInspectionData(database, craftList)) {
-    const targetId = data.craft.id;
-    const craftLabel = craftLabels.get(targetId) ?? '';
-    for (const inspection of [
-      getRoutineInspection(data.craft, localDay),
-      ...listScheduledInspections(data, localDay.today),
-    ]) {
-      if (inspection.state !== 'NO_RECORD') {
-        targets.push({
-          kind: 'INSPECTION',
-          targetId,
-          craftLabel,
-          dueAt: inspection.dueAt,
-          inspectionKind: inspection.kind,
-        });
-      }
-    }
-  }
-  for (const { id, craftId, name, expiresAt } of await listGearLines(
-    database,
-    listIds(craftList),
-  )) {
-    if (expiresAt !== null) {
-      targets.push({
-        kind: 'GEAR_EXPIRY',
-        targetId: id,
-        craftLabel: craftLabels.get(craftId) ?? '',
-        dueAt: expiresAt,
-        itemName: name,
-      });
-    }
-  }
-  return targets;
-}
 
 export async function loadReminderPlan({ database, clock }: AppServices): Promise<ReminderPlan> {
   const localDay = getLocalDay(clock);

@@ -1,0 +1,63 @@
+import { listCraftInspectionData } from '../../database/craftOverviewQueries';
+import { listCraft } from '../../database/craftRepository';
+import { listGearLines } from '../../database/gearLineQueries';
+import type { Database } from '../../database/schema';
+import {
+  getRoutineInspection,
+  listScheduledInspections,
+  type CraftInspectionData,
+} from '../../domain/dueInspections';
+import type { GearLine } from '../../domain/gearStatus';
+import type { LocalDay } from '../../domain/localTime';
+import type { ReminderTarget } from '../../domain/planReminders';
+import { getCraftLabels } from '../../i18n/format';
+import { getRequiredValue, listIds } from '../../utils/collections';
+
+function listInspectionTargets(
+  data: CraftInspectionData,
+  craftLabel: string,
+  localDay: LocalDay,
+): ReminderTarget[] {
+  const inspections = [
+    getRoutineInspection(data.craft, localDay),
+    ...listScheduledInspections(data, localDay.today),
+  ];
+  return inspections
+    .filter(inspection => inspection.state !== 'NO_RECORD')
+    .map(({ kind, dueAt }) => ({
+      kind: 'INSPECTION',
+      targetId: data.craft.id,
+      craftLabel,
+      dueAt,
+      inspectionKind: kind,
+    }));
+}
+
+/** Returns null for an entry without an expiry date. */
+function buildGearTarget(
+  { id, name, expiresAt }: GearLine,
+  craftLabel: string,
+): ReminderTarget | null {
+  return expiresAt === null
+    ? null
+    : { kind: 'GEAR_EXPIRY', targetId: id, craftLabel, dueAt: expiresAt, itemName: name };
+}
+
+/** Returns the inspections and gear entries of all vessels that have a due or expiry date. */
+export async function listReminderTargets(
+  database: Database,
+  localDay: LocalDay,
+): Promise<ReminderTarget[]> {
+  const craftList = await listCraft(database);
+  const craftLabels = getCraftLabels(craftList);
+  const inspectionDataList = await listCraftInspectionData(database, craftList);
+  const gearLines = await listGearLines(database, listIds(craftList));
+
+  const inspectionTargets = inspectionDataList.flatMap(data =>
+    listInspectionTargets(data, getRequiredValue(craftLabels, data.craft.id), localDay),
+  );
+  const gearTargets = gearLines
+    .map(line => buildGearTarget(line, getRequiredValue(craftLabels, line.craftId)))
+    .filter(target => target !== null);
+  return [...inspectionTargets, ...gearTargets];
+}
