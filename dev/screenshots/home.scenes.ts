@@ -1,4 +1,13 @@
+import type { Page } from '@playwright/test';
 import { scene, scrollScreen } from './scene';
+
+/** Changes the database without the app's knowledge. */
+async function executeSql(page: Page, sql: string): Promise<void> {
+  await page.evaluate(
+    body => fetch('/device/executeSql', { method: 'POST', body }),
+    JSON.stringify([sql, []]),
+  );
+}
 
 scene('first launch and craft @main', async ({ app, page, captureScreen }) => {
   await page.goto('/');
@@ -55,11 +64,12 @@ scene('failures and loading', async ({ app, page, captureScreen }) => {
   await app.restoreProcedures();
   await app.pressControls('Retry');
   await app.waitForText('Aft hook pivot pin corroded');
-  await page.evaluate(() =>
-    fetch('/device/executeSql', { method: 'POST', body: '["DELETE FROM defects", []]' }),
-  );
+  await executeSql(page, 'DELETE FROM defects');
   await app.pressControls(/^Aft hook/);
   await captureScreen('record-deleted');
+  await executeSql(page, "UPDATE checklistDocs SET importedAt = 'invalid'");
+  await app.pressControls('Back', 'Back', 'Menu', 'Checklists');
+  await captureScreen('render-failure');
 });
 
 scene.describe('new phone', () => {

@@ -15,16 +15,9 @@ interface PdfViewerProps {
   sizeBytes: number;
   /** Shown beside the page number. */
   action?: ReactNode;
-  /** Offered when the file cannot be opened. */
-  errorAction?: ReactNode;
 }
 
-export function PdfViewer({
-  path,
-  sizeBytes,
-  action,
-  errorAction = action,
-}: PdfViewerProps): ReactNode {
+export function PdfViewer({ path, sizeBytes, action }: PdfViewerProps): ReactNode {
   const { t } = useTranslation();
   const { PdfView } = useServices();
   const colors = useColors();
@@ -33,7 +26,7 @@ export function PdfViewer({
   const [error, setError] = useState<AppError | null>(null);
 
   if (error) {
-    return <ErrorState error={error}>{errorAction}</ErrorState>;
+    return <ErrorState error={error}>{action}</ErrorState>;
   }
   return (
     <>
