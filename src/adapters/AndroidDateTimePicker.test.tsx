@@ -49,7 +49,7 @@ it('calls the latest handler', () => {
 
   dialogOptions.onValueChange({}, PICKED_DATE);
 
-  expect(onConfirm).toHaveBeenCalledTimes(1);
+  expect(onConfirm.mock.calls).toEqual([['2027-03-08']]);
 });
 
 it('closes the dialog on unmount', () => {

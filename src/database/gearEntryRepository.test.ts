@@ -21,9 +21,9 @@ it.each([0, 6])('stamps a recount of the unchanged quantity %i', async quantity 
   expect(await saveAndGetStamps(quantity)).toEqual({ quantity: NOW });
 });
 
-it.each([{ expiresAt: '2029-01-31' }, { requiredQty: 8 }])(
-  'does not stamp the quantity for the edit %j',
-  async inputFields => {
-    expect(await saveAndGetStamps(6, inputFields)).not.toHaveProperty('quantity');
-  },
-);
+it.each([
+  [{ expiresAt: '2029-01-31' }, { expiresAt: NOW }],
+  [{ requiredQty: 8 }, { requiredQtyOverride: NOW }],
+])('stamps only the edited field for %j', async (inputFields, expectedStamps) => {
+  expect(await saveAndGetStamps(6, inputFields)).toEqual(expectedStamps);
+});

@@ -16,6 +16,8 @@ it('deselects a printed photo', () => {
   expect(listIds(selectReportPhotos(toggleReportPhoto(photos, 'a')))).toEqual(['b']);
 });
 
-it('prints two photos when a merge has left three chosen', () => {
-  expect(selectReportPhotos(photos.map(photo => ({ ...photo, isInReport: true })))).toHaveLength(2);
+it('prints the first two photos when a merge has left three chosen', () => {
+  const chosenPhotos = photos.map(photo => ({ ...photo, isInReport: true }));
+
+  expect(listIds(selectReportPhotos(chosenPhotos))).toEqual(['a', 'b']);
 });

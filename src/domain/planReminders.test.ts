@@ -35,12 +35,11 @@ it.each([
 });
 
 it('puts reminders of one day in one notification', () => {
-  const { days } = planReminders(
-    [buildGearTarget('2027-03-12'), buildGearTarget('2027-04-11')],
-    OPTIONS,
-  );
+  const targets = [buildGearTarget('2027-03-12'), buildGearTarget('2027-04-11')];
 
-  expect(days[0].targets).toHaveLength(2);
+  const { days } = planReminders(targets, OPTIONS);
+
+  expect(days[0].targets).toEqual(targets);
 });
 
 it('has no overflow notification while all days fit', () => {

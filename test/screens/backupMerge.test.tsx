@@ -105,10 +105,15 @@ describe('records that were deleted on this phone', () => {
     return services;
   }
 
-  it('blocks the merge until the user has answered for a craft', async () => {
+  it('shows the active defect count of a craft', async () => {
     await openReviewAfterDelete('craft');
 
     expect(screen.getByText('This backup still has it, with 1 active defect.')).toBeOnTheScreen();
+  });
+
+  it('blocks the merge until the user has answered for a craft', async () => {
+    await openReviewAfterDelete('craft');
+
     expect(screen.getByRole('button', { name: 'Apply merge' })).toBeDisabled();
   });
 

@@ -59,7 +59,7 @@ it('merges the same file instead on request', async () => {
   await pressControls('Merge instead', 'Apply merge');
 
   await screen.findByText('Backup merged');
-  expect(await listRows(services, 'craft')).toHaveLength(2);
+  expect(await listRows(services, 'craft')).toEqual([...LOCAL_RECORDS.craft, incomingCraft]);
 });
 
 it('can be undone after a relaunch', async () => {

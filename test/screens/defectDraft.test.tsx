@@ -61,7 +61,9 @@ it('is written before the camera opens', async () => {
   await enterText('Title', 'Rudder stiff');
   await pressControls('Camera');
 
-  expect(await draftsAtCapture).toHaveLength(1);
+  expect(await draftsAtCapture).toMatchObject([
+    { contentJson: expect.stringContaining('Rudder stiff') },
+  ]);
 });
 
 it('is deleted by Save', async () => {

@@ -70,7 +70,7 @@ describe('entry form', () => {
 });
 
 describe('delivery', () => {
-  it('starts with no craft ticked', async () => {
+  it('starts with no craft selected', async () => {
     await openEntry([{}, {}]);
 
     await pressControls('Apply to other craft');
@@ -90,7 +90,7 @@ describe('delivery', () => {
     ]);
   });
 
-  it('applies the quantity to the ticked craft when asked', async () => {
+  it('applies the quantity to the selected craft when asked', async () => {
     const services = await openEntry([{ quantity: 6 }, { quantity: 1 }, { quantity: 2 }]);
 
     await pressControls('Apply to other craft', 'Apply the quantity too', 'LB2');

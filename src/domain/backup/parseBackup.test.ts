@@ -55,13 +55,10 @@ it('recomputes lastInspectionAt from the records', () => {
 });
 
 it('keeps the lastInspectionAt of a craft whose only record is skipped', () => {
-  const { craft, inspectionRecords } = buildFullRecords();
-  const document = buildDocument({
-    craft,
-    inspectionRecords: [{ ...inspectionRecords[0], isSkipped: true }],
+  const { records } = parseDocument({
+    craft: [{ ...craft, lastInspectionAt: '2027-03-08' }],
+    inspectionRecords: [buildInspectionRecord({ craftId: craft.id, isSkipped: true })],
   });
-
-  const { records } = parseBackup(JSON.stringify(document));
 
   expect(records.craft).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
 });

@@ -135,7 +135,9 @@ describe('an invalid file', () => {
   it('leaves no temporary file', async () => {
     const services = await createTestServices();
 
-    await expect(stageArchive(services, createZip({ 'data.json': '{' }))).rejects.toThrow();
+    await expect(stageArchive(services, createZip({ 'data.json': '{' }))).rejects.toMatchObject({
+      code: 'BACKUP_INVALID',
+    });
 
     expect(listTemporaryFiles(services)).toEqual([]);
   });
