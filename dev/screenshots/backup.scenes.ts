@@ -14,7 +14,7 @@ scene('export, restore and merge @main', async ({ app, page, captureScreen }) =>
   await page.reload();
   await app.pressControls(/^Active defects/, /Aft hook/);
   await app.enterText('AMOS work order', 'WO-12354');
-  await app.pressControls('Mark completed');
+  await app.pressControls('Engine', 'Critical', 'Mark completed');
   await app.waitForText('Defect completed');
   await page.reload();
   await app.pressControls('Menu', 'Backup');
@@ -35,6 +35,8 @@ scene('export, restore and merge @main', async ({ app, page, captureScreen }) =>
   await app.chooseFiles(/^Merge/, toZipFile(laterBackup));
   await app.getControl('Apply merge').waitFor();
   await captureScreen('backup-merge-review');
+  await app.pressControls(/^Show all/);
+  await captureScreen('backup-merge-details');
 });
 
 scene('backup states', async ({ app, page, captureScreen }) => {
@@ -51,4 +53,6 @@ scene('backup states', async ({ app, page, captureScreen }) => {
   await app.pressControls('Back');
   await app.chooseFiles(/^Merge/, toZipFile(Buffer.from('text')));
   await captureScreen('backup-invalid');
+  await app.pressControls(/^Phone name/);
+  await captureScreen('backup-phone-name');
 });

@@ -1,6 +1,6 @@
 import { scene, scrollScreen } from './scene';
 
-scene('defects and photos @main', async ({ app, captureScreen }) => {
+scene('defects and photos @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Active defects/);
   await captureScreen('defects-all');

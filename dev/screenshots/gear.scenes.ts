@@ -1,6 +1,6 @@
 import { scene, scrollScreen } from './scene';
 
-scene('gear @main', async ({ app, captureScreen }) => {
+scene('gear @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Gear to check/, /^Needs attention/);
   await captureScreen('gear-matrix');
@@ -31,7 +31,7 @@ scene('gear states', async ({ app, page, captureScreen }) => {
   await captureScreen('gear-entry-delivery');
 });
 
-scene('inspections @main', async ({ app, captureScreen }) => {
+scene('inspections @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Inspections due/);
   await captureScreen('inspections-due');
@@ -41,7 +41,11 @@ scene('inspections @main', async ({ app, captureScreen }) => {
 
 scene('inspection states', async ({ app, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^Inspections due/, 'Schedules');
+  await app.pressControls(/^Inspections due/);
+  await app.waitForText('Overdue');
+  await scrollScreen(app.page, 0, 2000);
+  await captureScreen('inspections-no-record');
+  await app.pressControls('Schedules');
   await captureScreen('inspection-schedules');
   await app.pressControls('Back', 'Back', /^LB1/, 'Inspection history');
   await captureScreen('inspection-history');

@@ -9,7 +9,7 @@ async function executeSql(page: Page, sql: string): Promise<void> {
   );
 }
 
-scene('first launch and craft @main', async ({ app, page, captureScreen }) => {
+scene('first launch and craft @main @large-text', async ({ app, page, captureScreen }) => {
   await page.goto('/');
   await app.waitForText('A support tool only');
   await captureScreen('disclaimer');
@@ -96,6 +96,22 @@ scene.describe('new phone', () => {
     await app.pressControls('Starter list');
     await app.enterText('LB1 capacity', '32');
     await captureScreen('gear-starter-list');
+    await app.pressControls(
+      'Back',
+      'Discard',
+      'Copy craft',
+      'Save',
+      /^LB1/,
+      'Small gear',
+      'Add item',
+    );
+    await app.enterText('Name', 'Whistle');
+    await app.pressControls('Save', 'Count LB2');
+    await captureScreen('gear-count-empty');
+    await app.pressControls('Back', 'Count LB1', 'Whistle is full', 'Done', /^Needs attention/);
+    await captureScreen('gear-matrix-in-order');
+    await app.pressControls('Order list');
+    await captureScreen('gear-order-list-empty');
   });
 
   scene('longest text @main', async ({ app, page, captureScreen }) => {

@@ -1,6 +1,6 @@
 import { scene } from './scene';
 
-scene('report @main', async ({ app, captureScreen }) => {
+scene('report @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome();
   await app.pressControls('Generate report');
   await app.enterText('Inspector', 'Third Officer');

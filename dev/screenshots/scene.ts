@@ -3,8 +3,9 @@ import { SIZE } from '../../src/theme/tokens';
 import { test } from '../playwright/fixtures';
 import type { PreviewApp } from '../playwright/PreviewApp';
 
-/** Covers the app's transitions, the placeholder's delay and the loading of thumbnails. */
-const SETTLE_TIME_MS = 900;
+/** A screen is captured after this long without a response, which also covers its transitions. */
+const SETTLE_TIME_MS = 600;
+const LARGE_FONT_SCALE = 2;
 
 const PORTRAIT_INSETS = { top: 24, bottom: 16 };
 const LANDSCAPE_INSETS = { left: 47, right: 47, bottom: 16 };
@@ -15,6 +16,24 @@ async function emulateSafeArea(page: Page, isLandscape: boolean): Promise<void> 
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: isLandscape ? LANDSCAPE_INSETS : PORTRAIT_INSETS,
+  });
+}
+
+/**
+ * A browser has no font scale, so the served type sizes and `fontScale` are multiplied. A phone also
+ * applies `maxFontSizeMultiplier`, so its tabs and large titles stay smaller than in these pictures.
+ */
+async function emulateLargeText(page: Page): Promise<void> {
+  await page.route(/theme\/tokens\.ts|\.vite\/deps\//, async route => {
+    const response = await route.fetch();
+    const pattern = route.request().url().includes('tokens.ts')
+      ? /(fontSize|lineHeight): (\d+)/g
+      : /(fontScale): (1)\b/g;
+    const body = (await response.text()).replace(
+      pattern,
+      (_match, key, value) => `${key}: ${value * LARGE_FONT_SCALE}`,
+    );
+    await route.fulfill({ response, body });
   });
 }
 
@@ -39,8 +58,16 @@ function listFaultyControls(app: PreviewApp): Promise<string[]> {
 export const scene = test.extend<{ captureScreen: CaptureScreen }>({
   captureScreen: async ({ app, page }, provide, { project }) => {
     await emulateSafeArea(page, project.name === 'landscape');
+    if (project.name === 'large-text') {
+      await emulateLargeText(page);
+    }
+    let lastResponseMs = 0;
+    page.on('response', () => (lastResponseMs = Date.now()));
+
     await provide(async name => {
-      await page.waitForTimeout(SETTLE_TIME_MS);
+      do {
+        await page.waitForTimeout(SETTLE_TIME_MS);
+      } while (Date.now() - lastResponseMs < SETTLE_TIME_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
       expect.soft(await listFaultyControls(app), name).toEqual([]);
     });

@@ -1,6 +1,6 @@
 import { scene } from './scene';
 
-scene('settings @main', async ({ app, captureScreen }) => {
+scene('settings @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome('?notifications=denied');
   await app.pressControls('Menu', 'Settings');
   await captureScreen('settings');
@@ -22,6 +22,8 @@ scene('settings states', async ({ app, captureScreen }) => {
   await captureScreen('settings-departments');
   await app.pressControls(/^Deck/, 'Delete');
   await captureScreen('settings-department-delete');
+  await app.pressControls('Delete', /^Engine/, 'Delete', 'Delete', /^Safety/, 'Delete', 'Delete');
+  await captureScreen('settings-departments-empty');
 });
 
 scene('checklists', async ({ app, page, captureScreen }) => {
