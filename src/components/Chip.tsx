@@ -32,7 +32,7 @@ export function Chip({
   const iconName = role === 'checkbox' && isSelected ? 'check' : icon;
   const colorStyle = isSelected
     ? { backgroundColor: colors.text, borderColor: colors.text }
-    : { backgroundColor: colors.card, borderColor: colors.divider };
+    : { backgroundColor: colors.card, borderColor: colors.controlBorder };
 
   return (
     <Touchable
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   // The two states have one width, so that ticking a chip does not move the chips after it.
   ticked: { paddingHorizontal: SPACING.sm + 1 },
   unticked: { paddingHorizontal: SPACING.sm + 1 + (ICON_SIZE.xs + SPACING.xs) / 2 },
-  group: { rowGap: 0, marginVertical: -TOUCH_INSET },
+  group: { maxWidth: '100%', rowGap: 0, marginVertical: -TOUCH_INSET },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

@@ -50,7 +50,7 @@ export function CraftShortcuts({
             <Chip
               key={side}
               role="button"
-              icon="select-group"
+              icon="check-all"
               label={t(`craft.sideShortcuts.${side}`)}
               onPress={() => onChange(listIds(craftList.filter(craft => craft.side === side)))}
             />

@@ -50,22 +50,28 @@ function DialogWindow({
       overlayAccessibilityLabel={t('common.closeDialog')}
       contentContainerStyle={[styles.window, { width, backgroundColor: colors.card }]}
     >
-      <ScrollView
+      <View
         role="dialog"
         aria-label={title}
-        bounces={false}
         style={{ maxHeight: window.height * MAX_HEIGHT_RATIO }}
-        contentContainerStyle={styles.content}
       >
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {children}
-        <EqualColumns minColumnWidth={130}>
-          <Button variant="outlined" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-          {action}
-        </EqualColumns>
-      </ScrollView>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <EqualColumns minColumnWidth={130}>
+            <Button
+              variant="outlined"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+            {action}
+          </EqualColumns>
+        </View>
+      </View>
     </Modal>
   );
 }
@@ -102,5 +108,6 @@ export function DialogBackground({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   background: { flex: 1 },
   window: { alignSelf: 'center', borderRadius: RADIUS.dialog },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
+  content: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  buttons: { padding: SPACING.xl, paddingTop: SPACING.sm },
 });

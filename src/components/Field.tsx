@@ -87,7 +87,7 @@ export function Field({
 /** Returns the outlined box that text and date inputs share. */
 export function useInputBoxStyle(hasError: boolean, isFocused = false): StyleProp<ViewStyle> {
   const colors = useColors();
-  const focusColor = hasError ? colors.status.danger.text : colors.text;
+  const focusColor = hasError ? colors.errorOutline : colors.text;
   return [
     styles.box,
     {

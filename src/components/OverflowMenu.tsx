@@ -43,7 +43,7 @@ export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
       // Edge-to-edge measurements already include the status bar.
       statusBarHeight={0}
       anchor={anchor}
-      contentStyle={[styles.menu, { borderColor: colors.divider }]}
+      contentStyle={[styles.menu, { borderColor: colors.controlBorder }]}
     >
       {items.map(item => (
         <Touchable

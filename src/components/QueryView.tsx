@@ -1,9 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../domain/errors';
+import { Button } from './Button';
 import { BelowHeader } from './CollapsingHeader';
 import { ErrorState } from './ErrorState';
 import { Placeholder } from './Placeholder';
+
+function CloseButton(): ReactNode {
+  const { t } = useTranslation();
+  return <Button label={t('common.close')} onPress={useNavigation().goBack} />;
+}
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
@@ -25,7 +33,9 @@ export function QueryView<Data>({
   return (
     <BelowHeader>
       {error ? (
-        <ErrorState error={error} onRetry={isRecordDeleted ? undefined : refetch} />
+        <ErrorState error={error} onRetry={isRecordDeleted ? undefined : refetch}>
+          {isRecordDeleted && <CloseButton />}
+        </ErrorState>
       ) : (
         <Placeholder />
       )}

@@ -29,7 +29,15 @@ function SelectionIndicator({ x, width }: LayoutRectangle): ReactNode {
     left: withTiming(x + INDICATOR_INSET, { duration: MOTION_DURATION_MS }),
     width: withTiming(width - 2 * INDICATOR_INSET, { duration: MOTION_DURATION_MS }),
   }));
-  return <Animated.View style={[styles.indicator, { backgroundColor: colors.raised }, position]} />;
+  return (
+    <Animated.View
+      style={[
+        styles.indicator,
+        { backgroundColor: colors.raised, borderColor: colors.controlBorder },
+        position,
+      ]}
+    />
+  );
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -106,6 +114,7 @@ const styles = StyleSheet.create({
     top: INDICATOR_INSET,
     bottom: INDICATOR_INSET,
     borderRadius: RADIUS.pill,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: SHADOW.card,
   },
 });

@@ -1,5 +1,5 @@
 import type { CalendarDate, Craft } from '../types/entities';
-import { countWhere, groupBy, sumBy } from '../utils/collections';
+import { groupBy, sumBy } from '../utils/collections';
 import { addMonths, countDaysBetween } from './dates';
 import { getGearStatus, type GearLine } from './gearStatus';
 import { sortByName } from './names';
@@ -23,6 +23,7 @@ export interface OrderList {
   items: OrderItem[];
   /** The number of entries that may expire in time but have no date. */
   dateMissingCount: number;
+  undatedItemNames: string[];
 }
 
 /**
@@ -59,11 +60,13 @@ export function buildOrderList(
     totalQty: sumBy(itemOrders, ({ quantity }) => quantity),
     craftOrders: itemOrders.map(({ line, quantity }) => ({ craftId: line.craftId, quantity })),
   }));
+  const undatedLines = orders.filter(order => order.isDateMissing).map(order => order.line);
   return {
     craftList,
     today,
     endDate,
     items: sortByName(items),
-    dateMissingCount: countWhere(orders, order => order.isDateMissing),
+    dateMissingCount: undatedLines.length,
+    undatedItemNames: Array.from(new Set(undatedLines.map(line => line.name))),
   };
 }

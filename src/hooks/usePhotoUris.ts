@@ -22,3 +22,11 @@ export function useThumbnailUri(fileName: string): string | undefined {
   }
   return query.data ? services.fileSystem.getFileUri(query.data) : photoUri;
 }
+
+export function useIsPhotoMissing(fileName: string): boolean {
+  const { fileSystem } = useServices();
+  const query = useRecordQuery(['photoExists', fileName], () =>
+    fileSystem.exists(getPhotoPath(fileSystem, fileName)),
+  );
+  return query.data === false;
+}

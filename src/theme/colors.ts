@@ -11,7 +11,10 @@ export interface AppColors {
   text: string;
   secondaryText: string;
   divider: string;
+  /** The edge of chips and menus: between `divider` and `outline`. */
+  controlBorder: string;
   outline: string;
+  errorOutline: string;
   accent: string;
   onAccent: string;
   accentTint: string;
@@ -29,7 +32,9 @@ export const LIGHT_COLORS: AppColors = {
   text: '#1C1D20',
   secondaryText: '#5F636B',
   divider: '#E3E4E8',
+  controlBorder: '#C9CCD2',
   outline: '#8B8F98',
+  errorOutline: '#991B1B',
   accent: '#D42F0E',
   onAccent: '#FFFFFF',
   accentTint: '#FDEEE8',
@@ -50,7 +55,9 @@ export const DARK_COLORS: AppColors = {
   text: '#F2F2F2',
   secondaryText: '#A9ADB5',
   divider: '#34373A',
+  controlBorder: '#5C6168',
   outline: '#7C8188',
+  errorOutline: '#F87171',
   accent: '#FF7A59',
   onAccent: '#1C1D20',
   accentTint: '#3A2620',

@@ -11,7 +11,7 @@ export const backup = {
   status: {
     title: 'Last full export',
     never: 'None yet',
-    changed: 'Made {{time}} · changed since',
+    changed: 'Made {{time}} · newer changes not exported',
     current: 'Made {{time}} · up to date',
   },
   deviceName: {

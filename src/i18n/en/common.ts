@@ -2,6 +2,7 @@ export const common = {
   appName: 'Davit',
   back: 'Back',
   cancel: 'Cancel',
+  close: 'Close',
   closeDialog: 'Close dialog',
   save: 'Save',
   done: 'Done',

@@ -29,7 +29,7 @@ export const craft = {
   },
   capacityChange: {
     title: 'Update the gear to the new capacity?',
-    line: '{{name}}: {{previousQty}} to {{requiredQty}} {{unit}}',
+    line: '{{name}}: {{requiredQty}} {{unit}} (was {{previousQty}})',
     confirm: 'Update',
     cancel: 'Keep as is',
   },
@@ -52,6 +52,6 @@ export const home = {
   criticalCount_other: '{{count}} critical defects',
   shortCount_one: '{{count}} item short',
   shortCount_other: '{{count}} items short',
-  dateMissingCount_one: '{{count}} date missing',
-  dateMissingCount_other: '{{count}} dates missing',
+  dateMissingCount_one: '{{count}} expiry missing',
+  dateMissingCount_other: '{{count}} expiry dates missing',
 };

@@ -8,6 +8,8 @@ export const defects = {
   noWorkOrder: 'No work order',
   daysOpen_one: '{{count}} day open',
   daysOpen_other: '{{count}} days open',
+  wasOpen_one: 'was open {{count}} day',
+  wasOpen_other: 'was open {{count}} days',
   reportedOn: 'Reported {{date}}',
   completedOn: 'Completed {{date}}',
   empty: {
@@ -68,7 +70,7 @@ export const photos = {
   useLibrary: 'Choose from library',
   position: '{{number}} of {{total}}',
   open: 'Photo {{number}}',
-  adding: 'Adding photos',
+  adding: 'Adding',
   missing: 'Photo missing',
   missingHint: 'The file is not on this phone. Merging a backup that has it brings it back.',
   removed: 'Photo removed',

@@ -18,7 +18,7 @@ export const errors = {
     hint_MISSING_PARENT: 'A record in it belongs to one that is missing ({{location}}).',
   },
   CAMERA_DENIED: {
-    title: 'Davit may not use the camera',
+    title: 'Camera access is off',
     hint: 'Choose a photo from the library, or allow the camera in the phone’s settings.',
   },
   CAMERA_UNAVAILABLE: {
@@ -42,12 +42,12 @@ export const errors = {
   },
   PDF_UNREADABLE: {
     title: 'Cannot open this PDF',
-    hint: 'It may be damaged or protected by a password.',
+    hint: 'It may be damaged or protected by a password. Try another copy.',
     hint_NOT_PDF: 'This file is not a PDF. Only PDF files can be imported.',
   },
   RECORD_NOT_FOUND: {
     title: 'No longer on this phone',
-    hint: 'This record has been deleted. Go back to see the others.',
+    hint: 'This record has been deleted.',
   },
   REPORT_FAILED: {
     title: 'Report could not be created, try without photos',

@@ -11,7 +11,7 @@ export const gear = {
   increase: 'Increase {{name}}',
   decrease: 'Decrease {{name}}',
   full: 'Full',
-  required: 'Required: {{quantity}} {{unit}}',
+  required: '{{quantity}} required',
   statuses: {
     EXPIRED: 'Expired',
     DUE_zero: 'Due today',
@@ -47,7 +47,7 @@ export const gear = {
     added_one: '{{name}} added',
     added_other: '{{name}} added to {{count}} craft',
     hasExpiry: 'Has an expiry date',
-    hasExpiryHint: 'A craft with no date for it needs attention',
+    hasExpiryHint: 'Warns when the date is missing',
     addToCraft: 'Add to craft',
     unitConflict: '{{name}} is already counted in {{unit}}. Use that unit, or another name.',
     sharedTitle: 'Another vessel also carries this item',
@@ -106,7 +106,7 @@ export const gear = {
   starter: {
     title: 'Starter list',
     noticeTitle: 'Check this list against the ship’s own inventory',
-    noticeBody: 'It is a starting point after the LSA Code. Untick what you do not carry.',
+    noticeBody: 'It is a starting point based on the LSA Code. Untick what you do not carry.',
     capacityTitle: 'Capacity in persons',
     capacityHint: 'Water, rations and thermal aids depend on it.',
     capacity: '{{craft}} capacity',
@@ -134,6 +134,6 @@ export const gear = {
     emptyBody: 'No craft is short, and nothing expires in this time.',
     dateMissing_one: '{{count}} entry has no expiry date',
     dateMissing_other: '{{count}} entries have no expiry date',
-    dateMissingBody: 'Until you add it, only a shortage is listed.',
+    dateMissingBody: 'Add it for {{names}}. Until then, only a shortage is listed.',
   },
 };

@@ -25,7 +25,7 @@ import { useVesselGear } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { describeCraftOrders } from '../../i18n/descriptions';
-import { getCraftLabels } from '../../i18n/format';
+import { formatList, getCraftLabels } from '../../i18n/format';
 import { shareOrderCsv, shareOrderPdf } from '../../services/orderListExport';
 import type { ScreenProps } from '../../types/routes';
 
@@ -72,7 +72,7 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
   const { t } = useTranslation();
   const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
   const orderList = buildOrderList(gear, useToday().today, monthCount);
-  const { items, endDate, dateMissingCount } = orderList;
+  const { items, endDate, dateMissingCount, undatedItemNames } = orderList;
   const craftLabels = getCraftLabels(gear.craftList);
 
   const header = (
@@ -90,7 +90,7 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
         <Notice
           icon="help-circle-outline"
           title={t('gear.order.dateMissing', { count: dateMissingCount })}
-          body={t('gear.order.dateMissingBody')}
+          body={t('gear.order.dateMissingBody', { names: formatList(undatedItemNames) })}
         />
       )}
     </>

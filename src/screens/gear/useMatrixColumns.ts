@@ -23,6 +23,18 @@ export interface MatrixColumns {
   mountedColumns: { craft: Craft; label: string }[];
 }
 
+/** When the columns overflow, part of the next one is visible, which shows that the matrix scrolls. */
+function getCellWidth(availableWidth: number, columnCount: number, minWidth: number): number {
+  if (columnCount * minWidth <= availableWidth) {
+    return availableWidth / columnCount;
+  }
+  const fittingCount = availableWidth / minWidth;
+  // A quarter of a column or more is already enough.
+  return fittingCount < 2 || fittingCount % 1 >= 0.25
+    ? minWidth
+    : Math.round(availableWidth / (Math.floor(fittingCount) - 0.5));
+}
+
 /** Sizes the matrix's columns, and selects those near the horizontal scroll offset `scrollX`. */
 export function useMatrixColumns(craftList: Craft[], scrollX: SharedValue<number>): MatrixColumns {
   const { width, fontScale } = useWindowDimensions();
@@ -31,9 +43,10 @@ export function useMatrixColumns(craftList: Craft[], scrollX: SharedValue<number
   const viewportWidth = width - insets.left - insets.right;
   const preferredNameWidth = Math.max(MIN_NAME_WIDTH * fontScale, viewportWidth * NAME_WIDTH_RATIO);
   const nameWidth = Math.round(Math.min(preferredNameWidth, MAX_NAME_WIDTH, viewportWidth / 2));
-  const cellWidth = Math.max(
+  const cellWidth = getCellWidth(
+    viewportWidth - nameWidth,
+    craftList.length,
     MIN_CELL_WIDTH * fontScale,
-    (viewportWidth - nameWidth) / craftList.length,
   );
 
   useAnimatedReaction(

@@ -65,6 +65,15 @@ export function InspectionFields({
         </EqualColumns>
       </Card>
       {children}
+      <ListCard>
+        <FormSwitchRow
+          form={form}
+          name="isSkipped"
+          icon="weather-windy"
+          title={t('inspections.notDone')}
+          subtitle={t('inspections.form.skippedHint')}
+        />
+      </ListCard>
       <Card>
         <FormTextField
           form={form}
@@ -77,15 +86,6 @@ export function InspectionFields({
           )}
         />
       </Card>
-      <ListCard>
-        <FormSwitchRow
-          form={form}
-          name="isSkipped"
-          icon="weather-windy"
-          title={t('inspections.notDone')}
-          subtitle={t('inspections.form.skippedHint')}
-        />
-      </ListCard>
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { CraftMarkPaths } from '../../components/CraftMark';
+import { CraftMark, CraftMarkPaths } from '../../components/CraftMark';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { ILLUSTRATION_COLORS } from '../../theme/colors';
@@ -10,6 +10,7 @@ import { useColors } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
 const DRAWING_HEIGHT = 190;
+const MIN_HEIGHT_FOR_DRAWING = 720;
 const SEA_HEIGHT = 60;
 const WAVE_LENGTH = 50;
 
@@ -17,31 +18,37 @@ const WAVE_LENGTH = 50;
 export function DavitIllustration(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // A short screen needs its height for the notice and the button.
+  const isCompact = height < MIN_HEIGHT_FOR_DRAWING;
   const waves = `t${WAVE_LENGTH} 0`.repeat(Math.ceil(width / WAVE_LENGTH));
 
   return (
     <Column align="center" style={[styles.banner, { backgroundColor: colors.page }]}>
       {/* x = 0 is the centre of the screen, so the arm reaches the left edge at any width. */}
-      <Svg
-        aria-hidden
-        width={width}
-        height={DRAWING_HEIGHT}
-        viewBox={`${-width / 2} 0 ${width} ${DRAWING_HEIGHT}`}
-      >
-        <Path d="M-70 20v100M76 20v100" stroke={ILLUSTRATION_COLORS.fall} strokeWidth={2} />
-        <Path
-          d={`M94 20H-126l-90 45H${-width}`}
-          fill="none"
-          stroke={ILLUSTRATION_COLORS.davit}
-          strokeWidth={14}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        <G transform="translate(-100 66) scale(2.1)">
-          <CraftMarkPaths type="LIFEBOAT" background="page" />
-        </G>
-      </Svg>
+      {isCompact ? (
+        <CraftMark type="LIFEBOAT" width={96} background="page" />
+      ) : (
+        <Svg
+          aria-hidden
+          width={width}
+          height={DRAWING_HEIGHT}
+          viewBox={`${-width / 2} 0 ${width} ${DRAWING_HEIGHT}`}
+        >
+          <Path d="M-70 20v100M76 20v100" stroke={ILLUSTRATION_COLORS.fall} strokeWidth={2} />
+          <Path
+            d={`M94 20H-126l-90 45H${-width}`}
+            fill="none"
+            stroke={ILLUSTRATION_COLORS.davit}
+            strokeWidth={14}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          <G transform="translate(-100 66) scale(2.1)">
+            <CraftMarkPaths type="LIFEBOAT" background="page" />
+          </G>
+        </Svg>
+      )}
       <Text role="heading" variant="display">
         {t('common.appName')}
       </Text>

@@ -6,6 +6,7 @@ import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
 import { OutlinedInput } from '../../components/TextField';
 import { MAX_CAPTION_LENGTH, selectReportPhotos } from '../../domain/photos';
+import { useIsPhotoMissing } from '../../hooks/usePhotoUris';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
@@ -20,6 +21,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const { photos, editPhoto, removePhoto, toggleInReport } = useStore(useStores().photoViewer);
   const [photoId, setPhotoId] = useState(route.params.photoId);
   const index = photos.findIndex(({ id }) => id === photoId);
+  const isFileMissing = useIsPhotoMissing(photos[index]?.fileName ?? '');
   // The screen renders once more after its photo is removed, while it closes.
   if (index === -1) {
     return null;
@@ -55,6 +57,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         <Button
           variant="outlined"
           icon="draw"
+          isDisabled={isFileMissing}
           label={t('photos.markup.title')}
           onPress={() => navigation.navigate('PhotoMarkup', { photoId })}
         />

@@ -15,7 +15,7 @@ import { PdfViewer } from '../shared/PdfViewer';
 function ReportProgressView({ step, preparedPhotoCount, photoCount }: ReportProgress): ReactNode {
   const { t } = useTranslation();
   const title = t(`reports.steps.${step}`);
-  if (photoCount === 0) {
+  if (preparedPhotoCount === photoCount) {
     return <ProgressView title={title} />;
   }
   return (

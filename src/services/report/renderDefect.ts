@@ -58,7 +58,7 @@ export function renderDefect(
     t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),
     completedDate && t('defects.completedOn', { date: formatDate(completedDate) }),
   ]);
-  const age = t(completedDate ? 'defects.daysOpen' : 'common.dayCount', { count: ageDays });
+  const age = t(completedDate ? 'defects.wasOpen' : 'common.dayCount', { count: ageDays });
   const assignment = joinDetails([
     defect.departmentName,
     defect.workOrderNo

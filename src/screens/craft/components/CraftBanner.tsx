@@ -13,6 +13,7 @@ import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { RoutineBadge, ScheduleBadges } from './InspectionBadges';
 
 const MIN_WIDTH_FOR_MARK = 360;
+const MAX_DISPLAY_NAME_LENGTH = 24;
 
 /** `children` are the banner's buttons, which move beside the text on a wide screen. */
 export function CraftBanner({
@@ -37,7 +38,10 @@ export function CraftBanner({
     >
       <Row isFlexible={isWide} style={styles.summary}>
         <Column isFlexible>
-          <Text role="heading" variant="display" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={craft.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          >
             {craft.name}
           </Text>
           <Text color="secondaryText">{describeCraft(craft)}</Text>

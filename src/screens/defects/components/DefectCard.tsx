@@ -77,7 +77,9 @@ export const DefectCard = memo(function DefectCard({
           <Caption>
             {formatDate(defect.reportedAt)} ·{' '}
             <Caption variant="captionStrong">
-              {t('defects.daysOpen', { count: getDefectAgeDays(defect, localDay) })}
+              {t(completedDate ? 'defects.wasOpen' : 'defects.daysOpen', {
+                count: getDefectAgeDays(defect, localDay),
+              })}
             </Caption>
           </Caption>
           {completedDate ? (

@@ -27,7 +27,9 @@ function DefectDates({ defect }: { defect: Defect }): ReactNode {
       {joinDetails([
         t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),
         completedDate && t('defects.completedOn', { date: formatDate(completedDate) }),
-        t('defects.daysOpen', { count: getDefectAgeDays(defect, localDay) }),
+        t(completedDate ? 'defects.wasOpen' : 'defects.daysOpen', {
+          count: getDefectAgeDays(defect, localDay),
+        }),
       ])}
     </Caption>
   );

@@ -75,7 +75,8 @@ export function PhotoField(props: AddPhotosOptions): ReactNode {
           ))}
           {isPending && (
             <View style={[styles.sourceTile, { borderColor: colors.outline }]}>
-              <ActivityIndicator aria-label={t('photos.adding')} />
+              <ActivityIndicator aria-hidden />
+              <Text variant="captionStrong">{t('photos.adding')}</Text>
             </View>
           )}
           {!isPending && photos.length < MAX_PHOTO_COUNT && (

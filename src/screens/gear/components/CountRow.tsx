@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { EqualColumns } from '../../../components/EqualColumns';
 import { FieldError } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -65,47 +66,54 @@ export function CountRow({
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row>
-        {isCounted && <Icon name="check-circle" tone="success" />}
-        <Column isFlexible>
-          <Text variant="label">{name}</Text>
-          <Caption>
-            {joinDetails([
-              t('gear.required', { quantity: status.requiredQty, unit }),
-              status.shortQty > 0 && t('gear.statuses.SHORT', { count: status.shortQty }),
-            ])}
-          </Caption>
-        </Column>
-        <Touchable
-          aria-label={t('gear.count.setExpiry', { name })}
-          aria-valuetext={expiryText}
-          onPress={openEntryForm}
-          style={styles.expiry}
-        >
-          {expiresAt || line.hasExpiry ? (
-            <Badge icon="calendar-outline" {...expiryAppearance} label={expiryText} />
+      <EqualColumns minColumnWidth={250} align="center">
+        <Row>
+          {isCounted ? (
+            <Icon name="check-circle" tone="success" />
           ) : (
-            <Icon name="calendar-plus-outline" size="sm" color="secondaryText" />
+            <Icon name="circle-outline" color="outline" />
           )}
-        </Touchable>
-      </Row>
-      <Row>
-        {/* The key stops a recycled row from keeping the focus of another item's field. */}
-        <Stepper
-          key={id}
-          label={name}
-          value={text}
-          hasError={isInvalid}
-          onFocusChange={changeFocus}
-          onChange={changeText}
-        />
-        <Button
-          variant="outlined"
-          label={t('gear.full')}
-          accessibleName={t('gear.count.fullItem', { name })}
-          onPress={() => counter.saveCounts([{ id, quantity: status.requiredQty }])}
-        />
-      </Row>
+          <Column isFlexible>
+            <Text variant="label">{name}</Text>
+            <Caption>
+              {joinDetails([
+                t('gear.required', { quantity: status.requiredQty }),
+                unit,
+                status.shortQty > 0 && t('gear.statuses.SHORT', { count: status.shortQty }),
+              ])}
+            </Caption>
+          </Column>
+          <Touchable
+            aria-label={t('gear.count.setExpiry', { name })}
+            aria-valuetext={expiryText}
+            onPress={openEntryForm}
+            style={styles.expiry}
+          >
+            {expiresAt || line.hasExpiry ? (
+              <Badge icon="calendar-outline" {...expiryAppearance} label={expiryText} />
+            ) : (
+              <Icon name="calendar-plus-outline" size="sm" color="secondaryText" />
+            )}
+          </Touchable>
+        </Row>
+        <Row>
+          {/* The key stops a recycled row from keeping the focus of another item's field. */}
+          <Stepper
+            key={id}
+            label={name}
+            value={text}
+            hasError={isInvalid}
+            onFocusChange={changeFocus}
+            onChange={changeText}
+          />
+          <Button
+            variant="outlined"
+            label={t('gear.full')}
+            accessibleName={t('gear.count.fullItem', { name })}
+            onPress={() => counter.saveCounts([{ id, quantity: status.requiredQty }])}
+          />
+        </Row>
+      </EqualColumns>
       {isInvalid && <FieldError error={t('validation.integer', { min: 0, max: MAX_QUANTITY })} />}
     </Column>
   );

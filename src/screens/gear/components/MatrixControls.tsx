@@ -6,7 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { CraftChoiceDialog } from '../../../components/CraftChoiceDialog';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import type { VesselGearMatrix } from '../../../database/vesselGearQueries';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
@@ -26,7 +26,7 @@ function CountBadges({ counts, expiryWarnDays }: VesselGearMatrix): ReactNode {
   const { expiredCount, dueCount, shortCount, dateMissingCount } = counts;
   const days = t('common.dayCount', { count: expiryWarnDays });
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.badges}>
       {counts.attentionCount === 0 && <Badge tone="success" label={t('gear.counts.allInOrder')} />}
       {expiredCount > 0 && (
         <Badge
@@ -67,23 +67,21 @@ export function MatrixControls({
   }
 
   return (
-    <Column style={styles.controls}>
-      <Column gap="md">
-        <ChipGroup>
-          <Chip
-            label={t('gear.allItems')}
-            isSelected={!isFiltered}
-            onPress={() => onFilterChange(false)}
-          />
-          <Chip
-            label={joinDetails([t('gear.needsAttention'), String(matrix.counts.attentionCount)])}
-            isSelected={isFiltered}
-            onPress={() => onFilterChange(true)}
-          />
-        </ChipGroup>
+    <Row gap="md" isWrapping style={styles.controls}>
+      <ChipGroup>
+        <Chip
+          label={t('gear.allItems')}
+          isSelected={!isFiltered}
+          onPress={() => onFilterChange(false)}
+        />
+        <Chip
+          label={joinDetails([t('gear.needsAttention'), String(matrix.counts.attentionCount)])}
+          isSelected={isFiltered}
+          onPress={() => onFilterChange(true)}
+        />
+      </ChipGroup>
 
-        <CountBadges {...matrix} />
-      </Column>
+      <CountBadges {...matrix} />
       <Row isWrapping style={styles.actions}>
         <Button
           variant="text"
@@ -106,11 +104,12 @@ export function MatrixControls({
           onCancel={() => setIsChoosingCraft(false)}
         />
       )}
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
-  actions: { rowGap: 0, columnGap: SPACING.xl },
+  controls: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  badges: { maxWidth: '100%' },
+  actions: { maxWidth: '100%', marginVertical: -SPACING.md, rowGap: 0, columnGap: SPACING.xl },
 });
