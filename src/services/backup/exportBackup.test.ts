@@ -90,6 +90,14 @@ it.each([
   expect(await getBackupState(services.database)).toMatchObject({ lastFullExportAt });
 });
 
+it('does not record an export that leaves out a new checklist', async () => {
+  const services = await createTestServices(RECORDS);
+
+  await exportArchive(services, { includesChecklists: false });
+
+  expect(await getBackupState(services.database)).toMatchObject({ lastFullExportAt: null });
+});
+
 describe('unexported changes', () => {
   function renameCraft(services) {
     return editRecord(services, 'craft', starboardCraft.id, { name: 'Boat 2' });

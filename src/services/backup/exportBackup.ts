@@ -142,8 +142,9 @@ export async function exportBackup(
   const { database, clock, shareSheet } = services;
   onProgress({ step: 'COLLECTING' });
   const exportedAt = clock.getNow();
-  const { lastChangeAt } = await getBackupState(database);
-  const plan = planExport(await database.transaction().execute(readDeviceData), {
+  const { lastChangeAt, lastFullExportAt } = await getBackupState(database);
+  const deviceData = await database.transaction().execute(readDeviceData);
+  const plan = planExport(deviceData, {
     craftIds,
     deviceName: await getDeviceName(services),
     exportedAt,
@@ -152,7 +153,10 @@ export async function exportBackup(
   const archivePath = await createBackupFile(services, plan, includesChecklists, onProgress);
   onProgress({ step: 'SHARING' });
   await shareSheet.shareFile(archivePath, 'application/zip');
-  if (!plan.isPartial) {
+  const hasNewChecklist = deviceData.records.checklistDocs.some(
+    ({ importedAt }) => lastFullExportAt === null || importedAt > lastFullExportAt,
+  );
+  if (!plan.isPartial && (includesChecklists || !hasNewChecklist)) {
     await saveFullExport(database, exportedAt, lastChangeAt);
   }
 }
