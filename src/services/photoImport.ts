@@ -1,10 +1,10 @@
-import { hasErrorCode } from '../domain/errors';
 import type { FormPhoto } from '../domain/photos';
 import type { ResizeOptions } from '../types/platform';
 import { createId } from '../utils/ids';
 import type { AppServices } from './appServices';
 import { getPhotoPath } from './directories';
 import { runWithFreeStorage } from './freeStorage';
+import { skipDamagedPhoto } from './skipDamagedPhoto';
 
 const STORED_PHOTO_OPTIONS: ResizeOptions = { maxEdgePx: 1600, quality: 70 };
 const MAX_STORED_PHOTO_BYTES = 2 * 1024 * 1024;
@@ -42,21 +42,25 @@ export async function importPhotos(
 ): Promise<SkippedPhotoCounts> {
   let storedCount = 0;
   let unreadableCount = 0;
-  for (const sourcePath of sourcePaths) {
-    try {
-      if (storedCount < maxCount) {
-        await services.storedFileMutex.runExclusive(async () =>
-          referencePhoto(await storePhoto(services, sourcePath)),
+  try {
+    for (const sourcePath of sourcePaths) {
+      if (storedCount === maxCount) {
+        break;
+      }
+      await services.storedFileMutex.runExclusive(async () => {
+        const photo = await storePhoto(services, sourcePath).catch(error =>
+          skipDamagedPhoto(services.logger, error),
         );
-        storedCount += 1;
-      }
-    } catch (error) {
-      if (hasErrorCode(error, 'STORAGE_FULL')) {
-        throw error;
-      }
-      unreadableCount += 1;
+        if (photo) {
+          storedCount += 1;
+          await referencePhoto(photo);
+        } else {
+          unreadableCount += 1;
+        }
+      });
     }
-    await services.fileSystem.deletePath(sourcePath);
+  } finally {
+    await Promise.all(sourcePaths.map(path => services.fileSystem.deletePath(path)));
   }
   return { unreadableCount, excessCount: sourcePaths.length - storedCount - unreadableCount };
 }

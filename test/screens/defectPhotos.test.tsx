@@ -5,7 +5,7 @@ import { getPhotoDirectory } from '../../src/services/directories';
 import { createJpeg } from '../files';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildCraftWithDefect } from '../scenarios';
-import { listRows } from '../testServices';
+import { captureLoggedErrors, listRows } from '../testServices';
 
 describe('adding photos', () => {
   async function addPhotos(controlName, pickerResult) {
@@ -31,7 +31,11 @@ describe('adding photos', () => {
   });
 
   it('keeps the readable photos beside an unreadable one', async () => {
-    await addPhotos('Library', [await createJpeg(), 'not an image', await createJpeg()]);
+    const services = await renderApp(buildCraftWithDefect());
+    captureLoggedErrors(services);
+    services.photoPicker.queueResult([await createJpeg(), 'not an image', await createJpeg()]);
+
+    await pressControls('LB1', 'Release cable stiff', 'Library');
 
     await screen.findByText('1 photo was not added');
     expect(screen.getByText('2 of 10')).toBeOnTheScreen();
