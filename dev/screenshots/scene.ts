@@ -54,7 +54,7 @@ function listFaultyControls(app: PreviewApp): Promise<string[]> {
     );
 }
 
-/** A walk through the app. `captureScreen` writes `screenshots/<project>/<name>.png`. */
+/** A screenshot test. `captureScreen` writes `screenshots/<project>/<name>.png`. */
 export const scene = test.extend<{ captureScreen: CaptureScreen }>({
   captureScreen: async ({ app, page }, provide, { project }) => {
     await emulateSafeArea(page, project.name === 'landscape');

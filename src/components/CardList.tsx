@@ -17,7 +17,7 @@ interface CardListProps<Item> {
   emptyState?: ReactElement;
 }
 
-/** A virtualised list of cards, in two columns on a wide screen, that ends with room for the FAB. */
+/** A virtualised list of cards, in two columns on a wide screen, with bottom padding for the FAB. */
 export function CardList<Item>({
   items,
   getKey,

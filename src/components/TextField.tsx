@@ -5,7 +5,7 @@ import { useColors } from '../theme/ThemeProvider';
 import { SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { Field, useInputBoxStyle, type FieldProps } from './Field';
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 export type TextFieldProps = FieldProps & InputProps;
 
 /** A text input in the app's font and colours, without a box. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
-/** A lower window, such as a phone in landscape, has room for little more than one field. */
+/** A lower window, such as a phone in landscape, fits little more than one field. */
 const MIN_HEIGHT_FOR_BARS_WITH_KEYBOARD = 500;
 
 /** True while a keyboard that opened on this screen is visible. */

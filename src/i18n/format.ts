@@ -54,7 +54,7 @@ function getCraftLabel(craft: Craft, namesakes: readonly Craft[]): string {
   ]);
 }
 
-/** Maps each craft id, in order, to the craft's name and whatever tells it from a craft of that name. */
+/** Maps each craft id, in order, to the craft's name and the fields that disambiguate it. */
 export function getCraftLabels(craftList: readonly Craft[]): Map<string, string> {
   const craftByName = groupBy(craftList, craft => craft.name);
   return new Map(

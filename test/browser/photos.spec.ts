@@ -74,7 +74,7 @@ test.describe('mark-up', () => {
     };
   }
 
-  async function expectSameSpotInViewerAndPdf(app) {
+  async function expectSamePositionInViewerAndPdf(app) {
     await expect.poll(() => measureCircleCenter(app.page)).toEqual(EXPECTED_CENTER);
     await app.pressControls('Back', 'Save', 'Generate report', 'Create PDF');
     await app.getControl('Share').waitFor();
@@ -86,7 +86,7 @@ test.describe('mark-up', () => {
 
     await drawCircle(app);
 
-    await expectSameSpotInViewerAndPdf(app);
+    await expectSamePositionInViewerAndPdf(app);
   });
 
   test('a circle on a portrait photo stays where it was drawn', async ({ app }) => {
@@ -94,7 +94,7 @@ test.describe('mark-up', () => {
 
     await drawCircle(app);
 
-    await expectSameSpotInViewerAndPdf(app);
+    await expectSamePositionInViewerAndPdf(app);
   });
 
   test('drawing leaves the stored JPEG unchanged', async ({ app, server }) => {

@@ -37,7 +37,7 @@ function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
   const applyStarterGear = useApplyStarterGear();
   const promptCapacityChange = useCapacityPrompt();
 
-  async function applyList(values: StarterFormValues): Promise<void> {
+  async function applyStarterList(values: StarterFormValues): Promise<void> {
     const selectedCraft = getSelectedCraft(craftList, values);
     const additions = planStarterGear(selectedCraft, gear).filter(
       ({ name }) => !values.excludedNames.includes(name),
@@ -61,7 +61,7 @@ function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
     <FormContent
       formScreen={formScreen}
       submitLabel={t('gear.starter.apply')}
-      onSubmit={form.handleSubmit(applyList)}
+      onSubmit={form.handleSubmit(applyStarterList)}
     >
       <Notice
         tone="warning"

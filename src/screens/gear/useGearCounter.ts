@@ -6,7 +6,7 @@ import { logUnexpectedError } from '../../hooks/queryClient';
 import { useSaveGearCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
 
-/** The input of each edited entry, by entry id. It runs ahead of the stored quantity. */
+/** The input of each edited entry, by entry id. It updates before the stored quantity. */
 type InputTexts = Partial<Record<string, string>>;
 
 export interface GearCounter {

@@ -25,7 +25,7 @@ export function useCapacityPrompt(): (
     }
     const isAccepted = await requestConfirmation({
       title: t('craft.capacityChange.title'),
-      // Sister boats have the same changes.
+      // Craft of equal type and capacity have the same changes.
       body: Array.from(new Set(changes.map(describeChange))).join('\n'),
       confirmLabel: t('craft.capacityChange.confirm'),
       cancelLabel: t('craft.capacityChange.cancel'),

@@ -8,7 +8,7 @@ import { useToday } from '../../../hooks/useToday';
 import { formatFileSize, formatList, joinDetails } from '../../../i18n/format';
 import { formatInstant } from '../backupText';
 
-/** Says who the picked file is from. */
+/** Shows the backup's source device. */
 export function BackupSourceCard(): ReactNode {
   const { t } = useTranslation();
   const { data, archiveSizeBytes } = useStagedBackup();

@@ -16,7 +16,7 @@ const CRAFT_TABLE_NAMES: RecordTableName[] = [
   'inspectionRecords',
 ];
 
-/** Sets the record counts of this phone beside those of the file. */
+/** Shows the record counts of this phone beside those of the file. */
 export function RestoreComparisonCard({ summary }: { summary: RestoreSummary }): ReactNode {
   const { t } = useTranslation();
 

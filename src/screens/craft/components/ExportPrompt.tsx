@@ -9,7 +9,7 @@ import { toLocalDate } from '../../../domain/localTime';
 import { useExportStatus } from '../../../hooks/useBackup';
 import { useToday } from '../../../hooks/useToday';
 
-/** Leads to Backup when changes have gone too long without a full export. */
+/** Links to Backup while `isExportOverdue` is true. */
 export function ExportPrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -78,7 +78,7 @@ function DraftNotice({
   );
 }
 
-/** Offers each draft that an interrupted form left behind. */
+/** Offers each draft of an interrupted form. */
 export function DraftNotices({ craftList }: { craftList: Craft[] }): ReactNode {
   const { data: offers = [] } = useDraftOffers();
   return offers.map(offer => <DraftNotice key={offer.draft.id} craftList={craftList} {...offer} />);

@@ -49,7 +49,7 @@ export function CountRow({
     }
   }
 
-  /** Invalid text takes back the digits that were saved on the way to it, such as 4 for 450. */
+  /** Invalid text reverts the prefix that was already saved, such as 4 for 450. */
   function changeText(value: string): void {
     const quantity = quantitySchema.safeParse(value).data;
     if (quantity !== undefined || (!isInvalid && text !== String(quantityAtFocusRef.current))) {

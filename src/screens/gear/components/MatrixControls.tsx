@@ -61,7 +61,7 @@ export function MatrixControls({
   const navigation = useNavigation();
   const [isChoosingCraft, setIsChoosingCraft] = useState(false);
 
-  function openCount(countedCraftId: string): void {
+  function openGearCount(countedCraftId: string): void {
     setIsChoosingCraft(false);
     navigation.navigate('GearCount', { craftId: countedCraftId });
   }
@@ -87,7 +87,7 @@ export function MatrixControls({
           variant="text"
           icon="clipboard-check-outline"
           label={t('gear.count.action')}
-          onPress={() => (craftId ? openCount(craftId) : setIsChoosingCraft(true))}
+          onPress={() => (craftId ? openGearCount(craftId) : setIsChoosingCraft(true))}
         />
         <Button
           variant="text"
@@ -100,7 +100,7 @@ export function MatrixControls({
         <CraftChoiceDialog
           title={t('gear.count.action')}
           craftList={matrix.craftList}
-          onChoose={openCount}
+          onChoose={openGearCount}
           onCancel={() => setIsChoosingCraft(false)}
         />
       )}
