@@ -15,6 +15,7 @@ interface Question {
   body: string;
   confirmLabel: string;
   cancelLabel?: string;
+  isDismissable?: boolean;
 }
 
 type RequestConfirmation = (question: Question) => Promise<boolean>;
@@ -53,6 +54,7 @@ export function ConfirmProvider({
         <Dialog
           title={request.title}
           cancelLabel={request.cancelLabel}
+          isDismissable={request.isDismissable}
           onCancel={() => closeDialog(false)}
           action={<Button label={request.confirmLabel} onPress={() => closeDialog(true)} />}
         >

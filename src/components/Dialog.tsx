@@ -23,8 +23,9 @@ const OpenCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {
 
 interface DialogProps {
   title: string;
-  /** Also called for a tap outside the dialog and for Android's back button. */
   onCancel(): void;
+  /** Whether a tap outside the dialog and Android's back button cancel it. Defaults to true. */
+  isDismissable?: boolean;
   cancelLabel?: string;
   /** The button beside Cancel. */
   action?: ReactNode;
@@ -34,6 +35,7 @@ interface DialogProps {
 function DialogWindow({
   title,
   onCancel,
+  isDismissable,
   cancelLabel,
   action,
   children,
@@ -41,11 +43,14 @@ function DialogWindow({
   const { t } = useTranslation();
   const colors = useColors();
   const window = useWindowDimensions();
-  const width = Math.min(SIZE.dialogMaxWidth, window.width - 2 * SPACING.lg);
+  // A wider dialog needs less of a landscape window's height.
+  const maxWidth = window.width > window.height ? SIZE.contentMaxWidth : SIZE.dialogMaxWidth;
+  const width = Math.min(maxWidth, window.width - 2 * SPACING.lg);
 
   return (
     <Modal
       visible
+      dismissable={isDismissable}
       onDismiss={onCancel}
       overlayAccessibilityLabel={t('common.closeDialog')}
       contentContainerStyle={[styles.window, { width, backgroundColor: colors.card }]}

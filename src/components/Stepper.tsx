@@ -29,7 +29,7 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const quantity = quantitySchema.safeParse(value).data ?? 0;
+  const { data: quantity = 0, success: isValid } = quantitySchema.safeParse(value);
   return (
     <Row isFlexible style={[styles.stepper, { backgroundColor: colors.inset }]}>
       <IconButton
@@ -56,7 +56,7 @@ export function Stepper({
       <IconButton
         icon="plus"
         label={t('gear.increase', { name: label })}
-        isDisabled={quantity === MAX_QUANTITY}
+        isDisabled={!isValid || quantity === MAX_QUANTITY}
         onPress={() => onChange(String(quantity + 1))}
       />
     </Row>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCraft, buildGearEntry, buildGearItem } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { listRows } from '../testServices';
@@ -75,4 +75,13 @@ it('reverts the saved quantity when the input becomes invalid', async () => {
   await enterText('Flares', '12345');
 
   expect(await listQuantities(services)).toEqual([0, 0]);
+});
+
+it('shows the stored quantity when an invalid field loses the focus', async () => {
+  await openCount();
+  await enterText('Flares', '');
+
+  fireEvent(screen.getByLabelText('Flares'), 'blur');
+
+  expect(screen.getByLabelText('Flares')).toHaveDisplayValue('0');
 });

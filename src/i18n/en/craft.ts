@@ -30,6 +30,7 @@ export const craft = {
   capacityChange: {
     title: 'Update the gear to the new capacity?',
     line: '{{name}}: {{requiredQty}} {{unit}} (was {{previousQty}})',
+    otherGear: 'Check your own items, and those in other units, yourself.',
     confirm: 'Update',
     cancel: 'Keep as is',
   },

@@ -53,7 +53,8 @@ export const gear = {
     sharedTitle: 'Another vessel also carries this item',
     sharedBody:
       'A new name, unit or expiry switch applies there too. The required quantity does not.',
-    overrideHint: 'Craft with their own required quantity keep it.',
+    overrideHint:
+      'Craft with their own required quantity keep it. A new unit does not convert any quantity.',
     deleteBody_one:
       'Its count and date on {{count}} craft of this vessel are deleted. It cannot be undone.',
     deleteBody_other:

@@ -41,6 +41,7 @@ export const pdf = {
   summary: 'Summary',
   columns: {
     lastInspection: 'Last inspection',
+    matchingDefects: 'Matching active defects',
     oldest: 'Oldest',
     expired: 'Expired',
     due: 'Due',

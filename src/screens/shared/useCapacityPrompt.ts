@@ -26,7 +26,11 @@ export function useCapacityPrompt(): (
     const isAccepted = await requestConfirmation({
       title: t('craft.capacityChange.title'),
       // Craft of equal type and capacity have the same changes.
-      body: Array.from(new Set(changes.map(describeChange))).join('\n'),
+      body: [...new Set(changes.map(describeChange)), '', t('craft.capacityChange.otherGear')].join(
+        '\n',
+      ),
+      // Both answers save, so a tap outside the dialog must not count as one.
+      isDismissable: false,
       confirmLabel: t('craft.capacityChange.confirm'),
       cancelLabel: t('craft.capacityChange.cancel'),
     });

@@ -63,7 +63,11 @@ export function renderSummary(sections: readonly CraftSection[], hasOnlyDefects:
     },
   ];
   const defectColumns: TableColumn<CraftSection>[] = [
-    { title: t('home.activeDefects'), widthPercent: 12, renderCell: renderActiveCount },
+    {
+      title: t(hasOnlyDefects ? 'pdf.columns.matchingDefects' : 'home.activeDefects'),
+      widthPercent: 12,
+      renderCell: renderActiveCount,
+    },
     {
       title: t('pdf.columns.oldest'),
       widthPercent: 9,

@@ -46,6 +46,8 @@ export function CountRow({
     if (isFocused) {
       quantityAtFocusRef.current = quantitySchema.safeParse(text).data ?? line.quantity;
       onFocus();
+    } else if (isInvalid) {
+      counter.setText(id, undefined);
     }
   }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
 import { IconButton } from '../../../components/IconButton';
@@ -21,6 +21,7 @@ interface MonthPickerProps {
 
 export function MonthPicker({ value, today, onConfirm, onCancel }: MonthPickerProps): ReactNode {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   const [year, setYear] = useState(Number((value ?? today).slice(0, 4)));
   const monthEnds = Array.from({ length: MONTH_COUNT }, (_, index) =>
     getEndOfMonth(addMonths(`${year}-01-01`, index)),
@@ -45,7 +46,7 @@ export function MonthPicker({ value, today, onConfirm, onCancel }: MonthPickerPr
       </Row>
       <ChipGroup>
         {monthEnds.map(date => (
-          <View key={date} style={styles.month}>
+          <View key={date} style={width > height ? styles.landscapeMonth : styles.month}>
             <Chip
               label={formatDate(date, 'month')}
               accessibleName={formatDate(date, 'monthYear')}
@@ -61,5 +62,6 @@ export function MonthPicker({ value, today, onConfirm, onCancel }: MonthPickerPr
 }
 
 const styles = StyleSheet.create({
+  landscapeMonth: { flexGrow: 1, flexBasis: '15%' },
   month: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -10,6 +10,8 @@ import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const BORDER_WIDTH = 2;
+const TILE_WIDTH = SIZE.touchTarget + 2 * BORDER_WIDTH;
+const LEADING_TILE_COUNT = 2;
 
 interface PhotoStripProps {
   photos: FormPhoto[];
@@ -21,8 +23,16 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
   const { t } = useTranslation();
   const colors = useColors();
   const reportPhotos = selectReportPhotos(photos);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    const firstIndex = Math.max(0, selectedIndex - LEADING_TILE_COUNT);
+    scrollViewRef.current?.scrollTo({ x: firstIndex * (TILE_WIDTH + SPACING.xs) });
+  }, [selectedIndex]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -65,7 +75,7 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   tile: {
-    width: SIZE.touchTarget + 2 * BORDER_WIDTH,
+    width: TILE_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.field + BORDER_WIDTH,
   },
