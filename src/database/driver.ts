@@ -8,6 +8,9 @@ import { decodeRows, encodeParameter } from './codec';
 const DISK_FULL_MESSAGE = 'database or disk is full';
 const NO_TRANSACTION_MESSAGE = 'no transaction is active';
 
+/** SQLite's default of 2 MB is smaller than one year of a cruise ship's rows. */
+const PAGE_CACHE_KB = 32_768;
+
 function hasMessage(error: unknown, message: string): boolean {
   return error instanceof Error && error.message.includes(message);
 }
@@ -48,6 +51,7 @@ export function createDriver(sqlConnection: SqlConnection): Driver {
       await executeStatement('PRAGMA foreign_keys = ON');
       // nitro-sqlite sets no temporary directory on Android, where large sorts would fail.
       await executeStatement('PRAGMA temp_store = MEMORY');
+      await executeStatement(`PRAGMA cache_size = -${PAGE_CACHE_KB}`);
     },
     async acquireConnection() {
       await mutex.acquire();
