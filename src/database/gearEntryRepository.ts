@@ -41,13 +41,17 @@ export async function saveGearCounts(
   }
 }
 
+/**
+ * An edited quantity is stored on its entry even if it equals the item's. A null override would take
+ * whichever item quantity wins a later merge.
+ */
 export async function saveRequiredQtyChanges(
   context: WriteContext,
   changes: readonly RequiredQtyChange[],
 ): Promise<void> {
   for (const { line, requiredQty } of changes) {
     await updateRecord(context, 'gearEntries', line.id, {
-      requiredQtyOverride: toRequiredQtyOverride(requiredQty, line.requiredQty),
+      requiredQtyOverride: requiredQty,
     });
   }
 }
@@ -77,8 +81,8 @@ export async function saveGearEntry(
     : await createBlankEntries(context, item, [{ craftId, requiredQty }]);
   const entry = await getRecord(context.transaction, 'gearEntries', id);
   const changes = pickChangedFields(
-    { expiresAt, requiredQtyOverride: toRequiredQtyOverride(requiredQty, item.requiredQty) },
-    entry,
+    { expiresAt, requiredQtyOverride: requiredQty },
+    { ...entry, requiredQtyOverride: entry.requiredQtyOverride ?? item.requiredQty },
   );
   await updateRecord(context, 'gearEntries', id, changes);
 

@@ -1,8 +1,8 @@
 import { getVesselRequiredQty, type GearItemInput } from '../domain/gearForms';
 import { findItemByName, type GearAddition, type GearItemSummary } from '../domain/gearPlans';
-import { getRequiredQty, toRequiredQtyOverride, type GearLine } from '../domain/gearStatus';
+import { getRequiredQty, type GearLine } from '../domain/gearStatus';
 import { listIds } from '../utils/collections';
-import { createBlankEntries } from './gearEntryRepository';
+import { createBlankEntries, saveRequiredQtyChanges } from './gearEntryRepository';
 import { createRecords, deleteRecord, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
 import type { Database } from './schema';
@@ -94,22 +94,18 @@ async function changeVesselRequiredQty(
   vesselLines: readonly GearLine[],
   requiredQty: number,
 ): Promise<void> {
-  const [{ gearItemId, requiredQty: storedItemQty }] = vesselLines;
   const previousQty = getVesselRequiredQty(vesselLines);
   if (requiredQty === previousQty) {
     return;
   }
-  const itemQty = (await isOnOtherVessels(context.transaction, vesselLines))
-    ? storedItemQty
-    : requiredQty;
-  await updateRecord(context, 'gearItems', gearItemId, { requiredQty: itemQty });
-  for (const line of vesselLines.filter(candidate => getRequiredQty(candidate) === previousQty)) {
-    const requiredQtyOverride = toRequiredQtyOverride(requiredQty, itemQty);
-    // The stamp tells a merge that this entry was edited, even if its override stays null.
-    await updateRecord(context, 'gearEntries', line.id, { requiredQtyOverride }, [
-      'requiredQtyOverride',
-    ]);
+  if (!(await isOnOtherVessels(context.transaction, vesselLines))) {
+    await updateRecord(context, 'gearItems', vesselLines[0].gearItemId, { requiredQty });
   }
+  const editedLines = vesselLines.filter(line => getRequiredQty(line) === previousQty);
+  await saveRequiredQtyChanges(
+    context,
+    editedLines.map(line => ({ line, requiredQty })),
+  );
 }
 
 export async function updateGearItem(

@@ -79,5 +79,5 @@ export type GearEntryInput = z.output<typeof gearEntryFormSchema>;
  * from the item's `requiredQty` when another vessel created the item.
  */
 export function getVesselRequiredQty(lines: readonly GearLine[]): number {
-  return getRequiredQty(lines.find(line => line.requiredQtyOverride === null) ?? lines[0]);
+  return getRequiredQty(lines.find(line => getRequiredQty(line) === line.requiredQty) ?? lines[0]);
 }

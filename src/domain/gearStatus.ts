@@ -37,7 +37,7 @@ export function getRequiredQty(line: GearLine): number {
   return line.requiredQtyOverride ?? line.requiredQty;
 }
 
-/** An entry that needs the item's own quantity stores no override, and so follows the item. */
+/** A new entry that needs the item's own quantity stores no override, and so follows the item. */
 export function toRequiredQtyOverride(requiredQty: number, itemRequiredQty: number): number | null {
   return requiredQty === itemRequiredQty ? null : requiredQty;
 }

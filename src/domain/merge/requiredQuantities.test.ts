@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   advanceClock,
   exportArchive,
@@ -5,6 +6,11 @@ import {
   mergeDevice,
   removeRecord,
 } from '../../../test/backup/devices';
+import {
+  readRequiredQuantities,
+  requiredQtyHistory,
+  runRequiredQtyHistory,
+} from '../../../test/backup/requiredQtyHistory';
 import { buildCraft } from '../../../test/builders';
 import { createTestServices } from '../../../test/testServices';
 import { addGearItem, updateGearItem } from '../../database/gearItemRepository';
@@ -124,4 +130,18 @@ describe('an edit on a phone that has not merged since the items joined elsewher
 
     expect(await getRequiredQuantities(remote)).toEqual({ lb1: 96, lb2: 450 });
   });
+});
+
+it('gives each craft its latest edited quantity after any history on three phones', async () => {
+  await fc.assert(
+    fc.asyncProperty(requiredQtyHistory, async steps => {
+      const { devices, lastEditedQuantities } = await runRequiredQtyHistory(steps);
+
+      await mergeDevice({ from: devices[1], into: devices[0] });
+      await mergeDevice({ from: devices[2], into: devices[0] });
+
+      expect(await readRequiredQuantities(devices[0])).toEqual(lastEditedQuantities);
+    }),
+    { seed: 1, numRuns: 40 },
+  );
 });

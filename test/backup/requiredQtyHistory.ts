@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+import { saveGearEntry } from '../../src/database/gearEntryRepository';
+import { updateGearItem } from '../../src/database/gearItemRepository';
+import { listGearLines } from '../../src/database/gearLineQueries';
+import { runWrite } from '../../src/database/runWrite';
+import { getRequiredQty } from '../../src/domain/gearStatus';
+import { pickChangedFields } from '../../src/domain/stamps';
+import { listIds } from '../../src/utils/collections';
+import { buildCraftWithFlares } from '../scenarios';
+import { createTestServices } from '../testServices';
+import { advanceClock, mergeDevice } from './devices';
+
+const RECORDS = buildCraftWithFlares([{}, {}]);
+
+function listLines({ database }) {
+  return listGearLines(database, listIds(RECORDS.craft));
+}
+
+export async function readRequiredQuantities(device) {
+  return Object.fromEntries(
+    (await listLines(device)).map(line => [line.craftId, getRequiredQty(line)]),
+  );
+}
+
+const OPERATIONS = {
+  async editItem(device, { requiredQty }) {
+    const lines = await listLines(device);
+    await runWrite(device, context =>
+      updateGearItem(context, lines, { ...RECORDS.gearItems[0], requiredQty, craftIds: [] }),
+    );
+  },
+  async editEntry(device, { craftIndex, requiredQty }) {
+    const line = (await listLines(device)).find(
+      ({ craftId }) => craftId === RECORDS.craft[craftIndex].id,
+    );
+    const target = {
+      item: { id: line.gearItemId, requiredQty: line.requiredQty },
+      entryId: line.id,
+    };
+    await runWrite(device, context =>
+      saveGearEntry(context, target, { ...line, requiredQty, deliveryEntryIds: [] }),
+    );
+  },
+  merge: (device, { sourceIndex }, devices) =>
+    mergeDevice({ from: devices[sourceIndex], into: device }),
+};
+
+export const requiredQtyHistory = fc.array(
+  fc.record({
+    operation: fc.constantFrom(...Object.keys(OPERATIONS)),
+    deviceIndex: fc.nat(2),
+    sourceIndex: fc.nat(2),
+    craftIndex: fc.nat(1),
+    requiredQty: fc.constantFrom(4, 6, 8),
+  }),
+  { minLength: 4, maxLength: 10 },
+);
+
+/** Runs `steps` on three phones. `lastEditedQuantities` holds each craft's latest edit on any phone. */
+export async function runRequiredQtyHistory(steps) {
+  const devices = await Promise.all([RECORDS, RECORDS, RECORDS].map(createTestServices));
+  const lastEditedQuantities = await readRequiredQuantities(devices[0]);
+  for (const step of steps) {
+    devices.forEach(device => advanceClock(device, 1));
+    const device = devices[step.deviceIndex];
+    const previousQuantities = await readRequiredQuantities(device);
+    await OPERATIONS[step.operation](device, step, devices);
+    if (step.operation !== 'merge') {
+      Object.assign(
+        lastEditedQuantities,
+        pickChangedFields(await readRequiredQuantities(device), previousQuantities),
+      );
+    }
+  }
+  return { devices, lastEditedQuantities };
+}
