@@ -16,7 +16,7 @@ export interface NodeStorage extends Pick<
 
 export function createNodeStorage(rootDirectory: string): NodeStorage {
   const fileSystem = createNodeFileSystem(rootDirectory);
-  const temporaryDirectory = `${rootDirectory}/tmp`;
+  const temporaryDirectory = `${rootDirectory}/davit-tmp`;
   let sqlConnection: NodeSqlConnection | undefined;
 
   return {
