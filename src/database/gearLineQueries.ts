@@ -1,12 +1,16 @@
 import type { GearLine } from '../domain/gearStatus';
 import type { Database } from './schema';
 
-/** Returns the gear entries of `craftIds`, joined with their items, in no defined order. */
+/**
+ * Returns the gear entries of `craftIds`, joined with their items, in no defined order.
+ * `gearItemId` limits the result to one item.
+ */
 export function listGearLines(
   database: Database,
   craftIds: readonly string[],
+  gearItemId?: string,
 ): Promise<GearLine[]> {
-  return database
+  const query = database
     .selectFrom('gearEntries')
     .innerJoin('gearItems', 'gearItems.id', 'gearEntries.gearItemId')
     .select([
@@ -18,6 +22,6 @@ export function listGearLines(
       'expiresAt',
     ])
     .select(['name', 'unit', 'requiredQty', 'hasExpiry'])
-    .where('craftId', 'in', craftIds)
-    .execute();
+    .where('craftId', 'in', craftIds);
+  return (gearItemId ? query.where('gearItemId', '=', gearItemId) : query).execute();
 }

@@ -37,7 +37,7 @@ export interface GearItemFormData extends VesselGear {
 }
 
 /** `lines` holds only the lines of `item`. */
-export interface GearEntryFormData extends VesselGear {
+export interface GearEntryFormData extends Omit<VesselGear, 'items'> {
   item: GearItem;
   craft: Craft;
 }
@@ -58,21 +58,13 @@ export async function loadVesselGear(database: Database, vesselKey: string): Pro
   };
 }
 
-async function loadItemGear(
-  database: Database,
-  vesselKey: string,
-  gearItemId: string | undefined,
-): Promise<VesselGear> {
-  const gear = await loadVesselGear(database, vesselKey);
-  return { ...gear, lines: gear.lines.filter(line => line.gearItemId === gearItemId) };
-}
-
 export async function loadGearMatrix(
   database: Database,
   vesselKey: string,
   today: CalendarDate,
 ): Promise<VesselGearMatrix> {
-  const { craftList, lines } = await loadVesselGear(database, vesselKey);
+  const craftList = await listVesselCraft(database, vesselKey);
+  const lines = await listGearLines(database, listIds(craftList));
   const { expiryWarnDays } = await getSettings(database);
   return { craftList, expiryWarnDays, ...buildGearMatrix(lines, today, expiryWarnDays) };
 }
@@ -82,11 +74,13 @@ export async function loadGearItemFormData(
   vesselKey: string,
   gearItemId: string | undefined,
 ): Promise<GearItemFormData> {
-  const gear = await loadItemGear(database, vesselKey, gearItemId);
+  const craftList = await listVesselCraft(database, vesselKey);
+  const lines = gearItemId ? await listGearLines(database, listIds(craftList), gearItemId) : [];
   return {
-    ...gear,
-    isSharedWithOtherVessels:
-      gear.lines.length > 0 && (await isOnOtherVessels(database, gear.lines)),
+    craftList,
+    lines,
+    items: await listGearItems(database),
+    isSharedWithOtherVessels: lines.length > 0 && (await isOnOtherVessels(database, lines)),
   };
 }
 
@@ -97,7 +91,9 @@ export async function loadGearEntryFormData(
 ): Promise<GearEntryFormData> {
   const craft = await getRecord(database, 'craft', craftId);
   const item = await getRecord(database, 'gearItems', gearItemId);
-  return { ...(await loadItemGear(database, getVesselKey(craft), gearItemId)), craft, item };
+  const craftList = await listVesselCraft(database, getVesselKey(craft));
+  const lines = await listGearLines(database, listIds(craftList), gearItemId);
+  return { craft, item, craftList, lines };
 }
 
 export async function loadGearCountData(

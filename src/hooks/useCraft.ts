@@ -28,6 +28,12 @@ export interface CraftFormData {
   defaultVessel: string;
 }
 
+export function useVesselCraft(vesselKey: string): UseQueryResult<Craft[]> {
+  return useRecordQuery(['vesselCraft', vesselKey], database =>
+    listVesselCraft(database, vesselKey),
+  );
+}
+
 export function useVesselOverview(vesselKey: string): UseQueryResult<CraftOverview[]> {
   const localDay = useToday();
   return useRecordQuery(['vesselOverview', vesselKey, localDay], async database =>

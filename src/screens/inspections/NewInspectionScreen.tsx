@@ -6,7 +6,7 @@ import { FormCraftSelector } from '../../components/FormFields';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { buildInspectionFormSchema, type InspectionInput } from '../../domain/inspectionForm';
-import { useVesselOverview } from '../../hooks/useCraft';
+import { useVesselCraft } from '../../hooks/useCraft';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useCreateInspections } from '../../hooks/useInspections';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -75,10 +75,8 @@ export function NewInspectionScreen({
   const { t } = useTranslation();
   return (
     <Screen title={t('inspections.done')} backIcon="close">
-      <QueryView query={useVesselOverview(params.vesselKey)}>
-        {overviews => (
-          <NewInspectionForm craftList={overviews.map(({ craft }) => craft)} {...params} />
-        )}
+      <QueryView query={useVesselCraft(params.vesselKey)}>
+        {craftList => <NewInspectionForm craftList={craftList} {...params} />}
       </QueryView>
     </Screen>
   );
