@@ -13,7 +13,6 @@ interface CardListProps<Item> {
   renderCard(item: Item): ReactNode;
   /** Scrolls with the cards, inside the same margins. */
   header?: ReactNode;
-  topSpacing?: keyof typeof SPACING;
   emptyState?: ReactElement;
 }
 
@@ -23,7 +22,6 @@ export function CardList<Item>({
   getKey,
   renderCard,
   header,
-  topSpacing = 'xs',
   emptyState,
 }: CardListProps<Item>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
@@ -49,7 +47,7 @@ export function CardList<Item>({
       keyExtractor={rowItems => getKey(rowItems[0])}
       renderItem={renderRow}
       header={
-        <Column gap="md" style={[styles.row, sidePadding, { paddingTop: SPACING[topSpacing] }]}>
+        <Column gap="md" style={[styles.row, styles.header, sidePadding]}>
           {header}
         </Column>
       }
@@ -60,5 +58,6 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs },
   row: { paddingBottom: SPACING.md },
 });
