@@ -1,6 +1,6 @@
 import type { GearEntryInput } from '../domain/gearForms';
 import type { GearAddition, RequiredQtyChange } from '../domain/gearPlans';
-import { toRequiredQtyOverride } from '../domain/gearStatus';
+import { getRequiredQty, toRequiredQtyOverride } from '../domain/gearStatus';
 import { pickChangedFields } from '../domain/stamps';
 import type { GearEntry, GearItem } from '../types/entities';
 import { createRecords, getRecord, updateRecord } from './records';
@@ -82,7 +82,7 @@ export async function saveGearEntry(
   const entry = await getRecord(context.transaction, 'gearEntries', id);
   const changes = pickChangedFields(
     { expiresAt, requiredQtyOverride: requiredQty },
-    { ...entry, requiredQtyOverride: entry.requiredQtyOverride ?? item.requiredQty },
+    { ...entry, requiredQtyOverride: getRequiredQty({ ...entry, requiredQty: item.requiredQty }) },
   );
   await updateRecord(context, 'gearEntries', id, changes);
 

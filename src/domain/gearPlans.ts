@@ -28,20 +28,24 @@ export function areUnitsDifferent(firstUnit: string, secondUnit: string): boolea
   return firstUnit !== '' && secondUnit !== '' && !isSameName(firstUnit, secondUnit);
 }
 
+function appendUnit(name: string, unit: string): string {
+  return `${name} (${unit})`;
+}
+
 /** Units are never converted: beside "Fresh water" in sachets, the list adds "Fresh water (litres)". */
 function getStarterItemName(
   { name, unit }: StarterItem,
   items: readonly GearItemSummary[],
 ): string {
   const existingItem = findItemByName(items, name);
-  return existingItem && areUnitsDifferent(existingItem.unit, unit) ? `${name} (${unit})` : name;
+  return existingItem && areUnitsDifferent(existingItem.unit, unit) ? appendUnit(name, unit) : name;
 }
 
 function findStarterLine(
   lines: readonly GearLine[],
   { name, unit }: StarterItem,
 ): GearLine | undefined {
-  return findItemByName(lines, name) ?? findItemByName(lines, `${name} (${unit})`);
+  return findItemByName(lines, name) ?? findItemByName(lines, appendUnit(name, unit));
 }
 
 /** Returns the starter items that `craftList` lacks. `items` are the items of every vessel. */

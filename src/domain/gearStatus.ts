@@ -33,7 +33,9 @@ export interface GearStatusCounts {
   attentionCount: number;
 }
 
-export function getRequiredQty(line: GearLine): number {
+export function getRequiredQty(
+  line: Pick<GearLine, 'requiredQty' | 'requiredQtyOverride'>,
+): number {
   return line.requiredQtyOverride ?? line.requiredQty;
 }
 

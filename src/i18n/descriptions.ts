@@ -1,4 +1,5 @@
 import type { DefectFilter } from '../domain/defectFilter';
+import type { DueInspection } from '../domain/dueInspections';
 import type { GearStatus } from '../domain/gearStatus';
 import type { OrderItem } from '../domain/orderList';
 import type { Department, InspectionKind } from '../types/entities';
@@ -61,4 +62,12 @@ export function describeCraftOrders(
         }),
     ),
   );
+}
+
+/** Returns text such as "Launch overdue". */
+export function describeScheduleState(
+  kind: InspectionKind,
+  state: Exclude<DueInspection['state'], 'UPCOMING'>,
+): string {
+  return t(`inspections.scheduleStates.${state}`, { kind: t(`inspections.shortKinds.${kind}`) });
 }

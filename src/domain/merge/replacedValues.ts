@@ -2,6 +2,7 @@ import type { RecordSet, RecordTableName, RecordTables } from '../../types/entit
 import { getRequiredValue, groupBy, indexById } from '../../utils/collections';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { mapTables } from '../backup/recordSets';
+import { getRequiredQty } from '../gearStatus';
 import { EPOCH, getFieldStamp } from '../stamps';
 import type { RecordLabel } from './recordLabels';
 
@@ -79,7 +80,7 @@ function createValueReader(
       return {
         ...row,
         quantity: isUncounted ? null : row.quantity,
-        requiredQtyOverride: row.requiredQtyOverride ?? requiredQty,
+        requiredQtyOverride: getRequiredQty({ ...row, requiredQty }),
       };
     }
     return row;

@@ -1,5 +1,6 @@
 import type { GearEntry, GearItem, RecordSet } from '../../types/entities';
 import { getRequiredValue, indexById } from '../../utils/collections';
+import { getRequiredQty } from '../gearStatus';
 import { getFieldStamp, type Stamps } from '../stamps';
 import { getVesselKey } from '../vessels';
 import { listSourceRows } from './matchRows';
@@ -52,7 +53,9 @@ function listMergedCells(input: MergeInput, tables: MergedTables): MergedCell[] 
 }
 
 function listPreviousQuantities({ sourceCells }: MergedCell): number[] {
-  return sourceCells.map(({ entry, item }) => entry.requiredQtyOverride ?? item.requiredQty);
+  return sourceCells.map(({ entry, item }) =>
+    getRequiredQty({ ...entry, requiredQty: item.requiredQty }),
+  );
 }
 
 /** The item form changes all craft of one vessel that require the same quantity. */

@@ -1,5 +1,6 @@
 import type { GearStatusCounts } from '../../domain/gearStatus';
 import type { CraftSection } from '../../domain/reportModel';
+import { describeScheduleState } from '../../i18n/descriptions';
 import { t } from '../../i18n/i18n';
 import { countWhere } from '../../utils/collections';
 import { renderStatus, renderTable, type TableColumn } from '../pdf/blocks';
@@ -14,9 +15,7 @@ function renderNextInspection({ overview }: CraftSection): HtmlContent {
     if (state === 'UPCOMING') {
       return null;
     }
-    const label = t(`inspections.scheduleStates.${state}`, {
-      kind: t(`inspections.shortKinds.${kind}`),
-    });
+    const label = describeScheduleState(kind, state);
     return safeHtml`<p>${renderStatus(SCHEDULE_MARKS[state], label)}</p>`;
   });
   return [renderDueDate(overview.routineInspection), warnings];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import type { DatedInspection, DueInspection } from '../../../domain/dueInspections';
+import { describeScheduleState } from '../../../i18n/descriptions';
 import type { StatusTone } from '../../../theme/colors';
 
 const STATE_TONES: Record<DueInspection['state'], StatusTone> = {
@@ -31,17 +32,10 @@ export function RoutineBadge({
 
 /** Names each schedule that is overdue, due today or without a record. */
 export function ScheduleBadges({ inspections }: { inspections: DueInspection[] }): ReactNode {
-  const { t } = useTranslation();
   return inspections.map(
     ({ kind, state }) =>
       state !== 'UPCOMING' && (
-        <Badge
-          key={kind}
-          tone={STATE_TONES[state]}
-          label={t(`inspections.scheduleStates.${state}`, {
-            kind: t(`inspections.shortKinds.${kind}`),
-          })}
-        />
+        <Badge key={kind} tone={STATE_TONES[state]} label={describeScheduleState(kind, state)} />
       ),
   );
 }
