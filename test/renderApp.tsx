@@ -3,13 +3,12 @@ import { setImmediate } from 'node:timers/promises';
 import { AppState, Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../App';
+import { waitForFileOperations } from './fileOperations';
 import { createTestServices } from './testServices';
 
 const PHONE_WINDOW = { width: 393, height: 852, scale: 3, fontScale: 1 };
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const CONTROL_ROLE = /^(button|checkbox|menuitem|radio|switch|tab)$/;
-
-let launchLogger;
 
 /** Lets the promise chains that an event started run inside `act`. */
 function flushPromises() {
@@ -18,12 +17,11 @@ function flushPromises() {
 
 /** Launches the real app on the phone `services` and waits for its first screen. */
 export async function launchApp(services) {
-  launchLogger = { logError: (...args) => services.logger.logError(...args) };
   AppState.addEventListener.mockClear();
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   render(
     <SafeAreaInsetsContext value={PHONE_INSETS}>
-      <App services={{ ...services, logger: launchLogger }} />
+      <App services={services} />
     </SafeAreaInsetsContext>,
   );
   await screen.findAllByRole('button');
@@ -41,8 +39,7 @@ export async function renderApp(options) {
 export async function relaunchApp(services) {
   screen.unmount();
   await flushPromises();
-  // Unlike a killed process, the unmounted app finishes its file work, which can then fail.
-  launchLogger.logError = () => {};
+  await waitForFileOperations();
   await launchApp(services);
 }
 

@@ -14,9 +14,9 @@ beforeEach(() => {
   console.warn = console.error;
 });
 
-afterEach(() => {
+afterEach(async () => {
   cleanup();
-  runTeardown();
+  await runTeardown();
   // Any console warning or error fails the test.
   expect(consoleMessages).toEqual([]);
 });

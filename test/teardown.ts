@@ -5,6 +5,8 @@ export function registerTeardown(callback) {
   teardownCallbacks.push(callback);
 }
 
-export function runTeardown() {
-  teardownCallbacks.splice(0).forEach(callback => callback());
+export async function runTeardown() {
+  for (const callback of teardownCallbacks.splice(0)) {
+    await callback();
+  }
 }

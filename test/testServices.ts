@@ -12,6 +12,7 @@ import { createFakePdfPrinter, createFakeShareSheet } from './fakes/output';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './fakes/pickers';
 import { createFakeNotificationPermission, createFakeReminderScheduler } from './fakes/reminders';
 import { FakeDateTimePicker, FakePdfView } from './fakes/views';
+import { trackFileOperations, waitForFileOperations } from './fileOperations';
 import { createJpeg, createPdf } from './files';
 import { registerTeardown } from './teardown';
 
@@ -35,15 +36,19 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   const logger = { logError: (operation, error) => console.error(operation, error) };
   let sqlConnection;
 
-  registerTeardown(() => {
+  registerTeardown(async () => {
     // Background work, such as a reminder rebuild, fails once the storage is deleted.
     logger.logError = () => {};
+    await waitForFileOperations();
     storage.closeSqlConnection();
-    rmSync(rootDirectory, { recursive: true, force: true, maxRetries: 5 });
+    rmSync(rootDirectory, { recursive: true });
   });
 
   return {
     ...storage,
+    fileSystem: trackFileOperations(storage.fileSystem),
+    archiver: trackFileOperations(storage.archiver),
+    imageResizer: trackFileOperations(storage.imageResizer),
     // The test and each launch of the app share one connection.
     async openSqlConnection() {
       if (!sqlConnection) {

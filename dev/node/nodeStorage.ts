@@ -22,7 +22,7 @@ export function createNodeStorage(rootDirectory: string): NodeStorage {
   return {
     fileSystem,
     temporaryDirectory,
-    archiver: { ...nodeArchiver },
+    archiver: nodeArchiver,
     imageResizer: createNodeImageResizer(temporaryDirectory),
     async prepareStorage() {
       await fileSystem.deletePath(temporaryDirectory);
