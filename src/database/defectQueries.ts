@@ -1,20 +1,29 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DefectRow } from '../domain/defectFilter';
-import { compareStrings } from '../domain/names';
 import type { PhotoImage } from '../domain/photos';
 import type { DefectStatus } from '../types/entities';
-import type { Database } from './schema';
+import type { Database, Schema } from './schema';
 
-export interface DefectListItem {
-  defect: DefectRow;
-  firstPhoto: (PhotoImage & { photoCount: number }) | undefined;
+export interface DefectListItem extends DefectRow {
+  firstPhoto: (PhotoImage & { photoCount: number }) | null;
 }
 
-/** Returns the defects in order of `reportedAt`. */
-export function listDefectRows(
+type DefectQuery<Row> = SelectQueryBuilder<Schema, 'defects', Row>;
+
+// With a single min() aggregate, SQLite takes the other columns from the row of the minimum.
+const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
+  SELECT json_object(
+    'fileName', fileName, 'width', width, 'height', height, 'markup', json(markup),
+    'photoCount', count(*), 'createdAt', min(photos.createdAt)
+  )
+  FROM photos WHERE defectId = defects.id GROUP BY defectId
+)`;
+
+function selectDefectRows(
   database: Database,
   craftIds: readonly string[],
   status: DefectStatus,
-): Promise<DefectRow[]> {
+): DefectQuery<DefectRow> {
   return database
     .selectFrom('defects')
     .innerJoin('craft', 'craft.id', 'defects.craftId')
@@ -27,46 +36,39 @@ export function listDefectRows(
       'departmentId',
       'workOrderNo',
       'isCritical',
-    ])
-    .select([
       'reportedAt',
       'completedAt',
       'departments.name as departmentName',
       'side as craftSide',
     ])
     .where('craftId', 'in', craftIds)
-    .where('status', '=', status)
-    .orderBy('reportedAt')
-    .orderBy('defects.createdAt')
-    .orderBy('defects.id')
-    .execute();
+    .where('status', '=', status);
+}
+
+function orderByReportedAt<Row>(query: DefectQuery<Row>): DefectQuery<Row> {
+  return query.orderBy('reportedAt').orderBy('defects.createdAt').orderBy('defects.id');
+}
+
+/** Returns the defects in order of `reportedAt`. */
+export function listDefectRows(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): Promise<DefectRow[]> {
+  return selectDefectRows(database, craftIds, status).$call(orderByReportedAt).execute();
 }
 
 /** Active defects are listed oldest first, and completed defects most recently completed first. */
-export async function listDefectItems(
+export function listDefectItems(
   database: Database,
   craftIds: readonly string[],
   status: DefectStatus,
 ): Promise<DefectListItem[]> {
-  const defects = await listDefectRows(database, craftIds, status);
-  // With a single min() aggregate, SQLite takes the other columns from the row of the minimum.
-  const firstPhotos = await database
-    .selectFrom('defects')
-    .innerJoin('photos', 'photos.defectId', 'defects.id')
-    .select(['defectId', 'fileName', 'width', 'height', 'markup'])
-    .select(({ fn }) => [
-      fn.countAll<number>().as('photoCount'),
-      fn.min('photos.createdAt').as('createdAt'),
-    ])
-    .where('craftId', 'in', craftIds)
-    .where('status', '=', status)
-    .groupBy('defectId')
+  return selectDefectRows(database, craftIds, status)
+    .select(FIRST_PHOTO.as('firstPhoto'))
+    .orderBy('completedAt', 'desc')
+    .$call(orderByReportedAt)
     .execute();
-  const firstPhotoByDefectId = new Map(firstPhotos.map(photo => [photo.defectId, photo]));
-
-  return defects
-    .sort((first, second) => compareStrings(second.completedAt ?? '', first.completedAt ?? ''))
-    .map(defect => ({ defect, firstPhoto: firstPhotoByDefectId.get(defect.id) }));
 }
 
 /** Returns each title that has been used, the most frequent first. */

@@ -54,6 +54,7 @@ export const JSON_COLUMNS = [
   'aliasIds',
   'fieldUpdatedAt',
   'fileNames',
+  'firstPhoto',
   'inspectionKinds',
   'markup',
 ];

@@ -1,5 +1,5 @@
 import type { CraftSide, Defect } from '../types/entities';
-import { normalizeName } from './names';
+import { foldText, normalizeName } from './names';
 
 /** Selects defects in the lists and in a report that is generated from a list. */
 export interface DefectFilter {
@@ -37,7 +37,8 @@ function matchesCriteria(defect: DefectRow, filter: DefectFilter): boolean {
 }
 
 function containsAllTerms(defect: DefectRow, searchTerms: readonly string[]): boolean {
-  const text = normalizeName(
+  // A term holds no white space, so that of the text does not need to be collapsed.
+  const text = foldText(
     [defect.title, defect.notes, defect.departmentName, defect.workOrderNo].join(' '),
   );
   return searchTerms.every(searchTerm => text.includes(searchTerm));

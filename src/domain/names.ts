@@ -8,9 +8,14 @@ export function collapseWhitespace(text: string): string {
   return text.replaceAll(ZERO_WIDTH_SPACE, '').trim().replace(/\s+/g, ' ');
 }
 
-/** Returns the form in which names and search text are compared. SQLite folds ASCII case only. */
+/** Removes the differences of case and Unicode form. SQLite folds ASCII case only. */
+export function foldText(text: string): string {
+  return text.replaceAll(ZERO_WIDTH_SPACE, '').normalize('NFKC').toLowerCase();
+}
+
+/** Returns the form in which names are compared. */
 export function normalizeName(name: string): string {
-  return collapseWhitespace(name.normalize('NFKC')).toLowerCase();
+  return collapseWhitespace(foldText(name));
 }
 
 export function isSameName(firstName: string, secondName: string): boolean {

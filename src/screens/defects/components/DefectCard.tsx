@@ -35,19 +35,20 @@ function PhotoCount({ photoCount }: { photoCount: number }): ReactNode {
 }
 
 interface DefectCardProps {
-  item: DefectListItem;
+  defect: DefectListItem;
   /** Given where a list holds the defects of several craft. */
   craftLabel?: string;
 }
 
 export const DefectCard = memo(function DefectCard({
-  item: { defect, firstPhoto },
+  defect,
   craftLabel,
 }: DefectCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
   const localDay = useToday();
+  const { firstPhoto } = defect;
   const completedDate = defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone);
   const stripeColor = completedDate ? colors.status.success.text : colors.accent;
 

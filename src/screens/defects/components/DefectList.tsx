@@ -75,15 +75,15 @@ export function DefectList({
 
   return (
     <QueryView query={query}>
-      {items => (
+      {defects => (
         <CardList
-          items={items.filter(({ defect }) => matchesFilter(defect))}
-          getKey={({ defect }) => defect.id}
-          renderCard={item => (
-            <DefectCard item={item} craftLabel={craftLabels?.get(item.defect.craftId)} />
+          items={defects.filter(matchesFilter)}
+          getKey={defect => defect.id}
+          renderCard={defect => (
+            <DefectCard defect={defect} craftLabel={craftLabels?.get(defect.craftId)} />
           )}
-          header={items.length > 0 && filterControls}
-          emptyState={items.length > 0 ? noMatches : noDefects}
+          header={defects.length > 0 && filterControls}
+          emptyState={defects.length > 0 ? noMatches : noDefects}
         />
       )}
     </QueryView>
