@@ -2,7 +2,7 @@ import { buildCraftOverview, type CraftOverview } from '../domain/craftOverview'
 import type { CraftInspectionData, InspectionOutcome } from '../domain/dueInspections';
 import type { LocalDay } from '../domain/localTime';
 import type { Craft } from '../types/entities';
-import { groupBy, indexById, listIds } from '../utils/collections';
+import { groupByCraftId, indexById, listIds } from '../utils/collections';
 import { listGearLines } from './gearLineQueries';
 import { listSchedules } from './scheduleRepository';
 import type { Database } from './schema';
@@ -13,10 +13,6 @@ interface DefectCounts {
   id: string;
   activeCount: number;
   criticalCount: number;
-}
-
-function groupByCraftId<Row extends { craftId: string }>(rows: Row[]): Map<string, Row[]> {
-  return groupBy(rows, row => row.craftId);
 }
 
 /** Returns only the latest of the records that differ in nothing but their date. */

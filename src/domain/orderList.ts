@@ -1,5 +1,5 @@
 import type { CalendarDate, Craft } from '../types/entities';
-import { groupBy, sumBy } from '../utils/collections';
+import { groupBy, groupByCraftId, sumBy } from '../utils/collections';
 import { addMonths, countDaysBetween } from './dates';
 import { getGearStatus, type GearLine } from './gearStatus';
 import { sortByName } from './names';
@@ -37,7 +37,7 @@ export function buildOrderList(
 ): OrderList {
   const endDate = addMonths(today, monthCount);
   const dayCount = countDaysBetween(today, endDate);
-  const linesByCraftId = groupBy(lines, line => line.craftId);
+  const linesByCraftId = groupByCraftId(lines);
   const orders = craftList
     .flatMap(craft => linesByCraftId.get(craft.id) ?? [])
     .map(line => {

@@ -6,9 +6,8 @@ import {
   type Photo,
   type ScheduleKind,
 } from '../types/entities';
-import { groupBy } from '../utils/collections';
+import { groupBy, groupByCraftId } from '../utils/collections';
 import type { CraftOverview } from './craftOverview';
-import { getDefectAgeDays } from './defectAge';
 import {
   createDefectPredicate,
   isFilterActive,
@@ -18,10 +17,14 @@ import {
 import { getLastInspectionDate } from './dueInspections';
 import { listGearCells, type GearCell } from './gearMatrix';
 import type { GearLine } from './gearStatus';
-import { toLocalDate, type LocalDay } from './localTime';
-import { sortByName } from './names';
+import type { LocalDay } from './localTime';
 import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './photos';
-import { isInPeriod, type Period, type ReportSwitches } from './reportOptions';
+import {
+  createPeriodPredicate,
+  isInPeriod,
+  type Period,
+  type ReportSwitches,
+} from './reportOptions';
 
 export interface ReportRequest extends ReportSwitches {
   craftIds: string[];
@@ -49,8 +52,6 @@ export interface ReportData {
 
 export interface ReportDefect {
   defect: DefectRow;
-  ageDays: number;
-  completedDate: CalendarDate | null;
   printedPhotos: ReportPhoto[];
   photoCount: number;
 }
@@ -67,6 +68,7 @@ export interface CraftSection {
   overview: CraftOverview;
   activeDefects: ReportDefect[];
   completedDefects: ReportDefect[] | null;
+  /** In no defined order. */
   gearRows: GearCell[] | null;
   untrackedInspections: UntrackedInspection[];
   logRecords: LogRecord[] | null;
@@ -74,7 +76,7 @@ export interface CraftSection {
 
 export interface ReportModel {
   request: ReportRequest;
-  today: CalendarDate;
+  localDay: LocalDay;
   departments: Department[];
   sections: CraftSection[];
 }
@@ -95,70 +97,66 @@ function listUntrackedInspections(
   });
 }
 
+/** Returns the completed defects that `request` selects, whether or not it includes them. */
+export function selectCompletedDefects(data: ReportData, request: ReportRequest): DefectRow[] {
+  const craftIds = new Set(request.craftIds);
+  const matchesPeriod = createPeriodPredicate(request.period, data.localDay.timeZone);
+  return data.completedDefects
+    .filter(
+      ({ craftId, completedAt }) =>
+        craftIds.has(craftId) && completedAt && matchesPeriod(completedAt),
+    )
+    .filter(createDefectPredicate(request.defectFilter));
+}
+
+/** Returns the log records that `request` selects, whether or not it includes them. */
+export function selectLogRecords(data: ReportData, request: ReportRequest): LogRecord[] {
+  const craftIds = new Set(request.craftIds);
+  return data.logRecords.filter(
+    ({ craftId, inspectedAt }) => craftIds.has(craftId) && isInPeriod(inspectedAt, request.period),
+  );
+}
+
 export function buildReportModel(data: ReportData, request: ReportRequest): ReportModel {
   const { localDay, expiryWarnDays } = data;
-  const { period } = request;
-  const matchesFilter = createDefectPredicate(request.defectFilter);
+  const isFullReport = !isWorkList(request);
   const photosByDefectId = groupBy(data.photos, photo => photo.defectId);
-  const activeByCraftId = groupBy(data.activeDefects.filter(matchesFilter), row => row.craftId);
-  const completedByCraftId = groupBy(
-    data.completedDefects.filter(matchesFilter),
-    row => row.craftId,
+  const activeByCraftId = groupByCraftId(
+    data.activeDefects.filter(createDefectPredicate(request.defectFilter)),
   );
-  const gearByCraftId = groupBy(data.gearLines, row => row.craftId);
-  const logByCraftId = groupBy(data.logRecords, row => row.craftId);
+  const completedByCraftId = groupByCraftId(selectCompletedDefects(data, request));
+  const gearByCraftId = groupByCraftId(data.gearLines);
+  const recordsByCraftId = groupByCraftId(data.logRecords);
+  const logByCraftId = groupByCraftId(selectLogRecords(data, request));
 
   function buildReportDefect(defect: DefectRow): ReportDefect {
     const photos = photosByDefectId.get(defect.id) ?? [];
     return {
       defect,
-      ageDays: getDefectAgeDays(defect, localDay),
-      completedDate: defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone),
       printedPhotos: request.includesPhotos ? selectReportPhotos(photos) : [],
       photoCount: photos.length,
     };
   }
 
-  function listCompletedDefects(craftId: string): ReportDefect[] {
-    return (completedByCraftId.get(craftId) ?? [])
-      .filter(
-        ({ completedAt }) =>
-          completedAt && isInPeriod(toLocalDate(completedAt, localDay.timeZone), period),
-      )
-      .map(buildReportDefect);
-  }
-
-  function listGearRows(craftId: string): GearCell[] {
-    return listGearCells(
-      sortByName(gearByCraftId.get(craftId) ?? []),
-      localDay.today,
-      expiryWarnDays,
-    );
-  }
-
-  function listPeriodRecords(craftId: string): LogRecord[] {
-    return (logByCraftId.get(craftId) ?? []).filter(record =>
-      isInPeriod(record.inspectedAt, period),
-    );
-  }
-
   function buildSection(overview: CraftOverview): CraftSection {
     const craftId = overview.craft.id;
-    const isFullReport = !isWorkList(request);
+    const completedDefects = completedByCraftId.get(craftId) ?? [];
+    const gearLines = gearByCraftId.get(craftId) ?? [];
+    const logRecords = logByCraftId.get(craftId) ?? [];
     return {
       overview,
       activeDefects: (activeByCraftId.get(craftId) ?? []).map(buildReportDefect),
-      completedDefects: request.includesCompleted ? listCompletedDefects(craftId) : null,
-      gearRows: isFullReport ? listGearRows(craftId) : null,
-      untrackedInspections: listUntrackedInspections(overview, logByCraftId.get(craftId) ?? []),
-      logRecords: isFullReport && request.includesInspectionLog ? listPeriodRecords(craftId) : null,
+      completedDefects: request.includesCompleted ? completedDefects.map(buildReportDefect) : null,
+      gearRows: isFullReport ? listGearCells(gearLines, localDay.today, expiryWarnDays) : null,
+      untrackedInspections: listUntrackedInspections(overview, recordsByCraftId.get(craftId) ?? []),
+      logRecords: isFullReport && request.includesInspectionLog ? logRecords : null,
     };
   }
 
   const overviews = data.overviews.filter(({ craft }) => request.craftIds.includes(craft.id));
   return {
     request,
-    today: localDay.today,
+    localDay,
     departments: data.departments,
     sections: overviews.map(buildSection),
   };

@@ -1,5 +1,6 @@
-import type { CalendarDate } from '../types/entities';
+import type { CalendarDate, Instant } from '../types/entities';
 import { addDays, addMonths } from './dates';
+import { toInstant } from './localTime';
 
 export const PERIOD_PRESETS = ['WEEK', 'MONTH', 'THREE_MONTHS', 'ALL'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
@@ -42,4 +43,14 @@ export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Peri
 
 export function isInPeriod(date: CalendarDate, { startDate, endDate }: Period): boolean {
   return (startDate === null || date >= startDate) && date <= endDate;
+}
+
+/** Converts the limits of `period` once, because a time zone conversion of each instant is slow. */
+export function createPeriodPredicate(
+  { startDate, endDate }: Period,
+  timeZone: string,
+): (instant: Instant) => boolean {
+  const startInstant = startDate && toInstant(startDate, '00:00', timeZone);
+  const endInstant = toInstant(addDays(endDate, 1), '00:00', timeZone);
+  return instant => (startInstant === null || instant >= startInstant) && instant < endInstant;
 }

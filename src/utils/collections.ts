@@ -16,6 +16,12 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function groupByCraftId<Item extends { craftId: string }>(
+  items: readonly Item[],
+): Map<string, Item[]> {
+  return groupBy(items, item => item.craftId);
+}
+
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map(item => [item.id, item]));
 }

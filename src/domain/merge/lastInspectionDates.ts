@@ -1,5 +1,5 @@
 import type { CalendarDate, Craft, InspectionRecord, RecordSet } from '../../types/entities';
-import { groupBy } from '../../utils/collections';
+import { groupByCraftId } from '../../utils/collections';
 import { getLastInspectionDate } from '../dueInspections';
 import type { MergedTables, MergeInput } from './mergeTable';
 
@@ -9,10 +9,10 @@ function getRecordedDates(records: readonly InspectionRecord[]): Map<string, Cal
     record => record.inspectionKinds.includes('ROUTINE') && !record.isSkipped,
   );
   return new Map(
-    Array.from(
-      groupBy(routineRecords, record => record.craftId),
-      ([craftId, craftRecords]) => [craftId, getLastInspectionDate(craftRecords, 'ROUTINE')],
-    ),
+    Array.from(groupByCraftId(routineRecords), ([craftId, craftRecords]) => [
+      craftId,
+      getLastInspectionDate(craftRecords, 'ROUTINE'),
+    ]),
   );
 }
 

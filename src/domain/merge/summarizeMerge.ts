@@ -5,7 +5,7 @@ import {
   type RecordTableName,
   type StampedRecord,
 } from '../../types/entities';
-import { countWhere, groupBy, indexById, listIds, sumBy } from '../../utils/collections';
+import { countWhere, groupByCraftId, indexById, listIds, sumBy } from '../../utils/collections';
 import { isDeepEqual } from '../../utils/isDeepEqual';
 import { listRowIds } from '../backup/recordSets';
 import { isSameName, sortByName } from '../names';
@@ -106,7 +106,7 @@ function listUnitConflicts({ gearItems }: MergedTables): UnitConflict[] {
 
 function listDeletedCraft({ incomingData }: MergeInput, tables: MergedTables): DeletedCraft[] {
   const activeDefects = incomingData.records.defects.filter(({ status }) => status === 'ACTIVE');
-  const defectsByCraftId = groupBy(activeDefects, defect => defect.craftId);
+  const defectsByCraftId = groupByCraftId(activeDefects);
   return sortByName(tables.craft.deletedMatches.map(({ row }) => row)).map(craft => ({
     craft,
     activeDefectCount: sumBy(listRowIds(craft), id => defectsByCraftId.get(id)?.length ?? 0),

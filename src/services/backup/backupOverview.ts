@@ -8,7 +8,7 @@ import { listCraft } from '../../database/craftRepository';
 import { countRowsByCraft, listCraftPhotoFiles } from '../../database/exportSizeQueries';
 import type { ExportStatus } from '../../domain/backup/exportStatus';
 import type { Craft } from '../../types/entities';
-import { groupBy, sumBy } from '../../utils/collections';
+import { groupByCraftId, sumBy } from '../../utils/collections';
 import type { AppServices } from '../appServices';
 import { getStoredFileSizes } from './storedFiles';
 
@@ -42,7 +42,7 @@ async function estimateCraftSizes({
   fileSystem,
 }: AppServices): Promise<CraftExportSize[]> {
   const fileSizes = await getStoredFileSizes(fileSystem, 'photos');
-  const photosByCraftId = groupBy(await listCraftPhotoFiles(database), photo => photo.craftId);
+  const photosByCraftId = groupByCraftId(await listCraftPhotoFiles(database));
   const rowCounts = await countRowsByCraft(database);
   return (await listCraft(database)).map(craft => {
     const photos = photosByCraftId.get(craft.id) ?? [];

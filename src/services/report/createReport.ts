@@ -47,10 +47,10 @@ function splitIntoParts(sections: readonly CraftSection[]): CraftSection[][] {
   return parts;
 }
 
-function getBaseName({ request, sections, today }: ReportModel): string {
+function getBaseName({ request, sections, localDay }: ReportModel): string {
   const { name, vesselName } = sections[0].overview.craft;
   const subject = toFileNameSegment(sections.length === 1 ? `${vesselName} ${name}` : vesselName);
-  return `${isWorkList(request) ? 'Work-list' : 'Lifeboat-report'}-${subject}-${today}`;
+  return `${isWorkList(request) ? 'Work-list' : 'Lifeboat-report'}-${subject}-${localDay.today}`;
 }
 
 async function printReport(

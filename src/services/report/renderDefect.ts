@@ -1,4 +1,6 @@
 import { formatDate } from '../../domain/dates';
+import { getDefectAgeDays } from '../../domain/defectAge';
+import { toLocalDate, type LocalDay } from '../../domain/localTime';
 import { buildMarkupStrokes } from '../../domain/markupGeometry';
 import { fitInside } from '../../domain/photos';
 import type { ReportDefect, ReportPhoto } from '../../domain/reportModel';
@@ -11,6 +13,12 @@ const PHOTO_BOUNDS_MM = { width: 52, height: 39 };
 
 /** Base64 JPEG data by photo file name. A photo whose file is missing has no entry. */
 export type ThumbnailData = ReadonlyMap<string, string>;
+
+interface DefectContext {
+  craftName: string;
+  defectNumber: number;
+  localDay: LocalDay;
+}
 
 function renderMarkup(photo: ReportPhoto): Html {
   const paths = buildMarkupStrokes(photo).map(
@@ -49,10 +57,12 @@ function describePhotos({ printedPhotos, photoCount }: ReportDefect): string {
 
 export function renderDefect(
   reportDefect: ReportDefect,
-  { craftName, defectNumber }: { craftName: string; defectNumber: number },
+  { craftName, defectNumber, localDay }: DefectContext,
   thumbnails: ThumbnailData,
 ): Html {
-  const { defect, ageDays, completedDate, printedPhotos } = reportDefect;
+  const { defect, printedPhotos } = reportDefect;
+  const ageDays = getDefectAgeDays(defect, localDay);
+  const completedDate = defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone);
   const origin = joinDetails([
     craftName,
     t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),

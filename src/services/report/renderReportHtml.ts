@@ -1,4 +1,5 @@
 import { formatDate } from '../../domain/dates';
+import type { LocalDay } from '../../domain/localTime';
 import {
   isWorkList,
   listSectionDefects,
@@ -23,9 +24,9 @@ function describePeriod({ startDate, endDate }: Period): string {
     : t('pdf.openPeriod', { endDate: formatDate(endDate) });
 }
 
-function renderHeaderAndSummary({
+function renderReportHeader({
   request,
-  today,
+  localDay,
   sections,
   departments,
 }: ReportModel): HtmlContent {
@@ -35,23 +36,24 @@ function renderHeaderAndSummary({
     ([side, sideCraft]) =>
       `${sideCraft.map(craft => craft.name).join(', ')} (${t(`craft.sides.${side}`)})`,
   );
-  return [
-    renderHeader(
-      t(isWorkList(request) ? 'pdf.workListTitle' : 'pdf.reportTitle'),
-      joinDetails([craftList[0].vesselName, craftNames.join(', ')]),
-      [
-        formatDate(today),
-        request.inspectorName && t('pdf.inspector', { name: request.inspectorName }),
-        describePeriod(request.period),
-        describeDefectFilter(request.defectFilter, departments),
-      ],
-    ),
-    renderSummary(sections, isWorkList(request)),
-  ];
+  return renderHeader(
+    t(isWorkList(request) ? 'pdf.workListTitle' : 'pdf.reportTitle'),
+    joinDetails([craftList[0].vesselName, craftNames.join(', ')]),
+    [
+      formatDate(localDay.today),
+      request.inspectorName && t('pdf.inspector', { name: request.inspectorName }),
+      describePeriod(request.period),
+      describeDefectFilter(request.defectFilter, departments),
+    ],
+  );
 }
 
 /** Any block can start a new page, so each defect and each table names its craft. */
-function renderSection(section: CraftSection, thumbnails: ThumbnailData): HtmlContent {
+function renderSection(
+  section: CraftSection,
+  localDay: LocalDay,
+  thumbnails: ThumbnailData,
+): HtmlContent {
   const { activeDefects, completedDefects, gearRows, logRecords } = section;
   const { craft } = section.overview;
   const addCraftName = (title: string): string => joinDetails([title, craft.name]);
@@ -61,7 +63,11 @@ function renderSection(section: CraftSection, thumbnails: ThumbnailData): HtmlCo
 
   function renderDefects(heading: HtmlContent, defects: readonly ReportDefect[]): Html[] {
     const blocks = defects.map((defect, index) =>
-      renderDefect(defect, { craftName: craft.name, defectNumber: index + 1 }, thumbnails),
+      renderDefect(
+        defect,
+        { craftName: craft.name, defectNumber: index + 1, localDay },
+        thumbnails,
+      ),
     );
     return renderBlocks(heading, blocks.length > 0 ? blocks : [t('pdf.none')]);
   }
@@ -105,8 +111,8 @@ export function renderReportHtml(
     section => !isWorkList(model.request) || listSectionDefects(section).length > 0,
   );
   return renderDocument([
-    sections[0] === model.sections[0] && renderHeaderAndSummary(model),
-    printedSections.map(section => renderSection(section, thumbnails)),
+    sections[0] === model.sections[0] && [renderReportHeader(model), renderSummary(model)],
+    printedSections.map(section => renderSection(section, model.localDay, thumbnails)),
     sections.at(-1) === model.sections.at(-1) && renderSignatures(),
   ]);
 }

@@ -1,5 +1,6 @@
+import { getDefectAgeDays } from '../../domain/defectAge';
 import type { GearStatusCounts } from '../../domain/gearStatus';
-import type { CraftSection } from '../../domain/reportModel';
+import { isWorkList, type CraftSection, type ReportModel } from '../../domain/reportModel';
 import { describeScheduleState } from '../../i18n/descriptions';
 import { t } from '../../i18n/i18n';
 import { countWhere } from '../../utils/collections';
@@ -43,7 +44,8 @@ function renderActiveCount({ activeDefects }: CraftSection): HtmlContent {
   ];
 }
 
-export function renderSummary(sections: readonly CraftSection[], hasOnlyDefects: boolean): Html[] {
+export function renderSummary({ sections, request, localDay }: ReportModel): Html[] {
+  const hasOnlyDefects = isWorkList(request);
   const craftColumn: TableColumn<CraftSection> = {
     title: t('craft.title'),
     renderCell: ({ overview: { craft } }) =>
@@ -71,7 +73,7 @@ export function renderSummary(sections: readonly CraftSection[], hasOnlyDefects:
       title: t('pdf.columns.oldest'),
       widthPercent: 9,
       renderCell: ({ activeDefects: [oldest] }) =>
-        oldest ? t('common.dayCount', { count: oldest.ageDays }) : '',
+        oldest ? t('common.dayCount', { count: getDefectAgeDays(oldest.defect, localDay) }) : '',
     },
   ];
   const gearColumns = [

@@ -2,6 +2,7 @@ import { formatDate } from '../../domain/dates';
 import type { DueInspection } from '../../domain/dueInspections';
 import type { GearCell } from '../../domain/gearMatrix';
 import type { GearLevel, GearStatus } from '../../domain/gearStatus';
+import { sortByName } from '../../domain/names';
 import type { CraftSection, LogRecord, UntrackedInspection } from '../../domain/reportModel';
 import { describeGearStatus, describeInspectionKinds } from '../../i18n/descriptions';
 import { t } from '../../i18n/i18n';
@@ -46,14 +47,15 @@ function renderGearStatus(status: GearStatus): HtmlContent {
   return status.level === 'OK' ? label : renderStatus(GEAR_MARKS[status.level], label);
 }
 
-export function renderGearTable(title: string, rows: readonly GearCell[]): Html[] {
-  if (rows.length === 0) {
+export function renderGearTable(title: string, cells: readonly GearCell[]): Html[] {
+  if (cells.length === 0) {
     return renderBlocks(renderHeading(title), [t('pdf.noGear')]);
   }
+  const rows = sortByName(cells.map(cell => ({ ...cell, name: cell.line.name })));
   return renderTable(
     title,
     [
-      { title: t('gear.item'), renderCell: ({ line }) => line.name },
+      { title: t('gear.item'), renderCell: ({ name }) => name },
       {
         title: t('pdf.columns.onBoard'),
         widthPercent: 10,

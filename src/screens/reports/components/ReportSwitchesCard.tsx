@@ -2,21 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/Card';
 import { FormSwitchRow } from '../../../components/FormFields';
-import { buildReportModel, isWorkList } from '../../../domain/reportModel';
-import { sumBy } from '../../../utils/collections';
+import { isWorkList, selectCompletedDefects, selectLogRecords } from '../../../domain/reportModel';
 import { useReportRequest, type ReportFormProps } from '../useReportRequest';
 
 export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const request = useReportRequest(form);
   // The counts say what each switch adds, also while it is off.
-  const { sections } = buildReportModel(data, {
-    ...request,
-    includesCompleted: true,
-    includesInspectionLog: true,
-  });
-  const completedCount = sumBy(sections, section => section.completedDefects?.length ?? 0);
-  const logCount = sumBy(sections, section => section.logRecords?.length ?? 0);
+  const completedCount = selectCompletedDefects(data, request).length;
+  const logCount = selectLogRecords(data, request).length;
 
   return (
     <ListCard>
