@@ -13,9 +13,12 @@ export interface ArchiveLayout {
   findFileEntry(tableName: FileTableName, fileName: string): ArchiveEntry | undefined;
 }
 
-/** Windows tools can write backslashes, and macOS decomposes accented letters. */
+/** Windows tools can write backslashes and change a directory's case. macOS decomposes accents. */
 function normalizePath(path: string): string {
-  return path.replaceAll('\\', '/').normalize('NFC');
+  return path
+    .replaceAll('\\', '/')
+    .normalize('NFC')
+    .replace(/^.*\//, directory => directory.toLowerCase());
 }
 
 /** Returns the path of the outermost `data.json`. Re-packing puts it inside a directory. */

@@ -40,6 +40,10 @@ describe('a file that was re-packed on a computer', () => {
     ['a wrapping directory', files => renameEntries(files, name => `Backup (2)/${name}`)],
     ['backslashes', files => renameEntries(files, name => `backup\\${name.replaceAll('/', '\\')}`)],
     [
+      'a capitalised directory',
+      files => renameEntries(files, name => name.replace('photos/', 'Photos/')),
+    ],
+    [
       'the extra files of macOS',
       files => ({
         ...renameEntries(files, name => `backup/${name}`),
