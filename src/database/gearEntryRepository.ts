@@ -2,11 +2,15 @@ import type { GearEntryInput } from '../domain/gearForms';
 import type { GearAddition, RequiredQtyChange } from '../domain/gearPlans';
 import { getRequiredQty, toRequiredQtyOverride } from '../domain/gearStatus';
 import { pickChangedFields } from '../domain/stamps';
-import type { GearEntry, GearItem } from '../types/entities';
+import type { GearEntry, GearItem, Instant } from '../types/entities';
 import { createRecords, getRecord, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
 
 export type GearCount = Pick<GearEntry, 'id' | 'quantity'>;
+
+export interface StampedGearCount extends GearCount {
+  countedAt: Instant;
+}
 
 interface GearEntryTarget {
   item: GearItem;
@@ -39,6 +43,19 @@ export async function saveGearCounts(
   for (const { id, quantity } of counts) {
     await updateRecord(context, 'gearEntries', id, { quantity }, ['quantity']);
   }
+}
+
+/** Undoes abandoned input. With a new stamp, the old quantity would replace a newer count in a merge. */
+export async function restoreGearCount(
+  { transaction }: WriteContext,
+  { id, quantity, countedAt }: StampedGearCount,
+): Promise<void> {
+  const { fieldUpdatedAt } = await getRecord(transaction, 'gearEntries', id);
+  await transaction
+    .updateTable('gearEntries')
+    .set({ quantity, fieldUpdatedAt: { ...fieldUpdatedAt, quantity: countedAt } })
+    .where('id', '=', id)
+    .execute();
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { applyStarterGear } from '../database/craftSetup';
-import { saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
+import { restoreGearCount, saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
 import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
 import { deleteRecord } from '../database/records';
 import {
@@ -76,6 +76,10 @@ export function useRemoveGearEntry(): (entryId: string) => Promise<void> {
 
 export function useSaveGearCounts(): Mutation<typeof saveGearCounts> {
   return useWriteMutation(saveGearCounts, { affectsReminders: false });
+}
+
+export function useRestoreGearCount(): Mutation<typeof restoreGearCount> {
+  return useWriteMutation(restoreGearCount, { affectsReminders: false });
 }
 
 export function useApplyStarterGear(): Mutation<typeof applyStarterGear> {

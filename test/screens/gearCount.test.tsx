@@ -77,6 +77,16 @@ it('reverts the saved quantity when the input becomes invalid', async () => {
   expect(await listQuantities(services)).toEqual([0, 0]);
 });
 
+it('leaves an item uncounted when its input is typed and deleted', async () => {
+  await openCount();
+  await enterText('Flares', '4');
+  await screen.findByText(/^1 of 2/);
+
+  await enterText('Flares', '');
+
+  expect(await screen.findByText(/^0 of 2/)).toBeOnTheScreen();
+});
+
 it('shows the stored quantity when an invalid field loses the focus', async () => {
   await openCount();
   await enterText('Flares', '');

@@ -18,15 +18,11 @@ import type { ScreenProps } from '../../types/routes';
 import { CountRow } from './components/CountRow';
 import { useGearCounter, type GearCounter } from './useGearCounter';
 
-function CountFooter({
-  cells,
-  countedIds,
-  counter,
-}: GearCountData & { counter: GearCounter }): ReactNode {
+function CountFooter({ cells, counter }: GearCountData & { counter: GearCounter }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const uncountedCells = cells.filter(({ line }) => !countedIds.includes(line.id));
+  const uncountedCells = cells.filter(cell => !cell.isCounted);
   // A quantity of 0 usually means that the entry has never been counted.
   const shortNames = uncountedCells
     .filter(({ line, status }) => status.shortQty > 0 && line.quantity > 0)
@@ -73,7 +69,7 @@ function CountList(data: GearCountData): ReactNode {
   const navigation = useNavigation();
   const counter = useGearCounter();
   const [focusedIndex, setFocusedIndex] = useState<number>();
-  const { craft, cells, countedIds } = data;
+  const { craft, cells } = data;
 
   if (cells.length === 0) {
     return (
@@ -97,7 +93,6 @@ function CountList(data: GearCountData): ReactNode {
         renderRow={cell => (
           <CountRow
             cell={cell}
-            isCounted={countedIds.includes(cell.line.id)}
             counter={counter}
             onFocus={() => setFocusedIndex(cells.indexOf(cell))}
           />

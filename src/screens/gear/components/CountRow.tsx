@@ -12,39 +12,38 @@ import { Column, Row } from '../../../components/Layout';
 import { Stepper } from '../../../components/Stepper';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import type { StampedGearCount } from '../../../database/gearEntryRepository';
+import type { GearCountCell } from '../../../database/vesselGearQueries';
 import { formatDate } from '../../../domain/dates';
 import { MAX_QUANTITY, quantitySchema } from '../../../domain/gearForms';
-import type { GearCell } from '../../../domain/gearMatrix';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { GEAR_APPEARANCE } from '../gearAppearance';
 import type { GearCounter } from '../useGearCounter';
 
 interface CountRowProps {
-  cell: GearCell;
+  cell: GearCountCell;
   counter: GearCounter;
-  isCounted: boolean;
   onFocus(): void;
 }
 
 export function CountRow({
-  cell: { line, status },
+  cell: { line, status, storedCount, isCounted },
   counter,
-  isCounted,
   onFocus,
 }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, gearItemId, craftId, name, unit, expiresAt } = line;
   const text = useStore(counter.textStore, texts => texts[id]) ?? String(line.quantity);
-  const quantityAtFocusRef = useRef(line.quantity);
+  const countBeforeInputRef = useRef<StampedGearCount | null>(null);
   const isInvalid = !quantitySchema.safeParse(text).success;
   const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
   const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
 
   function changeFocus(isFocused: boolean): void {
     if (isFocused) {
-      quantityAtFocusRef.current = quantitySchema.safeParse(text).data ?? line.quantity;
+      countBeforeInputRef.current = null;
       onFocus();
     } else if (isInvalid) {
       counter.setText(id, undefined);
@@ -54,8 +53,11 @@ export function CountRow({
   /** Invalid text reverts the prefix that was already saved, such as 4 for 450. */
   function changeText(value: string): void {
     const quantity = quantitySchema.safeParse(value).data;
-    if (quantity !== undefined || (!isInvalid && text !== String(quantityAtFocusRef.current))) {
-      void counter.saveCounts([{ id, quantity: quantity ?? quantityAtFocusRef.current }]);
+    if (quantity !== undefined) {
+      countBeforeInputRef.current ??= storedCount;
+      void counter.saveCounts([{ id, quantity }]);
+    } else if (!isInvalid && countBeforeInputRef.current) {
+      void counter.restoreCount(countBeforeInputRef.current);
     }
     counter.setText(id, value);
   }
