@@ -6,11 +6,12 @@ import { Dialog } from '../../src/components/Dialog';
 import { FONT_FAMILY, RADIUS, SPACING } from '../../src/theme/tokens';
 import type { DateTimePickerProps } from '../../src/types/platform';
 
+const MINIMUM_DATE = '1900-01-01';
+
 export function DateTimePicker({
   mode,
   title,
   value,
-  minimumDate = '1900-01-01',
   maximumDate = '2100-12-31',
   onConfirm,
   onCancel,
@@ -36,7 +37,7 @@ export function DateTimePicker({
         type={mode}
         aria-label={title}
         defaultValue={value}
-        min={mode === 'date' ? minimumDate : undefined}
+        min={mode === 'date' ? MINIMUM_DATE : undefined}
         max={mode === 'date' ? maximumDate : undefined}
         onChange={({ target }) => setValidValue(target.validity.valid ? target.value : '')}
         style={{

@@ -30,6 +30,7 @@ export const photoPicker: PhotoPicker = {
     return Promise.all((await chooseFiles('image/*')).map(uploadFile));
   },
   pickPhotos: async () => Promise.all((await chooseFiles('image/*', true)).map(uploadFile)),
+  openCameraSettings: async () => alert('On a phone, the system settings open here.'),
 };
 
 export const documentPicker: DocumentPicker = {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -49,4 +49,6 @@ export const photoPicker: PhotoPicker = {
     }
     return getAssetPaths(response);
   },
+
+  openCameraSettings: () => Linking.openSettings(),
 };

@@ -109,7 +109,7 @@ export interface NotificationPermission {
   openSystemSettings(): Promise<void>;
 }
 
-/** Both methods return paths of temporary files, which the caller deletes, or `[]` on cancel. */
+/** The camera and the library return paths of temporary files that the caller deletes, or `[]` on cancel. */
 export interface PhotoPicker {
   /** Rejects with the `AppError` code CAMERA_DENIED or CAMERA_UNAVAILABLE. */
   capturePhoto(): Promise<string[]>;
@@ -118,6 +118,8 @@ export interface PhotoPicker {
    * `AppError` code FILE_UNREADABLE.
    */
   pickPhotos(maxCount: number): Promise<string[]>;
+  /** Opens the system page on which the user can allow the camera. */
+  openCameraSettings(): Promise<void>;
 }
 
 export interface PickDocumentOptions {
@@ -195,7 +197,6 @@ export interface DateTimePickerProps {
   title: string;
   /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
   value: string;
-  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   onConfirm(value: string): void;
   onCancel(): void;

@@ -28,6 +28,7 @@ export function createFakePhotoPicker(temporaryDirectory) {
     queueResult: result => queuedResults.push(result),
     capturePhoto: pickPhotos,
     pickPhotos,
+    openCameraSettings: jest.fn(async () => {}),
   };
 }
 

@@ -24,6 +24,14 @@ describe('adding photos', () => {
     expect(await findControl('Photo 1')).toBeOnTheScreen();
   });
 
+  it('opens the system settings when the camera is denied', async () => {
+    const services = await addPhotos('Camera', new AppError('CAMERA_DENIED', 'Permission denied'));
+
+    await pressControls('Open system settings');
+
+    expect(services.photoPicker.openCameraSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('shows an error when there is no camera', async () => {
     await addPhotos('Camera', new AppError('CAMERA_UNAVAILABLE', 'No camera'));
 

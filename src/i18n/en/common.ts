@@ -8,6 +8,7 @@ export const common = {
   done: 'Done',
   delete: 'Delete',
   remove: 'Remove',
+  openSystemSettings: 'Open system settings',
   retry: 'Retry',
   undo: 'Undo',
   share: 'Share',

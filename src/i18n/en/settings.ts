@@ -3,7 +3,6 @@ export const settings = {
   reminders: 'Reminders',
   remindersOffTitle: 'Reminders are off',
   remindersOffBody: 'Allow notifications to hear about inspections and expiring gear.',
-  openSystemSettings: 'Open system settings',
   allowNotifications: 'Allow notifications',
   remindersFailedTitle: 'Reminders could not be set',
   reminderTime: 'Reminder time',

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Field } from '../../../components/Field';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { hasErrorCode } from '../../../domain/errors';
 import { MAX_PHOTO_COUNT } from '../../../domain/photos';
 import { useColors } from '../../../theme/ThemeProvider';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from '../../photos/components/PhotoThumbnail';
 import { useAddPhotos, type AddPhotosOptions } from '../useAddPhotos';
 import { useFormPhotos } from '../useFormPhotos';
+import { PhotoErrorNotice } from './PhotoErrorNotice';
 
 /** Four tiles fit the card on a 390 dp screen, and three at 320 dp. */
 const TILE_SIZE = 75;
@@ -47,8 +46,6 @@ export function PhotoField(props: AddPhotosOptions): ReactNode {
   const { photos, openViewer, undoRemoval } = useFormPhotos(props.form);
   const { addPhotos, isPending, error, skippedCounts } = useAddPhotos(props);
   const { unreadableCount, excessCount } = skippedCounts;
-  const isCameraError =
-    hasErrorCode(error, 'CAMERA_DENIED') || hasErrorCode(error, 'CAMERA_UNAVAILABLE');
   const skipReasons = [
     unreadableCount > 0 && t('photos.unreadableHint', { count: unreadableCount }),
     excessCount > 0 && t('photos.limitHint', { maxCount: MAX_PHOTO_COUNT }),
@@ -95,14 +92,7 @@ export function PhotoField(props: AddPhotosOptions): ReactNode {
           )}
         </Row>
       </LayoutAnimationConfig>
-      <ErrorNotice
-        error={error}
-        actions={
-          isCameraError
-            ? [{ label: t('photos.useLibrary'), onPress: () => addPhotos('library') }]
-            : []
-        }
-      />
+      <PhotoErrorNotice error={error} onChooseLibrary={() => addPhotos('library')} />
       {skipReasons.length > 0 && (
         <Notice
           tone="warning"

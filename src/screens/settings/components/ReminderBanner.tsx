@@ -36,7 +36,7 @@ export function ReminderBanner(): ReactNode {
   const action =
     status === 'DENIED'
       ? {
-          label: t('settings.openSystemSettings'),
+          label: t('common.openSystemSettings'),
           onPress: () => runTask(() => notificationPermission.openSystemSettings()),
         }
       : { label: t('settings.allowNotifications'), onPress: () => runTask(requestPermission) };
