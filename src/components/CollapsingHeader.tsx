@@ -122,6 +122,8 @@ export function ScrollingList<Item>({
 interface CollapsingHeaderProps {
   /** Scrolls away, and is hidden while the keyboard needs the space. */
   banner?: ReactNode;
+  /** Hides the banner without a keyboard, too. */
+  isBannerHidden?: boolean;
   /** Stays at the top. */
   pinned?: ReactNode;
   /** Called when most of the banner leaves the screen or returns. */
@@ -130,6 +132,7 @@ interface CollapsingHeaderProps {
 
 export function CollapsingHeader({
   banner,
+  isBannerHidden = false,
   pinned,
   onCollapsedChange,
   children,
@@ -143,9 +146,10 @@ export function CollapsingHeader({
   );
 
   const isTyping = useIsTyping();
+  const hasBanner = !isTyping && !isBannerHidden;
 
   useAnimatedReaction(
-    () => isTyping || scrollOffset.get() > bannerHeight / 2,
+    () => !hasBanner || scrollOffset.get() > bannerHeight / 2,
     (isCollapsed, wasCollapsed) => {
       if (onCollapsedChange && isCollapsed !== wasCollapsed) {
         scheduleOnRN(onCollapsedChange, isCollapsed);
@@ -161,7 +165,7 @@ export function CollapsingHeader({
             style={styles.passThrough}
             onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
           >
-            {!isTyping && banner}
+            {hasBanner && banner}
           </View>
           <View onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}>{pinned}</View>
         </HeaderLayer>

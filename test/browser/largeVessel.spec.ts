@@ -29,3 +29,12 @@ test('the list of 300 defects mounts only the cards near the viewport', async ({
   await cards.first().hover();
   expect(await cards.count()).toBeLessThan(20);
 });
+
+test('the gear tab shows a row without scrolling in landscape', async ({ app, page }) => {
+  await page.setViewportSize({ width: 852, height: 393 });
+  await app.openHome();
+
+  await app.pressControls(/^FRC 1/, 'Small gear');
+
+  await expect(app.getControl('Edit Bailer')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { CollapsingHeader } from '../../components/CollapsingHeader';
 import { Fab } from '../../components/Fab';
@@ -21,6 +22,9 @@ import { CraftBanner } from './components/CraftBanner';
 
 type Tab = DefectStatus | 'GEAR';
 
+/** In a lower window, the banner and the matrix controls leave no space for a row of gear. */
+const MIN_HEIGHT_FOR_BANNER_WITH_GEAR = 700;
+
 interface CraftDetailProps {
   overview: CraftOverview;
   onCollapsedChange(isCollapsed: boolean): void;
@@ -29,6 +33,7 @@ interface CraftDetailProps {
 function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const [tab, setTab] = useState<Tab>('ACTIVE');
   const [filterStore] = useState(createDefectFilterStore);
   const { craft, activeDefectCount } = overview;
@@ -71,7 +76,12 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
   );
 
   return (
-    <CollapsingHeader banner={banner} pinned={tabBar} onCollapsedChange={onCollapsedChange}>
+    <CollapsingHeader
+      banner={banner}
+      isBannerHidden={tab === 'GEAR' && height < MIN_HEIGHT_FOR_BANNER_WITH_GEAR * fontScale}
+      pinned={tabBar}
+      onCollapsedChange={onCollapsedChange}
+    >
       {tab === 'GEAR' ? (
         <GearMatrixView {...craftParams} />
       ) : (
