@@ -1,9 +1,15 @@
-/** On an empty phone, adds LB1 and opens the form of a new defect named `title`. */
-export async function startFirstDefect(app, title) {
+/** On an empty phone, adds LB1 and returns to Home. */
+export async function addFirstCraft(app) {
   await app.openHome();
   await app.pressControls('Add craft');
   await app.enterText('Name', 'LB1');
-  await app.pressControls('Save', /^LB1/, 'Add defect');
+  await app.pressControls('Save');
+}
+
+/** On an empty phone, adds LB1 and opens the form of a new defect named `title`. */
+export async function startFirstDefect(app, title) {
+  await addFirstCraft(app);
+  await app.pressControls(/^LB1/, 'Add defect');
   await app.enterText('Title', title);
 }
 
