@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { CraftMark } from './CraftMark';
@@ -14,6 +14,22 @@ interface EmptyStateProps {
   icon?: IconName;
 }
 
+/** In a lower window, such as a phone in landscape, the picture would push the actions out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 500;
+
+function EmptyPicture({ icon }: Pick<EmptyStateProps, 'icon'>): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.picture, { width: icon ? 120 : 176, backgroundColor: colors.accentTint }]}>
+      {icon ? (
+        <Icon name={icon} size="xl" color="accent" />
+      ) : (
+        <CraftMark type="LIFEBOAT" width={124} background="accentTint" />
+      )}
+    </View>
+  );
+}
+
 /** A picture and a message, with `children` as the actions, for use inside a list. */
 export function InlineEmptyState({
   title,
@@ -21,18 +37,10 @@ export function InlineEmptyState({
   icon,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
-  const colors = useColors();
+  const { height } = useWindowDimensions();
   return (
     <Column gap="sm" align="center" style={styles.content}>
-      <View
-        style={[styles.picture, { width: icon ? 120 : 176, backgroundColor: colors.accentTint }]}
-      >
-        {icon ? (
-          <Icon name={icon} size="xl" color="accent" />
-        ) : (
-          <CraftMark type="LIFEBOAT" width={124} background="accentTint" />
-        )}
-      </View>
+      {height >= MIN_HEIGHT_FOR_PICTURE && <EmptyPicture icon={icon} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
