@@ -13,6 +13,8 @@ interface StepperProps {
   /** The text of the field, which may not be a valid quantity. */
   value: string;
   onChange(value: string): void;
+  /** Called by the minus and plus buttons. Defaults to `onChange`. */
+  onStep?(quantity: number): void;
   hasError: boolean;
   onFocusChange(isFocused: boolean): void;
   inputRef?: Ref<TextInput>;
@@ -23,6 +25,7 @@ export function Stepper({
   label,
   value,
   onChange,
+  onStep = quantity => onChange(String(quantity)),
   hasError,
   onFocusChange,
   inputRef,
@@ -36,7 +39,7 @@ export function Stepper({
         icon="minus"
         label={t('gear.decrease', { name: label })}
         isDisabled={quantity === 0}
-        onPress={() => onChange(String(quantity - 1))}
+        onPress={() => onStep(quantity - 1)}
       />
       <OutlinedInput
         ref={inputRef}
@@ -57,7 +60,7 @@ export function Stepper({
         icon="plus"
         label={t('gear.increase', { name: label })}
         isDisabled={!isValid || quantity === MAX_QUANTITY}
-        onPress={() => onChange(String(quantity + 1))}
+        onPress={() => onStep(quantity + 1)}
       />
     </Row>
   );

@@ -2,14 +2,16 @@ import type { GearEntryInput } from '../domain/gearForms';
 import type { GearAddition, RequiredQtyChange } from '../domain/gearPlans';
 import { getRequiredQty, toRequiredQtyOverride } from '../domain/gearStatus';
 import { pickChangedFields } from '../domain/stamps';
-import type { GearEntry, GearItem, Instant } from '../types/entities';
+import type { GearEntry, GearItem } from '../types/entities';
 import { createRecords, getRecord, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
 
 export type GearCount = Pick<GearEntry, 'id' | 'quantity'>;
 
-export interface StampedGearCount extends GearCount {
-  countedAt: Instant;
+/** One run of typing in a quantity field. */
+export interface CountEdit {
+  /** Read by the first save, inside its transaction, because earlier writes can still be queued. */
+  originalEntry?: GearEntry;
 }
 
 interface GearEntryTarget {
@@ -45,17 +47,28 @@ export async function saveGearCounts(
   }
 }
 
-/** Undoes abandoned input. With a new stamp, the old quantity would replace a newer count in a merge. */
-export async function restoreGearCount(
-  { transaction }: WriteContext,
-  { id, quantity, countedAt }: StampedGearCount,
+export async function saveCountEdit(
+  context: WriteContext,
+  edit: CountEdit,
+  count: GearCount,
 ): Promise<void> {
-  const { fieldUpdatedAt } = await getRecord(transaction, 'gearEntries', id);
-  await transaction
-    .updateTable('gearEntries')
-    .set({ quantity, fieldUpdatedAt: { ...fieldUpdatedAt, quantity: countedAt } })
-    .where('id', '=', id)
-    .execute();
+  edit.originalEntry ??= await getRecord(context.transaction, 'gearEntries', count.id);
+  await saveGearCounts(context, [count]);
+}
+
+/** Also restores the stamps: with a new one, the old quantity would replace a newer count in a merge. */
+export async function revertCountEdit(
+  { transaction }: WriteContext,
+  { originalEntry }: CountEdit,
+): Promise<void> {
+  if (originalEntry) {
+    const { id, quantity, updatedAt, fieldUpdatedAt } = originalEntry;
+    await transaction
+      .updateTable('gearEntries')
+      .set({ quantity, updatedAt, fieldUpdatedAt })
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 /**

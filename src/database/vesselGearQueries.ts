@@ -11,9 +11,8 @@ import { sortByName } from '../domain/names';
 import { getFieldStamp } from '../domain/stamps';
 import { getVesselKey } from '../domain/vessels';
 import type { CalendarDate, Craft, GearItem } from '../types/entities';
-import { getRequiredValue, indexById, listIds } from '../utils/collections';
+import { listIds } from '../utils/collections';
 import { listVesselCraft } from './craftRepository';
-import type { StampedGearCount } from './gearEntryRepository';
 import { isOnOtherVessels, listGearItems } from './gearItemRepository';
 import { listGearLines } from './gearLineQueries';
 import { getRecord } from './records';
@@ -43,15 +42,11 @@ export interface GearEntryFormData extends Omit<VesselGear, 'items'> {
   craft: Craft;
 }
 
-export interface GearCountCell extends GearCell {
-  storedCount: StampedGearCount;
-  /** True if the quantity was saved today, on any screen. */
-  isCounted: boolean;
-}
-
 export interface GearCountData {
   craft: Craft;
-  cells: GearCountCell[];
+  cells: GearCell[];
+  /** The entries whose quantity was saved today, on any screen. */
+  countedIds: string[];
 }
 
 export async function loadVesselGear(database: Database, vesselKey: string): Promise<VesselGear> {
@@ -113,18 +108,13 @@ export async function loadGearCountData(
     .selectAll()
     .where('craftId', '=', craftId)
     .execute();
-  const entriesById = indexById(entries);
-  const lines = sortByName(await listGearLines(database, [craftId]));
   return {
     craft: await getRecord(database, 'craft', craftId),
-    cells: listGearCells(lines, today, expiryWarnDays).map(cell => {
-      const entry = getRequiredValue(entriesById, cell.line.id);
-      const countedAt = getFieldStamp(entry, 'quantity');
-      return {
-        ...cell,
-        storedCount: { id: entry.id, quantity: entry.quantity, countedAt },
-        isCounted: countedAt >= startOfDay,
-      };
-    }),
+    cells: listGearCells(
+      sortByName(await listGearLines(database, [craftId])),
+      today,
+      expiryWarnDays,
+    ),
+    countedIds: listIds(entries.filter(entry => getFieldStamp(entry, 'quantity') >= startOfDay)),
   };
 }

@@ -1,6 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { applyStarterGear } from '../database/craftSetup';
-import { restoreGearCount, saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
+import {
+  revertCountEdit,
+  saveCountEdit,
+  saveGearCounts,
+  saveGearEntry,
+} from '../database/gearEntryRepository';
 import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
 import { deleteRecord } from '../database/records';
 import {
@@ -78,8 +83,12 @@ export function useSaveGearCounts(): Mutation<typeof saveGearCounts> {
   return useWriteMutation(saveGearCounts, { affectsReminders: false });
 }
 
-export function useRestoreGearCount(): Mutation<typeof restoreGearCount> {
-  return useWriteMutation(restoreGearCount, { affectsReminders: false });
+export function useSaveCountEdit(): Mutation<typeof saveCountEdit> {
+  return useWriteMutation(saveCountEdit, { affectsReminders: false });
+}
+
+export function useRevertCountEdit(): Mutation<typeof revertCountEdit> {
+  return useWriteMutation(revertCountEdit, { affectsReminders: false });
 }
 
 export function useApplyStarterGear(): Mutation<typeof applyStarterGear> {

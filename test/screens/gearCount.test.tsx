@@ -87,6 +87,43 @@ it('leaves an item uncounted when its input is typed and deleted', async () => {
   expect(await screen.findByText(/^0 of 2/)).toBeOnTheScreen();
 });
 
+it('leaves no new stamp for a merge when input is typed and deleted', async () => {
+  const services = await openCount();
+  const expectedEntries = await listRows(services, 'gearEntries');
+
+  await enterText('Flares', '4');
+  await enterText('Flares', '');
+
+  expect(await listRows(services, 'gearEntries')).toEqual(expectedEntries);
+});
+
+it.each([
+  ['Flares is full', 6],
+  ['Increase Flares', 2],
+])(
+  'keeps the count of "%s" when the text is then deleted',
+  async (controlName, expectedQuantity) => {
+    const services = await openCount();
+    await enterText('Flares', '1');
+    await pressControls(controlName);
+
+    await enterText('Flares', '');
+
+    expect(await listQuantities(services)).toEqual([0, expectedQuantity]);
+  },
+);
+
+it('reverts to a step whose save was still queued when typing began', async () => {
+  const services = await openCount();
+  const increaseButton = await findControl('Increase Flares');
+
+  fireEvent.press(increaseButton);
+  fireEvent.changeText(screen.getByLabelText('Flares'), '9');
+  await enterText('Flares', '');
+
+  expect(await listQuantities(services)).toEqual([0, 1]);
+});
+
 it('shows the stored quantity when an invalid field loses the focus', async () => {
   await openCount();
   await enterText('Flares', '');

@@ -18,11 +18,15 @@ import type { ScreenProps } from '../../types/routes';
 import { CountRow } from './components/CountRow';
 import { useGearCounter, type GearCounter } from './useGearCounter';
 
-function CountFooter({ cells, counter }: GearCountData & { counter: GearCounter }): ReactNode {
+function CountFooter({
+  cells,
+  countedIds,
+  counter,
+}: GearCountData & { counter: GearCounter }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const uncountedCells = cells.filter(cell => !cell.isCounted);
+  const uncountedCells = cells.filter(({ line }) => !countedIds.includes(line.id));
   // A quantity of 0 usually means that the entry has never been counted.
   const shortNames = uncountedCells
     .filter(({ line, status }) => status.shortQty > 0 && line.quantity > 0)
@@ -69,7 +73,7 @@ function CountList(data: GearCountData): ReactNode {
   const navigation = useNavigation();
   const counter = useGearCounter();
   const [focusedIndex, setFocusedIndex] = useState<number>();
-  const { craft, cells } = data;
+  const { craft, cells, countedIds } = data;
 
   if (cells.length === 0) {
     return (
@@ -93,6 +97,7 @@ function CountList(data: GearCountData): ReactNode {
         renderRow={cell => (
           <CountRow
             cell={cell}
+            isCounted={countedIds.includes(cell.line.id)}
             counter={counter}
             onFocus={() => setFocusedIndex(cells.indexOf(cell))}
           />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,59 +12,52 @@ import { Column, Row } from '../../../components/Layout';
 import { Stepper } from '../../../components/Stepper';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import type { StampedGearCount } from '../../../database/gearEntryRepository';
-import type { GearCountCell } from '../../../database/vesselGearQueries';
 import { formatDate } from '../../../domain/dates';
 import { MAX_QUANTITY, quantitySchema } from '../../../domain/gearForms';
+import type { GearCell } from '../../../domain/gearMatrix';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { GEAR_APPEARANCE } from '../gearAppearance';
 import type { GearCounter } from '../useGearCounter';
 
 interface CountRowProps {
-  cell: GearCountCell;
+  cell: GearCell;
   counter: GearCounter;
+  isCounted: boolean;
   onFocus(): void;
 }
 
 export function CountRow({
-  cell: { line, status, storedCount, isCounted },
+  cell: { line, status },
   counter,
+  isCounted,
   onFocus,
 }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, gearItemId, craftId, name, unit, expiresAt } = line;
   const text = useStore(counter.textStore, texts => texts[id]) ?? String(line.quantity);
-  const countBeforeInputRef = useRef<StampedGearCount | null>(null);
   const isInvalid = !quantitySchema.safeParse(text).success;
   const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
   const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
 
   function changeFocus(isFocused: boolean): void {
+    counter.endEdit(id);
     if (isFocused) {
-      countBeforeInputRef.current = null;
       onFocus();
     } else if (isInvalid) {
-      counter.setText(id, undefined);
+      counter.resetText(id);
     }
   }
 
-  /** Invalid text reverts the prefix that was already saved, such as 4 for 450. */
-  function changeText(value: string): void {
-    const quantity = quantitySchema.safeParse(value).data;
-    if (quantity !== undefined) {
-      countBeforeInputRef.current ??= storedCount;
-      void counter.saveCounts([{ id, quantity }]);
-    } else if (!isInvalid && countBeforeInputRef.current) {
-      void counter.restoreCount(countBeforeInputRef.current);
-    }
-    counter.setText(id, value);
+  function saveQuantity(quantity: number): void {
+    void counter.saveCounts([{ id, quantity }]);
   }
 
   function openEntryForm(): void {
     // The form can also change the quantity.
-    counter.setText(id, undefined);
+    counter.endEdit(id);
+    counter.resetText(id);
     navigation.navigate('GearEntryForm', { gearItemId, craftId });
   }
 
@@ -108,13 +101,14 @@ export function CountRow({
             value={text}
             hasError={isInvalid}
             onFocusChange={changeFocus}
-            onChange={changeText}
+            onChange={value => counter.changeText(id, value)}
+            onStep={saveQuantity}
           />
           <Button
             variant="outlined"
             label={t('gear.full')}
             accessibleName={t('gear.count.fullItem', { name })}
-            onPress={() => counter.saveCounts([{ id, quantity: status.requiredQty }])}
+            onPress={() => saveQuantity(status.requiredQty)}
           />
         </Row>
       </EqualColumns>
