@@ -37,7 +37,7 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   let sqlConnection;
 
   registerTeardown(async () => {
-    // Background work, such as a reminder rebuild, fails once the storage is deleted.
+    // Background database work, such as a reminder rebuild, fails once the connection is closed.
     logger.logError = () => {};
     await waitForFileOperations();
     storage.closeSqlConnection();

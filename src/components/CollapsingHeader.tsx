@@ -122,7 +122,7 @@ export function ScrollingList<Item>({
 interface CollapsingHeaderProps {
   /** Scrolls away, and is hidden while the keyboard needs the space. */
   banner?: ReactNode;
-  /** Hides the banner without a keyboard, too. */
+  /** If true, `banner` is not rendered. */
   isBannerHidden?: boolean;
   /** Stays at the top. */
   pinned?: ReactNode;

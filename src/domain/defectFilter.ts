@@ -37,7 +37,7 @@ function matchesCriteria(defect: DefectRow, filter: DefectFilter): boolean {
 }
 
 function containsAllTerms(defect: DefectRow, searchTerms: readonly string[]): boolean {
-  // A term holds no white space, so that of the text does not need to be collapsed.
+  // `searchTerms` contain no white space, so `text` needs no collapsing.
   const text = foldText(
     [defect.title, defect.notes, defect.departmentName, defect.workOrderNo].join(' '),
   );

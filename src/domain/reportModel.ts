@@ -126,8 +126,8 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
   );
   const completedByCraftId = groupByCraftId(selectCompletedDefects(data, request));
   const gearByCraftId = groupByCraftId(data.gearLines);
-  const recordsByCraftId = groupByCraftId(data.logRecords);
-  const logByCraftId = groupByCraftId(selectLogRecords(data, request));
+  const allRecordsByCraftId = groupByCraftId(data.logRecords);
+  const periodRecordsByCraftId = groupByCraftId(selectLogRecords(data, request));
 
   function buildReportDefect(defect: DefectRow): ReportDefect {
     const photos = photosByDefectId.get(defect.id) ?? [];
@@ -142,13 +142,16 @@ export function buildReportModel(data: ReportData, request: ReportRequest): Repo
     const craftId = overview.craft.id;
     const completedDefects = completedByCraftId.get(craftId) ?? [];
     const gearLines = gearByCraftId.get(craftId) ?? [];
-    const logRecords = logByCraftId.get(craftId) ?? [];
+    const logRecords = periodRecordsByCraftId.get(craftId) ?? [];
     return {
       overview,
       activeDefects: (activeByCraftId.get(craftId) ?? []).map(buildReportDefect),
       completedDefects: request.includesCompleted ? completedDefects.map(buildReportDefect) : null,
       gearRows: isFullReport ? listGearCells(gearLines, localDay.today, expiryWarnDays) : null,
-      untrackedInspections: listUntrackedInspections(overview, recordsByCraftId.get(craftId) ?? []),
+      untrackedInspections: listUntrackedInspections(
+        overview,
+        allRecordsByCraftId.get(craftId) ?? [],
+      ),
       logRecords: isFullReport && request.includesInspectionLog ? logRecords : null,
     };
   }
