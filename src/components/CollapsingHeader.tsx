@@ -122,8 +122,6 @@ export function ScrollingList<Item>({
 interface CollapsingHeaderProps {
   /** Scrolls away, and is hidden while the keyboard needs the space. */
   banner?: ReactNode;
-  /** If true, `banner` is not rendered. */
-  isBannerHidden?: boolean;
   /** Stays at the top. */
   pinned?: ReactNode;
   /** Called when most of the banner leaves the screen or returns. */
@@ -132,7 +130,6 @@ interface CollapsingHeaderProps {
 
 export function CollapsingHeader({
   banner,
-  isBannerHidden = false,
   pinned,
   onCollapsedChange,
   children,
@@ -146,7 +143,7 @@ export function CollapsingHeader({
   );
 
   const isTyping = useIsTyping();
-  const hasBanner = !isTyping && !isBannerHidden;
+  const hasBanner = !isTyping && banner !== undefined;
 
   useAnimatedReaction(
     () => !hasBanner || scrollOffset.get() > bannerHeight / 2,

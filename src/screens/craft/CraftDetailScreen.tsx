@@ -38,6 +38,7 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
   const [filterStore] = useState(createDefectFilterStore);
   const { craft, activeDefectCount } = overview;
   const craftParams = { vesselKey: getVesselKey(craft), craftId: craft.id };
+  const isBannerHidden = tab === 'GEAR' && height < MIN_HEIGHT_FOR_BANNER_WITH_GEAR * fontScale;
 
   /** The list changes first, so that it shows the new defect when the form closes. */
   function addDefect(): void {
@@ -77,8 +78,7 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
 
   return (
     <CollapsingHeader
-      banner={banner}
-      isBannerHidden={tab === 'GEAR' && height < MIN_HEIGHT_FOR_BANNER_WITH_GEAR * fontScale}
+      banner={isBannerHidden ? undefined : banner}
       pinned={tabBar}
       onCollapsedChange={onCollapsedChange}
     >
