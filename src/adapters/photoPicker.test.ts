@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request, RESULTS } from 'react-native-permissions';
 import { setPlatform } from '../../test/native/platform';
@@ -65,4 +66,10 @@ it('maps a library failure to FILE_UNREADABLE', async () => {
   launchImageLibrary.mockResolvedValue({ errorCode: 'others' });
 
   await expect(photoPicker.pickPhotos(3)).rejects.toMatchObject({ code: 'FILE_UNREADABLE' });
+});
+
+it('opens the system settings of the app for the camera permission', async () => {
+  await photoPicker.openCameraSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
