@@ -1,6 +1,6 @@
 import { formatDate } from '../../domain/dates';
-import { getDefectAgeDays } from '../../domain/defectAge';
-import { toLocalDate, type LocalDay } from '../../domain/localTime';
+import { getCompletedDate, getDefectAgeDays } from '../../domain/defectAge';
+import type { LocalDay } from '../../domain/localTime';
 import { buildMarkupStrokes } from '../../domain/markupGeometry';
 import { fitInside } from '../../domain/photos';
 import type { ReportDefect, ReportPhoto } from '../../domain/reportModel';
@@ -62,7 +62,7 @@ export function renderDefect(
 ): Html {
   const { defect, printedPhotos } = reportDefect;
   const ageDays = getDefectAgeDays(defect, localDay);
-  const completedDate = defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone);
+  const completedDate = getCompletedDate(defect, localDay.timeZone);
   const origin = joinDetails([
     craftName,
     t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),

@@ -9,8 +9,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Caption, Text } from '../../../components/Text';
 import type { DefectListItem } from '../../../database/defectQueries';
 import { formatDate } from '../../../domain/dates';
-import { getDefectAgeDays } from '../../../domain/defectAge';
-import { toLocalDate } from '../../../domain/localTime';
+import { getCompletedDate, getDefectAgeDays } from '../../../domain/defectAge';
 import { useToday } from '../../../hooks/useToday';
 import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
 import { useColors, ViewerTheme } from '../../../theme/ThemeProvider';
@@ -49,7 +48,7 @@ export const DefectCard = memo(function DefectCard({
   const colors = useColors();
   const localDay = useToday();
   const { firstPhoto } = defect;
-  const completedDate = defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone);
+  const completedDate = getCompletedDate(defect, localDay.timeZone);
   const stripeColor = completedDate ? colors.status.success.text : colors.accent;
 
   return (

@@ -10,8 +10,7 @@ import { FormTextField } from '../../../components/FormFields';
 import { Caption } from '../../../components/Text';
 import type { DefectFormData } from '../../../database/defectFormQueries';
 import { formatDate } from '../../../domain/dates';
-import { getDefectAgeDays } from '../../../domain/defectAge';
-import { toLocalDate } from '../../../domain/localTime';
+import { getCompletedDate, getDefectAgeDays } from '../../../domain/defectAge';
 import type { DefectForm } from '../../../hooks/useDefectDraft';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/format';
@@ -21,7 +20,7 @@ import { DateField } from '../../shared/DateField';
 function DefectDates({ defect }: { defect: Defect }): ReactNode {
   const { t } = useTranslation();
   const localDay = useToday();
-  const completedDate = defect.completedAt && toLocalDate(defect.completedAt, localDay.timeZone);
+  const completedDate = getCompletedDate(defect, localDay.timeZone);
   return (
     <Caption>
       {joinDetails([
