@@ -1,18 +1,31 @@
 import { sql } from 'kysely';
 import { AppError } from '../domain/errors';
 import { initialMigration } from './migrations/001-initial';
+import { executeStatements } from './migrations/executeStatements';
 import type { Database } from './schema';
 
-/**
- * The migration at index n upgrades `user_version` from n to n + 1. Each is a list of single
- * statements, because nitro-sqlite runs only the first statement of a string.
- */
-const MIGRATIONS: readonly (readonly string[])[] = [initialMigration];
+export type Migration = (transaction: Database) => Promise<void>;
 
-export async function migrateDatabase(database: Database): Promise<void> {
+/** The migration at index n upgrades `user_version` from n to n + 1. */
+export const MIGRATIONS: readonly Migration[] = [
+  transaction => executeStatements(transaction, initialMigration),
+];
+
+async function assertForeignKeys(transaction: Database): Promise<void> {
+  const { rows } = await sql<{ table: string }>`PRAGMA foreign_key_check`.execute(transaction);
+  if (rows.length > 0) {
+    throw new Error(`Migration left rows without a parent: tableName=${rows[0].table}`);
+  }
+}
+
+/** Runs the pending `migrations` in one transaction. */
+export async function migrateDatabase(
+  database: Database,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
   const storedVersion = rows[0].user_version;
-  const supportedVersion = MIGRATIONS.length;
+  const supportedVersion = migrations.length;
   if (storedVersion > supportedVersion) {
     throw new AppError(
       'DATABASE_TOO_NEW',
@@ -22,10 +35,20 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (storedVersion === supportedVersion) {
     return;
   }
-  await database.transaction().execute(async transaction => {
-    for (const statement of MIGRATIONS.slice(storedVersion).flat()) {
-      await sql.raw(statement).execute(transaction);
-    }
-    await sql`PRAGMA user_version = ${sql.lit(supportedVersion)}`.execute(transaction);
-  });
+  // Dropping a table to rebuild it would cascade to its children. The pragma has no effect inside
+  // a transaction.
+  await sql`PRAGMA foreign_keys = OFF`.execute(database);
+  try {
+    await database.transaction().execute(async transaction => {
+      for (const runMigration of migrations.slice(storedVersion)) {
+        await runMigration(transaction);
+      }
+      // The snapshot's rows have the columns of the earlier format.
+      await transaction.deleteFrom('undoSnapshots').execute();
+      await assertForeignKeys(transaction);
+      await sql`PRAGMA user_version = ${sql.lit(supportedVersion)}`.execute(transaction);
+    });
+  } finally {
+    await sql`PRAGMA foreign_keys = ON`.execute(database);
+  }
 }
