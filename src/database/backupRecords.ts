@@ -12,7 +12,7 @@ import { eraseSchema, MAX_STATEMENT_ROW_COUNT } from './records';
 import type { Database } from './schema';
 import { getSettings } from './settingsRepository';
 
-/** These tables have a unique key beside the id, and no child tables. */
+/** These tables have a unique key that includes `craftId`. */
 const UNIQUE_KEY_TABLE_NAMES = ['gearEntries', 'inspectionSchedules'] as const;
 
 export async function readDeviceData(
@@ -58,6 +58,25 @@ async function upsertRows(
   }
 }
 
+/**
+ * Makes the unique keys of the rows `ids` available to other rows, without deleting the rows. Each
+ * must be updated or deleted before the transaction commits.
+ */
+async function releaseUniqueKeys(
+  transaction: Database,
+  tableName: (typeof UNIQUE_KEY_TABLE_NAMES)[number],
+  ids: readonly string[],
+): Promise<void> {
+  await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
+  for (const chunk of splitIntoChunks(ids, MAX_STATEMENT_ROW_COUNT)) {
+    await transaction
+      .updateTable(tableName)
+      .set({ craftId: sql`'released:' || id` })
+      .where('id', 'in', chunk)
+      .execute();
+  }
+}
+
 /** Writes rows as they are, without stamping them or recording deleted ids. */
 export async function writeRecordChanges(
   transaction: Database,
@@ -66,7 +85,7 @@ export async function writeRecordChanges(
   // A changed row can take the unique key that another row still holds.
   for (const tableName of UNIQUE_KEY_TABLE_NAMES) {
     const ids = [...removedIds[tableName], ...listIds(changedRows[tableName])];
-    await deleteRows(transaction, tableName, ids);
+    await releaseUniqueKeys(transaction, tableName, ids);
   }
   for (const tableName of RECORD_TABLE_NAMES) {
     await upsertRows(transaction, tableName, changedRows[tableName]);
