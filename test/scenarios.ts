@@ -1,4 +1,11 @@
-import { buildCraft, buildDefect, buildGearEntry, buildGearItem, buildPhoto } from './builders';
+import {
+  buildCraft,
+  buildDefect,
+  buildGearEntry,
+  buildGearItem,
+  buildInspectionRecord,
+  buildPhoto,
+} from './builders';
 
 // Small sets of related records, in the shape that `renderApp` and `createTestServices` take.
 
@@ -19,6 +26,15 @@ export function buildCraftWithDefect({ photoCount = 0, ...defectFields } = {}) {
   return { craft: [craft], defects: [defect], photos: buildPhotos(defect, photoCount) };
 }
 
+/** LB1 with one routine inspection on `inspectedAt`. */
+export function buildCraftWithInspection(inspectedAt, craftFields = {}) {
+  const craft = buildCraft(craftFields);
+  return {
+    craft: [craft],
+    inspectionRecords: [buildInspectionRecord({ craftId: craft.id, inspectedAt })],
+  };
+}
+
 /** LB1, LB2 and so on. Odd numbers are on the starboard side. */
 export function buildCraftList(craftCount, fields = {}) {
   return Array.from({ length: craftCount }, (_, index) =>
@@ -31,7 +47,12 @@ export function buildCraftWithFlares(entryFieldsList, itemFields = {}) {
   const craft = buildCraftList(entryFieldsList.length);
   const item = buildGearItem(itemFields);
   const gearEntries = entryFieldsList.map((fields, index) =>
-    buildGearEntry({ gearItemId: item.id, craftId: craft[index].id, ...fields }),
+    buildGearEntry({
+      gearItemId: item.id,
+      craftId: craft[index].id,
+      requiredQty: item.requiredQty,
+      ...fields,
+    }),
   );
   return { craft, gearItems: [item], gearEntries };
 }

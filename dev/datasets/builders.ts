@@ -43,7 +43,6 @@ export function buildCraft(fields: Partial<Craft> = {}): Craft {
     vesselName: 'MV Aurora',
     inspectionIntervalDays: 7,
     personCapacity: null,
-    lastInspectionAt: null,
     createdAt: DEFAULT_INSTANT,
     ...fields,
   };
@@ -103,7 +102,8 @@ export function buildGearEntry(fields: Partial<GearEntry> = {}): GearEntry {
     gearItemId: createId(),
     craftId: createId(),
     quantity: 6,
-    requiredQtyOverride: null,
+    countedAt: '2027-03-01T08:00:00.000Z',
+    requiredQty: 6,
     expiresAt: null,
     ...fields,
   };

@@ -47,7 +47,6 @@ export function buildCruise(
         name: `${namePrefix}${index + 1}`,
         side: index % 2 === 0 ? 'STBD' : 'PORT',
         vesselName: 'MS Ocean Meridian',
-        lastInspectionAt: addDays(today, -1 - getRandomInteger(8)),
         createdAt: `${addDays(today, -420)}T08:00:00.000Z`,
         ...fields,
       }),
@@ -57,6 +56,8 @@ export function buildCruise(
     ...buildNumberedCraft(LIFEBOAT_COUNT, 'LB', { personCapacity: 150 }),
     ...buildNumberedCraft(FRC_COUNT, 'FRC ', { type: 'FRC', personCapacity: 6 }),
   ];
+
+  const lastDates = craftList.map(() => addDays(today, -1 - getRandomInteger(8)));
 
   const defects = Array.from({ length: DEFECT_COUNT * scale }, (_, index) => {
     const isActive = index < ACTIVE_DEFECT_COUNT * scale;
@@ -77,15 +78,21 @@ export function buildCruise(
     );
   });
 
-  const gear = buildFullGear(craftList, (_craft, item, requiredQty) => ({
-    quantity: getRandomInteger(50) === 0 ? requiredQty - 1 : requiredQty,
-    expiresAt: item.hasExpiry ? addDays(today, getRandomInteger(900) - 20) : null,
-  }));
+  const gear = buildFullGear(
+    craftList,
+    `${addDays(today, -16)}T09:00:00.000Z`,
+    (_craft, item, requiredQty) => ({
+      quantity: getRandomInteger(50) === 0 ? requiredQty - 1 : requiredQty,
+      expiresAt: item.hasExpiry ? addDays(today, getRandomInteger(900) - 20) : null,
+    }),
+  );
 
   const inspectionRecords = [
     ...craftList.map(craft => buildSampleInspection(craft, addDays(today, -200), ['ANNUAL'])),
     ...craftList.map(craft => buildSampleInspection(craft, addDays(today, -930), ['FIVE_YEARLY'])),
-    ...craftList.flatMap(craft => buildWeeklyInspections(craft, WEEK_COUNT)),
+    ...craftList.flatMap((craft, index) =>
+      buildWeeklyInspections(craft, lastDates[index], WEEK_COUNT),
+    ),
   ];
 
   return {

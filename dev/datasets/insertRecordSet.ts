@@ -1,6 +1,7 @@
 import { insertRows } from '../../src/database/records';
 import type { Database } from '../../src/database/schema';
-import { RECORD_TABLE_NAMES, type RecordSet } from '../../src/types/entities';
+import { type RecordSet } from '../../src/types/entities';
+import { RECORD_TABLE_NAMES } from '../../src/domain/records/tables';
 
 export async function insertRecordSet(
   database: Database,

@@ -11,6 +11,7 @@ import {
   type VesselRecords,
 } from './vesselRecords';
 
+const DAYS_SINCE_INSPECTION = [9, 7, 2];
 const WEEK_COUNT = 13;
 const SKIPPED_WEEK_INDEX = 4;
 
@@ -25,14 +26,12 @@ export function buildTanker(today: CalendarDate): VesselRecords {
     name: 'LB1',
     side: 'STBD',
     personCapacity: 32,
-    lastInspectionAt: addDays(today, -9),
   });
   const lb2 = buildCraft({
     ...vessel,
     name: 'LB2',
     side: 'PORT',
     personCapacity: 32,
-    lastInspectionAt: addDays(today, -7),
   });
   const frc = buildCraft({
     ...vessel,
@@ -40,7 +39,6 @@ export function buildTanker(today: CalendarDate): VesselRecords {
     type: 'FRC',
     side: 'AFT',
     personCapacity: 6,
-    lastInspectionAt: addDays(today, -2),
   });
   const craftList = [lb1, lb2, frc];
 
@@ -76,16 +74,17 @@ export function buildTanker(today: CalendarDate): VesselRecords {
     'LB2 Parachute rockets': { expiresAt: addDays(today, 10) },
     'FRC 1 Puncture repair kit': { expiresAt: null },
   };
-  const gear = buildFullGear(craftList, (craft, item) => ({
+  const gear = buildFullGear(craftList, `${addDays(today, -16)}T09:00:00.000Z`, (craft, item) => ({
     expiresAt: item.hasExpiry ? getEndOfMonth(addMonths(today, item.name.length)) : null,
     ...gearExceptions[`${craft.name} ${item.name}`],
   }));
 
-  const weeklyInspections = craftList.flatMap(craft =>
-    buildWeeklyInspections(craft, WEEK_COUNT).map((record, weekIndex) =>
-      weekIndex === SKIPPED_WEEK_INDEX
-        ? { ...record, isSkipped: true, notes: 'Force 9, boat deck closed by the Master.' }
-        : record,
+  const weeklyInspections = craftList.flatMap((craft, index) =>
+    buildWeeklyInspections(craft, addDays(today, -DAYS_SINCE_INSPECTION[index]), WEEK_COUNT).map(
+      (record, weekIndex) =>
+        weekIndex === SKIPPED_WEEK_INDEX
+          ? { ...record, isSkipped: true, notes: 'Force 9, boat deck closed by the Master.' }
+          : record,
     ),
   );
 

@@ -1,6 +1,5 @@
 import { addDays } from '../../src/domain/dates';
 import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/dueInspections';
-import { toRequiredQtyOverride } from '../../src/domain/gearStatus';
 import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/starterGear';
 import {
   SCHEDULE_KINDS,
@@ -12,6 +11,7 @@ import {
   type InspectionKind,
   type InspectionRecord,
   type InspectionSchedule,
+  type Instant,
   type Photo,
   type RecordSet,
 } from '../../src/types/entities';
@@ -71,6 +71,7 @@ export function buildSampleDefect(
 /** Gives every craft its full starter list. `getEntryFields` then sets dates and shortages. */
 export function buildFullGear(
   craftList: Craft[],
+  countedAt: Instant,
   getEntryFields: (craft: Craft, item: GearItem, requiredQty: number) => Partial<GearEntry>,
 ): Pick<RecordSet, 'gearItems' | 'gearEntries'> {
   const gearItems: GearItem[] = [];
@@ -89,13 +90,13 @@ export function buildFullGear(
     });
     gearItems.push(item);
     for (const { craft, quantity } of lines) {
-      const requiredQtyOverride = toRequiredQtyOverride(quantity, item.requiredQty);
       gearEntries.push(
         buildGearEntry({
           gearItemId: item.id,
           craftId: craft.id,
           quantity,
-          requiredQtyOverride,
+          requiredQty: quantity,
+          countedAt,
           ...getEntryFields(craft, item, quantity),
         }),
       );
@@ -130,8 +131,12 @@ export function buildSampleInspection(
   });
 }
 
-/** Counts back from `craft.lastInspectionAt`. Some visits are also a monthly inspection or a launch. */
-export function buildWeeklyInspections(craft: Craft, weekCount: number): InspectionRecord[] {
+/** Counts back from `lastDate`. Some visits are also a monthly inspection or a launch. */
+export function buildWeeklyInspections(
+  craft: Craft,
+  lastDate: CalendarDate,
+  weekCount: number,
+): InspectionRecord[] {
   const launchIntervalWeeks = craft.type === 'FRC' ? 4 : 12;
   return Array.from({ length: weekCount }, (_, weekIndex) => {
     const kinds: InspectionKind[] = ['ROUTINE'];
@@ -141,10 +146,6 @@ export function buildWeeklyInspections(craft: Craft, weekCount: number): Inspect
     if ((weekIndex + 6) % launchIntervalWeeks === 0) {
       kinds.push('LAUNCH');
     }
-    return buildSampleInspection(
-      craft,
-      addDays(craft.lastInspectionAt as CalendarDate, -7 * weekIndex),
-      kinds,
-    );
+    return buildSampleInspection(craft, addDays(lastDate, -7 * weekIndex), kinds);
   });
 }

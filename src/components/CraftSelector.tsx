@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { listOccupiedSides } from '../domain/craft';
+import { listOccupiedSides } from '../domain/craftForm';
 import { getCraftLabels } from '../i18n/format';
 import { SPACING } from '../theme/tokens';
 import type { Craft } from '../types/entities';

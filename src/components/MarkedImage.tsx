@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { buildMarkupStrokes } from '../domain/markupGeometry';
-import type { PhotoImage } from '../domain/photos';
+import type { PhotoImage } from '../domain/formPhotos';
 
 /** The SVG alignment that places the mark-up exactly as `resizeMode` places the image. */
 const ASPECT_RATIO_MODES = { contain: 'xMidYMid meet', cover: 'xMidYMid slice' } as const;

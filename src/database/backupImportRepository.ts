@@ -1,8 +1,5 @@
-import {
-  FILE_TABLE_NAMES,
-  type DeviceData,
-  type RestorableSettings,
-} from '../domain/backup/backupFormat';
+import { type DeviceData, type RestorableSettings } from '../domain/backup/backupFormat';
+import { FILE_TABLE_NAMES } from '../domain/records/tables';
 import { diffRecordSets, type RecordChanges } from '../domain/backup/recordSets';
 import type { DeletedId, ImportOperation, Instant } from '../types/entities';
 import { writeRecordChanges } from './backupRecords';

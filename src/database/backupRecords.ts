@@ -1,19 +1,12 @@
 import { sql } from 'kysely';
 import type { DeviceData } from '../domain/backup/backupFormat';
 import { buildRecordSet, type RecordChanges } from '../domain/backup/recordSets';
-import {
-  RECORD_TABLE_NAMES,
-  type RecordTableName,
-  type Settings,
-  type StampedRecord,
-} from '../types/entities';
+import { type RecordTableName, type Settings } from '../types/entities';
+import { RECORD_TABLE_NAMES, TABLES } from '../domain/records/tables';
 import { listIds, splitIntoChunks } from '../utils/collections';
-import { eraseSchema, MAX_STATEMENT_ROW_COUNT } from './records';
+import { toUntypedDatabase, MAX_STATEMENT_ROW_COUNT, upsertRows } from './records';
 import type { Database } from './schema';
 import { getSettings } from './settingsRepository';
-
-/** These tables have a unique key that includes `craftId`. */
-const UNIQUE_KEY_TABLE_NAMES = ['gearEntries', 'inspectionSchedules'] as const;
 
 export async function readDeviceData(
   database: Database,
@@ -40,38 +33,21 @@ async function deleteRows(
   }
 }
 
-/** Updates existing rows in place, because `INSERT OR REPLACE` would delete their children. */
-async function upsertRows(
-  transaction: Database,
-  tableName: RecordTableName,
-  rows: readonly StampedRecord[],
-): Promise<void> {
-  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
-    const assignments = Object.keys(chunk[0])
-      .filter(column => column !== 'id')
-      .map(column => [column, sql.ref(`excluded.${column}`)]);
-    await eraseSchema(transaction)
-      .insertInto<string>(tableName)
-      .values(chunk)
-      .onConflict(conflict => conflict.column('id').doUpdateSet(Object.fromEntries(assignments)))
-      .execute();
-  }
-}
-
 /**
  * Makes the unique keys of the rows `ids` available to other rows, without deleting the rows. Each
  * must be updated or deleted before the transaction commits.
  */
 async function releaseUniqueKeys(
   transaction: Database,
-  tableName: (typeof UNIQUE_KEY_TABLE_NAMES)[number],
+  tableName: RecordTableName,
+  uniqueColumn: string,
   ids: readonly string[],
 ): Promise<void> {
   await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
   for (const chunk of splitIntoChunks(ids, MAX_STATEMENT_ROW_COUNT)) {
-    await transaction
-      .updateTable(tableName)
-      .set({ craftId: sql`'released:' || id` })
+    await toUntypedDatabase(transaction)
+      .updateTable<string>(tableName)
+      .set({ [uniqueColumn]: sql`'released:' || id` })
       .where('id', 'in', chunk)
       .execute();
   }
@@ -82,12 +58,13 @@ export async function writeRecordChanges(
   transaction: Database,
   { changedRows, removedIds }: RecordChanges,
 ): Promise<void> {
-  // A changed row can take the unique key that another row still holds.
-  for (const tableName of UNIQUE_KEY_TABLE_NAMES) {
-    const ids = [...removedIds[tableName], ...listIds(changedRows[tableName])];
-    await releaseUniqueKeys(transaction, tableName, ids);
-  }
   for (const tableName of RECORD_TABLE_NAMES) {
+    const { uniqueFieldNames } = TABLES[tableName];
+    // A changed row can take the unique key that another row still holds.
+    if (uniqueFieldNames) {
+      const ids = [...removedIds[tableName], ...listIds(changedRows[tableName])];
+      await releaseUniqueKeys(transaction, tableName, uniqueFieldNames[0], ids);
+    }
     await upsertRows(transaction, tableName, changedRows[tableName]);
   }
   // Deletes come last: by now no remaining row refers to a removed parent, so none cascades away.

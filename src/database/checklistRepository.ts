@@ -2,7 +2,7 @@ import {
   assignUniqueNames,
   getUniqueChecklistName,
   type NamedChecklist,
-} from '../domain/checklists';
+} from '../domain/checklistNames';
 import type { ChecklistDoc } from '../types/entities';
 import { createRecords } from './records';
 import type { WriteContext } from './runWrite';

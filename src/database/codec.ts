@@ -1,5 +1,21 @@
+import { union } from 'es-toolkit';
 import type { SqlRow, SqlValue } from '../types/platform';
-import { BOOLEAN_COLUMNS, JSON_COLUMNS } from './schema';
+import type { FieldDefinition } from '../domain/records/definitions';
+import { getFields, RECORD_TABLE_NAMES } from '../domain/records/tables';
+
+function listColumns(storage: FieldDefinition['storage'], otherColumns: string[]): string[] {
+  const recordColumns = RECORD_TABLE_NAMES.flatMap(tableName =>
+    Object.entries(getFields(tableName)),
+  )
+    .filter(([, field]) => field.storage === storage)
+    .map(([fieldName]) => fieldName);
+  return union(recordColumns, otherColumns);
+}
+
+// SQLite has neither booleans nor arrays. The driver decodes result columns by name, so a query
+// must not select them under an alias.
+const BOOLEAN_COLUMNS = listColumns('BOOLEAN', ['disclaimerAccepted']);
+const JSON_COLUMNS = listColumns('JSON', ['aliasIds', 'fieldUpdatedAt', 'fileNames', 'firstPhoto']);
 
 export function encodeParameter(value: unknown): SqlValue {
   switch (typeof value) {

@@ -16,10 +16,7 @@ interface DefectCounts {
 }
 
 /** Returns only the latest of the records that differ in nothing but their date. */
-export function listLatestOutcomes(
-  database: Database,
-  craftIds: string[],
-): Promise<InspectionOutcome[]> {
+function listLatestOutcomes(database: Database, craftIds: string[]): Promise<InspectionOutcome[]> {
   const groupColumns = ['craftId', 'inspectionKinds', 'isSkipped', 'isVoided'] as const;
   return database
     .selectFrom('inspectionRecords')

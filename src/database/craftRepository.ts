@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftInput } from '../domain/craft';
+import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftInput } from '../domain/craftForm';
 import { sortByName } from '../domain/names';
 import { getVesselKey } from '../domain/vessels';
 import type { Craft } from '../types/entities';
@@ -44,12 +44,9 @@ export async function countCraftRecords(
 /** Returns the id of the new craft. */
 export async function createCraft(context: WriteContext, input: CraftInput): Promise<string> {
   const { schedules, ...fields } = input;
-  const [craftId] = await createRecords(
-    context,
-    'craft',
-    [{ ...fields, lastInspectionAt: null, createdAt: context.now }],
-    { inspectionIntervalDays: DEFAULT_INSPECTION_INTERVAL_DAYS },
-  );
+  const [craftId] = await createRecords(context, 'craft', [{ ...fields, createdAt: context.now }], {
+    inspectionIntervalDays: DEFAULT_INSPECTION_INTERVAL_DAYS,
+  });
   await saveSchedules(context, { id: craftId, type: input.type }, schedules);
   return craftId;
 }

@@ -1,4 +1,4 @@
-import type { CraftInput } from '../domain/craft';
+import type { CraftInput } from '../domain/craftForm';
 import { planGearCopy, type GearAddition, type RequiredQtyChange } from '../domain/gearPlans';
 import type { GearLine } from '../domain/gearStatus';
 import type { Craft } from '../types/entities';

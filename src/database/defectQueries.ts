@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DefectRow } from '../domain/defectFilter';
-import type { PhotoImage } from '../domain/photos';
+import type { PhotoImage } from '../domain/formPhotos';
 import type { DefectStatus } from '../types/entities';
 import type { Database, Schema } from './schema';
 

@@ -25,7 +25,7 @@ export async function createDefect(
     createdAt: context.now,
   };
   const rows = [craftId, ...otherCraftIds].map(id => ({ ...fields, craftId: id }));
-  const [defectId] = await createRecords(context, 'defects', rows, { isCritical: false });
+  const [defectId] = await createRecords(context, 'defects', rows);
   await addPhotos(context, defectId, photos);
 }
 

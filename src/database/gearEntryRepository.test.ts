@@ -23,7 +23,7 @@ it.each([0, 6])('stamps a recount of the unchanged quantity %i', async quantity 
 
 it.each([
   [{ expiresAt: '2029-01-31' }, { expiresAt: NOW }],
-  [{ requiredQty: 8 }, { requiredQtyOverride: NOW }],
+  [{ requiredQty: 8 }, { requiredQty: NOW }],
 ])('stamps only the edited field for %j', async (inputFields, expectedStamps) => {
   expect(await saveAndGetStamps(6, inputFields)).toEqual(expectedStamps);
 });

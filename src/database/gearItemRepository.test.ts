@@ -1,7 +1,6 @@
 import { buildCraft } from '../../test/builders';
 import { buildCraftWithFlares } from '../../test/scenarios';
 import { createTestServices, listRows } from '../../test/testServices';
-import { getRequiredQty } from '../domain/gearStatus';
 import { listIds } from '../utils/collections';
 import { addGearItem, deleteGearItem, updateGearItem } from './gearItemRepository';
 import { listGearLines } from './gearLineQueries';
@@ -41,7 +40,7 @@ it('does not change an existing entry when its item is added again', async () =>
   expect(await listRows(services, 'gearEntries')).toEqual(records.gearEntries);
 });
 
-it('reuses an item by name and stores a different required quantity as an override', async () => {
+it('reuses an item by name with a required quantity of its own', async () => {
   const records = buildCraftWithFlares([{}]);
   const newCraft = buildCraft({ name: 'LB2' });
   const services = await createTestServices({ ...records, craft: [...records.craft, newCraft] });
@@ -56,12 +55,12 @@ it('reuses an item by name and stores a different required quantity as an overri
   );
 
   expect(await listLines(services, [newCraft])).toMatchObject([
-    { gearItemId: records.gearItems[0].id, requiredQtyOverride: 9, quantity: 0 },
+    { gearItemId: records.gearItems[0].id, requiredQty: 9, quantity: 0 },
   ]);
 });
 
-it('keeps the override of a craft when the item’s required quantity is edited', async () => {
-  const records = buildCraftWithFlares([{}, { requiredQtyOverride: 12 }]);
+it('keeps the different required quantity of a craft when the item’s required quantity is edited', async () => {
+  const records = buildCraftWithFlares([{}, { requiredQty: 12 }]);
   const services = await createTestServices(records);
   const lines = await listLines(services, records.craft);
 
@@ -69,7 +68,7 @@ it('keeps the override of a craft when the item’s required quantity is edited'
     updateGearItem(context, lines, { ...FLARES_INPUT, requiredQty: 8 }),
   );
 
-  expect((await listLines(services, records.craft)).map(getRequiredQty)).toEqual([8, 12]);
+  expect((await listLines(services, records.craft)).map(line => line.requiredQty)).toEqual([8, 12]);
 });
 
 it('edits the required quantity on the shown vessel only', async () => {
@@ -79,7 +78,7 @@ it('edits the required quantity on the shown vessel only', async () => {
     updateGearItem(context, firstVesselLines, { ...FLARES_INPUT, requiredQty: 8 }),
   );
 
-  expect((await listLines(services, craft)).map(getRequiredQty)).toEqual([8, 6]);
+  expect((await listLines(services, craft)).map(line => line.requiredQty)).toEqual([8, 6]);
 });
 
 it('deletes an item from the shown vessel only', async () => {

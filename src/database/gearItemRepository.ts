@@ -1,6 +1,6 @@
 import { getVesselRequiredQty, type GearItemInput } from '../domain/gearForms';
 import { findItemByName, type GearAddition, type GearItemSummary } from '../domain/gearPlans';
-import { getRequiredQty, type GearLine } from '../domain/gearStatus';
+import { type GearLine } from '../domain/gearStatus';
 import { listIds } from '../utils/collections';
 import { createBlankEntries, saveRequiredQtyChanges } from './gearEntryRepository';
 import { createRecords, deleteRecord, updateRecord } from './records';
@@ -50,7 +50,7 @@ async function createItem(
   { targets, ...fields }: GearAddition,
 ): Promise<GearItemSummary> {
   const item = { ...fields, requiredQty: targets[0].requiredQty, createdAt: context.now };
-  const [id] = await createRecords(context, 'gearItems', [item], { hasExpiry: false });
+  const [id] = await createRecords(context, 'gearItems', [item]);
   return { ...item, id };
 }
 
@@ -68,7 +68,7 @@ export async function addGear(
     const targets = addition.targets.filter(
       target => !entries.some(entry => entry.craftId === target.craftId),
     );
-    await createBlankEntries(context, item, targets);
+    await createBlankEntries(context, item.id, targets);
     entryCount += targets.length;
   }
   return entryCount;
@@ -88,7 +88,7 @@ export async function addGearItem(
   ]);
 }
 
-/** Other vessels, and craft with a different override, keep their required quantity. */
+/** Other vessels, and craft with a different required quantity, keep theirs. */
 async function changeVesselRequiredQty(
   context: WriteContext,
   vesselLines: readonly GearLine[],
@@ -101,7 +101,7 @@ async function changeVesselRequiredQty(
   if (!(await isOnOtherVessels(context.transaction, vesselLines))) {
     await updateRecord(context, 'gearItems', vesselLines[0].gearItemId, { requiredQty });
   }
-  const editedLines = vesselLines.filter(line => getRequiredQty(line) === previousQty);
+  const editedLines = vesselLines.filter(line => line.requiredQty === previousQty);
   await saveRequiredQtyChanges(
     context,
     editedLines.map(line => ({ line, requiredQty })),

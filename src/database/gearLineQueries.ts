@@ -18,10 +18,11 @@ export function listGearLines(
       'gearItemId',
       'craftId',
       'quantity',
-      'requiredQtyOverride',
+      'countedAt',
+      'gearEntries.requiredQty',
       'expiresAt',
     ])
-    .select(['name', 'unit', 'requiredQty', 'hasExpiry'])
+    .select(['name', 'unit', 'hasExpiry'])
     .where('craftId', 'in', craftIds);
   return (gearItemId ? query.where('gearItemId', '=', gearItemId) : query).execute();
 }

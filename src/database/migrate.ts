@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { AppError } from '../domain/errors';
 import { initialMigration } from './migrations/001-initial';
+import { migrateToFormat2 } from './migrations/002-format-2';
 import { executeStatements } from './migrations/executeStatements';
 import type { Database } from './schema';
 
@@ -9,6 +10,7 @@ export type Migration = (transaction: Database) => Promise<void>;
 /** The migration at index n upgrades `user_version` from n to n + 1. */
 export const MIGRATIONS: readonly Migration[] = [
   transaction => executeStatements(transaction, initialMigration),
+  migrateToFormat2,
 ];
 
 async function assertForeignKeys(transaction: Database): Promise<void> {

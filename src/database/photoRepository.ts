@@ -1,5 +1,5 @@
 import type { DefectChanges } from '../domain/defectChanges';
-import type { FormPhoto } from '../domain/photos';
+import type { FormPhoto } from '../domain/formPhotos';
 import type { Photo } from '../types/entities';
 import { createRecords, deleteRecord, updateRecord } from './records';
 import type { WriteContext } from './runWrite';
@@ -32,7 +32,7 @@ export async function addPhotos(
     defectId,
     createdAt: new Date(firstCreatedMs + index).toISOString(),
   }));
-  await createRecords(context, 'photos', rows, { markup: [], isInReport: false });
+  await createRecords(context, 'photos', rows);
 }
 
 export async function applyPhotoChanges(

@@ -1,14 +1,19 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { AppError } from '../domain/errors';
-import { EPOCH, pickChangedFields, stampFields } from '../domain/stamps';
-import type { AliasedRecord, RecordTableName, RecordTables } from '../types/entities';
+import { pickChangedFields, stampFields, stampNewRow } from '../domain/stamps';
+import type {
+  AliasedRecord,
+  RecordTableName,
+  RecordTables,
+  StampedRecord,
+} from '../types/entities';
 import { listIds, splitIntoChunks } from '../utils/collections';
 import { createId } from '../utils/ids';
 import type { WriteContext } from './runWrite';
 import type { Database, Schema } from './schema';
 
 // Repositories write a user's edits through this module, which maintains the stamps and the deleted
-// ids that a merge relies on. Imports and derived values are written without stamps.
+// ids that a merge relies on. Imports are written without stamps.
 
 // SQLite accepts at most 32,766 parameters in one statement.
 export const MAX_STATEMENT_ROW_COUNT = 500;
@@ -22,7 +27,7 @@ export type RecordFields<Table extends RecordTableName> = Omit<
 type UntypedSchema = Record<string, Record<string, unknown>>;
 
 /** Kysely cannot check columns against a generic table name; the exported signatures do that. */
-export function eraseSchema(database: Database): Kysely<UntypedSchema> {
+export function toUntypedDatabase(database: Database): Kysely<UntypedSchema> {
   return database as unknown as Kysely<UntypedSchema>;
 }
 
@@ -32,7 +37,7 @@ export async function getRecord<Table extends RecordTableName>(
   tableName: Table,
   id: string,
 ): Promise<RecordTables[Table]> {
-  const row: unknown = await eraseSchema(database)
+  const row: unknown = await toUntypedDatabase(database)
     .selectFrom<string>(tableName)
     .selectAll()
     .where('id', '=', id)
@@ -50,52 +55,61 @@ export async function insertRows<Table extends keyof Schema>(
   rows: readonly Schema[Table][],
 ): Promise<void> {
   for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
-    await eraseSchema(transaction).insertInto<string>(tableName).values(chunk).execute();
+    await toUntypedDatabase(transaction).insertInto<string>(tableName).values(chunk).execute();
   }
 }
 
-/**
- * Creates records and returns their ids. A field that is null, '' or equal to its value in
- * `defaults` gets no stamp, so it loses a merge against any value that a user typed.
- */
+/** Updates existing rows in place, because `INSERT OR REPLACE` would delete their children. */
+export async function upsertRows(
+  transaction: Database,
+  tableName: RecordTableName,
+  rows: readonly StampedRecord[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
+    const assignments = Object.keys(chunk[0])
+      .filter(column => column !== 'id')
+      .map(column => [column, sql.ref(`excluded.${column}`)]);
+    await toUntypedDatabase(transaction)
+      .insertInto<string>(tableName)
+      .values(chunk)
+      .onConflict(conflict => conflict.column('id').doUpdateSet(Object.fromEntries(assignments)))
+      .execute();
+  }
+}
+
+/** Creates records and returns their ids. `stampNewRow` describes `prefilledValues`. */
 export async function createRecords<Table extends RecordTableName>(
   { transaction, now }: WriteContext,
   tableName: Table,
   fieldsList: readonly (RecordFields<Table> & { id?: string })[],
-  defaults: Partial<RecordFields<Table>> = {},
+  prefilledValues: Partial<RecordFields<Table>> = {},
 ): Promise<string[]> {
-  const rows = fieldsList.map(({ id = createId(), ...fields }) => {
-    const typedFieldNames = Object.entries(pickChangedFields(fields, defaults))
-      .filter(([, value]) => value !== null && value !== '')
-      .map(([fieldName]) => fieldName);
-    const stamps = stampFields({ updatedAt: EPOCH, fieldUpdatedAt: {} }, typedFieldNames, now);
-    return { id, ...fields, ...stamps };
-  });
+  const rows = fieldsList.map(({ id = createId(), ...fields }) => ({
+    id,
+    ...fields,
+    ...stampNewRow(tableName, fields, now, prefilledValues),
+  }));
   // The rows lack `aliasIds`, which takes its column default in the tables that have it.
   await insertRows(transaction, tableName, rows as unknown as Schema[Table][]);
   return listIds(rows);
 }
 
-/**
- * Writes and stamps the fields of `changes` that differ from the stored row. `observedFieldNames`
- * are stamped even when unchanged: a recount of the same quantity is a newer observation.
- */
+/** Writes and stamps the fields of `changes` that differ from the stored row. */
 export async function updateRecord<Table extends RecordTableName>(
   { transaction, now }: WriteContext,
   tableName: Table,
   id: string,
   changes: Partial<RecordFields<Table>>,
-  observedFieldNames: readonly (keyof RecordFields<Table> & string)[] = [],
 ): Promise<void> {
   const record = await getRecord(transaction, tableName, id);
   const changedFields = pickChangedFields(changes, record);
-  const stampedFieldNames = [...Object.keys(changedFields), ...observedFieldNames];
+  const stampedFieldNames = Object.keys(changedFields);
   if (stampedFieldNames.length === 0) {
     return;
   }
-  await eraseSchema(transaction)
+  await toUntypedDatabase(transaction)
     .updateTable<string>(tableName)
-    .set({ ...changedFields, ...stampFields(record, stampedFieldNames, now) })
+    .set({ ...changedFields, ...stampFields(tableName, record, stampedFieldNames, now) })
     .where('id', '=', id)
     .execute();
 }

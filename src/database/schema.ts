@@ -38,23 +38,3 @@ export interface Schema extends RecordTables {
 
 /** The database handle or an open transaction. */
 export type Database = Kysely<Schema>;
-
-// SQLite has neither booleans nor arrays. The driver decodes result columns with these names, so
-// a query must not select them under an alias.
-export const BOOLEAN_COLUMNS = [
-  'disclaimerAccepted',
-  'hasExpiry',
-  'isCritical',
-  'isEnabled',
-  'isInReport',
-  'isSkipped',
-  'isVoided',
-];
-export const JSON_COLUMNS = [
-  'aliasIds',
-  'fieldUpdatedAt',
-  'fileNames',
-  'firstPhoto',
-  'inspectionKinds',
-  'markup',
-];

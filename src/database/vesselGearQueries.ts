@@ -8,7 +8,6 @@ import type { GearItemSummary } from '../domain/gearPlans';
 import type { GearLine } from '../domain/gearStatus';
 import { toInstant, type LocalDay } from '../domain/localTime';
 import { sortByName } from '../domain/names';
-import { getFieldStamp } from '../domain/stamps';
 import { getVesselKey } from '../domain/vessels';
 import type { CalendarDate, Craft, GearItem } from '../types/entities';
 import { listIds } from '../utils/collections';
@@ -103,18 +102,12 @@ export async function loadGearCountData(
 ): Promise<GearCountData> {
   const { expiryWarnDays } = await getSettings(database);
   const startOfDay = toInstant(today, '00:00', timeZone);
-  const entries = await database
-    .selectFrom('gearEntries')
-    .selectAll()
-    .where('craftId', '=', craftId)
-    .execute();
+  const lines = sortByName(await listGearLines(database, [craftId]));
   return {
     craft: await getRecord(database, 'craft', craftId),
-    cells: listGearCells(
-      sortByName(await listGearLines(database, [craftId])),
-      today,
-      expiryWarnDays,
+    cells: listGearCells(lines, today, expiryWarnDays),
+    countedIds: listIds(
+      lines.filter(({ countedAt }) => countedAt !== null && countedAt >= startOfDay),
     ),
-    countedIds: listIds(entries.filter(entry => getFieldStamp(entry, 'quantity') >= startOfDay)),
   };
 }

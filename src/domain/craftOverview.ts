@@ -56,7 +56,7 @@ export function buildCraftOverview(
     craft: data.craft,
     activeDefectCount: data.activeDefectCount,
     criticalDefectCount: data.criticalDefectCount,
-    routineInspection: getRoutineInspection(data.craft, localDay),
+    routineInspection: getRoutineInspection(data, localDay),
     scheduledInspections: listScheduledInspections(data, localDay.today),
     gearCounts: countGearStatuses(
       data.gearLines.map(line => getGearStatus(line, localDay.today, expiryWarnDays)),

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../types/entities';
 import { indexById, listIds } from '../utils/collections';
 import type { DefectFields, DefectFormValues } from './defectForm';
-import type { FormPhoto, PhotoEdits } from './photos';
+import type { FormPhoto, PhotoEdits } from './formPhotos';
 import { pickChangedFields } from './stamps';
 
 /** What the user changed in a defect form. Applied later, it cannot undo a merge of other fields. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DEFECT_STATUSES, type CalendarDate, type Defect, type Photo } from '../types/entities';
-import type { FormPhoto } from './photos';
+import type { FormPhoto } from './formPhotos';
 import { buildPastDateSchema, buildRequiredTextSchema, buildTextSchema } from './validation';
 
 export const MAX_TITLE_LENGTH = 120;

@@ -11,9 +11,12 @@ describe('routine inspection', () => {
     ['2027-03-10', 'DUE_TODAY'],
     ['2027-03-11', 'OVERDUE'],
   ])('due on 10 March, on %s it is %s', (today, expectedState) => {
-    const craft = buildCraft({ lastInspectionAt: '2027-03-03' });
+    const data = {
+      craft: buildCraft(),
+      outcomes: [buildInspectionRecord({ inspectedAt: '2027-03-03' })],
+    };
 
-    expect(getRoutineInspection(craft, { today, timeZone: 'UTC' }).state).toBe(expectedState);
+    expect(getRoutineInspection(data, { today, timeZone: 'UTC' }).state).toBe(expectedState);
   });
 
   it.each([
@@ -21,9 +24,9 @@ describe('routine inspection', () => {
     ['Europe/Oslo', '2027-04-01'],
     ['Pacific/Kiritimati', '2027-04-02'],
   ])('without a record, runs from the local creation date in %s', (timeZone, expectedDate) => {
-    const craft = buildCraft({ createdAt: '2027-03-25T10:30:00.000Z' });
+    const data = { craft: buildCraft({ createdAt: '2027-03-25T10:30:00.000Z' }), outcomes: [] };
 
-    expect(getRoutineInspection(craft, { today: '2027-03-26', timeZone }).dueAt).toBe(expectedDate);
+    expect(getRoutineInspection(data, { today: '2027-03-26', timeZone }).dueAt).toBe(expectedDate);
   });
 });
 

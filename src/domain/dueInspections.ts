@@ -43,7 +43,7 @@ export interface DatedInspection {
 
 export type DueInspection = DatedInspection | { kind: ScheduleKind; state: 'NO_RECORD' };
 
-export function isCountedAs(outcome: InspectionOutcome, kind: InspectionKind): boolean {
+function isCountedAs(outcome: InspectionOutcome, kind: InspectionKind): boolean {
   return !outcome.isSkipped && !outcome.isVoided && outcome.inspectionKinds.includes(kind);
 }
 
@@ -72,8 +72,12 @@ function buildDatedInspection(
   return { ...fields, state: getDueState(daysUntilDue), daysUntilDue };
 }
 
-export function getRoutineInspection(craft: Craft, { today, timeZone }: LocalDay): DatedInspection {
-  const { lastInspectionAt: lastInspectedAt, inspectionIntervalDays: interval } = craft;
+export function getRoutineInspection(
+  { craft, outcomes }: CraftInspectionData,
+  { today, timeZone }: LocalDay,
+): DatedInspection {
+  const interval = craft.inspectionIntervalDays;
+  const lastInspectedAt = getLastInspectionDate(outcomes, 'ROUTINE');
   const startDate = lastInspectedAt ?? toLocalDate(craft.createdAt, timeZone);
   const dueAt = addDays(startDate, interval);
   return buildDatedInspection({ kind: 'ROUTINE', interval, lastInspectedAt, dueAt }, today);

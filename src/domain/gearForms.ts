@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { groupBy } from '../utils/collections';
 import { areUnitsDifferent, findItemByName, type GearItemSummary } from './gearPlans';
-import { getRequiredQty, type GearLine } from './gearStatus';
+import { type GearLine } from './gearStatus';
 import {
   attachMessage,
   buildIntegerSchema,
@@ -74,10 +75,8 @@ export const gearEntryFormSchema = z
 export type GearEntryFormValues = z.input<typeof gearEntryFormSchema>;
 export type GearEntryInput = z.output<typeof gearEntryFormSchema>;
 
-/**
- * Returns an item's required quantity on one vessel, whose entries for it are `lines`. It differs
- * from the item's `requiredQty` when another vessel created the item.
- */
+/** Returns the most frequent required quantity among `lines`, an item's entries on one vessel. */
 export function getVesselRequiredQty(lines: readonly GearLine[]): number {
-  return getRequiredQty(lines.find(line => getRequiredQty(line) === line.requiredQty) ?? lines[0]);
+  const groups = [...groupBy(lines, line => line.requiredQty).values()];
+  return groups.sort((first, second) => second.length - first.length)[0][0].requiredQty;
 }

@@ -36,7 +36,7 @@ it('skips an item that the craft carries under another spelling', () => {
 });
 
 it('leaves a fixed quantity out of a capacity change', () => {
-  const line = buildGearLine({ name: 'Hand flares', requiredQtyOverride: 12 });
+  const line = buildGearLine({ name: 'Hand flares', requiredQty: 12 });
 
   expect(planCapacityChange(buildCraft({ personCapacity: 40 }), 32, [line])).toEqual([]);
 });

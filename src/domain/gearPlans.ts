@@ -1,6 +1,6 @@
 import type { Craft, GearItem } from '../types/entities';
 import { groupBy } from '../utils/collections';
-import { getRequiredQty, type GearLine } from './gearStatus';
+import { type GearLine } from './gearStatus';
 import { isSameName, normalizeName } from './names';
 import { getStarterQuantity, STARTER_ITEMS, type StarterItem } from './starterGear';
 
@@ -86,7 +86,7 @@ export function planCapacityChange(
       if (!line || requiredQty === null || areUnitsDifferent(line.unit, item.unit)) {
         return [];
       }
-      return requiredQty === getRequiredQty(line) ? [] : [{ line, requiredQty }];
+      return requiredQty === line.requiredQty ? [] : [{ line, requiredQty }];
     },
   );
 }
@@ -99,7 +99,7 @@ export function planGearCopy(
 ): GearAddition[] {
   return sourceLines.map(line => {
     const requiredQty =
-      changes.find(change => change.line.id === line.id)?.requiredQty ?? getRequiredQty(line);
+      changes.find(change => change.line.id === line.id)?.requiredQty ?? line.requiredQty;
     return {
       name: line.name,
       unit: line.unit,

@@ -9,8 +9,8 @@ it.each([
   [{ quantity: 0, expiresAt: '2027-03-09' }, 'EXPIRED'],
   [{ quantity: 0, expiresAt: '2027-03-10' }, 'DUE'],
   [{ quantity: 5 }, 'SHORT'],
-  [{ quantity: 6, requiredQtyOverride: 7 }, 'SHORT'],
-  [{ quantity: 0, requiredQtyOverride: 0 }, 'OK'],
+  [{ quantity: 6, requiredQty: 7 }, 'SHORT'],
+  [{ quantity: 0, requiredQty: 0 }, 'OK'],
   [{ hasExpiry: true }, 'NO_DATE'],
 ])('of 6 required, %j is %s', (fields, expectedLevel) => {
   expect(getStatus(fields).level).toBe(expectedLevel);

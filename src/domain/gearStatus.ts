@@ -5,16 +5,15 @@ import { countDaysBetween } from './dates';
 /** A gear entry joined with its item: one cell of the matrix. `id` is the entry's id. */
 export type GearLine = Pick<
   GearEntry,
-  'id' | 'gearItemId' | 'craftId' | 'quantity' | 'requiredQtyOverride' | 'expiresAt'
+  'id' | 'gearItemId' | 'craftId' | 'quantity' | 'countedAt' | 'requiredQty' | 'expiresAt'
 > &
-  Pick<GearItem, 'name' | 'unit' | 'requiredQty' | 'hasExpiry'>;
+  Pick<GearItem, 'name' | 'unit' | 'hasExpiry'>;
 
 /** In order of precedence. Every level except OK needs attention. */
 export type GearLevel = 'EXPIRED' | 'DUE' | 'SHORT' | 'NO_DATE' | 'OK';
 
 export interface GearStatus {
   level: GearLevel;
-  /** The entry's override, or else the item's required quantity. */
   requiredQty: number;
   /** Above 0 whenever the entry is short, also at the levels EXPIRED and DUE. */
   shortQty: number;
@@ -33,17 +32,6 @@ export interface GearStatusCounts {
   attentionCount: number;
 }
 
-export function getRequiredQty(
-  line: Pick<GearLine, 'requiredQty' | 'requiredQtyOverride'>,
-): number {
-  return line.requiredQtyOverride ?? line.requiredQty;
-}
-
-/** A new entry that needs the item's own quantity stores no override, and so follows the item. */
-export function toRequiredQtyOverride(requiredQty: number, itemRequiredQty: number): number | null {
-  return requiredQty === itemRequiredQty ? null : requiredQty;
-}
-
 function getGearLevel(status: Omit<GearStatus, 'level'>, expiryWarnDays: number): GearLevel {
   if (status.daysUntilExpiry !== null && status.daysUntilExpiry <= expiryWarnDays) {
     return status.daysUntilExpiry < 0 ? 'EXPIRED' : 'DUE';
@@ -60,7 +48,7 @@ export function getGearStatus(
   today: CalendarDate,
   expiryWarnDays: number,
 ): GearStatus {
-  const requiredQty = getRequiredQty(line);
+  const { requiredQty } = line;
   const status = {
     requiredQty,
     shortQty: Math.max(0, requiredQty - line.quantity),

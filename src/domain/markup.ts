@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MARKUP_COLORS, MARKUP_KINDS, type MarkupPoint, type MarkupShape } from '../types/entities';
-import type { Size } from './photos';
+import type { Size } from './formPhotos';
 
 export const MAX_SHAPE_COUNT = 50;
 const MAX_POINT_COUNT = 500;

@@ -14,7 +14,7 @@ it.each([
   ['expired stock in full', { quantity: 4, expiresAt: '2027-01-01' }, [6]],
   ['stock that expires on the last day in full', { expiresAt: '2027-06-10' }, [6]],
   ['the shortfall of stock that expires later', { quantity: 4, expiresAt: '2027-06-11' }, [2]],
-  ['up to the craft’s own required quantity', { requiredQtyOverride: 9 }, [3]],
+  ['up to the craft’s own required quantity', { requiredQty: 9 }, [3]],
   ['nothing for full stock', {}, []],
 ])('orders %s', (_description, fields, expectedQuantities) => {
   expect(listOrderQuantities([fields])).toEqual(expectedQuantities);

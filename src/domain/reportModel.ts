@@ -18,7 +18,7 @@ import { getLastInspectionDate } from './dueInspections';
 import { listGearCells, type GearCell } from './gearMatrix';
 import type { GearLine } from './gearStatus';
 import type { LocalDay } from './localTime';
-import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './photos';
+import { selectReportPhotos, type PhotoEdits, type PhotoImage } from './formPhotos';
 import {
   createPeriodPredicate,
   isInPeriod,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Craft } from '../types/entities';
-import { MAX_PERSON_CAPACITY } from './craft';
+import { MAX_PERSON_CAPACITY } from './craftForm';
 import { attachMessage, buildIntegerSchema, craftIdsSchema } from './validation';
 
 const capacitySchema = buildIntegerSchema(1, MAX_PERSON_CAPACITY);

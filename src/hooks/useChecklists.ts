@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { listChecklists } from '../database/checklistRepository';
 import { updateRecord } from '../database/records';
-import type { NamedChecklist } from '../domain/checklists';
+import type { NamedChecklist } from '../domain/checklistNames';
 import { importChecklist } from '../services/checklistImport';
 import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
 import { useRecordQuery, useServiceMutation, useWriteMutation, type Mutation } from './useRecords';

@@ -1,11 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { applyStarterGear } from '../database/craftSetup';
-import {
-  revertCountEdit,
-  saveCountEdit,
-  saveGearCounts,
-  saveGearEntry,
-} from '../database/gearEntryRepository';
+import { saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
 import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
 import { deleteRecord } from '../database/records';
 import {
@@ -81,14 +76,6 @@ export function useRemoveGearEntry(): (entryId: string) => Promise<void> {
 
 export function useSaveGearCounts(): Mutation<typeof saveGearCounts> {
   return useWriteMutation(saveGearCounts, { affectsReminders: false });
-}
-
-export function useSaveCountEdit(): Mutation<typeof saveCountEdit> {
-  return useWriteMutation(saveCountEdit, { affectsReminders: false });
-}
-
-export function useRevertCountEdit(): Mutation<typeof revertCountEdit> {
-  return useWriteMutation(revertCountEdit, { affectsReminders: false });
 }
 
 export function useApplyStarterGear(): Mutation<typeof applyStarterGear> {

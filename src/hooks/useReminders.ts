@@ -10,7 +10,7 @@ import {
   requestReminderPermission,
 } from '../services/reminders/rebuildReminders';
 import type { PermissionStatus } from '../types/platform';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from './useAppStateEffect';
 import { refreshQueries, REMINDER_MUTATION_KEY } from './useRecords';
 import { useServices } from './useServices';
 import { useToday } from './useToday';

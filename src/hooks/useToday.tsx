@@ -9,7 +9,7 @@ import {
 import { shallow } from 'zustand/shallow';
 import { getLocalDay, type LocalDay } from '../domain/localTime';
 import { useRequiredContext } from '../utils/useRequiredContext';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from './useAppStateEffect';
 import { useServices } from './useServices';
 
 // Polling notices midnight and also a clock or time zone that changes while the app is open.

@@ -7,7 +7,7 @@ import {
 } from '../../test/testServices';
 import { getSettings } from '../database/settingsRepository';
 import { startAppServices } from './appServices';
-import { createTemporaryDirectory, getPhotoDirectory, getPhotoPath } from './directories';
+import { createTemporaryDirectory, getStorageDirectory, getPhotoPath } from './directories';
 
 it('copies deviceId from encrypted storage to the settings', async () => {
   const platform = createTestPlatform();
@@ -46,5 +46,7 @@ it('deletes only the photo files that no row refers to', async () => {
   const { storedFileMutex } = await startAppServices(services);
 
   await storedFileMutex.waitForUnlock();
-  expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([records.photos[0].fileName]);
+  expect(readdirSync(getStorageDirectory(services.fileSystem, 'photos'))).toEqual([
+    records.photos[0].fileName,
+  ]);
 });

@@ -1,6 +1,6 @@
 import { createChecklist } from '../database/checklistRepository';
 import { runWrite } from '../database/runWrite';
-import { getChecklistBaseName, MAX_CHECKLIST_BYTES } from '../domain/checklists';
+import { getChecklistBaseName, MAX_CHECKLIST_BYTES } from '../domain/checklistNames';
 import { AppError } from '../domain/errors';
 import { t } from '../i18n/i18n';
 import type { FileSystem, PickedDocument } from '../types/platform';

@@ -1,22 +1,23 @@
+import {
+  FILE_TABLE_NAMES,
+  getFileDirectoryName,
+  type FileTableName,
+} from '../domain/records/tables';
 import type { FileSystem } from '../types/platform';
 import { createId } from '../utils/ids';
 
 // The database stores file names only, because the iOS container path changes with app updates.
 
-export function getPhotoDirectory(fileSystem: FileSystem): string {
-  return `${fileSystem.dataDirectory}/photos`;
+export function getStorageDirectory(fileSystem: FileSystem, tableName: FileTableName): string {
+  return `${fileSystem.dataDirectory}/${getFileDirectoryName(tableName)}`;
 }
 
 export function getPhotoPath(fileSystem: FileSystem, fileName: string): string {
-  return `${getPhotoDirectory(fileSystem)}/${fileName}`;
-}
-
-export function getChecklistDirectory(fileSystem: FileSystem): string {
-  return `${fileSystem.dataDirectory}/checklists`;
+  return `${getStorageDirectory(fileSystem, 'photos')}/${fileName}`;
 }
 
 export function getChecklistPath(fileSystem: FileSystem, fileName: string): string {
-  return `${getChecklistDirectory(fileSystem)}/${fileName}`;
+  return `${getStorageDirectory(fileSystem, 'checklistDocs')}/${fileName}`;
 }
 
 /** Holds one directory of thumbnails for each photo, named after the photo's file. */
@@ -38,6 +39,7 @@ export async function createTemporaryDirectory(fileSystem: FileSystem): Promise<
 /** Deletes the temporary directories of earlier launches and creates the permanent directories. */
 export async function prepareDirectories(fileSystem: FileSystem): Promise<void> {
   await fileSystem.deletePath(getTemporaryRoot(fileSystem));
-  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
-  await fileSystem.createDirectory(getChecklistDirectory(fileSystem));
+  for (const tableName of FILE_TABLE_NAMES) {
+    await fileSystem.createDirectory(getStorageDirectory(fileSystem, tableName));
+  }
 }

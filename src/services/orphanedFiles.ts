@@ -1,7 +1,8 @@
 import { listReferencedFileNames } from '../database/fileReferenceQueries';
 import type { FileSystem } from '../types/platform';
 import type { AppServices } from './appServices';
-import { getChecklistDirectory, getPhotoDirectory, getThumbnailDirectory } from './directories';
+import { FILE_TABLE_NAMES } from '../domain/records/tables';
+import { getStorageDirectory, getThumbnailDirectory } from './directories';
 
 async function deleteUnreferencedEntries(
   fileSystem: FileSystem,
@@ -32,12 +33,9 @@ export async function deleteOrphanedFiles({
   try {
     await storedFileMutex.runExclusive(async () => {
       const referencedNames = await listReferencedFileNames(database);
-      for (const getDirectory of [
-        getPhotoDirectory,
-        getChecklistDirectory,
-        getThumbnailDirectory,
-      ]) {
-        await deleteUnreferencedEntries(fileSystem, getDirectory(fileSystem), referencedNames);
+      const directories = FILE_TABLE_NAMES.map(name => getStorageDirectory(fileSystem, name));
+      for (const directory of [...directories, getThumbnailDirectory(fileSystem)]) {
+        await deleteUnreferencedEntries(fileSystem, directory, referencedNames);
       }
     });
   } catch (error) {

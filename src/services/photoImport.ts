@@ -1,4 +1,4 @@
-import type { FormPhoto } from '../domain/photos';
+import type { FormPhoto } from '../domain/formPhotos';
 import type { ResizeOptions } from '../types/platform';
 import { createId } from '../utils/ids';
 import type { AppServices } from './appServices';

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { toggleReportPhoto, type FormPhoto, type PhotoEdits } from '../domain/photos';
+import { toggleReportPhoto, type FormPhoto, type PhotoEdits } from '../domain/formPhotos';
 
 /** The defect form sets `photos` before it opens the viewer, and subscribes to every change. */
 export interface PhotoViewerState {

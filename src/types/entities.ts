@@ -24,7 +24,7 @@ export type MarkupColor = (typeof MARKUP_COLORS)[number];
 export interface StampedRecord {
   id: string;
   updatedAt: Instant;
-  /** When a user last set each field. A missing key stands for the epoch: nobody typed the value. */
+  /** When a user last set each field. A missing key stands for the epoch: no user set the value. */
   fieldUpdatedAt: Partial<Record<string, Instant>>;
 }
 
@@ -41,8 +41,6 @@ export interface Craft extends AliasedRecord {
   vesselName: string;
   inspectionIntervalDays: number;
   personCapacity: number | null;
-  /** Derived from the inspection records by `getLastInspectionDate`. */
-  lastInspectionAt: CalendarDate | null;
   createdAt: Instant;
 }
 
@@ -93,6 +91,7 @@ export interface Department extends AliasedRecord {
 export interface GearItem extends AliasedRecord {
   name: string;
   unit: string;
+  /** Only prefills forms. Each entry has its own. */
   requiredQty: number;
   hasExpiry: boolean;
   createdAt: Instant;
@@ -102,7 +101,9 @@ export interface GearEntry extends AliasedRecord {
   gearItemId: string;
   craftId: string;
   quantity: number;
-  requiredQtyOverride: number | null;
+  /** Null until a user counts the entry. */
+  countedAt: Instant | null;
+  requiredQty: number;
   expiresAt: CalendarDate | null;
 }
 
@@ -162,19 +163,6 @@ export interface RecordTables {
 }
 
 export type RecordTableName = keyof RecordTables;
-
-/** Parent tables come before the tables that refer to them. */
-export const RECORD_TABLE_NAMES: readonly RecordTableName[] = [
-  'craft',
-  'departments',
-  'defects',
-  'photos',
-  'gearItems',
-  'gearEntries',
-  'inspectionRecords',
-  'inspectionSchedules',
-  'checklistDocs',
-];
 
 /** The rows of every mergeable table. */
 export type RecordSet = { [Table in RecordTableName]: RecordTables[Table][] };

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { listDrafts } from '../../src/database/draftRepository';
 import { getSettings } from '../../src/database/settingsRepository';
 import { startAppServices } from '../../src/services/appServices';
@@ -19,12 +20,24 @@ const RELEASED_TABLE_NAMES = [
   'deletedIds',
 ];
 
+/** Format 2 replaces `requiredQtyOverride`. */
+function buildRowMatcher({ fieldUpdatedAt, ...row }) {
+  const omitOverride = fields => omit(fields, ['requiredQtyOverride']);
+  return expect.objectContaining({
+    ...omitOverride(row),
+    ...(row.requiredQtyOverride && { requiredQty: row.requiredQtyOverride }),
+    ...(fieldUpdatedAt && {
+      fieldUpdatedAt: expect.objectContaining(omitOverride(fieldUpdatedAt)),
+    }),
+  });
+}
+
 /** Matches a `data.json` that holds every row and value of the released `archive`. */
 function buildDocumentMatcher(archive) {
   const document = readDocument(archive);
   const entries = RELEASED_TABLE_NAMES.map(tableName => [
     tableName,
-    expect.arrayContaining(document[tableName].map(row => expect.objectContaining(row))),
+    expect.arrayContaining(document[tableName].map(buildRowMatcher)),
   ]);
   return expect.objectContaining(Object.fromEntries(entries));
 }

@@ -4,7 +4,7 @@ import { NOW } from '../testServices';
 /** Returns the content of a `data.json` that has only the required keys, apart from `fields`. */
 export function buildDocument(fields = {}) {
   return {
-    schemaVersion: 1,
+    schemaVersion: 2,
     exportedAt: NOW,
     deviceId: 'other-device',
     craft: [],

@@ -1,10 +1,10 @@
+import { omit } from 'es-toolkit';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { readDeviceData } from '../../src/database/backupRecords';
 import { createRecords, deleteRecord, updateRecord } from '../../src/database/records';
 import { runWrite } from '../../src/database/runWrite';
 import { buildRecordSet } from '../../src/domain/backup/recordSets';
-import { listValueFieldNames } from '../../src/domain/merge/mergeRows';
 import { compareStrings } from '../../src/domain/names';
 import { startAppServices } from '../../src/services/appServices';
 import { exportBackup } from '../../src/services/backup/exportBackup';
@@ -62,21 +62,19 @@ export async function restoreArchive(services, archive) {
 }
 
 export function pickValueFields(row) {
-  return Object.fromEntries(listValueFieldNames(row).map(name => [name, row[name]]));
+  return omit(row, ['id', 'aliasIds', 'updatedAt', 'fieldUpdatedAt']);
 }
 
 /** Saves the values of a builder's `row` as a form does, and returns the new record's id. */
-export async function addRecord(services, tableName, row, defaults) {
+export async function addRecord(services, tableName, row, prefilledValues) {
   const [id] = await runWrite(services, context =>
-    createRecords(context, tableName, [pickValueFields(row)], defaults),
+    createRecords(context, tableName, [pickValueFields(row)], prefilledValues),
   );
   return id;
 }
 
-export function editRecord(services, tableName, id, changes, observedFieldNames) {
-  return runWrite(services, context =>
-    updateRecord(context, tableName, id, changes, observedFieldNames),
-  );
+export function editRecord(services, tableName, id, changes) {
+  return runWrite(services, context => updateRecord(context, tableName, id, changes));
 }
 
 export function removeRecord(services, tableName, id) {

@@ -3,7 +3,6 @@ import { saveGearEntry } from '../../src/database/gearEntryRepository';
 import { updateGearItem } from '../../src/database/gearItemRepository';
 import { listGearLines } from '../../src/database/gearLineQueries';
 import { runWrite } from '../../src/database/runWrite';
-import { getRequiredQty } from '../../src/domain/gearStatus';
 import { pickChangedFields } from '../../src/domain/stamps';
 import { listIds } from '../../src/utils/collections';
 import { buildCraftWithFlares } from '../scenarios';
@@ -18,7 +17,7 @@ function listLines({ database }) {
 
 export async function readRequiredQuantities(device) {
   return Object.fromEntries(
-    (await listLines(device)).map(line => [line.craftId, getRequiredQty(line)]),
+    (await listLines(device)).map(line => [line.craftId, line.requiredQty]),
   );
 }
 
@@ -34,7 +33,7 @@ const OPERATIONS = {
       ({ craftId }) => craftId === RECORDS.craft[craftIndex].id,
     );
     const target = {
-      item: { id: line.gearItemId, requiredQty: line.requiredQty },
+      item: { id: line.gearItemId },
       entryId: line.id,
     };
     await runWrite(device, context =>

@@ -12,7 +12,7 @@ import {
 
 /** Returns one row of every table, with a value other than the fallback in each optional field. */
 export function buildFullRecords(craftFields = {}) {
-  const craft = buildCraft({ personCapacity: 32, lastInspectionAt: '2027-03-08', ...craftFields });
+  const craft = buildCraft({ personCapacity: 32, ...craftFields });
   const craftId = craft.id;
   const department = buildDepartment();
   const defect = buildDefect({
@@ -45,7 +45,7 @@ export function buildFullRecords(craftFields = {}) {
       buildGearEntry({
         craftId,
         gearItemId: gearItem.id,
-        requiredQtyOverride: 8,
+        requiredQty: 8,
         expiresAt: '2028-01-31',
       }),
     ],

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getChecklistDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/directories';
 import { buildChecklistDoc } from '../builders';
 import { createPdf } from '../files';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
@@ -41,7 +41,7 @@ it('refuses a text file with a PDF name and keeps no copy', async () => {
   await screen.findByText('Cannot open this PDF');
   expect([
     ...readdirSync(services.temporaryDirectory),
-    ...readdirSync(getChecklistDirectory(services.fileSystem)),
+    ...readdirSync(getStorageDirectory(services.fileSystem, 'checklistDocs')),
   ]).toEqual([]);
 });
 
@@ -84,5 +84,5 @@ it('deletes the file of a deleted checklist', async () => {
   await pressControls('Menu', 'Checklists', 'Actions for Weekly checks', 'Delete', 'Delete');
 
   await screen.findByText('Import your company checklists');
-  expect(readdirSync(getChecklistDirectory(services.fileSystem))).toEqual([]);
+  expect(readdirSync(getStorageDirectory(services.fileSystem, 'checklistDocs'))).toEqual([]);
 });

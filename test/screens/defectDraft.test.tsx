@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getPhotoDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/directories';
 import { buildCraft } from '../builders';
 import { createJpeg } from '../files';
 import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';
@@ -45,7 +45,7 @@ it('keeps the photo file through a restart', async () => {
 
   await screen.findByText('Defect saved');
   const [photo] = await listRows(services, 'photos');
-  expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([photo.fileName]);
+  expect(readdirSync(getStorageDirectory(services.fileSystem, 'photos'))).toEqual([photo.fileName]);
 });
 
 it('is written before the camera opens', async () => {
@@ -80,7 +80,9 @@ it('deletes its photo file when it is discarded', async () => {
 
   await pressControls('Discard', 'Discard');
 
-  await waitFor(() => expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([]));
+  await waitFor(() =>
+    expect(readdirSync(getStorageDirectory(services.fileSystem, 'photos'))).toEqual([]),
+  );
 });
 
 it('is deleted when the user leaves the form and discards', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { AppError } from '../../src/domain/errors';
-import { getPhotoDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/directories';
 import { createJpeg } from '../files';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildCraftWithDefect } from '../scenarios';
@@ -101,7 +101,7 @@ describe('photo viewer', () => {
     await pressControls('Delete', 'Save');
 
     await waitFor(() =>
-      expect(readdirSync(getPhotoDirectory(services.fileSystem))).toHaveLength(2),
+      expect(readdirSync(getStorageDirectory(services.fileSystem, 'photos'))).toHaveLength(2),
     );
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getPhotoDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/directories';
 import { buildCraft, buildInspectionSchedule } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildCraftList, buildCraftWithDefect, buildCraftWithFlares } from '../scenarios';
@@ -21,7 +21,7 @@ describe('deleting a craft', () => {
     await pressControls('LB1', 'Edit craft', 'Delete', 'Delete');
 
     await screen.findByText('Add your first lifeboat or FRC');
-    expect(readdirSync(getPhotoDirectory(services.fileSystem))).toEqual([]);
+    expect(readdirSync(getStorageDirectory(services.fileSystem, 'photos'))).toEqual([]);
   });
 });
 
@@ -35,7 +35,7 @@ describe('copying a craft', () => {
   });
 
   it('copies gear lines without counts or dates', async () => {
-    await renderApp(buildCraftWithFlares([{ requiredQtyOverride: 8, expiresAt: '2029-01-31' }]));
+    await renderApp(buildCraftWithFlares([{ requiredQty: 8, expiresAt: '2029-01-31' }]));
 
     await pressControls('LB1', 'Copy craft', 'Save', 'Gear to check');
 
@@ -72,22 +72,17 @@ describe('copying a craft', () => {
 describe('changing the capacity', () => {
   it.each([
     ['Update', 120],
-    ['Keep as is', null],
-  ])(
-    'after "%s" the required quantity override of water is %s',
-    async (answer, expectedOverride) => {
-      const services = await renderApp(
-        buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres', requiredQty: 96 }),
-      );
-      await pressControls('LB1', 'Edit craft');
+    ['Keep as is', 96],
+  ])('after "%s" the required quantity of water is %s', async (answer, expectedQty) => {
+    const services = await renderApp(
+      buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres', requiredQty: 96 }),
+    );
+    await pressControls('LB1', 'Edit craft');
 
-      await enterText('Capacity (persons)', '40');
-      await pressControls('Save', answer);
+    await enterText('Capacity (persons)', '40');
+    await pressControls('Save', answer);
 
-      await screen.findByText('LB1 saved');
-      expect(await listRows(services, 'gearEntries')).toMatchObject([
-        { requiredQtyOverride: expectedOverride },
-      ]);
-    },
-  );
+    await screen.findByText('LB1 saved');
+    expect(await listRows(services, 'gearEntries')).toMatchObject([{ requiredQty: expectedQty }]);
+  });
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCraft, buildGearEntry, buildGearItem } from '../builders';
-import { enterText, findControl, pressControls, renderApp } from '../renderApp';
+import { changeAppState, enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { listRows } from '../testServices';
 
 async function openCount() {
@@ -10,11 +10,21 @@ async function openCount() {
     buildGearItem({ name: 'Flares', requiredQty: 6 }),
   ];
   const gearEntries = gearItems.map(item =>
-    buildGearEntry({ gearItemId: item.id, craftId: craft.id, quantity: 0 }),
+    buildGearEntry({
+      gearItemId: item.id,
+      craftId: craft.id,
+      quantity: 0,
+      countedAt: null,
+      requiredQty: item.requiredQty,
+    }),
   );
   const services = await renderApp({ craft: [craft], gearItems, gearEntries });
   await pressControls('LB1', 'Small gear', 'Count a boat');
   return services;
+}
+
+function blurField(label) {
+  fireEvent(screen.getByLabelText(label), 'blur');
 }
 
 async function listQuantities(services) {
@@ -68,11 +78,33 @@ it('leaves a shortage that was counted before the screen was reopened', async ()
   expect(await listQuantities(services)).toEqual([2, 4]);
 });
 
-it('reverts the saved quantity when the input becomes invalid', async () => {
+it('saves nothing while the user is typing', async () => {
   const services = await openCount();
 
+  await enterText('Flares', '4');
+
+  expect(await listQuantities(services)).toEqual([0, 0]);
+});
+
+it.each([
+  ['the field loses the focus', () => blurField('Flares')],
+  ['the screen closes', () => pressControls('Back')],
+  ['the app goes to the background', () => changeAppState('background')],
+])('saves a typed quantity when %s', async (_description, leaveField) => {
+  const services = await openCount();
+  await enterText('Flares', '4');
+
+  await leaveField();
+
+  await waitFor(async () => expect(await listQuantities(services)).toEqual([0, 4]));
+});
+
+it('saves nothing of a quantity that is too large', async () => {
+  const services = await openCount();
   await enterText('Flares', '1234');
   await enterText('Flares', '12345');
+
+  await pressControls('Back');
 
   expect(await listQuantities(services)).toEqual([0, 0]);
 });
@@ -93,6 +125,7 @@ it('leaves no new stamp for a merge when input is typed and deleted', async () =
 
   await enterText('Flares', '4');
   await enterText('Flares', '');
+  await pressControls('Back');
 
   expect(await listRows(services, 'gearEntries')).toEqual(expectedEntries);
 });
@@ -113,7 +146,7 @@ it.each([
   },
 );
 
-it('reverts to a step whose save was still queued when typing began', async () => {
+it('keeps a step whose save was still queued when typing began', async () => {
   const services = await openCount();
   const increaseButton = await findControl('Increase Flares');
 
@@ -128,7 +161,7 @@ it('shows the stored quantity when an invalid field loses the focus', async () =
   await openCount();
   await enterText('Flares', '');
 
-  fireEvent(screen.getByLabelText('Flares'), 'blur');
+  blurField('Flares');
 
   expect(screen.getByLabelText('Flares')).toHaveDisplayValue('0');
 });

@@ -55,8 +55,8 @@ describe('entry form', () => {
     await enterText('Required quantity', '8');
 
     expect(await saveAndListEntries(services)).toMatchObject([
-      { requiredQtyOverride: 8 },
-      { requiredQtyOverride: null },
+      { requiredQty: 8 },
+      { requiredQty: 6 },
     ]);
   });
 

@@ -8,7 +8,12 @@ import {
   relaunchApp,
   renderApp,
 } from '../renderApp';
-import { buildCraftList, buildCraftWithDefect, buildCraftWithFlares } from '../scenarios';
+import {
+  buildCraftList,
+  buildCraftWithDefect,
+  buildCraftWithFlares,
+  buildCraftWithInspection,
+} from '../scenarios';
 
 describe('craft cards', () => {
   it('lists LB2 before LB10', async () => {
@@ -43,7 +48,7 @@ describe('craft cards', () => {
   });
 
   it('turns overdue when the app returns to the foreground on the next day', async () => {
-    const services = await renderApp({ craft: [buildCraft({ lastInspectionAt: '2027-03-03' })] });
+    const services = await renderApp(buildCraftWithInspection('2027-03-03'));
     await screen.findByText('Due today');
 
     services.clock.now = '2027-03-11T00:00:00.000Z';
@@ -72,7 +77,7 @@ describe('side filter', () => {
 
   it('marks a side that has an overdue craft', async () => {
     await renderApp({
-      craft: [buildCraft({ side: 'AFT', lastInspectionAt: '2027-01-01' }), buildCraft()],
+      craft: [buildCraft({ side: 'AFT', createdAt: '2027-01-01T08:00:00.000Z' }), buildCraft()],
     });
 
     expect(await findControl('Aft, has overdue craft')).toBeOnTheScreen();

@@ -61,6 +61,6 @@ it('offers the quantities for a capacity that the starter list changes', async (
 
   await screen.findByText(/gear entries added/);
   expect(await listRows(services, 'gearEntries')).toContainEqual(
-    expect.objectContaining({ requiredQtyOverride: 180 }),
+    expect.objectContaining({ requiredQty: 180 }),
   );
 });

@@ -1,12 +1,11 @@
 import type { ArchiveEntry } from '../../types/platform';
 import {
-  ARCHIVE_DIRECTORIES,
   createInvalidBackupError,
   DATA_FILE_NAME,
   MAX_DATA_SIZE_BYTES,
   MAX_ENTRY_COUNT,
-  type FileTableName,
 } from './backupFormat';
+import { getFileDirectoryName, type FileTableName } from '../records/tables';
 
 export interface ArchiveLayout {
   dataEntry: ArchiveEntry;
@@ -60,7 +59,7 @@ export function getArchiveLayout(entries: readonly ArchiveEntry[]): ArchiveLayou
     dataEntry,
     findFileEntry: (tableName, fileName) =>
       entriesByPath.get(
-        normalizePath(`${rootPrefix}${ARCHIVE_DIRECTORIES[tableName]}/${fileName}`),
+        normalizePath(`${rootPrefix}${getFileDirectoryName(tableName)}/${fileName}`),
       ),
   };
 }

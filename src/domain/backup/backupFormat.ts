@@ -1,21 +1,13 @@
 import type { DeletedId, Instant, RecordSet, Settings } from '../../types/entities';
 import { AppError } from '../errors';
+import type { FileTableName } from '../records/tables';
 
 // docs/backup-format.md describes the file.
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 export const DATA_FILE_NAME = 'data.json';
 export const MAX_DATA_SIZE_BYTES = 100 * 1024 * 1024;
 export const MAX_ENTRY_COUNT = 100_000;
-
-/** The tables whose rows each name a stored file. */
-export const FILE_TABLE_NAMES = ['photos', 'checklistDocs'] as const;
-export type FileTableName = (typeof FILE_TABLE_NAMES)[number];
-
-export const ARCHIVE_DIRECTORIES: Record<FileTableName, string> = {
-  photos: 'photos',
-  checklistDocs: 'checklists',
-};
 
 /** The settings that a restore replaces. */
 export type RestorableSettings = Omit<Settings, 'deviceId' | 'disclaimerAccepted'>;
@@ -33,8 +25,6 @@ export interface BackupData extends DeviceData {
   /** '' if the file has no name for its phone. */
   deviceName: string;
   isPartial: boolean;
-  /** The rows that had no `fieldUpdatedAt` in the file. They win or lose a merge whole. */
-  unstampedIds: ReadonlySet<string>;
 }
 
 /** A validated backup whose files are extracted to a temporary directory. */

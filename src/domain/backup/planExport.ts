@@ -1,5 +1,7 @@
 import type { Instant, RecordSet, Settings } from '../../types/entities';
-import { listIds } from '../../utils/collections';
+import { groupByCraftId, listIds } from '../../utils/collections';
+import { getLastInspectionDate } from '../dueInspections';
+import { listForeignKeys, RECORD_TABLE_NAMES } from '../records/tables';
 import { toFileNameSegment } from '../fileNames';
 import { toLocalDateTime } from '../localTime';
 import { listVesselNames } from '../vessels';
@@ -23,22 +25,26 @@ export interface ExportPlan {
 
 /** Returns the craft in `craftIds` with their records and gear items, and all shared tables. */
 function selectCraftRecords(records: RecordSet, craftIds: ReadonlySet<string>): RecordSet {
-  const isSelected = (row: { craftId: string }): boolean => craftIds.has(row.craftId);
-  const defects = records.defects.filter(isSelected);
-  const defectIds = new Set(listIds(defects));
-  const gearEntries = records.gearEntries.filter(isSelected);
-  const gearItemIds = new Set(gearEntries.map(entry => entry.gearItemId));
-  return {
-    craft: records.craft.filter(craft => craftIds.has(craft.id)),
-    departments: records.departments,
-    defects,
-    photos: records.photos.filter(photo => defectIds.has(photo.defectId)),
-    gearItems: records.gearItems.filter(item => gearItemIds.has(item.id)),
-    gearEntries,
-    inspectionRecords: records.inspectionRecords.filter(isSelected),
-    inspectionSchedules: records.inspectionSchedules.filter(isSelected),
-    checklistDocs: records.checklistDocs,
-  };
+  const selected = { ...records, craft: records.craft.filter(({ id }) => craftIds.has(id)) };
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const ownerKeys = listForeignKeys(tableName).filter(key => key.onDelete === 'CASCADE');
+    for (const { fieldName, tableName: parentTableName } of ownerKeys) {
+      const parentIds = new Set(listIds(selected[parentTableName]));
+      const rows = selected[tableName].filter(row => parentIds.has(Reflect.get(row, fieldName)));
+      Object.assign(selected, { [tableName]: rows });
+    }
+  }
+  const gearItemIds = new Set(selected.gearEntries.map(entry => entry.gearItemId));
+  return { ...selected, gearItems: records.gearItems.filter(({ id }) => gearItemIds.has(id)) };
+}
+
+/** The specification's format has `lastInspectionAt`. An import computes it and does not read it. */
+function addLastInspectionDates({ craft, inspectionRecords }: RecordSet): object[] {
+  const recordsByCraftId = groupByCraftId(inspectionRecords);
+  return craft.map(row => ({
+    ...row,
+    lastInspectionAt: getLastInspectionDate(recordsByCraftId.get(row.id) ?? [], 'ROUTINE'),
+  }));
 }
 
 export function planExport(
@@ -60,6 +66,7 @@ export function planExport(
       deviceName,
       isPartial,
       ...records,
+      craft: addLastInspectionDates(records),
       deletedIds,
       settings,
     }),

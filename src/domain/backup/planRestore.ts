@@ -1,9 +1,7 @@
 import type { Craft, RecordTableName } from '../../types/entities';
-import { getCraftNaturalKey } from '../craft';
 import { matchRows } from '../merge/matchRows';
-import { getChecklistKey } from '../merge/naturalKeys';
 import type { DeviceData, StagedBackup } from './backupFormat';
-import { mapTables } from './recordSets';
+import { mapTables } from '../records/tables';
 
 export interface RestoreSummary {
   localCounts: Record<RecordTableName, number>;
@@ -30,7 +28,7 @@ export function planRestore(
 
   const lacksChecklists = skippedChecklistCount > 0 || incoming.checklistDocs.length === 0;
   const checklistDocs = lacksChecklists
-    ? matchRows(local.checklistDocs, incoming.checklistDocs, getChecklistKey).map(({ row }) => row)
+    ? matchRows('checklistDocs', local.checklistDocs, incoming.checklistDocs).map(({ row }) => row)
     : incoming.checklistDocs;
 
   return {
@@ -38,7 +36,7 @@ export function planRestore(
     summary: {
       localCounts: countRecords(localData),
       incomingCounts: countRecords(incomingData),
-      lostCraft: matchRows(local.craft, incoming.craft, getCraftNaturalKey)
+      lostCraft: matchRows('craft', local.craft, incoming.craft)
         .filter(match => match.incomingRows.length === 0)
         .flatMap(match => match.localRows),
       localCraft: local.craft,

@@ -1,26 +1,19 @@
 import {
-  RECORD_TABLE_NAMES,
   type AliasedRecord,
   type RecordSet,
   type RecordTableName,
   type RecordTables,
   type StampedRecord,
 } from '../../types/entities';
+import { mapTables } from '../records/tables';
 import { indexById, listIds } from '../../utils/collections';
-import { isDeepEqual } from '../../utils/isDeepEqual';
+import { isEqual } from 'es-toolkit';
 
 /** The writes that turn one record set into another. */
 export interface RecordChanges {
   /** The rows that are new or differ. */
   changedRows: RecordSet;
   removedIds: Record<RecordTableName, string[]>;
-}
-
-export function mapTables<Value>(
-  getValue: (tableName: RecordTableName) => Value,
-): Record<RecordTableName, Value> {
-  const entries = RECORD_TABLE_NAMES.map(tableName => [tableName, getValue(tableName)]);
-  return Object.fromEntries(entries);
 }
 
 export function buildRecordSet(
@@ -38,7 +31,7 @@ export function diffRecordSets(current: RecordSet, target: RecordSet): RecordCha
   return {
     changedRows: buildRecordSet(tableName => {
       const currentRowsById = indexById<StampedRecord>(current[tableName]);
-      return target[tableName].filter(row => !isDeepEqual(row, currentRowsById.get(row.id)));
+      return target[tableName].filter(row => !isEqual(row, currentRowsById.get(row.id)));
     }),
     removedIds: mapTables(tableName => {
       const targetIds = new Set(listIds(target[tableName]));

@@ -25,7 +25,7 @@ const LB2 = buildCraft({ id: 'lb2', name: 'LB2' });
 /** Adds a new item with a blank cell on `craft`, and returns the id of the entry. */
 async function addGear(services, craft, itemFields) {
   const gearItemId = await addRecord(services, 'gearItems', buildGearItem(itemFields));
-  const entry = buildGearEntry({ gearItemId, craftId: craft.id, quantity: 0 });
+  const entry = buildGearEntry({ gearItemId, craftId: craft.id, quantity: 0, countedAt: null });
   return addRecord(services, 'gearEntries', entry, { quantity: 0 });
 }
 

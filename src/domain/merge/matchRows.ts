@@ -1,7 +1,8 @@
-import type { StampedRecord } from '../../types/entities';
+import { isEqual } from 'es-toolkit';
+import type { RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { listRowIds } from '../backup/recordSets';
-import { EPOCH } from '../stamps';
+import { TABLES } from '../records/tables';
 import { mergeRows } from './mergeRows';
 
 /** The rows of both phones that stand for one record. At most one of the lists is empty. */
@@ -54,34 +55,31 @@ function groupByIds<Row extends StampedRecord>(
 
 /** Merges the values of a group into one row, which has the smallest id and the others as aliases. */
 function mergeGroup<Row extends StampedRecord>(
+  tableName: RecordTableName,
   group: RowGroup<Row>,
-  unstampedIds: ReadonlySet<string>,
 ): Row {
-  const { localRows, incomingRows } = group;
-  const isOutdated = ({ id, updatedAt }: Row): boolean =>
-    unstampedIds.has(id) &&
-    localRows.some(localRow => updatedAt === EPOCH || updatedAt < localRow.updatedAt);
-
-  const row = localRows.concat(incomingRows.filter(other => !isOutdated(other))).reduce(mergeRows);
+  const row = listSourceRows(group).reduce((first, second) => mergeRows(tableName, first, second));
   if (!('aliasIds' in row)) {
     return row;
   }
   const [id, ...aliasIds] = [...new Set(listSourceRows(group).flatMap(listRowIds))].sort();
-  return { ...row, id, aliasIds };
+  return isEqual(listRowIds(row), [id, ...aliasIds]) ? row : { ...row, id, aliasIds };
 }
 
 /**
  * Matches and merges the rows of one table: first by id or alias, which applies renames, and then
- * by natural key. A row in `unstampedIds` that is older than its local row replaces no value.
+ * by natural key.
  */
-export function matchRows<Row extends StampedRecord>(
-  localRows: readonly Row[],
-  incomingRows: readonly Row[],
-  getNaturalKey?: (row: Row) => string,
-  unstampedIds: ReadonlySet<string> = new Set(),
-): RowMatch<Row>[] {
+export function matchRows<Table extends RecordTableName>(
+  tableName: Table,
+  localRows: readonly RecordTables[Table][],
+  incomingRows: readonly RecordTables[Table][],
+): RowMatch<RecordTables[Table]>[] {
+  type Row = RecordTables[Table];
+  const { getNaturalKey } = TABLES[tableName];
+
   function createMatch(group: RowGroup<Row>, isJoinedByKey: boolean): RowMatch<Row> {
-    return { ...group, row: mergeGroup(group, unstampedIds), isJoinedByKey };
+    return { ...group, row: mergeGroup(tableName, group), isJoinedByKey };
   }
 
   const idMatches = groupByIds(localRows, incomingRows).map(group => createMatch(group, false));

@@ -1,19 +1,8 @@
-import type { StampedRecord } from '../../types/entities';
-import { isDeepEqual } from '../../utils/isDeepEqual';
+import { isEqual, pickBy, union } from 'es-toolkit';
+import type { RecordTableName, StampedRecord } from '../../types/entities';
+import { isSameName } from '../names';
+import { getFields } from '../records/tables';
 import { EPOCH, getFieldStamp, type Stamps } from '../stamps';
-
-const METADATA_FIELD_NAMES = new Set(['id', 'aliasIds', 'updatedAt', 'fieldUpdatedAt']);
-
-/** No edit changes these fields, so no merge does. */
-const IMMUTABLE_FIELD_NAMES = new Set(['reportedAt', 'fileName', 'sizeBytes', 'width', 'height']);
-
-/** A record that was created on two phones dates from the earlier creation. */
-const CREATION_FIELD_NAMES = new Set(['createdAt', 'importedAt']);
-
-export function listValueFieldNames<Row extends StampedRecord>(row: Row): (keyof Row & string)[] {
-  const fieldNames = Object.keys(row) as (keyof Row & string)[];
-  return fieldNames.filter(fieldName => !METADATA_FIELD_NAMES.has(fieldName));
-}
 
 /** Orders two different values of one field. Null is the least value. */
 function isGreater<Value>(value: Value, otherValue: Value): boolean {
@@ -24,46 +13,67 @@ function isGreater<Value>(value: Value, otherValue: Value): boolean {
   return hasNull ? otherValue === null : value > otherValue;
 }
 
-function shouldReplaceField<Row extends StampedRecord>(
-  row: Row,
-  otherRow: Row,
-  fieldName: keyof Row & string,
-): boolean {
-  if (IMMUTABLE_FIELD_NAMES.has(fieldName) || isDeepEqual(row[fieldName], otherRow[fieldName])) {
-    return false;
+function mergeField(
+  tableName: RecordTableName,
+  row: StampedRecord,
+  otherRow: StampedRecord,
+  fieldName: string,
+): unknown {
+  const value = Reflect.get(row, fieldName);
+  const otherValue = Reflect.get(otherRow, fieldName);
+  if (value === otherValue) {
+    return value;
   }
-  if (CREATION_FIELD_NAMES.has(fieldName)) {
-    return otherRow[fieldName] < row[fieldName];
+  const { mergeRule } = getFields(tableName)[fieldName];
+  if (mergeRule === 'IMMUTABLE' || isEqual(value, otherValue)) {
+    return value;
   }
-  const stamp = getFieldStamp(row, fieldName);
-  const otherStamp = getFieldStamp(otherRow, fieldName);
-  return otherStamp === stamp ? isGreater(otherRow[fieldName], row[fieldName]) : otherStamp > stamp;
+  if (mergeRule === 'EARLIEST') {
+    return otherValue < value ? otherValue : value;
+  }
+  if (mergeRule === 'UNION') {
+    return union(value, otherValue).sort();
+  }
+  const stamp = getFieldStamp(tableName, row, fieldName);
+  const otherStamp = getFieldStamp(tableName, otherRow, fieldName);
+  if (stamp !== otherStamp) {
+    return otherStamp > stamp ? otherValue : value;
+  }
+  // A spelling that no user set, such as "ENGINE" in another tool's file, replaces nothing.
+  const isRespelling = stamp === EPOCH && fieldName === 'name' && isSameName(value, otherValue);
+  return !isRespelling && isGreater(otherValue, value) ? otherValue : value;
 }
 
-function mergeStamps(stamps: Stamps, otherStamps: Stamps): Stamps {
-  const fieldUpdatedAt = { ...stamps.fieldUpdatedAt };
-  for (const [fieldName, otherStamp = EPOCH] of Object.entries(otherStamps.fieldUpdatedAt)) {
-    if (otherStamp > (fieldUpdatedAt[fieldName] ?? EPOCH)) {
-      fieldUpdatedAt[fieldName] = otherStamp;
-    }
-  }
-  const { updatedAt } = otherStamps.updatedAt > stamps.updatedAt ? otherStamps : stamps;
-  return { updatedAt, fieldUpdatedAt };
+/** Returns the stamps of `otherRow` that are newer than those of `row`. */
+function pickNewerStamps(row: Stamps, otherRow: Stamps): Stamps['fieldUpdatedAt'] {
+  return pickBy(
+    otherRow.fieldUpdatedAt,
+    (stamp = EPOCH, key) => stamp > (row.fieldUpdatedAt[key] ?? EPOCH),
+  );
 }
 
 /**
- * Returns `row` with each field for which `otherRow` has the newer stamp. On equal stamps the
- * greater value wins, so that both phones choose the same one.
+ * Merges each field by its `mergeRule`. On equal stamps the greater value wins, so that both devices
+ * choose the same one. Returns `row` itself if nothing changes, which spares later deep comparisons.
  */
-export function mergeRows<Row extends StampedRecord>(row: Row, otherRow: Row): Row {
-  if (isDeepEqual(row, otherRow)) {
-    return row;
-  }
-  const mergedRow: Row = { ...row, ...mergeStamps(row, otherRow) };
-  for (const fieldName of listValueFieldNames(row)) {
-    if (shouldReplaceField(row, otherRow, fieldName)) {
-      mergedRow[fieldName] = otherRow[fieldName];
+export function mergeRows<Row extends StampedRecord>(
+  tableName: RecordTableName,
+  row: Row,
+  otherRow: Row,
+): Row {
+  const changes: Record<string, unknown> = {};
+  for (const fieldName of Object.keys(getFields(tableName))) {
+    const value = mergeField(tableName, row, otherRow, fieldName);
+    if (value !== Reflect.get(row, fieldName)) {
+      changes[fieldName] = value;
     }
   }
-  return mergedRow;
+  const newerStamps = pickNewerStamps(row, otherRow);
+  if (Object.keys(newerStamps).length > 0) {
+    changes.fieldUpdatedAt = { ...row.fieldUpdatedAt, ...newerStamps };
+  }
+  if (otherRow.updatedAt > row.updatedAt) {
+    changes.updatedAt = otherRow.updatedAt;
+  }
+  return Object.keys(changes).length > 0 ? { ...row, ...changes } : row;
 }

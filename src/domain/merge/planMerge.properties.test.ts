@@ -1,128 +1,124 @@
 import { readRecords, sortRecords } from '../../../test/backup/devices';
-import { checkHistories, exportData, mergeData } from '../../../test/backup/histories';
-import { NOW } from '../../../test/testServices';
-import { revertImport } from '../../database/backupImportRepository';
+import { checkHistories, deleteRows, mergeData } from '../../../test/backup/histories';
+import { createTestServices, NOW } from '../../../test/testServices';
+import { revertImport, writeImport } from '../../database/backupImportRepository';
 import { readDeviceData } from '../../database/backupRecords';
+import { runWrite } from '../../database/runWrite';
+import { listIds } from '../../utils/collections';
 import { listRowIds } from '../backup/recordSets';
 import { planMerge } from './planMerge';
+
+function getRecords(device) {
+  return sortRecords(device.data.records);
+}
 
 function listAllIds(records) {
   return Object.values(records).flat().flatMap(listRowIds);
 }
 
-/** Every phone merges the backup of every phone, twice over. */
-async function exchangeBackups(devices) {
+/** Every device merges the backup of every device, twice over. */
+function exchangeBackups(devices) {
   for (const target of [...devices, ...devices]) {
-    for (const source of devices) {
-      await mergeData(target, await exportData(source));
-    }
+    devices.forEach(source => mergeData(target, source.data));
   }
-}
-
-async function repeatMerges(merges) {
-  for (const { device, incomingData } of merges) {
-    await mergeData(device, incomingData);
-  }
-}
-
-/** Returns the rows of `records` that a phone with `deletedIds` is expected to hold. */
-function omitDeletedRecords(records, deletedIds) {
-  const absentIds = new Set(deletedIds.map(({ id }) => id));
-  const isAbsent = row =>
-    [...listRowIds(row), row.craftId, row.defectId, row.gearItemId].some(id => absentIds.has(id));
-  const entries = Object.entries(records).map(([tableName, rows]) => {
-    rows.filter(isAbsent).forEach(row => absentIds.add(row.id));
-    const remainingRows = rows
-      .filter(row => !isAbsent(row))
-      .map(row => (absentIds.has(row.departmentId) ? { ...row, departmentId: null } : row));
-    return [tableName, remainingRows];
-  });
-  return Object.fromEntries(entries);
 }
 
 it('changes nothing when the same backup is merged twice', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
-    const incomingData = await exportData(second);
-    await mergeData(first, incomingData);
-    const expectedRecords = await readRecords(first);
+  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
+    mergeData(first, second.data);
+    const expectedRecords = getRecords(first);
 
-    const { summary } = await mergeData(first, incomingData);
+    const { summary } = mergeData(first, second.data);
 
-    expect(await readRecords(first)).toEqual(expectedRecords);
+    expect(getRecords(first)).toEqual(expectedRecords);
     expect(summary).toMatchObject({ counts: [], joinedRecords: [], replacedValues: [] });
   }));
 
 it('gives the same records in both directions', () =>
-  checkHistories({ hasDeletes: false }, async ({ devices: [first, second] }) => {
-    const [firstData, secondData] = await Promise.all([first, second].map(exportData));
+  checkHistories({ hasDeletes: false }, ({ devices: [first, second] }) => {
+    const firstData = first.data;
 
-    await mergeData(first, secondData);
-    await mergeData(second, firstData);
+    mergeData(first, second.data);
+    mergeData(second, firstData);
 
-    expect(await readRecords(first)).toEqual(await readRecords(second));
+    expect(getRecords(first)).toEqual(getRecords(second));
   }));
 
-it('makes three phones converge', () =>
-  checkHistories({ hasDeletes: false }, async ({ devices }) => {
-    await exchangeBackups(devices);
+it('makes three devices converge', () =>
+  checkHistories({ hasDeletes: false }, ({ devices }) => {
+    exchangeBackups(devices);
 
-    const [firstRecords, ...otherRecords] = await Promise.all(devices.map(readRecords));
+    const [firstRecords, ...otherRecords] = devices.map(getRecords);
     expect(otherRecords).toEqual([firstRecords, firstRecords]);
   }));
 
-it('leaves phones equal except for what each deleted', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices }) => {
-    await exchangeBackups(devices);
+it('leaves devices equal except for what each deleted', () =>
+  checkHistories({ hasDeletes: true }, ({ devices }) => {
+    exchangeBackups(devices);
 
-    const [first, second] = await Promise.all(devices.map(exportData));
-    expect(omitDeletedRecords(sortRecords(first.records), second.deletedIds)).toEqual(
-      omitDeletedRecords(sortRecords(second.records), first.deletedIds),
+    const [first, second] = devices;
+    expect(deleteRows(getRecords(first), listIds(second.data.deletedIds))).toEqual(
+      deleteRows(getRecords(second), listIds(first.data.deletedIds)),
     );
   }));
 
 it('undoes nothing when old backups are merged again', () =>
-  checkHistories({ hasDeletes: false }, async ({ devices, merges }) => {
-    const readExports = async () =>
-      (await Promise.all(devices.map(exportData))).map(({ records }) => sortRecords(records));
-    const expectedRecords = await readExports();
+  checkHistories({ hasDeletes: false }, ({ devices, merges }) => {
+    const expectedRecords = devices.map(getRecords);
 
-    await repeatMerges(merges);
+    merges.forEach(({ device, incomingData }) => mergeData(device, incomingData));
 
-    expect(await readExports()).toEqual(expectedRecords);
+    expect(devices.map(getRecords)).toEqual(expectedRecords);
   }));
 
 it('removes no local record', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
-    const localIds = listAllIds(await readRecords(first));
+  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
+    const localIds = listAllIds(first.data.records);
 
-    await mergeData(first, await exportData(second));
+    mergeData(first, second.data);
 
-    expect(listAllIds(await readRecords(first))).toEqual(expect.arrayContaining(localIds));
+    expect(listAllIds(first.data.records)).toEqual(expect.arrayContaining(localIds));
   }));
 
-it('holds every incoming record when all deleted records are brought back', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
-    const incomingData = await exportData(second);
-    const incomingIds = listAllIds(incomingData.records);
+it('holds every incoming record when all deleted records are undeleted', () =>
+  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
+    const incomingIds = listAllIds(second.data.records);
 
-    const { result } = planMerge(await readDeviceData(first.database), incomingData, incomingIds);
+    const { result } = planMerge(first.data, second.data, incomingIds);
 
     expect(listAllIds(result.records)).toEqual(expect.arrayContaining(incomingIds));
   }));
 
-it('stores exactly the planned records', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
-    const { result } = await mergeData(first, await exportData(second));
+describe('in the database', () => {
+  const OPTIONS = { hasDeletes: true, historyCount: 30 };
 
-    expect(await readRecords(first)).toEqual(sortRecords(result.records));
-  }));
+  function storeData(services, data) {
+    return runWrite(services, async context =>
+      writeImport(context, 'MERGE', await readDeviceData(context.transaction), data),
+    );
+  }
 
-it('returns to the earlier records when the merge is undone', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
-    const expectedRecords = await readRecords(first);
-    await mergeData(first, await exportData(second));
+  it('stores exactly the planned records', async () => {
+    const services = await createTestServices();
 
-    await revertImport(first.database, NOW);
+    await checkHistories(OPTIONS, async ({ devices: [first, second] }) => {
+      await storeData(services, first.data);
+      await storeData(services, mergeData(first, second.data).result);
 
-    expect(await readRecords(first)).toEqual(expectedRecords);
-  }));
+      expect(await readRecords(services)).toEqual(getRecords(first));
+    });
+  });
+
+  it('returns to the earlier records when the merge is undone', async () => {
+    const services = await createTestServices();
+
+    await checkHistories(OPTIONS, async ({ devices: [first, second] }) => {
+      await storeData(services, first.data);
+      await storeData(services, planMerge(first.data, second.data, []).result);
+
+      await revertImport(services.database, NOW);
+
+      expect(await readRecords(services)).toEqual(getRecords(first));
+    });
+  });
+});

@@ -8,7 +8,7 @@ import {
   mergeDevice,
   readRecords,
 } from '../../../test/backup/devices';
-import { buildArchive } from '../../../test/backup/archives';
+import { buildArchive, readDocument } from '../../../test/backup/archives';
 import { buildFullRecords } from '../../../test/backup/vessel';
 import {
   buildCraft,
@@ -72,7 +72,7 @@ describe('edits of one record on two phones', () => {
     const [local, remote] = await createDevicePair(records);
     await editRecord(local, 'gearEntries', entry.id, { quantity: 8 });
     advanceClock(remote, 1);
-    await editRecord(remote, 'gearEntries', entry.id, { quantity: 6 }, ['quantity']);
+    await editRecord(remote, 'gearEntries', entry.id, { quantity: 6, countedAt: remote.clock.now });
 
     await mergeDevice({ from: remote, into: local });
 
@@ -142,7 +142,7 @@ describe('edits on the other phone only', () => {
     ['defects', { isCritical: false }],
     ['photos', { markup: MARKUP, isInReport: false }],
     ['gearItems', { hasExpiry: false }],
-    ['gearEntries', { requiredQtyOverride: null, expiresAt: null }],
+    ['gearEntries', { requiredQty: 4, expiresAt: null }],
     ['inspectionRecords', { inspectionKinds: ['ANNUAL'], inspectorName: 'Bosun', isSkipped: true }],
     ['inspectionSchedules', { intervalMonths: 1, isEnabled: true }],
     ['checklistDocs', { displayName: 'Monthly LSA' }],
@@ -173,7 +173,7 @@ describe('a row without fieldUpdatedAt', () => {
 
   function buildUnstampedArchive(fields) {
     const row = { ...defect, fieldUpdatedAt: undefined, isCritical: undefined, ...fields };
-    return buildArchive({ craft: [craft], defects: [row] });
+    return buildArchive({ schemaVersion: 1, craft: [craft], defects: [row] });
   }
 
   it.each([
@@ -181,12 +181,12 @@ describe('a row without fieldUpdatedAt', () => {
     [
       'loses whole when it is older',
       '2027-03-09T00:00:00.000Z',
-      { title: defect.title, notes: 'Local' },
+      { title: 'Typed here', notes: 'Local' },
     ],
-    ['loses whole when it has no updatedAt', undefined, { title: defect.title, notes: 'Local' }],
+    ['loses whole when it has no updatedAt', undefined, { title: 'Typed here', notes: 'Local' }],
   ])('%s', async (_description, updatedAt, expectedFields) => {
     const local = await createTestServices(RECORDS);
-    await editRecord(local, 'defects', defect.id, { notes: 'Local' });
+    await editRecord(local, 'defects', defect.id, { title: 'Typed here', notes: 'Local' });
 
     await mergeArchive(local, buildUnstampedArchive({ title: 'From the file', updatedAt }));
 
@@ -201,9 +201,39 @@ describe('a row without fieldUpdatedAt', () => {
 
     expect(await listRows(local, 'defects')).toMatchObject([{ isCritical: true }]);
   });
+
+  it('does not restore a removed inspection', async () => {
+    const record = buildInspectionRecord({ craftId: craft.id });
+    const local = await createTestServices({ craft: [craft], inspectionRecords: [record] });
+    await editRecord(local, 'inspectionRecords', record.id, { isVoided: true });
+    const inspectionRecords = [{ ...record, fieldUpdatedAt: undefined, updatedAt: LATER }];
+
+    await mergeArchive(
+      local,
+      buildArchive({ schemaVersion: 1, craft: [craft], inspectionRecords }),
+    );
+
+    expect(await listRows(local, 'inspectionRecords')).toMatchObject([{ isVoided: true }]);
+  });
+
+  it('does not respell a department when it has no updatedAt', async () => {
+    const local = await createTestServices();
+    const departments = [{ id: 'other', name: 'engine', sortOrder: 1 }];
+
+    const { replacedValues } = await mergeArchive(
+      local,
+      buildArchive({ schemaVersion: 1, departments }),
+    );
+
+    expect(replacedValues).toEqual([]);
+  });
 });
 
-describe('lastInspectionAt', () => {
+describe('lastInspectionAt in an export', () => {
+  async function exportCraft(services) {
+    return readDocument(await exportArchive(services)).craft;
+  }
+
   function addInspection(services, inspectedAt) {
     const record = buildInspectionRecord({ craftId: craft.id, inspectedAt });
     return addRecord(services, 'inspectionRecords', record);
@@ -216,7 +246,7 @@ describe('lastInspectionAt', () => {
 
     await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
+    expect(await exportCraft(local)).toMatchObject([{ lastInspectionAt: '2027-03-08' }]);
   });
 
   it('is cleared when the other phone voided the only record', async () => {
@@ -227,7 +257,7 @@ describe('lastInspectionAt', () => {
 
     await mergeDevice({ from: remote, into: local });
 
-    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: null }]);
+    expect(await exportCraft(local)).toMatchObject([{ lastInspectionAt: null }]);
   });
 
   it('is taken from a file that has the date but no records', async () => {
@@ -236,22 +266,9 @@ describe('lastInspectionAt', () => {
 
     await mergeArchive(
       local,
-      buildArchive({ craft: [{ ...craft, lastInspectionAt: '2027-03-05' }] }),
+      buildArchive({ schemaVersion: 1, craft: [{ ...craft, lastInspectionAt: '2027-03-05' }] }),
     );
 
-    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
-  });
-
-  it('keeps a date without a record through a later merge', async () => {
-    const local = await createTestServices({
-      craft: [{ ...craft, lastInspectionAt: '2027-03-05' }],
-    });
-    const remote = await createTestServices(RECORDS);
-    await addInspection(remote, '2027-03-01');
-    await mergeDevice({ from: remote, into: local });
-
-    await mergeDevice({ from: remote, into: local });
-
-    expect(await listRows(local, 'craft')).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
+    expect(await exportCraft(local)).toMatchObject([{ lastInspectionAt: '2027-03-05' }]);
   });
 });

@@ -1,5 +1,13 @@
-import type { RecordSet, RecordTableName, RecordTables } from '../../types/entities';
+import type { RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
 import { getRequiredValue, indexById } from '../../utils/collections';
+import type { FieldDefinition } from '../records/definitions';
+import { getFields, mapTables, TABLES } from '../records/tables';
+
+/** A value as the user sees it, with the definition that words it. */
+export interface DisplayValue {
+  field: FieldDefinition;
+  value: unknown;
+}
 
 /** Identifies a record for the user. */
 export interface RecordLabel {
@@ -7,36 +15,45 @@ export interface RecordLabel {
   id: string;
   /** The craft that the record is or belongs to, if any. */
   craftId?: string;
-  /** A name or title, the date of an inspection or the kind of a schedule. A craft has none. */
-  name?: string;
+  /** A craft has none, because `craftId` names it. */
+  name?: DisplayValue;
 }
 
-export type GetRecordLabel = <Table extends RecordTableName>(
-  tableName: Table,
-  row: RecordTables[Table],
-) => RecordLabel;
+/** Both functions accept any row whose parents are in the reader's records. */
+export interface RecordReader {
+  getLabel(tableName: RecordTableName, row: StampedRecord): RecordLabel;
+  /** Gives the parent's name in place of a foreign key. */
+  getDisplayValue(tableName: RecordTableName, row: StampedRecord, fieldName: string): DisplayValue;
+  getRow(tableName: RecordTableName, id: string): StampedRecord;
+}
 
-type LabelGetters = {
-  [Table in RecordTableName]: (row: RecordTables[Table]) => Pick<RecordLabel, 'craftId' | 'name'>;
-};
+export function createRecordReader(records: RecordSet): RecordReader {
+  const rowsByTable = mapTables(tableName => indexById<StampedRecord>(records[tableName]));
+  const getRow: RecordReader['getRow'] = (tableName, id) =>
+    getRequiredValue(rowsByTable[tableName], id);
 
-/** The returned function accepts any row whose parents are in `records`. */
-export function createRecordLabeler(records: RecordSet): GetRecordLabel {
-  const defectsById = indexById(records.defects);
-  const gearItemsById = indexById(records.gearItems);
-  const getters: LabelGetters = {
-    craft: ({ id }) => ({ craftId: id }),
-    departments: ({ name }) => ({ name }),
-    defects: ({ craftId, title }) => ({ craftId, name: title }),
-    photos: ({ defectId }) => getters.defects(getRequiredValue(defectsById, defectId)),
-    gearItems: ({ name }) => ({ name }),
-    gearEntries: ({ craftId, gearItemId }) => ({
-      craftId,
-      name: getRequiredValue(gearItemsById, gearItemId).name,
-    }),
-    inspectionRecords: ({ craftId, inspectedAt }) => ({ craftId, name: inspectedAt }),
-    inspectionSchedules: ({ craftId, kind }) => ({ craftId, name: kind }),
-    checklistDocs: ({ displayName }) => ({ name: displayName }),
+  const getDisplayValue: RecordReader['getDisplayValue'] = (tableName, row, fieldName) => {
+    const field = getFields(tableName)[fieldName];
+    const value = Reflect.get(row, fieldName);
+    if (!field.parent || value === null) {
+      return { field, value };
+    }
+    const { tableName: parentTableName } = field.parent;
+    return getDisplayValue(
+      parentTableName,
+      getRow(parentTableName, value),
+      TABLES[parentTableName].nameFieldName,
+    );
   };
-  return (tableName, row) => ({ tableName, id: row.id, ...getters[tableName](row) });
+
+  function getLabel(tableName: RecordTableName, row: StampedRecord): RecordLabel {
+    if (tableName === 'craft') {
+      return { tableName, id: row.id, craftId: row.id };
+    }
+    const owner = 'defectId' in row ? getRow('defects', row.defectId as string) : row;
+    const name = getDisplayValue(tableName, row, TABLES[tableName].nameFieldName);
+    return { tableName, id: row.id, craftId: Reflect.get(owner, 'craftId'), name };
+  }
+
+  return { getLabel, getDisplayValue, getRow };
 }

@@ -1,127 +1,52 @@
-import type { RecordSet, RecordTableName, RecordTables } from '../../types/entities';
-import { getRequiredValue, groupBy, indexById } from '../../utils/collections';
-import { isDeepEqual } from '../../utils/isDeepEqual';
-import { mapTables } from '../backup/recordSets';
-import { getRequiredQty } from '../gearStatus';
-import { EPOCH, getFieldStamp } from '../stamps';
-import type { RecordLabel } from './recordLabels';
+import { isEqual, union } from 'es-toolkit';
+import type { RecordTableName, StampedRecord } from '../../types/entities';
+import { getFields, RECORD_TABLE_NAMES } from '../records/tables';
+import type { MergedTables } from './mergeTable';
+import type { RecordLabel, RecordReader } from './recordLabels';
 
-/**
- * The fields that a user can edit, in the order in which the summary lists them. An item's
- * `requiredQty` is listed as the `requiredQtyOverride` of each entry that it changes.
- */
-const LISTED_FIELD_NAMES = [
-  'status',
-  'notes',
-  'title',
-  'workOrderNo',
-  'departmentId',
-  'isCritical',
-  'quantity',
-  'expiresAt',
-  'requiredQtyOverride',
-  'unit',
-  'hasExpiry',
-  'caption',
-  'markup',
-  'isInReport',
-  'name',
-  'vesselName',
-  'type',
-  'side',
-  'personCapacity',
-  'inspectionIntervalDays',
-  'inspectedAt',
-  'inspectionKinds',
-  'inspectorName',
-  'isSkipped',
-  'isVoided',
-  'intervalMonths',
-  'isEnabled',
-  'displayName',
-] as const;
+/** The review shows the first few values, and those of defects and gear matter most. */
+const REVIEW_TABLE_NAMES = union<RecordTableName>(['defects', 'gearEntries'], RECORD_TABLE_NAMES);
 
-export type ListedFieldName = (typeof LISTED_FIELD_NAMES)[number];
-type ListedValues = Partial<Record<ListedFieldName, unknown>>;
-type AnyRecord = RecordTables[RecordTableName];
-
-/** For `departmentId` the values are names, and for `requiredQtyOverride` effective quantities. */
+/** For a foreign key, the values are the names of the parents. */
 export interface ReplacedValue {
   record: RecordLabel;
-  fieldName: ListedFieldName;
+  fieldName: string;
   oldValue: unknown;
   newValue: unknown;
-}
-
-export interface ComparedRecord {
-  record: RecordLabel;
-  localIds: string[];
 }
 
 export function isBlankValue(value: unknown): boolean {
   return value === null || value === '' || (Array.isArray(value) && value.length === 0);
 }
 
-/** Returns a function that gives the values of a row of `records` as the user sees them. */
-function createValueReader(
-  records: RecordSet,
-): (tableName: RecordTableName, id: string) => ListedValues {
-  const rowsByTable = mapTables(tableName => indexById<AnyRecord>(records[tableName]));
-  const departmentsById = indexById(records.departments);
-  const gearItemsById = indexById(records.gearItems);
-  return (tableName, id) => {
-    const row = getRequiredValue(rowsByTable[tableName], id);
-    if ('departmentId' in row && row.departmentId !== null) {
-      return { ...row, departmentId: getRequiredValue(departmentsById, row.departmentId).name };
-    }
-    if ('gearItemId' in row) {
-      const { requiredQty } = getRequiredValue(gearItemsById, row.gearItemId);
-      const isUncounted = row.quantity === 0 && getFieldStamp(row, 'quantity') === EPOCH;
-      return {
-        ...row,
-        quantity: isUncounted ? null : row.quantity,
-        requiredQtyOverride: getRequiredQty({ ...row, requiredQty }),
-      };
-    }
-    return row;
-  };
+function isUncountedQuantity(row: StampedRecord, fieldName: string): boolean {
+  return fieldName === 'quantity' && Reflect.get(row, 'countedAt') === null;
 }
 
-/** Filling a blank field replaces nothing. */
-function compareValues(
-  record: RecordLabel,
-  oldValues: ListedValues,
-  newValues: ListedValues,
-): ReplacedValue[] {
-  const replacedValues: ReplacedValue[] = [];
-  for (const fieldName of Object.keys(oldValues) as ListedFieldName[]) {
-    const oldValue = oldValues[fieldName];
-    const newValue = newValues[fieldName];
-    const isCandidate = oldValue !== newValue && LISTED_FIELD_NAMES.includes(fieldName);
-    if (isCandidate && !isDeepEqual(oldValue, newValue) && !isBlankValue(oldValue)) {
-      replacedValues.push({ record, fieldName, oldValue, newValue });
-    }
-  }
-  return replacedValues;
-}
-
-/** Lists the local values that the merge overwrites. */
+/** Lists the local values that the merge overwrites. Filling a blank field replaces nothing. */
 export function listReplacedValues(
-  comparedRecords: readonly ComparedRecord[],
-  localRecords: RecordSet,
-  mergedRecords: RecordSet,
+  tables: MergedTables,
+  localReader: RecordReader,
+  mergedReader: RecordReader,
 ): ReplacedValue[] {
-  const readOldValues = createValueReader(localRecords);
-  const readNewValues = createValueReader(mergedRecords);
-  const replacedValues = comparedRecords.flatMap(({ record, localIds }) =>
-    localIds.flatMap(localId =>
-      compareValues(
-        record,
-        readOldValues(record.tableName, localId),
-        readNewValues(record.tableName, record.id),
-      ),
-    ),
-  );
-  const valuesByFieldName = groupBy(replacedValues, value => value.fieldName);
-  return LISTED_FIELD_NAMES.flatMap(fieldName => valuesByFieldName.get(fieldName) ?? []);
+  return REVIEW_TABLE_NAMES.flatMap(tableName => {
+    const changedRows = tables[tableName].matches.flatMap(({ row, localRows }) =>
+      localRows
+        .filter(localRow => localRow !== row)
+        .map(({ id }) => ({ oldRow: localReader.getRow(tableName, id), newRow: row })),
+    );
+    const fields = getFields(tableName);
+    const fieldNames = Object.keys(fields).filter(fieldName => fields[fieldName].labelKey);
+    return fieldNames.flatMap(fieldName =>
+      changedRows.flatMap(({ oldRow, newRow }) => {
+        const oldValue = localReader.getDisplayValue(tableName, oldRow, fieldName).value;
+        const newValue = mergedReader.getDisplayValue(tableName, newRow, fieldName).value;
+        return isEqual(oldValue, newValue) ||
+          isBlankValue(oldValue) ||
+          isUncountedQuantity(oldRow, fieldName)
+          ? []
+          : [{ record: mergedReader.getLabel(tableName, newRow), fieldName, oldValue, newValue }];
+      }),
+    );
+  });
 }

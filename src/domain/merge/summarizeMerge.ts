@@ -1,19 +1,19 @@
 import {
-  RECORD_TABLE_NAMES,
   type Craft,
   type RecordSet,
   type RecordTableName,
   type StampedRecord,
 } from '../../types/entities';
-import { countWhere, groupByCraftId, indexById, listIds, sumBy } from '../../utils/collections';
-import { isDeepEqual } from '../../utils/isDeepEqual';
+import { RECORD_TABLE_NAMES } from '../records/tables';
+import { countWhere, groupByCraftId, sumBy } from '../../utils/collections';
+import { isEqual } from 'es-toolkit';
 import { listRowIds } from '../backup/recordSets';
 import { isSameName, sortByName } from '../names';
 import { getVesselKey, listVesselNames } from '../vessels';
 import { listSourceRows, type RowMatch } from './matchRows';
 import type { MergedTables, MergeInput } from './mergeTable';
-import { createRecordLabeler, type GetRecordLabel, type RecordLabel } from './recordLabels';
-import { listReplacedValues, type ComparedRecord, type ReplacedValue } from './replacedValues';
+import { createRecordReader, type RecordLabel, type RecordReader } from './recordLabels';
+import { listReplacedValues, type ReplacedValue } from './replacedValues';
 
 interface TableCounts {
   tableName: RecordTableName;
@@ -53,17 +53,16 @@ export interface MergeSummary {
 
 interface TableSummary {
   counts: TableCounts;
-  comparedRecords: ComparedRecord[];
   joinedRecords: RecordLabel[];
   deletedRecords: RecordLabel[];
 }
 
 /** A newer stamp on the same value, as after a recount, is an update. Another id or alias is not. */
-function isRowUpdated(localRow: StampedRecord, mergedRow: StampedRecord | undefined): boolean {
+function isRowUpdated(localRow: StampedRecord, mergedRow: StampedRecord): boolean {
   const ignoredFields = { id: null, aliasIds: null };
   return (
     localRow !== mergedRow &&
-    !isDeepEqual({ ...localRow, ...ignoredFields }, { ...mergedRow, ...ignoredFields })
+    !isEqual({ ...localRow, ...ignoredFields }, { ...mergedRow, ...ignoredFields })
   );
 }
 
@@ -74,23 +73,15 @@ function isJoined({ row, localRows }: RowMatch<StampedRecord>): boolean {
 function summarizeTable<Table extends RecordTableName>(
   tableName: Table,
   tables: MergedTables,
-  records: RecordSet,
-  getLabel: GetRecordLabel,
+  { getLabel }: RecordReader,
 ): TableSummary {
   const { matches, deletedMatches } = tables[tableName];
-  const mergedRowsById = indexById<StampedRecord>(records[tableName]);
   const updatedMatches = matches.filter(({ row, localRows }) =>
-    localRows.some(localRow => isRowUpdated(localRow, mergedRowsById.get(row.id))),
+    localRows.some(localRow => isRowUpdated(localRow, row)),
   );
-  // The required quantity of an unchanged gear entry can change through its item.
-  const comparedMatches = tableName === 'gearEntries' ? matches : updatedMatches;
   const newCount = countWhere(matches, match => match.localRows.length === 0);
   return {
     counts: { tableName, newCount, updatedCount: updatedMatches.length },
-    comparedRecords: comparedMatches.map(({ row, localRows }) => ({
-      record: getLabel(tableName, row),
-      localIds: listIds(localRows),
-    })),
     joinedRecords: matches.filter(isJoined).map(({ row }) => getLabel(tableName, row)),
     deletedRecords: deletedMatches.map(({ row }) => getLabel(tableName, row)),
   };
@@ -129,18 +120,18 @@ export function summarizeMerge(
   tables: MergedTables,
   records: RecordSet,
 ): MergeSummary {
-  const getLabel = createRecordLabeler(records);
+  const localReader = createRecordReader(input.localData.records);
+  const mergedReader = createRecordReader(records);
   const summaries = RECORD_TABLE_NAMES.map(tableName =>
-    summarizeTable(tableName, tables, records, getLabel),
+    summarizeTable(tableName, tables, mergedReader),
   );
-  const comparedRecords = summaries.flatMap(summary => summary.comparedRecords);
   const deletedCraft = listDeletedCraft(input, tables);
   return {
     counts: summaries
       .map(summary => summary.counts)
       .filter(({ newCount, updatedCount }) => newCount + updatedCount > 0),
     joinedRecords: summaries.flatMap(summary => summary.joinedRecords),
-    replacedValues: listReplacedValues(comparedRecords, input.localData.records, records),
+    replacedValues: listReplacedValues(tables, localReader, mergedReader),
     unitConflicts: listUnitConflicts(tables),
     deletedCraft,
     deletedRecords: summaries

@@ -92,7 +92,7 @@ export const backup = {
     isCritical: 'Critical',
     quantity: 'Quantity',
     expiresAt: 'Earliest expiry',
-    requiredQtyOverride: 'Required quantity',
+    requiredQty: 'Required quantity',
     unit: 'Unit',
     hasExpiry: 'Has an expiry date',
     caption: 'Photo caption',

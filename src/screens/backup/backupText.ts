@@ -1,20 +1,11 @@
 import { formatDate } from '../../domain/dates';
 import { toLocalDateTime, type LocalDay } from '../../domain/localTime';
-import type { RecordLabel } from '../../domain/merge/recordLabels';
-import { isBlankValue, type ListedFieldName } from '../../domain/merge/replacedValues';
+import type { DisplayValue, RecordLabel } from '../../domain/merge/recordLabels';
+import { isBlankValue } from '../../domain/merge/replacedValues';
 import { sortByName } from '../../domain/names';
 import { formatList, getCraftLabels, joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import type {
-  CalendarDate,
-  Craft,
-  CraftSide,
-  CraftType,
-  DefectStatus,
-  InspectionKind,
-  Instant,
-  MarkupShape,
-} from '../../types/entities';
+import type { Craft, Instant } from '../../types/entities';
 import { getRequiredValue } from '../../utils/collections';
 
 /** Returns text such as "today 08:12" or "3 Mar 2027 16:40". */
@@ -30,47 +21,15 @@ export function formatCraftNames(craftList: readonly Craft[], allCraft: readonly
   return formatList(sortByName(craftList).map(({ id }) => getRequiredValue(labels, id)));
 }
 
-function formatRecordName({ tableName, name }: RecordLabel): string | undefined {
-  switch (tableName) {
-    case 'inspectionRecords':
-      return formatDate(name as CalendarDate);
-    case 'inspectionSchedules':
-      return t(`inspections.kinds.${name as InspectionKind}`);
-    default:
-      return name;
+export function formatDisplayValue({ field, value }: DisplayValue): string {
+  if (isBlankValue(value)) {
+    return t('backup.values.blank');
   }
+  return field.formatValue ? field.formatValue(value as object, t) : String(value);
 }
 
 /** Returns text such as "LB1 · Hand flares". */
 export function formatRecordLabel(record: RecordLabel, craftList: readonly Craft[]): string {
   const craftLabel = record.craftId && getCraftLabels(craftList).get(record.craftId);
-  return joinDetails([craftLabel, formatRecordName(record)]);
-}
-
-export function formatFieldValue(fieldName: ListedFieldName, value: unknown): string {
-  if (isBlankValue(value)) {
-    return t('backup.values.blank');
-  }
-  if (typeof value === 'boolean') {
-    return t(value ? 'backup.values.yes' : 'backup.values.no');
-  }
-  switch (fieldName) {
-    case 'status':
-      return t(`defects.statuses.${value as DefectStatus}`);
-    case 'type':
-      return t(`craft.types.${value as CraftType}`);
-    case 'side':
-      return t(`craft.sides.${value as CraftSide}`);
-    case 'expiresAt':
-    case 'inspectedAt':
-      return formatDate(value as CalendarDate);
-    case 'inspectionKinds':
-      return formatList(
-        (value as InspectionKind[]).map(kind => t(`inspections.shortKinds.${kind}`)),
-      );
-    case 'markup':
-      return t('backup.values.markCount', { count: (value as MarkupShape[]).length });
-    default:
-      return String(value);
-  }
+  return joinDetails([craftLabel, record.name && formatDisplayValue(record.name)]);
 }

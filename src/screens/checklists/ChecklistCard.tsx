@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/Layout';
 import { LinkRow } from '../../components/ListRow';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { showSuccessToast } from '../../components/Toast';
-import type { NamedChecklist } from '../../domain/checklists';
+import type { NamedChecklist } from '../../domain/checklistNames';
 import { formatDate } from '../../domain/dates';
 import { toLocalDate } from '../../domain/localTime';
 import { useAction } from '../../hooks/useAction';

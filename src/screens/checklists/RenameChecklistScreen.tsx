@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { MAX_CHECKLIST_NAME_LENGTH } from '../../domain/checklists';
+import { MAX_CHECKLIST_NAME_LENGTH } from '../../domain/checklistNames';
 import { listOtherNames } from '../../domain/names';
 import { buildUniqueNameSchema } from '../../domain/validation';
 import { useChecklists, useRenameChecklist } from '../../hooks/useChecklists';

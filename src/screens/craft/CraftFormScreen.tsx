@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { buildCraftFormSchema, type CraftInput } from '../../domain/craft';
+import { buildCraftFormSchema, type CraftInput } from '../../domain/craftForm';
 import { planCapacityChange } from '../../domain/gearPlans';
 import { getVesselKey, listVesselNames } from '../../domain/vessels';
 import {

@@ -1,4 +1,4 @@
-import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftFormValues } from '../../domain/craft';
+import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftFormValues } from '../../domain/craftForm';
 import { DEFAULT_INTERVAL_MONTHS } from '../../domain/dueInspections';
 import { suggestNextName } from '../../domain/names';
 import { getVesselKey } from '../../domain/vessels';

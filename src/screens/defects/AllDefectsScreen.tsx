@@ -4,7 +4,7 @@ import { Fab } from '../../components/Fab';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabBar } from '../../components/TabBar';
-import { listOccupiedSides } from '../../domain/craft';
+import { listOccupiedSides } from '../../domain/craftForm';
 import { getVesselTotals } from '../../domain/craftOverview';
 import { useVesselOverview } from '../../hooks/useCraft';
 import { createDefectFilterStore } from '../../store/defectFilterStore';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos';
+import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/formPhotos';
 import { useAction } from '../../hooks/useAction';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import type { FormScreen } from '../../hooks/useFormScreen';

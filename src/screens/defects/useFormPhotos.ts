@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos';
+import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/formPhotos';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import { useStores } from '../../hooks/useStores';
 import { listIds } from '../../utils/collections';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/ConfirmProvider';
 import { CraftStrip } from '../../components/CraftStrip';
@@ -11,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenContent';
 import { Caption } from '../../components/Text';
 import type { GearCountData } from '../../database/vesselGearQueries';
+import { quantitySchema } from '../../domain/gearForms';
 import { getVesselKey } from '../../domain/vessels';
 import { useGearCountData } from '../../hooks/useGear';
 import { formatList } from '../../i18n/format';
@@ -26,13 +28,18 @@ function CountFooter({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const uncountedCells = cells.filter(({ line }) => !countedIds.includes(line.id));
+  const texts = useStore(counter.textStore);
+  const uncountedCells = cells.filter(
+    ({ line }) =>
+      !countedIds.includes(line.id) && !quantitySchema.safeParse(texts[line.id]).success,
+  );
   // A quantity of 0 usually means that the entry has never been counted.
   const shortNames = uncountedCells
     .filter(({ line, status }) => status.shortQty > 0 && line.quantity > 0)
     .map(({ line }) => line.name);
 
   async function markRestAsFull(): Promise<void> {
+    counter.saveTypedCounts();
     const isConfirmed = await requestConfirmation({
       title: t('gear.count.markRestQuestion', { count: uncountedCells.length }),
       body: t('gear.count.markRestBody', {

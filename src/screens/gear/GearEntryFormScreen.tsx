@@ -9,7 +9,6 @@ import {
   getVesselRequiredQty,
   type GearEntryInput,
 } from '../../domain/gearForms';
-import { getRequiredQty } from '../../domain/gearStatus';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useGearEntryFormData, useRemoveGearEntry, useSaveGearEntry } from '../../hooks/useGear';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -28,7 +27,7 @@ function GearEntryForm({ data }: { data: GearEntryFormData }): ReactNode {
   const vesselRequiredQty = lines.length > 0 ? getVesselRequiredQty(lines) : item.requiredQty;
   const form = useSchemaForm(gearEntryFormSchema, {
     quantity: String(line?.quantity ?? 0),
-    requiredQty: String(line ? getRequiredQty(line) : vesselRequiredQty),
+    requiredQty: String(line ? line.requiredQty : vesselRequiredQty),
     expiresAt: line?.expiresAt ?? null,
     deliveryEntryIds: [],
     isQuantityDelivered: false,

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { showErrorToast } from '../../components/Toast';
-import type { CountEdit, GearCount } from '../../database/gearEntryRepository';
+import type { GearCount } from '../../database/gearEntryRepository';
 import { quantitySchema } from '../../domain/gearForms';
 import { logUnexpectedError } from '../../hooks/queryClient';
-import { useRevertCountEdit, useSaveCountEdit, useSaveGearCounts } from '../../hooks/useGear';
+import { useBackgroundEffect } from '../../hooks/useAppStateEffect';
+import { useSaveGearCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
-import { listIds } from '../../utils/collections';
 
 /** The input of each edited entry, by entry id. It updates before the stored quantity. */
 type InputTexts = Partial<Record<string, string>>;
@@ -15,57 +15,58 @@ export interface GearCounter {
   textStore: StoreApi<InputTexts>;
   /** Shows the stored quantity again. */
   resetText(entryId: string): void;
-  /** Saves valid `text`. Invalid `text` reverts the prefix that was saved, such as 4 for 450. */
   changeText(entryId: string, text: string): void;
-  /** Makes what was typed final, so that later invalid text does not revert it. */
-  endEdit(entryId: string): void;
+  /** Saves the valid texts that were typed since the last call, and resets the invalid ones. */
+  saveTypedCounts(): void;
   saveCounts(counts: GearCount[]): Promise<void>;
 }
 
-/** Saves each change at once. Saves are queued and not dropped, so fast taps all count. */
+/** Saves are queued and not dropped, so fast taps all count. */
 export function useGearCounter(): GearCounter {
   const { haptics, logger } = useServices();
   const saveGearCounts = useSaveGearCounts();
-  const saveCountEdit = useSaveCountEdit();
-  const revertCountEdit = useRevertCountEdit();
   const [textStore] = useState(() => createStore<InputTexts>(() => ({})));
-  const [editsByEntryId] = useState(() => new Map<string, CountEdit>());
+  const [unsavedIds] = useState(() => new Set<string>());
 
   function resetText(entryId: string): void {
     textStore.setState({ [entryId]: undefined });
   }
 
-  function endEdit(entryId: string): void {
-    editsByEntryId.delete(entryId);
+  function writeCounts(counts: GearCount[]): Promise<void> {
+    counts.forEach(({ id }) => unsavedIds.delete(id));
+    return saveGearCounts(counts).catch(error => {
+      counts.forEach(({ id }) => resetText(id));
+      logUnexpectedError(logger, 'gearCount', error);
+      showErrorToast(error);
+    });
   }
 
-  function handleWriteError(entryIds: string[], error: unknown): void {
-    entryIds.forEach(resetText);
-    logUnexpectedError(logger, 'gearCount', error);
-    showErrorToast(error);
+  function changeText(entryId: string, text: string): void {
+    textStore.setState({ [entryId]: text });
+    unsavedIds.add(entryId);
   }
 
-  function changeText(id: string, text: string): void {
-    textStore.setState({ [id]: text });
-    const quantity = quantitySchema.safeParse(text).data;
-    const edit = editsByEntryId.get(id) ?? {};
-    if (quantity !== undefined) {
-      editsByEntryId.set(id, edit);
-      saveCountEdit(edit, { id, quantity }).catch(error => handleWriteError([id], error));
-    } else if (editsByEntryId.has(id)) {
-      endEdit(id);
-      revertCountEdit(edit).catch(error => handleWriteError([id], error));
+  function saveTypedCounts(): void {
+    for (const id of unsavedIds) {
+      const quantity = quantitySchema.safeParse(textStore.getState()[id]).data;
+      if (quantity === undefined) {
+        resetText(id);
+      } else {
+        void writeCounts([{ id, quantity }]);
+      }
     }
+    unsavedIds.clear();
   }
 
   function saveCounts(counts: GearCount[]): Promise<void> {
-    for (const { id, quantity } of counts) {
-      endEdit(id);
-      textStore.setState({ [id]: String(quantity) });
-    }
+    counts.forEach(({ id, quantity }) => textStore.setState({ [id]: String(quantity) }));
     haptics.triggerFeedback('selection');
-    return saveGearCounts(counts).catch(error => handleWriteError(listIds(counts), error));
+    return writeCounts(counts);
   }
 
-  return { textStore, resetText, changeText, endEdit, saveCounts };
+  const handleUnmount = useEffectEvent(saveTypedCounts);
+  useEffect(() => () => handleUnmount(), []);
+  useBackgroundEffect(saveTypedCounts);
+
+  return { textStore, resetText, changeText, saveTypedCounts, saveCounts };
 }

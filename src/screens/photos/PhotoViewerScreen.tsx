@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
 import { OutlinedInput } from '../../components/TextField';
-import { MAX_CAPTION_LENGTH, selectReportPhotos } from '../../domain/photos';
+import { MAX_CAPTION_LENGTH, selectReportPhotos } from '../../domain/formPhotos';
 import { useIsPhotoMissing } from '../../hooks/usePhotoUris';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';

@@ -6,7 +6,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import { fitInside, type FormPhoto, type Size } from '../../domain/photos';
+import { fitInside, type FormPhoto, type Size } from '../../domain/formPhotos';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 3;

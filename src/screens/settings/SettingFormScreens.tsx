@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { TextFieldProps } from '../../components/TextField';
-import { vesselNameSchema } from '../../domain/craft';
+import { vesselNameSchema } from '../../domain/craftForm';
 import { expiryWarnDaysSchema } from '../../domain/settings';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { Settings } from '../../types/entities';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/ConfirmProvider';
 import type { RequiredQtyChange } from '../../domain/gearPlans';
-import { getRequiredQty } from '../../domain/gearStatus';
 
 /** Returns a function that offers the gear changes of a new capacity, and returns all or none. */
 export function useCapacityPrompt(): (
@@ -14,7 +13,7 @@ export function useCapacityPrompt(): (
     return t('craft.capacityChange.line', {
       name: line.name,
       unit: line.unit,
-      previousQty: getRequiredQty(line),
+      previousQty: line.requiredQty,
       requiredQty,
     });
   }

@@ -1,13 +1,15 @@
 import { readDeviceData } from '../../database/backupRecords';
 import { getBackupState, saveFullExport } from '../../database/backupStateRepository';
 import {
-  ARCHIVE_DIRECTORIES,
   DATA_FILE_NAME,
-  FILE_TABLE_NAMES,
   MAX_DATA_SIZE_BYTES,
   MAX_ENTRY_COUNT,
-  type FileTableName,
 } from '../../domain/backup/backupFormat';
+import {
+  getFileDirectoryName,
+  FILE_TABLE_NAMES,
+  type FileTableName,
+} from '../../domain/records/tables';
 import { planExport, type ExportPlan } from '../../domain/backup/planExport';
 import { AppError } from '../../domain/errors';
 import type { Archiver, DirectoryEntry, FileSystem } from '../../types/platform';
@@ -17,7 +19,8 @@ import { createTemporaryDirectory } from '../directories';
 import { runWithFreeStorage } from '../freeStorage';
 import { getDeviceName } from './backupOverview';
 import { copyWithProgress, type ProgressListener } from './backupProgress';
-import { getStorageDirectory, getStoredFileSizes } from './storedFiles';
+import { getStoredFileSizes } from './storedFiles';
+import { getStorageDirectory } from '../directories';
 
 export interface ExportOptions {
   /** Null exports every craft. */
@@ -47,7 +50,7 @@ async function listExportedFiles(
   return [...(await getStoredFileSizes(fileSystem, tableName))]
     .filter(([fileName]) => fileNames.has(fileName))
     .map(([fileName, sizeBytes]) => ({
-      name: `${ARCHIVE_DIRECTORIES[tableName]}/${fileName}`,
+      name: `${getFileDirectoryName(tableName)}/${fileName}`,
       sizeBytes,
       sourcePath: `${getStorageDirectory(fileSystem, tableName)}/${fileName}`,
     }));
@@ -84,7 +87,7 @@ async function writeArchive(
   onProgress: ProgressListener,
 ): Promise<void> {
   for (const tableName of FILE_TABLE_NAMES) {
-    await fileSystem.createDirectory(`${stagingDirectory}/${ARCHIVE_DIRECTORIES[tableName]}`);
+    await fileSystem.createDirectory(`${stagingDirectory}/${getFileDirectoryName(tableName)}`);
   }
   const dataPath = `${stagingDirectory}/${DATA_FILE_NAME}`;
   await fileSystem.writeFile(dataPath, dataJson, 'utf8');

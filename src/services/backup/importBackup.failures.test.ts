@@ -76,8 +76,10 @@ describe.each([
   });
 
   async function failImport(interceptStep) {
-    await interceptStep(services, () => Promise.reject(new Error('I/O error')));
-    await expect(importArchive(services, ARCHIVE)).rejects.toThrow();
+    const injectedError = new Error('I/O error');
+    await interceptStep(services, () => Promise.reject(injectedError));
+    const error = await importArchive(services, ARCHIVE).catch(rejection => rejection);
+    expect(error.options?.cause ?? error).toBe(injectedError);
   }
 
   /** The step never settles, so no error handler runs. SQLite rolls back when a process dies. */
@@ -135,7 +137,8 @@ describe.each([
   });
 
   it('succeeds on a retry once the database has space', async () => {
-    await failImport(limitDatabaseSize);
+    await limitDatabaseSize(services);
+    await expect(importArchive(services, ARCHIVE)).rejects.toMatchObject({ code: 'STORAGE_FULL' });
     await removeDatabaseSizeLimit(services);
 
     await importArchive(services, ARCHIVE);

@@ -1,10 +1,11 @@
-import type { FileTableName } from '../../domain/backup/backupFormat';
+import type { FileTableName } from '../../domain/records/tables';
 import { listRowIds } from '../../domain/backup/recordSets';
 import type { ChecklistDoc, Photo } from '../../types/entities';
 import type { FileSystem } from '../../types/platform';
 import { indexById } from '../../utils/collections';
 import { createId } from '../../utils/ids';
-import { getStorageDirectory, getStoredFileSizes } from './storedFiles';
+import { getStoredFileSizes } from './storedFiles';
+import { getStorageDirectory } from '../directories';
 
 const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklistDocs: 'pdf' };
 

@@ -35,7 +35,7 @@ it('finds no change in a phone’s own export', async () => {
 
 it('counts a recount of the same quantity as an update', async () => {
   const [local, remote] = await createDevicePair(RECORDS);
-  await editRecord(remote, 'gearEntries', gearEntry.id, {}, ['quantity']);
+  await editRecord(remote, 'gearEntries', gearEntry.id, { countedAt: NOW });
 
   const { counts } = await mergeDevice({ from: remote, into: local });
 
@@ -72,10 +72,10 @@ it('does not list a filled blank as a replaced value', async () => {
 });
 
 it.each([
-  ['does not list the 0 of a blank cell as a replaced value', {}, []],
-  ['lists a counted 0 as a replaced value', { quantity: NOW }, [{ oldValue: 0, newValue: 6 }]],
-])('%s', async (_description, fieldUpdatedAt, expectedValues) => {
-  const gearEntries = [{ ...gearEntry, quantity: 0, fieldUpdatedAt }];
+  ['does not list the 0 of a blank cell as a replaced value', null, []],
+  ['lists a counted 0 as a replaced value', NOW, [{ oldValue: 0, newValue: 6 }]],
+])('%s', async (_description, countedAt, expectedValues) => {
+  const gearEntries = [{ ...gearEntry, quantity: 0, countedAt }];
   const [local, remote] = await createDevicePair({ ...RECORDS, gearEntries });
   await editRecord(remote, 'gearEntries', gearEntry.id, { quantity: 6 });
 

@@ -88,7 +88,7 @@ describe('an invalid file', () => {
     ['corrupt JSON', createZip({ 'data.json': '{"schemaVersion":1,' }), 'data.json is damaged'],
     ['JSON that is no object', createZip({ 'data.json': '[]' }), '(data.json)'],
     ['an unknown schemaVersion', buildArchive({ schemaVersion: 0 }), '(schemaVersion)'],
-    ['a higher schemaVersion', createZip({ 'data.json': '{"schemaVersion":2}' }), 'Update the app'],
+    ['a higher schemaVersion', createZip({ 'data.json': '{"schemaVersion":3}' }), 'Update the app'],
     ['a missing table', buildArchive({ defects: undefined }), '(defects)'],
     ['a wrong type', zipChangedRow('gearEntries', { quantity: '6' }), 'gearEntries.0.quantity'],
     ['an unknown enum value', zipChangedRow('craft', { side: 'LEFT' }), 'craft.0.side'],

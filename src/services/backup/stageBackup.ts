@@ -2,9 +2,9 @@ import { getArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiv
 import {
   createInvalidBackupError,
   type BackupData,
-  type FileTableName,
   type StagedBackup,
 } from '../../domain/backup/backupFormat';
+import { type FileTableName } from '../../domain/records/tables';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import type { ImportOperation } from '../../types/entities';
 import type { ArchiveEntry } from '../../types/platform';

@@ -1,12 +1,8 @@
 import { listFileReferences } from '../../database/fileReferenceQueries';
-import type { FileTableName } from '../../domain/backup/backupFormat';
+import type { FileTableName } from '../../domain/records/tables';
 import type { FileSystem } from '../../types/platform';
 import type { AppServices } from '../appServices';
-import { getChecklistDirectory, getPhotoDirectory } from '../directories';
-
-export function getStorageDirectory(fileSystem: FileSystem, tableName: FileTableName): string {
-  return tableName === 'photos' ? getPhotoDirectory(fileSystem) : getChecklistDirectory(fileSystem);
-}
+import { getStorageDirectory } from '../directories';
 
 /** Maps the name of each file in the directory of `tableName` to its size in bytes. */
 export async function getStoredFileSizes(

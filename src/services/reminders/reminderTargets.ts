@@ -19,7 +19,7 @@ function listInspectionTargets(
   localDay: LocalDay,
 ): ReminderTarget[] {
   const inspections = [
-    getRoutineInspection(data.craft, localDay),
+    getRoutineInspection(data, localDay),
     ...listScheduledInspections(data, localDay.today),
   ];
   return inspections

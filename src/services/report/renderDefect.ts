@@ -2,7 +2,7 @@ import { formatDate } from '../../domain/dates';
 import { getCompletedDate, getDefectAgeDays } from '../../domain/defectAge';
 import type { LocalDay } from '../../domain/localTime';
 import { buildMarkupStrokes } from '../../domain/markupGeometry';
-import { fitInside } from '../../domain/photos';
+import { fitInside } from '../../domain/formPhotos';
 import type { ReportDefect, ReportPhoto } from '../../domain/reportModel';
 import { joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';

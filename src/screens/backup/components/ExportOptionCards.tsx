@@ -6,7 +6,7 @@ import { CraftSelector } from '../../../components/CraftSelector';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Caption } from '../../../components/Text';
 import { SwitchRow } from '../../../components/ToggleRows';
-import { listOccupiedSides } from '../../../domain/craft';
+import { listOccupiedSides } from '../../../domain/craftForm';
 import { formatFileSize, joinDetails } from '../../../i18n/format';
 import type { BackupOverview } from '../../../services/backup/backupOverview';
 import type { ExportScope, ExportSelection } from '../exportSelection';

@@ -9,7 +9,8 @@ import type { MergeSummary } from '../../../domain/merge/summarizeMerge';
 import { useDeletionDecisions } from '../../../hooks/useBackupImport';
 import { joinDetails } from '../../../i18n/format';
 import type { RouteParams } from '../../../types/routes';
-import { formatFieldValue, formatRecordLabel } from '../backupText';
+import { getFields } from '../../../domain/records/tables';
+import { formatDisplayValue, formatRecordLabel } from '../backupText';
 
 export type MergeListProps = RouteParams['MergeDetails'] & { summary: MergeSummary };
 
@@ -23,14 +24,15 @@ interface RowProps {
 function ReplacedValueRow({ summary, index, maxLineCount }: RowProps): ReactNode {
   const { t } = useTranslation();
   const { record, fieldName, ...values } = summary.replacedValues[index];
-  const oldValue = formatFieldValue(fieldName, values.oldValue);
-  const newValue = formatFieldValue(fieldName, values.newValue);
+  const field = getFields(record.tableName)[fieldName];
+  const oldValue = formatDisplayValue({ field, value: values.oldValue });
+  const newValue = formatDisplayValue({ field, value: values.newValue });
   return (
     <Column gap="xs">
       <Caption>
         {joinDetails([
           formatRecordLabel(record, summary.craftList),
-          t(`backup.fields.${fieldName}`),
+          field.labelKey && t(field.labelKey),
         ])}
       </Caption>
       <Row

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Field } from '../../../components/Field';
 import { FormNumberField, FormTextField, type Form } from '../../../components/FormFields';
-import type { CraftFormValues, CraftInput } from '../../../domain/craft';
+import type { CraftFormValues, CraftInput } from '../../../domain/craftForm';
 import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/dueInspections';
 import { isSameName } from '../../../domain/names';
 import { CRAFT_SIDES, CRAFT_TYPES, type CraftType } from '../../../types/entities';

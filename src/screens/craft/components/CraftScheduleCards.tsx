@@ -7,7 +7,11 @@ import { FormNumberField, type Form } from '../../../components/FormFields';
 import { Column } from '../../../components/Layout';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SwitchRow } from '../../../components/ToggleRows';
-import { intervalMonthsSchema, type CraftFormValues, type CraftInput } from '../../../domain/craft';
+import {
+  intervalMonthsSchema,
+  type CraftFormValues,
+  type CraftInput,
+} from '../../../domain/craftForm';
 import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/dueInspections';
 import { SPACING } from '../../../theme/tokens';
 import { SCHEDULE_KINDS } from '../../../types/entities';

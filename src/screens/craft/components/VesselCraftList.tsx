@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { CardList } from '../../../components/CardList';
-import { listOccupiedSides } from '../../../domain/craft';
+import { listOccupiedSides } from '../../../domain/craftForm';
 import type { VesselOverview } from '../../../domain/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';

@@ -9,7 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { MAX_PHOTO_COUNT } from '../../../domain/photos';
+import { MAX_PHOTO_COUNT } from '../../../domain/formPhotos';
 import { useColors } from '../../../theme/ThemeProvider';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from '../../photos/components/PhotoThumbnail';

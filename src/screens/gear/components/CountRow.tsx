@@ -42,11 +42,10 @@ export function CountRow({
   const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
 
   function changeFocus(isFocused: boolean): void {
-    counter.endEdit(id);
     if (isFocused) {
       onFocus();
-    } else if (isInvalid) {
-      counter.resetText(id);
+    } else {
+      counter.saveTypedCounts();
     }
   }
 
@@ -56,7 +55,7 @@ export function CountRow({
 
   function openEntryForm(): void {
     // The form can also change the quantity.
-    counter.endEdit(id);
+    counter.saveTypedCounts();
     counter.resetText(id);
     navigation.navigate('GearEntryForm', { gearItemId, craftId });
   }

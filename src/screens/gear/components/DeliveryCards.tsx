@@ -9,7 +9,7 @@ import { CheckboxRow, SwitchRow } from '../../../components/ToggleRows';
 import type { GearEntryFormData } from '../../../database/vesselGearQueries';
 import { formatDate } from '../../../domain/dates';
 import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gearForms';
-import { getRequiredQty, type GearLine } from '../../../domain/gearStatus';
+import { type GearLine } from '../../../domain/gearStatus';
 import { getCraftLabels, joinDetails } from '../../../i18n/format';
 import { listIds, toggleItem } from '../../../utils/collections';
 
@@ -51,7 +51,7 @@ export function DeliveryCards({
     return joinDetails([
       t('gear.delivery.currentStock', {
         quantity: line.quantity,
-        requiredQty: getRequiredQty(line),
+        requiredQty: line.requiredQty,
       }),
       line.expiresAt
         ? t('gear.matrix.expires', { date: formatDate(line.expiresAt) })

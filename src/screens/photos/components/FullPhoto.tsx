@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineEmptyState } from '../../../components/EmptyState';
 import { MarkedImage } from '../../../components/MarkedImage';
-import type { PhotoImage } from '../../../domain/photos';
+import type { PhotoImage } from '../../../domain/formPhotos';
 import { usePhotoUri } from '../../../hooks/usePhotoUris';
 
 /** The stored photo with its mark-up, uncropped. */

@@ -13,7 +13,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fitInside, type FormPhoto, type Size } from '../../../domain/photos';
+import { fitInside, type FormPhoto, type Size } from '../../../domain/formPhotos';
 import { useLayoutSize } from '../../../utils/useLayoutSize';
 import { useZoom, type Zoom } from '../useZoom';
 import { FullPhoto } from './FullPhoto';

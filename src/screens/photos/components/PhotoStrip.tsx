@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { selectReportPhotos, type FormPhoto } from '../../../domain/photos';
+import { selectReportPhotos, type FormPhoto } from '../../../domain/formPhotos';
 import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { MarkedImage } from '../../../components/MarkedImage';
-import type { PhotoImage } from '../../../domain/photos';
+import type { PhotoImage } from '../../../domain/formPhotos';
 import { useThumbnailUri } from '../../../hooks/usePhotoUris';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS } from '../../../theme/tokens';

@@ -6,7 +6,8 @@ import {
   type Craft,
   type CraftSide,
 } from '../types/entities';
-import { collapseWhitespace, normalizeName } from './names';
+import { getCraftNaturalKey } from './craft/craftTable';
+import { collapseWhitespace } from './names';
 import {
   attachMessage,
   buildIntegerSchema,
@@ -40,18 +41,6 @@ const craftFormSchema = z.object({
 
 export type CraftFormValues = z.input<typeof craftFormSchema>;
 export type CraftInput = z.output<typeof craftFormSchema>;
-
-/** Two craft with the same natural key are duplicates, which a merge joins. */
-export function getCraftNaturalKey(
-  craft: Pick<Craft, 'vesselName' | 'name' | 'side' | 'type'>,
-): string {
-  return JSON.stringify([
-    normalizeName(craft.vesselName),
-    normalizeName(craft.name),
-    craft.side,
-    craft.type,
-  ]);
-}
 
 /** Refuses a craft that has the natural key of one of `otherCraft`. */
 export function buildCraftFormSchema(

@@ -1,6 +1,6 @@
 import { buildPhoto } from '../../test/builders';
 import { listIds } from '../utils/collections';
-import { selectReportPhotos, toggleReportPhoto } from './photos';
+import { selectReportPhotos, toggleReportPhoto } from './formPhotos';
 
 const photos = ['a', 'b', 'c'].map(id => buildPhoto({ id }));
 

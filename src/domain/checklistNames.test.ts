@@ -1,5 +1,5 @@
 import { buildChecklistDoc } from '../../test/builders';
-import { assignUniqueNames, getUniqueChecklistName } from './checklists';
+import { assignUniqueNames, getUniqueChecklistName } from './checklistNames';
 
 it('truncates a long name so that its suffix fits in 80 characters', () => {
   expect(getUniqueChecklistName('x'.repeat(90), ['x'.repeat(80)])).toBe(`${'x'.repeat(76)} (2)`);
