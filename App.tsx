@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,10 +8,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ConfirmProvider } from './src/components/ConfirmProvider';
 import { DialogBackground } from './src/components/Dialog';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ErrorState } from './src/components/ErrorState';
 import { ToastHost } from './src/components/Toast';
 import { createQueryClient } from './src/hooks/queryClient';
+import { RemindersProvider } from './src/hooks/useReminders';
 import { ServicesContext } from './src/hooks/useServices';
 import { useStartup, type StartupResult } from './src/hooks/useStartup';
 import { StoresContext } from './src/hooks/useStores';
@@ -60,10 +61,17 @@ function StartedApp({ services, stores }: StartupResult): ReactNode {
       <StoresContext value={stores}>
         <TodayProvider>
           <ThemedRoot appearance={appearance}>
-            <ErrorBoundary onError={error => services.logger.logError('render', error)}>
+            <ErrorBoundary
+              fallbackRender={({ error, resetErrorBoundary }) => (
+                <ErrorState error={error} onRetry={resetErrorBoundary} />
+              )}
+              onError={error => services.logger.logError('render', error)}
+            >
               <DialogBackground>
                 <ConfirmProvider onConfirm={() => services.haptics.triggerFeedback('warning')}>
-                  <AppNavigator />
+                  <RemindersProvider>
+                    <AppNavigator />
+                  </RemindersProvider>
                 </ConfirmProvider>
               </DialogBackground>
             </ErrorBoundary>

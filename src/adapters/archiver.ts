@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 import type { Archiver, FileSystem } from '../types/platform';
-import { splitIntoChunks } from '../utils/collections';
+import { chunk } from 'es-toolkit';
 
 // iOS compares each entry with each requested name, and releases the strings that it creates for
 // this only when `unzip` returns. Batches limit that memory.
@@ -31,7 +31,7 @@ export function createArchiver(fileSystem: FileSystem): Archiver {
     },
 
     async extractEntries(archivePath, entryNames, outputDirectory) {
-      for (const entries of splitIntoChunks(entryNames, EXTRACT_BATCH_SIZE)) {
+      for (const entries of chunk(entryNames, EXTRACT_BATCH_SIZE)) {
         await unzip(archivePath, outputDirectory, { entries });
       }
       return entryNames.map(name => `${outputDirectory}/${toRelativePath(name)}`);

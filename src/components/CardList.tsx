@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '../theme/tokens';
-import { splitIntoChunks } from '../utils/collections';
+import { chunk } from 'es-toolkit';
 import { ScrollingList } from './CollapsingHeader';
 import { Column, Row } from './Layout';
 import { useSidePadding } from './ScreenContent';
@@ -43,7 +43,7 @@ export function CardList<Item>({
 
   return (
     <ScrollingList
-      data={splitIntoChunks(items, columnCount)}
+      data={chunk(items, columnCount)}
       keyExtractor={rowItems => getKey(rowItems[0])}
       renderItem={renderRow}
       header={

@@ -13,7 +13,7 @@ const TOUCH_INSET = (SIZE.touchTarget - SIZE.chipHeight) / 2;
 interface ChipProps {
   label: string;
   onPress(): void;
-  /** A selected checkbox chip also shows a tick. */
+  /** A selected checkbox chip also shows a check mark. */
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
@@ -85,7 +85,7 @@ export function ChipScroller({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', paddingVertical: TOUCH_INSET },
+  target: { maxWidth: '100%', borderRadius: SIZE.touchTarget / 2, paddingVertical: TOUCH_INSET },
   chip: {
     minHeight: SIZE.chipHeight,
     paddingHorizontal: SPACING.md + 2,
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SIZE.chipHeight / 2,
   },
-  // The two states have one width, so that ticking a chip does not move the chips after it.
+  // The two states have one width, so that checking a chip does not move the chips after it.
   ticked: { paddingHorizontal: SPACING.sm + 1 },
   unticked: { paddingHorizontal: SPACING.sm + 1 + (ICON_SIZE.xs + SPACING.xs) / 2 },
   group: { maxWidth: '100%', rowGap: 0, marginVertical: -TOUCH_INSET },

@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useColors } from '../theme/ThemeProvider';
-import { MOTION_DURATION_MS, RADIUS } from '../theme/tokens';
+import { Switch } from 'react-native-paper';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
-
-const THUMB_SIZE = 22;
-const THUMB_TRAVEL = 18;
-const TRACK_PADDING = 3;
 
 interface ToggleRowProps extends Omit<ListRowProps, 'trailing'> {
   value: boolean;
@@ -37,16 +31,9 @@ function ToggleRow({
 }
 
 export function SwitchRow(props: ToggleRowProps): ReactNode {
-  const { value } = props;
-  const colors = useColors();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
-    ],
-  }));
   const indicator = (
-    <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.outline }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.card }, thumbPosition]} />
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={props.value} />
     </View>
   );
   return <ToggleRow role="switch" trailing={indicator} {...props} />;
@@ -71,10 +58,6 @@ export function RadioRow(props: ToggleRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
-    borderRadius: RADIUS.pill,
-  },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill },
+  // The row takes the taps.
+  indicator: { pointerEvents: 'none' },
 });

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { RIPPLE_COLOR } from '../theme/colors';
 import { OPACITY, SIZE } from '../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -18,10 +20,11 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
   return (
     <Pressable
       role={role}
+      android_ripple={{ color: RIPPLE_COLOR, foreground: true }}
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        Platform.OS === 'android' ? styles.rippleBounds : pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
       {...props}
@@ -31,6 +34,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
 
 const styles = StyleSheet.create({
   target: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  rippleBounds: { overflow: 'hidden' },
   pressed: { opacity: OPACITY.pressed },
   disabled: { opacity: OPACITY.disabled },
 });

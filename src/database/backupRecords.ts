@@ -3,7 +3,8 @@ import type { DeviceData } from '../domain/backup/backupFormat';
 import { buildRecordSet, type RecordChanges } from '../domain/backup/recordSets';
 import { type RecordTableName, type Settings } from '../types/entities';
 import { RECORD_TABLE_NAMES, TABLES } from '../domain/records/tables';
-import { listIds, splitIntoChunks } from '../utils/collections';
+import { listIds } from '../utils/collections';
+import { chunk } from 'es-toolkit';
 import { toUntypedDatabase, MAX_STATEMENT_ROW_COUNT, upsertRows } from './records';
 import type { Database } from './schema';
 import { getSettings } from './settingsRepository';
@@ -28,8 +29,8 @@ async function deleteRows(
   tableName: RecordTableName,
   ids: readonly string[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(ids, MAX_STATEMENT_ROW_COUNT)) {
-    await transaction.deleteFrom(tableName).where('id', 'in', chunk).execute();
+  for (const batch of chunk(ids, MAX_STATEMENT_ROW_COUNT)) {
+    await transaction.deleteFrom(tableName).where('id', 'in', batch).execute();
   }
 }
 
@@ -44,11 +45,11 @@ async function releaseUniqueKeys(
   ids: readonly string[],
 ): Promise<void> {
   await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
-  for (const chunk of splitIntoChunks(ids, MAX_STATEMENT_ROW_COUNT)) {
+  for (const batch of chunk(ids, MAX_STATEMENT_ROW_COUNT)) {
     await toUntypedDatabase(transaction)
       .updateTable<string>(tableName)
       .set({ [uniqueColumn]: sql`'released:' || id` })
-      .where('id', 'in', chunk)
+      .where('id', 'in', batch)
       .execute();
   }
 }

@@ -10,13 +10,12 @@ export interface DefectListItem extends DefectRow {
 
 type DefectQuery<Row> = SelectQueryBuilder<Schema, 'defects', Row>;
 
-// With a single min() aggregate, SQLite takes the other columns from the row of the minimum.
 const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
   SELECT json_object(
     'fileName', fileName, 'width', width, 'height', height, 'markup', json(markup),
-    'photoCount', count(*), 'createdAt', min(photos.createdAt)
+    'photoCount', (SELECT count(*) FROM photos WHERE defectId = defects.id)
   )
-  FROM photos WHERE defectId = defects.id GROUP BY defectId
+  FROM photos WHERE defectId = defects.id ORDER BY photos.createdAt, photos.id LIMIT 1
 )`;
 
 function selectDefectRows(

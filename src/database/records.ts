@@ -7,7 +7,8 @@ import type {
   RecordTables,
   StampedRecord,
 } from '../types/entities';
-import { listIds, splitIntoChunks } from '../utils/collections';
+import { listIds } from '../utils/collections';
+import { chunk } from 'es-toolkit';
 import { createId } from '../utils/ids';
 import type { WriteContext } from './runWrite';
 import type { Database, Schema } from './schema';
@@ -54,8 +55,8 @@ export async function insertRows<Table extends keyof Schema>(
   tableName: Table,
   rows: readonly Schema[Table][],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
-    await toUntypedDatabase(transaction).insertInto<string>(tableName).values(chunk).execute();
+  for (const batch of chunk<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
+    await toUntypedDatabase(transaction).insertInto<string>(tableName).values(batch).execute();
   }
 }
 
@@ -65,13 +66,13 @@ export async function upsertRows(
   tableName: RecordTableName,
   rows: readonly StampedRecord[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
-    const assignments = Object.keys(chunk[0])
+  for (const batch of chunk<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
+    const assignments = Object.keys(batch[0])
       .filter(column => column !== 'id')
       .map(column => [column, sql.ref(`excluded.${column}`)]);
     await toUntypedDatabase(transaction)
       .insertInto<string>(tableName)
-      .values(chunk)
+      .values(batch)
       .onConflict(conflict => conflict.column('id').doUpdateSet(Object.fromEntries(assignments)))
       .execute();
   }

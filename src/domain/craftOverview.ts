@@ -1,5 +1,6 @@
 import type { Craft } from '../types/entities';
-import { countWhere, groupBy, sumBy } from '../utils/collections';
+import { countWhere, groupBy } from '../utils/collections';
+import { sumBy } from 'es-toolkit';
 import {
   getRoutineInspection,
   isDueOrOverdue,

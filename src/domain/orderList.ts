@@ -1,5 +1,6 @@
 import type { CalendarDate, Craft } from '../types/entities';
-import { groupBy, groupByCraftId, sumBy } from '../utils/collections';
+import { groupBy, groupByCraftId } from '../utils/collections';
+import { sumBy } from 'es-toolkit';
 import { addMonths, countDaysBetween } from './dates';
 import { getGearStatus, type GearLine } from './gearStatus';
 import { sortByName } from './names';

@@ -18,7 +18,6 @@ export function createQueryClient(logger: Logger): QueryClient {
     queryCache: new QueryCache({ onError: error => logUnexpectedError(logger, 'query', error) }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -4,7 +4,7 @@ import { updateRecord } from '../database/records';
 import type { NamedChecklist } from '../domain/checklistNames';
 import { importChecklist } from '../services/checklistImport';
 import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
-import { useRecordQuery, useServiceMutation, useWriteMutation, type Mutation } from './useRecords';
+import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
 
 const MUTATION_OPTIONS = { affectsReminders: false };
 
@@ -12,7 +12,7 @@ export function useChecklists(): UseQueryResult<NamedChecklist[]> {
   return useRecordQuery(['checklists'], listChecklists);
 }
 
-export function useImportChecklist(): Mutation<typeof importChecklist> {
+export function useImportChecklist(): () => Promise<string | null> {
   return useServiceMutation(importChecklist, MUTATION_OPTIONS);
 }
 

@@ -15,7 +15,7 @@ import { groupByVessel, type CraftOverview, type VesselOverview } from '../domai
 import type { GearLine } from '../domain/gearStatus';
 import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
 import type { Craft, InspectionSchedule } from '../types/entities';
-import { useRecordQuery, useServiceMutation, useWriteMutation, type Mutation } from './useRecords';
+import { createWriteHook, useRecordQuery, useServiceMutation } from './useRecords';
 import { useToday } from './useToday';
 
 export interface CraftFormData {
@@ -68,13 +68,8 @@ export function useCraftFormData(craftId: string | undefined): UseQueryResult<Cr
   }));
 }
 
-export function useCreateCraft(): Mutation<typeof createCraftWithGear> {
-  return useWriteMutation(createCraftWithGear);
-}
-
-export function useUpdateCraft(): Mutation<typeof updateCraftWithGear> {
-  return useWriteMutation(updateCraftWithGear);
-}
+export const useCreateCraft = createWriteHook(createCraftWithGear);
+export const useUpdateCraft = createWriteHook(updateCraftWithGear);
 
 export function useDeleteCraft(): (craftId: string) => Promise<void> {
   return useServiceMutation((services, craftId) =>

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Form } from '../components/FormFields';
 import type { DefectFormData } from '../database/defectFormQueries';
@@ -66,16 +67,10 @@ export function useDefectDraft(
 
   const handleTimeout = useEffectEvent(writeDraft);
   useEffect(() => {
-    let timeoutId: ReturnType<typeof setTimeout>;
-    const unsubscribe = form.subscribe({
-      formState: { values: true },
-      callback: () => {
-        clearTimeout(timeoutId);
-        timeoutId = setTimeout(handleTimeout, DEBOUNCE_MS);
-      },
-    });
+    const scheduleWrite = debounce(() => handleTimeout(), DEBOUNCE_MS);
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: scheduleWrite });
     return () => {
-      clearTimeout(timeoutId);
+      scheduleWrite.cancel();
       unsubscribe();
     };
   }, [form]);

@@ -6,7 +6,7 @@ import {
   type DepartmentUsage,
 } from '../database/departmentRepository';
 import { deleteRecord } from '../database/records';
-import { useRecordQuery, useWriteMutation, type Mutation } from './useRecords';
+import { createWriteHook, useRecordQuery, useWriteMutation } from './useRecords';
 
 const MUTATION_OPTIONS = { affectsReminders: false };
 
@@ -14,13 +14,8 @@ export function useDepartments(): UseQueryResult<DepartmentUsage[]> {
   return useRecordQuery(['departments'], listDepartmentUsage);
 }
 
-export function useSaveDepartment(): Mutation<typeof saveDepartment> {
-  return useWriteMutation(saveDepartment, MUTATION_OPTIONS);
-}
-
-export function useMoveDepartment(): Mutation<typeof moveDepartment> {
-  return useWriteMutation(moveDepartment, MUTATION_OPTIONS);
-}
+export const useSaveDepartment = createWriteHook(saveDepartment, MUTATION_OPTIONS);
+export const useMoveDepartment = createWriteHook(moveDepartment, MUTATION_OPTIONS);
 
 /** The foreign key clears the department from its defects without stamping them. */
 export function useDeleteDepartment(): (departmentId: string) => Promise<void> {

@@ -15,7 +15,7 @@ import {
   type VesselGear,
   type VesselGearMatrix,
 } from '../database/vesselGearQueries';
-import { useRecordQuery, useWriteMutation, type Mutation } from './useRecords';
+import { createWriteHook, useRecordQuery, useWriteMutation } from './useRecords';
 import { useToday } from './useToday';
 
 export function useVesselGear(vesselKey: string): UseQueryResult<VesselGear> {
@@ -54,30 +54,14 @@ export function useGearEntryFormData(
   );
 }
 
-export function useAddGearItem(): Mutation<typeof addGearItem> {
-  return useWriteMutation(addGearItem);
-}
-
-export function useUpdateGearItem(): Mutation<typeof updateGearItem> {
-  return useWriteMutation(updateGearItem);
-}
-
-export function useDeleteGearItem(): Mutation<typeof deleteGearItem> {
-  return useWriteMutation(deleteGearItem);
-}
-
-export function useSaveGearEntry(): Mutation<typeof saveGearEntry> {
-  return useWriteMutation(saveGearEntry);
-}
+export const useAddGearItem = createWriteHook(addGearItem);
+export const useUpdateGearItem = createWriteHook(updateGearItem);
+export const useDeleteGearItem = createWriteHook(deleteGearItem);
+export const useSaveGearEntry = createWriteHook(saveGearEntry);
 
 export function useRemoveGearEntry(): (entryId: string) => Promise<void> {
   return useWriteMutation((context, entryId) => deleteRecord(context, 'gearEntries', entryId));
 }
 
-export function useSaveGearCounts(): Mutation<typeof saveGearCounts> {
-  return useWriteMutation(saveGearCounts, { affectsReminders: false });
-}
-
-export function useApplyStarterGear(): Mutation<typeof applyStarterGear> {
-  return useWriteMutation(applyStarterGear);
-}
+export const useSaveGearCounts = createWriteHook(saveGearCounts, { affectsReminders: false });
+export const useApplyStarterGear = createWriteHook(applyStarterGear);

@@ -8,7 +8,7 @@ import { getRecord } from '../database/records';
 import { setSchedulesEnabled } from '../database/scheduleRepository';
 import type { LogRecord } from '../domain/reportModel';
 import type { Craft } from '../types/entities';
-import { useRecordQuery, useWriteMutation, type Mutation } from './useRecords';
+import { createWriteHook, useRecordQuery } from './useRecords';
 
 /** Returns the craft's records, the latest first. */
 export function useInspectionHistory(
@@ -29,14 +29,6 @@ export function useInspectionRecord(
   });
 }
 
-export function useCreateInspections(): Mutation<typeof createInspections> {
-  return useWriteMutation(createInspections);
-}
-
-export function useUpdateInspection(): Mutation<typeof updateInspection> {
-  return useWriteMutation(updateInspection);
-}
-
-export function useSetSchedulesEnabled(): Mutation<typeof setSchedulesEnabled> {
-  return useWriteMutation(setSchedulesEnabled);
-}
+export const useCreateInspections = createWriteHook(createInspections);
+export const useUpdateInspection = createWriteHook(updateInspection);
+export const useSetSchedulesEnabled = createWriteHook(setSchedulesEnabled);

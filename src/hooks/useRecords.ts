@@ -1,9 +1,7 @@
 import {
   keepPreviousData,
-  useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getRecord } from '../database/records';
@@ -11,27 +9,14 @@ import { runWrite, type WriteContext } from '../database/runWrite';
 import type { Database } from '../database/schema';
 import type { AppServices } from '../services/appServices';
 import type { RecordTableName, RecordTables } from '../types/entities';
+import { useReminders } from './useReminders';
 import { useServices } from './useServices';
 
 const RECORDS_KEY = 'records';
 
-/** The key of the mutations after which reminders are rebuilt. */
-export const REMINDER_MUTATION_KEY = ['affectsReminders'];
-
-/** The type of `Write` once a mutation hook has bound its first parameter. */
-export type Mutation<Write> = Write extends (context: never, ...args: infer Args) => infer Result
-  ? (...args: Args) => Result
-  : never;
-
 interface MutationOptions {
   /** Defaults to true. */
   affectsReminders?: boolean;
-}
-
-/** Cancels first, because invalidation alone would keep the result of a first fetch in progress. */
-export async function refreshQueries(queryClient: QueryClient, keyPrefix: string): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: [keyPrefix] });
-  await queryClient.invalidateQueries({ queryKey: [keyPrefix] });
 }
 
 /** Reads from the database, and again after every mutation. `queryKey` holds each input of `load`. */
@@ -61,15 +46,23 @@ export function useServiceMutation<Args extends unknown[], Result>(
 ): (...args: Args) => Promise<Result> {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { mutateAsync } = useMutation({
-    mutationKey: affectsReminders ? REMINDER_MUTATION_KEY : undefined,
-    mutationFn: (args: Args) => mutate(services, ...args),
-    onSuccess: () => {
-      // Not awaited: a form closes as soon as its transaction has committed.
-      void refreshQueries(queryClient, RECORDS_KEY);
-    },
-  });
-  return (...args) => mutateAsync(args);
+  const { rebuildAfterWrite } = useReminders();
+
+  /** Cancels first, because invalidation alone would keep the result of a first fetch in progress. */
+  async function refreshQueries(): Promise<void> {
+    await queryClient.cancelQueries({ queryKey: [RECORDS_KEY] });
+    await queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
+  }
+
+  return async (...args) => {
+    const result = await mutate(services, ...args);
+    // Not awaited: a form closes as soon as its transaction has committed.
+    void refreshQueries();
+    if (affectsReminders) {
+      rebuildAfterWrite();
+    }
+    return result;
+  };
 }
 
 /** Like `useServiceMutation`, for a repository function that runs in one transaction. */
@@ -81,4 +74,14 @@ export function useWriteMutation<Args extends unknown[], Result>(
     (services, ...args: Args) => runWrite(services, context => write(context, ...args)),
     options,
   );
+}
+
+/** Returns a hook that binds the repository function `write` with `useWriteMutation`. */
+export function createWriteHook<Args extends unknown[], Result>(
+  write: (context: WriteContext, ...args: Args) => Promise<Result>,
+  options?: MutationOptions,
+): () => (...args: Args) => Promise<Result> {
+  return function useWrite() {
+    return useWriteMutation(write, options);
+  };
 }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 import { QueryView } from '../components/QueryView';
-import { useReminderSync } from '../hooks/useReminders';
 import { useSettings } from '../hooks/useSettings';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DeviceNameFormScreen } from '../screens/backup/DeviceNameFormScreen';
@@ -88,7 +87,6 @@ const MAIN_SCREENS = (
 );
 
 export function AppNavigator(): ReactNode {
-  useReminderSync();
   const settingsQuery = useSettings();
   const colors = useColors();
   const baseTheme = useTheme().dark ? DarkTheme : DefaultTheme;

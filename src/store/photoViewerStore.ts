@@ -1,24 +1,17 @@
+import type { Control } from 'react-hook-form';
 import { createStore, type StoreApi } from 'zustand';
-import { toggleReportPhoto, type FormPhoto, type PhotoEdits } from '../domain/formPhotos';
+import type { DefectFormValues } from '../domain/defectForm';
+import type { FormPhoto } from '../domain/formPhotos';
 
-/** The defect form sets `photos` before it opens the viewer, and subscribes to every change. */
-export interface PhotoViewerState {
-  photos: FormPhoto[];
-  editPhoto(photoId: string, edits: Partial<PhotoEdits>): void;
-  removePhoto(photoId: string): void;
-  toggleInReport(photoId: string): void;
+/** The defect form's own functions, which a route parameter cannot carry to the viewer. */
+export interface PhotoEditor {
+  control: Control<DefectFormValues>;
+  setPhotos(photos: FormPhoto[]): void;
+  removePhoto(index: number): void;
 }
 
-export function createPhotoViewerStore(): StoreApi<PhotoViewerState> {
-  return createStore<PhotoViewerState>(set => ({
-    photos: [],
-    editPhoto: (photoId, edits) =>
-      set(({ photos }) => ({
-        photos: photos.map(photo => (photo.id === photoId ? { ...photo, ...edits } : photo)),
-      })),
-    removePhoto: photoId =>
-      set(({ photos }) => ({ photos: photos.filter(photo => photo.id !== photoId) })),
-    toggleInReport: photoId =>
-      set(({ photos }) => ({ photos: toggleReportPhoto(photos, photoId) })),
-  }));
+export type PhotoViewerStore = StoreApi<{ editor: PhotoEditor | null }>;
+
+export function createPhotoViewerStore(): PhotoViewerStore {
+  return createStore<{ editor: PhotoEditor | null }>(() => ({ editor: null }));
 }

@@ -2,13 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 import type { CraftSide } from '../types/entities';
 import type { PlatformServices } from '../types/platform';
 import { createImportReviewStore, type ImportReview } from './importReviewStore';
-import { createPhotoViewerStore, type PhotoViewerState } from './photoViewerStore';
+import { createPhotoViewerStore, type PhotoViewerStore } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
 
 /** UI state that several screens share. It holds no records. */
 export interface Stores {
   importReview: StoreApi<ImportReview>;
-  photoViewer: StoreApi<PhotoViewerState>;
+  photoViewer: PhotoViewerStore;
   preferences: StoreApi<Preferences>;
   homeFilter: StoreApi<{ side: CraftSide | null }>;
 }

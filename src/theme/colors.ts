@@ -114,4 +114,7 @@ export const MARKUP_PALETTE: Record<MarkupColor, string> = {
 };
 export const MARKUP_OUTLINE_COLOR = '#1C1D20';
 
+/** Android's touch feedback. A mid grey shows on light and on dark surfaces. */
+export const RIPPLE_COLOR = 'rgba(128, 128, 128, 0.3)';
+
 export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.55)';

@@ -1,4 +1,4 @@
-/** Equivalent to `Map.groupBy`, which Hermes lacks. */
+/** Hermes lacks `Map.groupBy`. es-toolkit's version returns an object, which reorders numeric keys. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
@@ -44,18 +44,6 @@ export function countWhere<Item>(
   predicate: (item: Item) => boolean,
 ): number {
   return items.filter(predicate).length;
-}
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  const chunks: Item[][] = [];
-  for (let index = 0; index < items.length; index += chunkSize) {
-    chunks.push(items.slice(index, index + chunkSize));
-  }
-  return chunks;
 }
 
 /** Returns a copy of `items` without `item` if it is present, and with it otherwise. */

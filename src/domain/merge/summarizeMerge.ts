@@ -5,7 +5,8 @@ import {
   type StampedRecord,
 } from '../../types/entities';
 import { RECORD_TABLE_NAMES } from '../records/tables';
-import { countWhere, groupByCraftId, sumBy } from '../../utils/collections';
+import { countWhere, groupByCraftId } from '../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import { isEqual } from 'es-toolkit';
 import { listRowIds } from '../backup/recordSets';
 import { isSameName, sortByName } from '../names';

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/formPhotos';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import { useStores } from '../../hooks/useStores';
-import { listIds } from '../../utils/collections';
 
 interface FormPhotos {
   photos: FormPhoto[];
@@ -13,51 +12,40 @@ interface FormPhotos {
   undoRemoval: (() => void) | null;
 }
 
-/** Connects the photos of `form` to the photo viewer. */
+interface Removal {
+  photo: FormPhoto;
+  index: number;
+  maxCount: number;
+}
+
 export function useFormPhotos(form: DefectForm): FormPhotos {
   const navigation = useNavigation();
   const { photoViewer } = useStores();
   const photos = useWatch({ control: form.control, name: 'photos' });
-  const [removal, setRemoval] = useState<{
-    photo: FormPhoto;
-    index: number;
-    maxCount: number;
-  } | null>(null);
+  const [removal, setRemoval] = useState<Removal | null>(null);
 
-  useEffect(
-    () =>
-      photoViewer.subscribe(viewer => {
-        const previousPhotos = form.getValues('photos');
-        const index = previousPhotos.findIndex(({ id }) => !listIds(viewer.photos).includes(id));
-        if (index !== -1) {
-          // A merge can give a defect more than MAX_PHOTO_COUNT photos.
-          setRemoval({
-            photo: previousPhotos[index],
-            index,
-            maxCount: Math.max(MAX_PHOTO_COUNT, previousPhotos.length),
-          });
-        }
-        form.setValue('photos', viewer.photos, { shouldDirty: true });
-      }),
-    [photoViewer, form],
-  );
+  function setPhotos(nextPhotos: FormPhoto[]): void {
+    form.setValue('photos', nextPhotos, { shouldDirty: true });
+  }
+
+  function removePhoto(index: number): void {
+    const currentPhotos = form.getValues('photos');
+    // A merge can give a defect more than MAX_PHOTO_COUNT photos.
+    const maxCount = Math.max(MAX_PHOTO_COUNT, currentPhotos.length);
+    setRemoval({ photo: currentPhotos[index], index, maxCount });
+    setPhotos(currentPhotos.filter((_photo, photoIndex) => photoIndex !== index));
+  }
 
   function openViewer(photoId: string): void {
-    photoViewer.setState({ photos });
+    photoViewer.setState({ editor: { control: form.control, setPhotos, removePhoto } });
     navigation.navigate('PhotoViewer', { photoId });
   }
 
-  function insertPhoto(photo: FormPhoto, index: number): void {
-    form.setValue('photos', [...photos.slice(0, index), photo, ...photos.slice(index)], {
-      shouldDirty: true,
-    });
+  function insertPhoto({ photo, index }: Removal): void {
+    setPhotos([...photos.slice(0, index), photo, ...photos.slice(index)]);
     setRemoval(null);
   }
 
   const canUndo = removal !== null && photos.length < removal.maxCount;
-  return {
-    photos,
-    openViewer,
-    undoRemoval: canUndo ? () => insertPhoto(removal.photo, removal.index) : null,
-  };
+  return { photos, openViewer, undoRemoval: canUndo ? () => insertPhoto(removal) : null };
 }

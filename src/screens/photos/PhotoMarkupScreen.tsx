@@ -1,21 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Caption } from '../../components/Text';
 import { MAX_SHAPE_COUNT } from '../../domain/markup';
 import { useFormScreen } from '../../hooks/useFormScreen';
-import { useStores } from '../../hooks/useStores';
 import type { MarkupShape } from '../../types/entities';
 import type { ScreenProps } from '../../types/routes';
 import { MarkupCanvas, type MarkupTool } from './components/MarkupCanvas';
 import { MarkupToolbar } from './components/MarkupToolbar';
 import { PhotoScreen } from './components/PhotoScreen';
+import { usePhotoEditor } from './usePhotoEditor';
 
 export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>): ReactNode {
   const { t } = useTranslation();
-  const { photos, editPhoto } = useStore(useStores().photoViewer);
+  const { photos, editPhoto } = usePhotoEditor();
   const [photo] = photos.filter(({ id }) => id === route.params.photoId);
   const [tool, setTool] = useState<MarkupTool>({ kind: 'CIRCLE', color: 'YELLOW' });
   // Each entry is the whole mark-up after one edit, so Undo also reverts Clear.

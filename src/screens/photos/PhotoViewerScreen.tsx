@@ -1,24 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EqualColumns } from '../../components/EqualColumns';
 import { IconButton } from '../../components/IconButton';
 import { OutlinedInput } from '../../components/TextField';
-import { MAX_CAPTION_LENGTH, selectReportPhotos } from '../../domain/formPhotos';
+import { MAX_CAPTION_LENGTH, selectReportPhotos, toggleReportPhoto } from '../../domain/formPhotos';
 import { useIsPhotoMissing } from '../../hooks/usePhotoUris';
 import { useServices } from '../../hooks/useServices';
-import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
 import { PhotoPager } from './components/PhotoPager';
 import { PhotoScreen } from './components/PhotoScreen';
 import { PhotoStrip } from './components/PhotoStrip';
+import { usePhotoEditor } from './usePhotoEditor';
 
 /** Edits the photos of the defect form beneath it. The form's Save stores the changes. */
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { photos, editPhoto, removePhoto, toggleInReport } = useStore(useStores().photoViewer);
+  const { photos, editPhoto, removePhoto, setPhotos } = usePhotoEditor();
   const [photoId, setPhotoId] = useState(route.params.photoId);
   const index = photos.findIndex(({ id }) => id === photoId);
   const isFileMissing = useIsPhotoMissing(photos[index]?.fileName ?? '');
@@ -37,7 +36,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   function deletePhoto(): void {
     haptics.triggerFeedback('warning');
     navigation.goBack();
-    removePhoto(photoId);
+    removePhoto(index);
   }
 
   const controls = (
@@ -68,7 +67,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
           isChecked={isInReport}
           // A defect with photos always prints at least one.
           isDisabled={isInReport && reportPhotos.length === 1}
-          onPress={() => toggleInReport(photoId)}
+          onPress={() => setPhotos(toggleReportPhoto(photos, photoId))}
         />
       </EqualColumns>
     </>

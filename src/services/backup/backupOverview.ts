@@ -8,7 +8,8 @@ import { listCraft } from '../../database/craftRepository';
 import { countRowsByCraft, listCraftPhotoFiles } from '../../database/exportSizeQueries';
 import type { ExportStatus } from '../../domain/backup/exportStatus';
 import type { Craft } from '../../types/entities';
-import { groupByCraftId, sumBy } from '../../utils/collections';
+import { groupByCraftId } from '../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
 import { getStoredFileSizes } from './storedFiles';
 

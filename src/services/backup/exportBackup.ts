@@ -13,7 +13,7 @@ import {
 import { planExport, type ExportPlan } from '../../domain/backup/planExport';
 import { AppError } from '../../domain/errors';
 import type { Archiver, DirectoryEntry, FileSystem } from '../../types/platform';
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
 import { createTemporaryDirectory } from '../directories';
 import { runWithFreeStorage } from '../freeStorage';

@@ -5,7 +5,7 @@ import type { DeviceData, StagedBackup } from '../../domain/backup/backupFormat'
 import { planRestore } from '../../domain/backup/planRestore';
 import { planMerge } from '../../domain/merge/planMerge';
 import type { ImportOperation, RecordSet } from '../../types/entities';
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import { createId } from '../../utils/ids';
 import type { AppServices } from '../appServices';
 import { runWithFreeStorage } from '../freeStorage';

@@ -1,7 +1,7 @@
 import { CRAFT_MARK_SIZE, CRAFT_MARKS } from '../../assets/craftMarks';
 import { t } from '../../i18n/i18n';
 import { LIGHT_COLORS } from '../../theme/colors';
-import { splitIntoChunks } from '../../utils/collections';
+import { chunk } from 'es-toolkit';
 import { safeHtml, type Html, type HtmlContent } from './html';
 import { STYLESHEET } from './stylesheet';
 
@@ -96,7 +96,7 @@ export function renderTable<Row>(
   const renderRow = (row: Row): Html =>
     safeHtml`<tr>${columns.map(column => safeHtml`<td>${column.renderCell(row)}</td>`)}</tr>`;
   const chunkCount = Math.ceil(rows.length / MAX_TABLE_CHUNK_ROW_COUNT);
-  const tables = splitIntoChunks(rows, Math.ceil(rows.length / chunkCount)).map(
+  const tables = chunk(rows, Math.ceil(rows.length / chunkCount)).map(
     chunk => safeHtml`<table class="data"><tr>${titleCells}</tr>${chunk.map(renderRow)}</table>`,
   );
   const caption = safeHtml`<p class="continued secondary">${t('pdf.continued', { title })}</p>`;

@@ -37,17 +37,11 @@ async function scheduleNotification(
 
 /**
  * Replaces all pending notifications, and returns the permission status that it found. Rebuilds run
- * one at a time, and one that is aborted while it waits is skipped.
+ * one at a time.
  */
-export function rebuildReminders(
-  services: AppServices,
-  signal?: AbortSignal,
-): Promise<PermissionStatus> {
+export function rebuildReminders(services: AppServices): Promise<PermissionStatus> {
   return services.reminderMutex.runExclusive(async () => {
     const status = await services.notificationPermission.getStatus();
-    if (signal?.aborted) {
-      return status;
-    }
     const { days, overflowAt } =
       status === 'GRANTED' ? await loadReminderPlan(services) : EMPTY_PLAN;
     await services.reminderScheduler.cancelAll();

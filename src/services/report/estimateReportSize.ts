@@ -1,5 +1,5 @@
 import { listSectionDefects, listSectionPhotos, type ReportModel } from '../../domain/reportModel';
-import { sumBy } from '../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
 import { findReportThumbnail } from './reportThumbnails';
 

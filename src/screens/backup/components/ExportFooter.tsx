@@ -7,7 +7,7 @@ import { Caption, Text } from '../../../components/Text';
 import { formatFileSize, joinDetails } from '../../../i18n/format';
 import type { BackupOverview } from '../../../services/backup/backupOverview';
 import type { ExportOptions } from '../../../services/backup/exportBackup';
-import { sumBy } from '../../../utils/collections';
+import { sumBy } from 'es-toolkit';
 import { isCraftSelected, type ExportSelection } from '../exportSelection';
 
 interface ExportFooterProps {

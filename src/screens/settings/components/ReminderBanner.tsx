@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { useAction } from '../../../hooks/useAction';
-import { useReminderStatus } from '../../../hooks/useReminders';
+import { useReminders } from '../../../hooks/useReminders';
 import { useServices } from '../../../hooks/useServices';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 
@@ -10,12 +11,13 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 export function ReminderBanner(): ReactNode {
   const { t } = useTranslation();
   const { notificationPermission } = useServices();
-  const { data: status, error, refetch } = useReminderStatus();
+  const { outcomeStore, rebuildNow } = useReminders();
+  const { status, error } = useStore(outcomeStore);
   const { runTask } = useAction();
 
   async function requestPermission(): Promise<void> {
     await notificationPermission.requestPermission();
-    await refetch();
+    await rebuildNow();
   }
 
   if (error) {
@@ -25,7 +27,7 @@ export function ReminderBanner(): ReactNode {
         icon="bell-alert-outline"
         title={t('settings.remindersFailedTitle')}
         body={getErrorMessage(error).hint}
-        actions={[{ label: t('common.retry'), onPress: refetch }]}
+        actions={[{ label: t('common.retry'), onPress: rebuildNow }]}
       />
     );
   }
