@@ -6,16 +6,16 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { ConfirmProvider } from './src/components/ConfirmProvider';
-import { DialogBackground } from './src/components/Dialog';
-import { ErrorState } from './src/components/ErrorState';
-import { ToastHost } from './src/components/Toast';
+import { ConfirmProvider } from './src/components/feedback/ConfirmProvider';
+import { DialogBackground } from './src/components/feedback/Dialog';
+import { ErrorState } from './src/components/feedback/ErrorState';
+import { ToastHost } from './src/components/feedback/Toast';
 import { createQueryClient } from './src/hooks/queryClient';
+import { LocalDayProvider } from './src/hooks/useLocalDay';
 import { RemindersProvider } from './src/hooks/useReminders';
 import { ServicesContext } from './src/hooks/useServices';
 import { useStartup, type StartupResult } from './src/hooks/useStartup';
 import { StoresContext } from './src/hooks/useStores';
-import { TodayProvider } from './src/hooks/useToday';
 import { i18n } from './src/i18n/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { DARK_COLORS, LIGHT_COLORS } from './src/theme/colors';
@@ -59,7 +59,7 @@ function StartedApp({ services, stores }: StartupResult): ReactNode {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <TodayProvider>
+        <LocalDayProvider>
           <ThemedRoot appearance={appearance}>
             <ErrorBoundary
               fallbackRender={({ error, resetErrorBoundary }) => (
@@ -77,7 +77,7 @@ function StartedApp({ services, stores }: StartupResult): ReactNode {
             </ErrorBoundary>
             <ToastHost />
           </ThemedRoot>
-        </TodayProvider>
+        </LocalDayProvider>
       </StoresContext>
     </ServicesContext>
   );

@@ -39,7 +39,7 @@ function restrictImports(files, forbiddenDirectories) {
           paths: NATIVE_LIBRARIES.map(name => ({ name, message: 'Only its adapter imports it.' })),
           patterns: [
             {
-              regex: `^(\\.\\.?/)+(src/)?(${directories.join('|')})/`,
+              regex: `^(\\.\\.?/)+(src/)?(${directories.join('|')})(/|$)`,
               message: 'This import goes against the layer order in docs/architecture.md.',
             },
           ],
@@ -81,7 +81,7 @@ export default defineConfig(
           selector:
             'CallExpression[callee.property.name=/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]',
           message:
-            'Hermes keeps a stale UTC offset after a time zone change. Use domain/localTime.',
+            'Hermes keeps a stale UTC offset after a time zone change. Use domain/time/localTime.',
         },
       ],
     },
@@ -91,5 +91,7 @@ export default defineConfig(
     ['src/{components,store}/**'],
     ['navigation', 'screens', 'hooks', 'services', 'database'],
   ),
+  restrictImports(['src/{types,utils}/**'], [...LAYERS, 'components', 'store', 'i18n']),
   LAYERS.map((layer, index) => restrictImports([`src/${layer}/**`], LAYERS.slice(0, index))),
+  restrictImports(['src/screens/**'], ['navigation', 'database']),
 );

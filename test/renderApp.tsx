@@ -6,8 +6,8 @@ import { App } from '../App';
 import { waitForFileOperations } from './fileOperations';
 import { createTestServices } from './testServices';
 
-const PHONE_WINDOW = { width: 393, height: 852, scale: 3, fontScale: 1 };
-const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const DEVICE_WINDOW = { width: 393, height: 852, scale: 3, fontScale: 1 };
+const DEVICE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const CONTROL_ROLE = /^(button|checkbox|menuitem|radio|switch|tab)$/;
 
 /** Lets the promise chains that an event started run inside `act`. */
@@ -15,12 +15,12 @@ function flushPromises() {
   return act(() => setImmediate());
 }
 
-/** Launches the real app on the phone `services` and waits for its first screen. */
+/** Launches the real app on the device `services` and waits for its first screen. */
 export async function launchApp(services) {
   AppState.addEventListener.mockClear();
-  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+  Dimensions.set({ window: DEVICE_WINDOW, screen: DEVICE_WINDOW });
   render(
-    <SafeAreaInsetsContext value={PHONE_INSETS}>
+    <SafeAreaInsetsContext value={DEVICE_INSETS}>
       <App services={services} />
     </SafeAreaInsetsContext>,
   );
@@ -28,7 +28,7 @@ export async function launchApp(services) {
   await waitUntilLoaded();
 }
 
-/** Launches the app on a new phone, with the options of `createTestServices`. */
+/** Launches the app on a new device, with the options of `createTestServices`. */
 export async function renderApp(options) {
   const services = await createTestServices(options);
   await launchApp(services);

@@ -1,6 +1,6 @@
-import { EMPTY_DEFECT_FILTER } from '../src/domain/defectFilter';
-import { DEFAULT_REPORT_OPTIONS } from '../src/domain/reportOptions';
-import { createReport } from '../src/services/report/createReport';
+import { EMPTY_DEFECT_FILTER } from '../src/domain/defects/defectFilter';
+import { DEFAULT_REPORT_OPTIONS } from '../src/domain/reports/reportOptions';
+import { createReport } from '../src/services/reports/createReport';
 import { listIds } from '../src/utils/collections';
 import { listRows, TODAY } from './testServices';
 

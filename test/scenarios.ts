@@ -57,6 +57,6 @@ export function buildCraftWithFlares(entryFieldsList, itemFields = {}) {
   return { craft, gearItems: [item], gearEntries };
 }
 
-export function buildGearLine(fields = {}) {
+export function buildEntryWithItem(fields = {}) {
   return { ...buildGearItem(), ...buildGearEntry(), ...fields };
 }

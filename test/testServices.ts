@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { insertRecordSet } from '../dev/datasets/insertRecordSet';
 import { createNodeStorage } from '../dev/node/nodeStorage';
 import { updateSettings } from '../src/database/settingsRepository';
-import { startAppServices } from '../src/services/appServices';
-import { getChecklistPath, getPhotoPath } from '../src/services/directories';
+import { startAppServices } from '../src/services/startAppServices';
+import { getChecklistPath, getPhotoPath } from '../src/services/storage/directories';
 import { createFakeClock } from './fakes/clock';
 import { createFakePdfPrinter, createFakeShareSheet } from './fakes/output';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './fakes/pickers';
@@ -27,7 +27,7 @@ function createFakeKeyValueStorage() {
   };
 }
 
-/** A new phone: a real SQLite file and real files in a temporary directory, and fakes for the rest. */
+/** A new device: a real SQLite file and real files in a temporary directory, and fakes for the rest. */
 export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   const rootDirectory = mkdtempSync(join(tmpdir(), 'davit-test-'));
   const storage = createNodeStorage(rootDirectory);
@@ -79,7 +79,7 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   };
 }
 
-/** A phone past the disclaimer that holds `records`, with a file for each photo and checklist. */
+/** A device past the disclaimer that holds `records`, with a file for each photo and checklist. */
 export async function createTestServices({ now, timeZone, settings, ...records } = {}) {
   const services = await startAppServices(createTestPlatform({ now, timeZone }));
   await updateSettings(services.database, { disclaimerAccepted: true, ...settings });

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
-import { Button } from '../../src/components/Button';
-import { Dialog } from '../../src/components/Dialog';
+import { Button } from '../../src/components/controls/Button';
+import { Dialog } from '../../src/components/feedback/Dialog';
 import { FONT_FAMILY, RADIUS, SPACING } from '../../src/theme/tokens';
 import type { DateTimePickerProps } from '../../src/types/platform';
 

@@ -1,6 +1,6 @@
 const parameters = new URLSearchParams(location.search);
 
-/** Simulated states of the phone, from a URL such as `/?camera=denied&storage=full`. */
+/** Simulated states of the device, from a URL such as `/?camera=denied&storage=full`. */
 export const DEVICE_CONDITIONS = {
   isCameraDenied: parameters.get('camera') === 'denied',
   isCameraMissing: parameters.get('camera') === 'missing',

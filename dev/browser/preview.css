@@ -30,7 +30,7 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
-/* A phone has no scroll bar gutter, and its inputs have no focus ring or intrinsic width. */
+/* A device has no scroll bar gutter, and its inputs have no focus ring or intrinsic width. */
 * {
   scrollbar-width: none;
 }
@@ -40,7 +40,7 @@ textarea {
   outline-style: none;
 }
 
-/* A multiline input grows with its text, as it does on a phone. */
+/* A multiline input grows with its text, as it does on a device. */
 textarea {
   field-sizing: content;
 }

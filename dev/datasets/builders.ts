@@ -1,4 +1,4 @@
-import { EPOCH } from '../../src/domain/stamps';
+import { EPOCH } from '../../src/domain/records/stamps';
 import type {
   AliasedRecord,
   ChecklistDoc,

@@ -1,4 +1,4 @@
-import { addDays } from '../../src/domain/dates';
+import { addDays } from '../../src/domain/time/dates';
 import type { CalendarDate, Craft } from '../../src/types/entities';
 import { buildCraft } from './builders';
 import { DEFECT_SAMPLES } from './defectSamples';

@@ -1,7 +1,7 @@
-import { insertRows } from '../../src/database/records';
+import { insertRows } from '../../src/database/records/records';
 import type { Database } from '../../src/database/schema';
-import { type RecordSet } from '../../src/types/entities';
 import { RECORD_TABLE_NAMES } from '../../src/domain/records/tables';
+import type { RecordSet } from '../../src/types/entities';
 
 export async function insertRecordSet(
   database: Database,

@@ -1,9 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { clock } from '../../src/adapters/clock';
-import { openDatabase } from '../../src/database/openDatabase';
-import { addDays } from '../../src/domain/dates';
-import { getLocalDay } from '../../src/domain/localTime';
-import { getChecklistPath, getPhotoPath, prepareDirectories } from '../../src/services/directories';
+import { openDatabase } from '../../src/database/connection/openDatabase';
+import { addDays } from '../../src/domain/time/dates';
+import { getLocalDay } from '../../src/domain/time/localTime';
+import {
+  getChecklistPath,
+  getPhotoPath,
+  prepareDirectories,
+} from '../../src/services/storage/directories';
 import type { ChecklistDoc, Instant, Photo } from '../../src/types/entities';
 import type { FileSystem } from '../../src/types/platform';
 import { groupBy } from '../../src/utils/collections';

@@ -1,4 +1,4 @@
-import { addDays, addMonths, getEndOfMonth } from '../../src/domain/dates';
+import { addDays, addMonths, getEndOfMonth } from '../../src/domain/time/dates';
 import type { CalendarDate, GearEntry } from '../../src/types/entities';
 import { buildCraft } from './builders';
 import { DEFECT_SAMPLES } from './defectSamples';

@@ -1,6 +1,6 @@
-import { addDays } from '../../src/domain/dates';
-import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/dueInspections';
-import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/starterGear';
+import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/gear/starterGear';
+import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/inspections/dueInspections';
+import { addDays } from '../../src/domain/time/dates';
 import {
   SCHEDULE_KINDS,
   type CalendarDate,

@@ -4,12 +4,12 @@ import { createNodeFileSystem } from './fileSystem';
 import { createNodeImageResizer } from './imageResizer';
 import { openNodeSqlConnection, type NodeSqlConnection } from './sqlConnection';
 
-/** One phone's files and database, shared by the preview, the tests and the benchmarks. */
+/** One device's files and database, shared by the preview, the tests and the benchmarks. */
 export interface NodeStorage extends Pick<
   PlatformServices,
   'prepareStorage' | 'openSqlConnection' | 'fileSystem' | 'archiver' | 'imageResizer'
 > {
-  /** Holds the output of the pickers, the resizer and the printer, as the phone's tmp does. */
+  /** Holds the output of the pickers, the resizer and the printer, as the device's tmp does. */
   temporaryDirectory: string;
   closeSqlConnection(): void;
 }

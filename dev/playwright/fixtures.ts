@@ -9,7 +9,7 @@ interface PreviewFixtures {
   app: PreviewApp;
 }
 
-/** Each test gets its own dev server, and so its own phone. */
+/** Each test gets its own dev server, and so its own device. */
 export const test = baseTest.extend<PreviewFixtures>({
   datasetName: ['tanker', { option: true }],
   server: async ({ datasetName }, use) => {

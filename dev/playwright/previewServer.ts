@@ -12,7 +12,7 @@ export interface PreviewServer {
   stop(): Promise<void>;
 }
 
-/** Runs the dev server on a free port, as a new phone that holds `datasetName`. */
+/** Runs the dev server on a free port, as a new device that holds `datasetName`. */
 export async function startPreviewServer(datasetName: DatasetName): Promise<PreviewServer> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'davit-preview-'));
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/domain/dates';
+import { DAY_MS } from '../../src/domain/time/dates';
 import { scene } from './scene';
 
 function toZipFile(buffer: Buffer): { name: string; mimeType: string; buffer: Buffer } {

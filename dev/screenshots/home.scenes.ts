@@ -72,7 +72,7 @@ scene('failures and loading', async ({ app, page, captureScreen }) => {
   await captureScreen('render-failure');
 });
 
-scene.describe('new phone', () => {
+scene.describe('new device', () => {
   scene.use({ datasetName: 'empty' });
 
   scene('empty states', async ({ app, page, captureScreen }) => {

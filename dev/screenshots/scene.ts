@@ -20,7 +20,7 @@ async function emulateSafeArea(page: Page, isLandscape: boolean): Promise<void> 
 }
 
 /**
- * A browser has no font scale, so the served type sizes and `fontScale` are multiplied. A phone also
+ * A browser has no font scale, so the served type sizes and `fontScale` are multiplied. A device also
  * applies `maxFontSizeMultiplier`, so its tabs and large titles stay smaller than in these pictures.
  */
 async function emulateLargeText(page: Page): Promise<void> {
@@ -38,7 +38,7 @@ async function emulateLargeText(page: Page): Promise<void> {
 }
 
 /** Returns the markup of each control that has no name or is smaller than a touch target. */
-function listFaultyControls(app: PreviewApp): Promise<string[]> {
+function listInvalidControls(app: PreviewApp): Promise<string[]> {
   return app
     .getControl()
     .evaluateAll(
@@ -69,7 +69,7 @@ export const scene = test.extend<{ captureScreen: CaptureScreen }>({
         await page.waitForTimeout(SETTLE_TIME_MS);
       } while (Date.now() - lastResponseMs < SETTLE_TIME_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
-      expect.soft(await listFaultyControls(app), name).toEqual([]);
+      expect.soft(await listInvalidControls(app), name).toEqual([]);
     });
   },
 });

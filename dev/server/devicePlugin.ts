@@ -7,7 +7,7 @@ import { createChromiumPdfPrinter } from '../node/pdfPrinter';
 import { createDeviceRoutes } from './deviceRoutes';
 import { createProcedures } from './procedures';
 
-/** Gives the preview one phone's storage in `rootDirectory`, under the `/device` routes. */
+/** Gives the preview one device's storage in `rootDirectory`, under the `/device` routes. */
 export function createDevicePlugin(rootDirectory: string): Plugin {
   const datasetName = parseDatasetName(process.env.DEV_DATASET ?? 'tanker');
   const storage = createNodeStorage(rootDirectory);

@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 import type { Archiver, FileSystem } from '../types/platform';
-import { chunk } from 'es-toolkit';
 
 // iOS compares each entry with each requested name, and releases the strings that it creates for
 // this only when `unzip` returns. Batches limit that memory.

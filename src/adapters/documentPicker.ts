@@ -8,8 +8,8 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { AppError, hasErrorCode } from '../domain/errors';
-import { createTemporaryDirectory } from '../services/directories';
-import { runWithFreeStorage } from '../services/freeStorage';
+import { createTemporaryDirectory } from '../services/storage/directories';
+import { runWithFreeStorage } from '../services/storage/freeStorage';
 import type {
   DeviceInfo,
   DocumentPicker,

@@ -1,4 +1,4 @@
-import { buildIntegerSchema } from './validation';
+import { buildIntegerSchema } from './text/validation';
 
 export const MAX_DEPARTMENT_NAME_LENGTH = 40;
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showErrorToast } from '../components/Toast';
+import { showErrorToast } from '../components/feedback/Toast';
 import { logUnexpectedError } from './queryClient';
 import { useServices } from './useServices';
 

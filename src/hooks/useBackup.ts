@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getBackupState, updateBackupState } from '../database/backupStateRepository';
+import { getBackupState, updateBackupState } from '../database/backup/backupStateRepository';
 import type { ExportStatus } from '../domain/backup/exportStatus';
 import {
   getBackupOverview,

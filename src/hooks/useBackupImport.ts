@@ -64,7 +64,7 @@ export function useDeletionDecisions(): DeletionDecisions {
   const decisions = useStore(importReview, review => review.decisions);
   return {
     decisions,
-    undeletedIds: Object.keys(decisions).filter(id => decisions[id] === 'BRING_BACK'),
+    undeletedIds: Object.keys(decisions).filter(id => decisions[id] === 'UNDELETE'),
     setDecision: (ids, decision) =>
       importReview.setState(review => ({
         decisions: { ...review.decisions, ...Object.fromEntries(ids.map(id => [id, decision])) },

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listChecklists } from '../database/checklistRepository';
-import { updateRecord } from '../database/records';
-import type { NamedChecklist } from '../domain/checklistNames';
-import { importChecklist } from '../services/checklistImport';
-import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
+import { listChecklists } from '../database/checklists/checklistRepository';
+import { updateRecord } from '../database/records/records';
+import type { NamedChecklist } from '../domain/checklists/checklistNames';
+import { importChecklist } from '../services/checklists/checklistImport';
+import { deleteRecordWithFiles } from '../services/storage/deleteRecordWithFiles';
 import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
 
 const MUTATION_OPTIONS = { affectsReminders: false };

@@ -1,28 +1,28 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listCraftOverviews } from '../database/craftOverviewQueries';
-import {
-  countCraftRecords,
-  listCraft,
-  listVesselCraft,
-  type CraftRecordCounts,
-} from '../database/craftRepository';
-import { createCraftWithGear, updateCraftWithGear } from '../database/craftSetup';
-import { listGearLines } from '../database/gearLineQueries';
-import { getRecord } from '../database/records';
-import { listSchedules } from '../database/scheduleRepository';
+import { listCraftOverviews } from '../database/craft/craftOverviewQueries';
+import { countCraftRecords, listCraft, listVesselCraft } from '../database/craft/craftRepository';
+import { createCraftWithGear, updateCraftWithGear } from '../database/craft/craftSetup';
+import { listEntriesWithItems } from '../database/gear/gearEntryQueries';
+import { listSchedules } from '../database/inspections/scheduleRepository';
+import { getRecord } from '../database/records/records';
 import { getSettings } from '../database/settingsRepository';
-import { groupByVessel, type CraftOverview, type VesselOverview } from '../domain/craftOverview';
-import type { GearLine } from '../domain/gearStatus';
-import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
+import {
+  groupByVessel,
+  type CraftOverview,
+  type CraftRecordCounts,
+  type VesselOverview,
+} from '../domain/craft/craftOverview';
+import type { GearEntryWithItem } from '../domain/gear/gearStatus';
+import { deleteRecordWithFiles } from '../services/storage/deleteRecordWithFiles';
 import type { Craft, InspectionSchedule } from '../types/entities';
+import { useLocalDay } from './useLocalDay';
 import { createWriteHook, useRecordQuery, useServiceMutation } from './useRecords';
-import { useToday } from './useToday';
 
 export interface CraftFormData {
   /** The craft that is edited or copied, or null for a blank form. */
   craft: Craft | null;
   schedules: InspectionSchedule[];
-  gearLines: GearLine[];
+  gearEntries: GearEntryWithItem[];
   recordCounts: CraftRecordCounts | null;
   allCraft: Craft[];
   defaultVessel: string;
@@ -35,21 +35,21 @@ export function useVesselCraft(vesselKey: string): UseQueryResult<Craft[]> {
 }
 
 export function useVesselOverview(vesselKey: string): UseQueryResult<CraftOverview[]> {
-  const localDay = useToday();
+  const localDay = useLocalDay();
   return useRecordQuery(['vesselOverview', vesselKey, localDay], async database =>
     listCraftOverviews(database, await listVesselCraft(database, vesselKey), localDay),
   );
 }
 
 export function useVesselOverviews(): UseQueryResult<VesselOverview[]> {
-  const localDay = useToday();
+  const localDay = useLocalDay();
   return useRecordQuery(['vesselOverviews', localDay], async database =>
     groupByVessel(await listCraftOverviews(database, await listCraft(database), localDay)),
   );
 }
 
 export function useCraftOverview(craftId: string): UseQueryResult<CraftOverview> {
-  const localDay = useToday();
+  const localDay = useLocalDay();
   return useRecordQuery(['craftOverview', craftId, localDay], async database => {
     const craft = await getRecord(database, 'craft', craftId);
     const [overview] = await listCraftOverviews(database, [craft], localDay);
@@ -61,7 +61,7 @@ export function useCraftFormData(craftId: string | undefined): UseQueryResult<Cr
   return useRecordQuery(['craftForm', craftId], async database => ({
     craft: craftId ? await getRecord(database, 'craft', craftId) : null,
     schedules: craftId ? await listSchedules(database, [craftId]) : [],
-    gearLines: craftId ? await listGearLines(database, [craftId]) : [],
+    gearEntries: craftId ? await listEntriesWithItems(database, [craftId]) : [],
     recordCounts: craftId ? await countCraftRecords(database, craftId) : null,
     allCraft: await listCraft(database),
     defaultVessel: (await getSettings(database)).defaultVessel,

@@ -1,10 +1,10 @@
 import { debounce } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Form } from '../components/FormFields';
-import type { DefectFormData } from '../database/defectFormQueries';
-import { deleteDraft, saveDraft } from '../database/draftRepository';
-import { getDefectChanges, hasDefectChanges } from '../domain/defectChanges';
-import type { DefectFormValues } from '../domain/defectForm';
+import type { Form } from '../components/forms/FormFields';
+import { deleteDraft, saveDraft } from '../database/defects/draftRepository';
+import { getDefectChanges, hasDefectChanges } from '../domain/defects/defectChanges';
+import type { DefectFormValues } from '../domain/defects/defectForm';
+import type { DefectFormData } from '../domain/defects/defectViews';
 import { logUnexpectedError } from './queryClient';
 import { useServices } from './useServices';
 

@@ -1,18 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
-  listDraftOffers,
+  listRecoverableDrafts,
   loadDefectFormData,
-  type DefectFormData,
   type DefectFormIds,
-  type DraftOffer,
-} from '../database/defectFormQueries';
-import { listDefectItems, listDefectTitles, type DefectListItem } from '../database/defectQueries';
-import { discardDraft, saveDefect, type DefectSubmission } from '../services/defects';
-import { deleteRecordWithFiles } from '../services/deleteRecordWithFiles';
+} from '../database/defects/defectFormQueries';
+import { listDefectItems, listDefectTitles } from '../database/defects/defectQueries';
+import type {
+  DefectFormData,
+  DefectListItem,
+  RecoverableDraft,
+} from '../domain/defects/defectViews';
+import { discardDraft, saveDefect, type DefectSubmission } from '../services/defects/saveDefect';
+import { deleteRecordWithFiles } from '../services/storage/deleteRecordWithFiles';
 import type { DefectStatus } from '../types/entities';
+import { useLocalDay } from './useLocalDay';
 import { useRecordQuery, useServiceMutation } from './useRecords';
-import { useToday } from './useToday';
 
 export function useDefects(
   craftIds: string[],
@@ -29,14 +32,14 @@ export function useDefectTitles(): UseQueryResult<string[]> {
 
 export function useDefectFormData(ids: DefectFormIds): UseQueryResult<DefectFormData> {
   // A form that stays open over midnight keeps the date on which it was opened.
-  const [openingDate] = useState(useToday().today);
+  const [openingDate] = useState(useLocalDay().today);
   return useRecordQuery(['defectForm', ids, openingDate], database =>
     loadDefectFormData(database, ids, openingDate),
   );
 }
 
-export function useDraftOffers(): UseQueryResult<DraftOffer[]> {
-  return useRecordQuery(['draftOffers'], listDraftOffers);
+export function useRecoverableDrafts(): UseQueryResult<RecoverableDraft[]> {
+  return useRecordQuery(['recoverableDrafts'], listRecoverableDrafts);
 }
 
 export function useSaveDefect(): (submission: DefectSubmission) => Promise<void> {

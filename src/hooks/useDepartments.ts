@@ -3,9 +3,9 @@ import {
   listDepartmentUsage,
   moveDepartment,
   saveDepartment,
-  type DepartmentUsage,
-} from '../database/departmentRepository';
-import { deleteRecord } from '../database/records';
+} from '../database/defects/departmentRepository';
+import { deleteRecord } from '../database/records/records';
+import type { DepartmentUsage } from '../domain/defects/defectViews';
 import { createWriteHook, useRecordQuery, useWriteMutation } from './useRecords';
 
 const MUTATION_OPTIONS = { affectsReminders: false };

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../components/ConfirmProvider';
-import { showSuccessToast } from '../components/Toast';
+import { useConfirmation } from '../components/feedback/ConfirmProvider';
+import { showSuccessToast } from '../components/feedback/Toast';
 import { useAction, type Action } from './useAction';
 
 export interface FormScreen extends Action {

@@ -1,36 +1,38 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { applyStarterGear } from '../database/craftSetup';
-import { saveGearCounts, saveGearEntry } from '../database/gearEntryRepository';
-import { addGearItem, deleteGearItem, updateGearItem } from '../database/gearItemRepository';
-import { deleteRecord } from '../database/records';
+import { applyStarterGear } from '../database/craft/craftSetup';
+import { saveGearCounts, saveGearEntry } from '../database/gear/gearEntryRepository';
+import { addGearItem, deleteGearItem, updateGearItem } from '../database/gear/gearItemRepository';
 import {
   loadGearCountData,
   loadGearEntryFormData,
   loadGearItemFormData,
   loadGearMatrix,
   loadVesselGear,
-  type GearCountData,
-  type GearEntryFormData,
-  type GearItemFormData,
-  type VesselGear,
-  type VesselGearMatrix,
-} from '../database/vesselGearQueries';
+} from '../database/gear/vesselGearQueries';
+import { deleteRecord } from '../database/records/records';
+import type {
+  GearCountData,
+  GearEntryFormData,
+  GearItemFormData,
+  VesselGear,
+  VesselGearMatrix,
+} from '../domain/gear/gearViews';
+import { useLocalDay } from './useLocalDay';
 import { createWriteHook, useRecordQuery, useWriteMutation } from './useRecords';
-import { useToday } from './useToday';
 
 export function useVesselGear(vesselKey: string): UseQueryResult<VesselGear> {
   return useRecordQuery(['vesselGear', vesselKey], database => loadVesselGear(database, vesselKey));
 }
 
 export function useGearMatrix(vesselKey: string): UseQueryResult<VesselGearMatrix> {
-  const { today } = useToday();
+  const { today } = useLocalDay();
   return useRecordQuery(['gearMatrix', vesselKey, today], database =>
     loadGearMatrix(database, vesselKey, today),
   );
 }
 
 export function useGearCountData(craftId: string): UseQueryResult<GearCountData> {
-  const localDay = useToday();
+  const localDay = useLocalDay();
   return useRecordQuery(['gearCount', craftId, localDay], database =>
     loadGearCountData(database, craftId, localDay),
   );

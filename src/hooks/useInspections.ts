@@ -1,28 +1,28 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   createInspections,
-  listLogRecords,
+  listLogEntries,
   updateInspection,
-} from '../database/inspectionRepository';
-import { getRecord } from '../database/records';
-import { setSchedulesEnabled } from '../database/scheduleRepository';
-import type { LogRecord } from '../domain/reportModel';
+} from '../database/inspections/inspectionRepository';
+import { setSchedulesEnabled } from '../database/inspections/scheduleRepository';
+import { getRecord } from '../database/records/records';
+import type { InspectionLogEntry } from '../domain/inspections/dueInspections';
 import type { Craft } from '../types/entities';
 import { createWriteHook, useRecordQuery } from './useRecords';
 
 /** Returns the craft's records, the latest first. */
 export function useInspectionHistory(
   craftId: string,
-): UseQueryResult<{ craft: Craft; records: LogRecord[] }> {
+): UseQueryResult<{ craft: Craft; records: InspectionLogEntry[] }> {
   return useRecordQuery(['inspectionHistory', craftId], async database => ({
     craft: await getRecord(database, 'craft', craftId),
-    records: (await listLogRecords(database, [craftId])).reverse(),
+    records: (await listLogEntries(database, [craftId])).reverse(),
   }));
 }
 
 export function useInspectionRecord(
   recordId: string,
-): UseQueryResult<{ craft: Craft; record: LogRecord }> {
+): UseQueryResult<{ craft: Craft; record: InspectionLogEntry }> {
   return useRecordQuery(['inspectionRecord', recordId], async database => {
     const record = await getRecord(database, 'inspectionRecords', recordId);
     return { record, craft: await getRecord(database, 'craft', record.craftId) };

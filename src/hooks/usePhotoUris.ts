@@ -1,5 +1,5 @@
-import { getPhotoPath } from '../services/directories';
-import { ensureThumbnail } from '../services/thumbnails';
+import { ensureThumbnail } from '../services/photos/thumbnails';
+import { getPhotoPath } from '../services/storage/directories';
 import { useRecordQuery } from './useRecords';
 import { useServices } from './useServices';
 

@@ -4,8 +4,8 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getRecord } from '../database/records';
-import { runWrite, type WriteContext } from '../database/runWrite';
+import { getRecord } from '../database/records/records';
+import { runWrite, type WriteContext } from '../database/records/runWrite';
 import type { Database } from '../database/schema';
 import type { AppServices } from '../services/appServices';
 import type { RecordTableName, RecordTables } from '../types/entities';

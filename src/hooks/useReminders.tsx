@@ -10,8 +10,8 @@ import type { PermissionStatus } from '../types/platform';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import { logUnexpectedError } from './queryClient';
 import { useForegroundEffect } from './useAppStateEffect';
+import { useLocalDay } from './useLocalDay';
 import { useServices } from './useServices';
-import { useToday } from './useToday';
 
 /** Lets the screen update after a save before the rebuild competes for the database. */
 const REBUILD_DELAY_MS = 300;
@@ -60,7 +60,7 @@ export function useReminders(): Reminders {
 /** Rebuilds reminders at launch, on a new day or time zone, and on return to the foreground. */
 export function RemindersProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
-  const localDay = useToday();
+  const localDay = useLocalDay();
   const [reminders] = useState(() => createReminders(services));
 
   useEffect(() => void reminders.rebuildNow(), [reminders, localDay]);

@@ -1,17 +1,17 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { listVesselCraft } from '../database/craftRepository';
-import { loadReportData } from '../database/reportQueries';
-import type { ReportData, ReportRequest } from '../domain/reportModel';
+import { listVesselCraft } from '../database/craft/craftRepository';
+import { loadReportData } from '../database/reports/reportQueries';
+import type { ReportData, ReportRequest } from '../domain/reports/reportModel';
 import type { PdfFile } from '../services/pdf/pdfFile';
-import { createReport, type ReportProgress } from '../services/report/createReport';
-import { estimateReportSize, type ReportOutline } from '../services/report/estimateReportSize';
+import { createReport, type ReportProgress } from '../services/reports/createReport';
+import { estimateReportSize, type ReportOutline } from '../services/reports/estimateReportSize';
+import { useLocalDay } from './useLocalDay';
 import { useRecordQuery } from './useRecords';
 import { useServices } from './useServices';
-import { useToday } from './useToday';
 
 export function useReportData(vesselKey: string): UseQueryResult<ReportData> {
-  const localDay = useToday();
+  const localDay = useLocalDay();
   return useRecordQuery(['reportData', vesselKey, localDay], async database =>
     loadReportData(database, await listVesselCraft(database, vesselKey), localDay),
   );

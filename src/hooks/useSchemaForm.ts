@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import type { Form } from '../components/FormFields';
-import type { ValidationMessage } from '../domain/validation';
+import type { Form } from '../components/forms/FormFields';
+import type { ValidationMessage } from '../domain/text/validation';
 import { t } from '../i18n/i18n';
 
 function translateIssue(issue: z.core.$ZodRawIssue): string | undefined {

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { startAppServices, type AppServices } from '../services/appServices';
+import type { AppServices } from '../services/appServices';
+import { startAppServices } from '../services/startAppServices';
 import { loadStores, type Stores } from '../store/stores';
 import type { PlatformServices } from '../types/platform';
 

@@ -1,10 +1,6 @@
-import { Mutex } from 'async-mutex';
-import { openDatabase } from '../database/openDatabase';
+import type { Mutex } from 'async-mutex';
 import type { Database } from '../database/schema';
 import type { PlatformServices } from '../types/platform';
-import { syncDeviceId } from './deviceId';
-import { prepareDirectories } from './directories';
-import { deleteOrphanedFiles } from './orphanedFiles';
 
 /** The device capabilities together with the state that lives as long as the app. */
 export interface AppServices extends PlatformServices {
@@ -15,20 +11,4 @@ export interface AppServices extends PlatformServices {
    */
   storedFileMutex: Mutex;
   reminderMutex: Mutex;
-}
-
-/** Prepares storage and opens the database. Runs at each launch, before the first screen. */
-export async function startAppServices(platform: PlatformServices): Promise<AppServices> {
-  await platform.prepareStorage();
-  await prepareDirectories(platform.fileSystem);
-  const database = await openDatabase(await platform.openSqlConnection());
-  const services = {
-    ...platform,
-    database,
-    storedFileMutex: new Mutex(),
-    reminderMutex: new Mutex(),
-  };
-  await syncDeviceId(services);
-  void deleteOrphanedFiles(services);
-  return services;
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { EMPTY_DEFECT_FILTER, type DefectFilter } from '../domain/defectFilter';
+import { EMPTY_DEFECT_FILTER, type DefectFilter } from '../domain/defects/defectFilter';
 
 export type DefectFilterStore = StoreApi<DefectFilter>;
 

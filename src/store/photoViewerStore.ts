@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { createStore, type StoreApi } from 'zustand';
-import type { DefectFormValues } from '../domain/defectForm';
-import type { FormPhoto } from '../domain/formPhotos';
+import type { DefectFormValues } from '../domain/defects/defectForm';
+import type { FormPhoto } from '../domain/photos/formPhotos';
 
 /** The defect form's own functions, which a route parameter cannot carry to the viewer. */
 export interface PhotoEditor {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from '../domain/reportOptions';
+import { DEFAULT_REPORT_OPTIONS, type ReportOptions } from '../domain/reports/reportOptions';
 import type { Appearance, PlatformServices } from '../types/platform';
 
 /** Choices that survive a restart and are not part of a backup. */

@@ -28,7 +28,7 @@ export interface StampedRecord {
   fieldUpdatedAt: Partial<Record<string, Instant>>;
 }
 
-/** A row with a natural key, which two phones can create independently. */
+/** A row with a natural key, which two devices can create independently. */
 export interface AliasedRecord extends StampedRecord {
   /** Ids of the rows that a merge joined into this row. */
   aliasIds: string[];
@@ -167,13 +167,13 @@ export type RecordTableName = keyof RecordTables;
 /** The rows of every mergeable table. */
 export type RecordSet = { [Table in RecordTableName]: RecordTables[Table][] };
 
-/** The id, or an alias, of a row that the user deleted on this phone. */
+/** The id, or an alias, of a row that the user deleted on this device. */
 export interface DeletedId {
   id: string;
   tableName: RecordTableName;
 }
 
-/** A single row that describes this phone. An import never replaces it. */
+/** A single row that describes this device. An import never replaces it. */
 export interface BackupState {
   /** Null until the user replaces the device's own name. */
   deviceName: string | null;

@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
-import { listDrafts } from '../../src/database/draftRepository';
+import { listDrafts } from '../../src/database/defects/draftRepository';
 import { getSettings } from '../../src/database/settingsRepository';
-import { startAppServices } from '../../src/services/appServices';
+import { startAppServices } from '../../src/services/startAppServices';
 import { readDocument, readZip } from '../backup/archives';
 import { exportArchive, readStoredFiles, restartServices, restoreArchive } from '../backup/devices';
 import { createReleasedPlatform, readReleasedArchive } from '../releasedData';

@@ -1,21 +1,21 @@
 import { omit } from 'es-toolkit';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { readDeviceData } from '../../src/database/backupRecords';
-import { createRecords, deleteRecord, updateRecord } from '../../src/database/records';
-import { runWrite } from '../../src/database/runWrite';
-import { buildRecordSet } from '../../src/domain/backup/recordSets';
-import { compareStrings } from '../../src/domain/names';
-import { startAppServices } from '../../src/services/appServices';
+import { readDeviceData } from '../../src/database/backup/backupRecords';
+import { createRecords, deleteRecord, updateRecord } from '../../src/database/records/records';
+import { runWrite } from '../../src/database/records/runWrite';
+import { buildRecordSet } from '../../src/domain/records/recordSets';
+import { compareStrings } from '../../src/domain/text/names';
 import { exportBackup } from '../../src/services/backup/exportBackup';
 import { mergeBackup, restoreBackup } from '../../src/services/backup/importBackup';
 import { previewMerge } from '../../src/services/backup/previewImport';
 import { pickBackup } from '../../src/services/backup/stageBackup';
+import { startAppServices } from '../../src/services/startAppServices';
 import { createTestServices } from '../testServices';
 
 export function ignoreProgress() {}
 
-/** Two phones that start with the same records. */
+/** Two devices that start with the same records. */
 export function createDevicePair(records) {
   return Promise.all([createTestServices(records), createTestServices(records)]);
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { buildRecordSet, listRowIds } from '../../src/domain/backup/recordSets';
 import { planMerge } from '../../src/domain/merge/planMerge';
+import { buildRecordSet, listRowIds } from '../../src/domain/records/recordSets';
+import { pickChangedFields, stampFields, stampNewRow } from '../../src/domain/records/stamps';
 import { listForeignKeys, RECORD_TABLE_NAMES, TABLES } from '../../src/domain/records/tables';
-import { pickChangedFields, stampFields, stampNewRow } from '../../src/domain/stamps';
 import * as builders from '../builders';
 import { NOW } from '../testServices';
 import { pickValueFields } from './devices';

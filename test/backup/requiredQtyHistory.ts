@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { saveGearEntry } from '../../src/database/gearEntryRepository';
-import { updateGearItem } from '../../src/database/gearItemRepository';
-import { listGearLines } from '../../src/database/gearLineQueries';
-import { runWrite } from '../../src/database/runWrite';
-import { pickChangedFields } from '../../src/domain/stamps';
+import { listEntriesWithItems } from '../../src/database/gear/gearEntryQueries';
+import { saveGearEntry } from '../../src/database/gear/gearEntryRepository';
+import { updateGearItem } from '../../src/database/gear/gearItemRepository';
+import { runWrite } from '../../src/database/records/runWrite';
+import { pickChangedFields } from '../../src/domain/records/stamps';
 import { listIds } from '../../src/utils/collections';
 import { buildCraftWithFlares } from '../scenarios';
 import { createTestServices } from '../testServices';
@@ -11,33 +11,33 @@ import { advanceClock, mergeDevice } from './devices';
 
 const RECORDS = buildCraftWithFlares([{}, {}]);
 
-function listLines({ database }) {
-  return listGearLines(database, listIds(RECORDS.craft));
+function listEntries({ database }) {
+  return listEntriesWithItems(database, listIds(RECORDS.craft));
 }
 
 export async function readRequiredQuantities(device) {
   return Object.fromEntries(
-    (await listLines(device)).map(line => [line.craftId, line.requiredQty]),
+    (await listEntries(device)).map(entry => [entry.craftId, entry.requiredQty]),
   );
 }
 
 const OPERATIONS = {
   async editItem(device, { requiredQty }) {
-    const lines = await listLines(device);
+    const entries = await listEntries(device);
     await runWrite(device, context =>
-      updateGearItem(context, lines, { ...RECORDS.gearItems[0], requiredQty, craftIds: [] }),
+      updateGearItem(context, entries, { ...RECORDS.gearItems[0], requiredQty, craftIds: [] }),
     );
   },
   async editEntry(device, { craftIndex, requiredQty }) {
-    const line = (await listLines(device)).find(
+    const entry = (await listEntries(device)).find(
       ({ craftId }) => craftId === RECORDS.craft[craftIndex].id,
     );
     const target = {
-      item: { id: line.gearItemId },
-      entryId: line.id,
+      item: { id: entry.gearItemId },
+      entryId: entry.id,
     };
     await runWrite(device, context =>
-      saveGearEntry(context, target, { ...line, requiredQty, deliveryEntryIds: [] }),
+      saveGearEntry(context, target, { ...entry, requiredQty, deliveryEntryIds: [] }),
     );
   },
   merge: (device, { sourceIndex }, devices) =>
@@ -55,7 +55,7 @@ export const requiredQtyHistory = fc.array(
   { minLength: 4, maxLength: 10 },
 );
 
-/** Runs `steps` on three phones. `lastEditedQuantities` holds each craft's latest edit on any phone. */
+/** Runs `steps` on three devices. `lastEditedQuantities` holds each craft's latest edit on any device. */
 export async function runRequiredQtyHistory(steps) {
   const devices = await Promise.all([RECORDS, RECORDS, RECORDS].map(createTestServices));
   const lastEditedQuantities = await readRequiredQuantities(devices[0]);

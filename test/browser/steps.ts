@@ -1,4 +1,4 @@
-/** On an empty phone, adds LB1 and returns to Home. */
+/** On an empty device, adds LB1 and returns to Home. */
 export async function addFirstCraft(app) {
   await app.openHome();
   await app.pressControls('Add craft');
@@ -6,7 +6,7 @@ export async function addFirstCraft(app) {
   await app.pressControls('Save');
 }
 
-/** On an empty phone, adds LB1 and opens the form of a new defect named `title`. */
+/** On an empty device, adds LB1 and opens the form of a new defect named `title`. */
 export async function startFirstDefect(app, title) {
   await addFirstCraft(app);
   await app.pressControls(/^LB1/, 'Add defect');

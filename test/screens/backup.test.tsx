@@ -94,7 +94,7 @@ describe('export', () => {
   });
 });
 
-describe('phone name', () => {
+describe('device name', () => {
   it('defaults to the device’s name', async () => {
     await openBackupScreen();
 

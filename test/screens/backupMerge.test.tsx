@@ -96,7 +96,7 @@ it('can be applied again from the same review after a full database', async () =
   expect(readStoredFiles(services)).toEqual(files);
 });
 
-describe('records that were deleted on this phone', () => {
+describe('records that were deleted on this device', () => {
   async function openReviewAfterDelete(tableName) {
     const services = await createTestServices(RECORDS);
     await removeRecord(services, tableName, RECORDS[tableName][0].id);

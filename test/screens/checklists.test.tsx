@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getStorageDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildChecklistDoc } from '../builders';
 import { createPdf } from '../files';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';

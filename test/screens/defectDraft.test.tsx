@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getStorageDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildCraft } from '../builders';
 import { createJpeg } from '../files';
 import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { AppError } from '../../src/domain/errors';
-import { getStorageDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/storage/directories';
 import { createJpeg } from '../files';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildCraftWithDefect } from '../scenarios';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { getStorageDirectory } from '../../src/services/directories';
+import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildCraft, buildInspectionSchedule } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildCraftList, buildCraftWithDefect, buildCraftWithFlares } from '../scenarios';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from '../../src/domain/dates';
+import { addDays } from '../../src/domain/time/dates';
 import { findControl, pressControls, renderApp } from '../renderApp';
 import { getPrintedText } from '../reports';
 import { buildCraftWithFlares } from '../scenarios';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getLastInspectionDate } from '../../src/domain/dueInspections';
+import { getLastInspectionDate } from '../../src/domain/inspections/dueInspections';
 import { buildCraft, buildInspectionRecord, buildInspectionSchedule } from '../builders';
 import { enterText, findControl, pickValue, pressControls, renderApp } from '../renderApp';
 import { buildCraftList } from '../scenarios';

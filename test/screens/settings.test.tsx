@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from '../../src/domain/dates';
+import { addDays } from '../../src/domain/time/dates';
 import { DARK_COLORS } from '../../src/theme/colors';
 import { DEPARTMENT_IDS } from '../builders';
 import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';

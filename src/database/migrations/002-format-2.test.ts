@@ -6,8 +6,8 @@ import {
 } from '../../../test/backup/devices';
 import { createReleasedPlatform, readReleasedArchive } from '../../../test/releasedData';
 import { createTestServices, listRows } from '../../../test/testServices';
-import { startAppServices } from '../../services/appServices';
-import { openDatabase } from '../openDatabase';
+import { startAppServices } from '../../services/startAppServices';
+import { openDatabase } from '../connection/openDatabase';
 
 async function dumpDatabase(connection) {
   const objects = await connection.execute('SELECT type, name, sql FROM sqlite_schema', []);

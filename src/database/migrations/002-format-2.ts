@@ -1,5 +1,5 @@
 import { upgradeFormat1, type Format1Tables } from '../../domain/backup/upgradeFormat1';
-import { toUntypedDatabase, upsertRows } from '../records';
+import { toUntypedDatabase, upsertRows } from '../records/records';
 import type { Database } from '../schema';
 import { executeStatements } from './executeStatements';
 

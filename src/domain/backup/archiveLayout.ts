@@ -1,11 +1,11 @@
 import type { ArchiveEntry } from '../../types/platform';
+import { getFileDirectoryName, type FileTableName } from '../records/tables';
 import {
   createInvalidBackupError,
   DATA_FILE_NAME,
   MAX_DATA_SIZE_BYTES,
   MAX_ENTRY_COUNT,
 } from './backupFormat';
-import { getFileDirectoryName, type FileTableName } from '../records/tables';
 
 export interface ArchiveLayout {
   dataEntry: ArchiveEntry;

@@ -1,5 +1,6 @@
-import type { DeletedId, Instant, RecordSet, Settings } from '../../types/entities';
+import type { Instant } from '../../types/entities';
 import { AppError } from '../errors';
+import type { DeviceData } from '../records/recordSets';
 import type { FileTableName } from '../records/tables';
 
 // docs/backup-format.md describes the file.
@@ -9,20 +10,10 @@ export const DATA_FILE_NAME = 'data.json';
 export const MAX_DATA_SIZE_BYTES = 100 * 1024 * 1024;
 export const MAX_ENTRY_COUNT = 100_000;
 
-/** The settings that a restore replaces. */
-export type RestorableSettings = Omit<Settings, 'deviceId' | 'disclaimerAccepted'>;
-
-/** Everything on a phone that a backup holds and an import can replace. */
-export interface DeviceData {
-  records: RecordSet;
-  deletedIds: DeletedId[];
-  settings: RestorableSettings;
-}
-
 /** The validated content of `data.json`, with every optional field filled in. */
 export interface BackupData extends DeviceData {
   exportedAt: Instant;
-  /** '' if the file has no name for its phone. */
+  /** '' if the file has no name for its device. */
   deviceName: string;
   isPartial: boolean;
 }
@@ -35,9 +26,9 @@ export interface StagedBackup {
   /** For each table, the path of each extracted file by the id of its row. */
   filePaths: Record<FileTableName, ReadonlyMap<string, string>>;
   archiveSizeBytes: number;
-  /** Counts the photos whose file is neither in the archive nor on this phone. */
+  /** Counts the photos whose file is neither in the archive nor on this device. */
   missingPhotoCount: number;
-  /** Counts the files that this phone's records lack and the backup supplies. */
+  /** Counts the files that this device's records lack and the backup supplies. */
   recoveredFileCount: number;
   skippedChecklistCount: number;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isSameName } from '../names';
-import { attachMessage, buildRequiredTextSchema } from '../validation';
+import { isSameName } from '../text/names';
+import { attachMessage, buildRequiredTextSchema } from '../text/validation';
 
 const MAX_DEVICE_NAME_LENGTH = 60;
 

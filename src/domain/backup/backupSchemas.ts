@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { RecordTableName, RecordTables } from '../../types/entities';
 import type { FieldDefinition } from '../records/definitions';
+import { EPOCH } from '../records/stamps';
 import { getFields, mapTables, RECORD_TABLE_NAMES, TABLES } from '../records/tables';
 import {
   addFallback,
@@ -13,7 +14,6 @@ import {
   stampsSchema,
   textSchema,
 } from '../records/valueSchemas';
-import { EPOCH } from '../stamps';
 import { createInvalidBackupError, DATA_FILE_NAME } from './backupFormat';
 
 function buildFieldSchema({ schema, defaultValue }: FieldDefinition): z.ZodType {

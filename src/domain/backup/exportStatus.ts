@@ -1,6 +1,6 @@
-import type { BackupState, Instant } from '../../types/entities';
-import { countDaysBetween } from '../dates';
-import { toLocalDate, type LocalDay } from '../localTime';
+import type { BackupState, ImportOperation, Instant } from '../../types/entities';
+import { countDaysBetween } from '../time/dates';
+import { toLocalDate, type LocalDay } from '../time/localTime';
 
 const MAX_EXPORT_AGE_DAYS = 14;
 
@@ -22,4 +22,9 @@ export function isExportOverdue(status: ExportStatus, { today, timeZone }: Local
     hasUnexportedChanges(status) &&
     countDaysBetween(toLocalDate(startAt, timeZone), today) > MAX_EXPORT_AGE_DAYS
   );
+}
+
+export interface UndoableImport {
+  operation: ImportOperation;
+  createdAt: Instant;
 }

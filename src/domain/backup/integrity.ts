@@ -1,8 +1,8 @@
 import type { RecordSet, RecordTableName } from '../../types/entities';
 import { listIds } from '../../utils/collections';
+import { listRowIds, type DeviceData } from '../records/recordSets';
 import { listForeignKeys, RECORD_TABLE_NAMES, TABLES } from '../records/tables';
-import { createInvalidBackupError, type DeviceData } from './backupFormat';
-import { listRowIds } from './recordSets';
+import { createInvalidBackupError } from './backupFormat';
 
 function assertUnique(keys: readonly string[], location: string): void {
   if (new Set(keys).size < keys.length) {

@@ -1,4 +1,5 @@
 import type { RecordSet } from '../../types/entities';
+import { buildRecordSet } from '../records/recordSets';
 import { createInvalidBackupError, SCHEMA_VERSION, type BackupData } from './backupFormat';
 import {
   buildRowSchema,
@@ -9,7 +10,6 @@ import {
 } from './backupSchemas';
 import { assertIntegrity } from './integrity';
 import { parseFormat1Records } from './parseFormat1';
-import { buildRecordSet } from './recordSets';
 
 function parseJson(text: string): unknown {
   try {

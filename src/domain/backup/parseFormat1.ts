@@ -7,9 +7,9 @@ import {
   type FieldDefinition,
   type FieldName,
 } from '../records/definitions';
+import { EPOCH, stampFields } from '../records/stamps';
 import { getFields, mapTables, TABLES } from '../records/tables';
 import { countSchema } from '../records/valueSchemas';
-import { EPOCH, stampFields } from '../stamps';
 import { buildRowSchema, parseValue, type UnparsedTables } from './backupSchemas';
 import { upgradeFormat1, type Format1Tables } from './upgradeFormat1';
 

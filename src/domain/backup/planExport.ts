@@ -1,11 +1,12 @@
 import type { Instant, RecordSet, Settings } from '../../types/entities';
 import { groupByCraftId, listIds } from '../../utils/collections';
-import { getLastInspectionDate } from '../dueInspections';
+import { listVesselNames } from '../craft/vessels';
+import { getLastInspectionDate } from '../inspections/dueInspections';
+import type { DeviceData } from '../records/recordSets';
 import { listForeignKeys, RECORD_TABLE_NAMES } from '../records/tables';
-import { toFileNameSegment } from '../fileNames';
-import { toLocalDateTime } from '../localTime';
-import { listVesselNames } from '../vessels';
-import { SCHEMA_VERSION, type DeviceData } from './backupFormat';
+import { toFileNameSegment } from '../text/fileNames';
+import { toLocalDateTime } from '../time/localTime';
+import { SCHEMA_VERSION } from './backupFormat';
 
 interface ExportContext {
   /** Null exports every craft. */

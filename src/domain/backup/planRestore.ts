@@ -1,13 +1,14 @@
 import type { Craft, RecordTableName } from '../../types/entities';
 import { matchRows } from '../merge/matchRows';
-import type { DeviceData, StagedBackup } from './backupFormat';
+import type { DeviceData } from '../records/recordSets';
 import { mapTables } from '../records/tables';
+import type { StagedBackup } from './backupFormat';
 
 export interface RestoreSummary {
   localCounts: Record<RecordTableName, number>;
   incomingCounts: Record<RecordTableName, number>;
-  /** The craft on this phone that the file does not hold. */
-  lostCraft: Craft[];
+  /** The craft on this device that the file does not hold. */
+  localOnlyCraft: Craft[];
   localCraft: Craft[];
   keepsLocalChecklists: boolean;
 }
@@ -36,7 +37,7 @@ export function planRestore(
     summary: {
       localCounts: countRecords(localData),
       incomingCounts: countRecords(incomingData),
-      lostCraft: matchRows('craft', local.craft, incoming.craft)
+      localOnlyCraft: matchRows('craft', local.craft, incoming.craft)
         .filter(match => match.incomingRows.length === 0)
         .flatMap(match => match.localRows),
       localCraft: local.craft,

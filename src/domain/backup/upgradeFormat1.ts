@@ -9,8 +9,8 @@ import type {
   RecordSet,
 } from '../../types/entities';
 import { groupByCraftId, indexById } from '../../utils/collections';
+import { EPOCH } from '../records/stamps';
 import { MAX_ID_LENGTH } from '../records/valueSchemas';
-import { EPOCH } from '../stamps';
 
 type Format1Craft = Craft & { lastInspectionAt: CalendarDate | null };
 type Format1GearEntry = Omit<GearEntry, 'requiredQty' | 'countedAt'> & {

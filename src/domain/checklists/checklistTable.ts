@@ -1,5 +1,4 @@
 import type { ChecklistDoc } from '../../types/entities';
-import { normalizeName } from '../names';
 import {
   CREATION_TIME_FIELD,
   defineField,
@@ -7,6 +6,7 @@ import {
   type TableDefinition,
 } from '../records/definitions';
 import { countSchema, fileNameSchema, nameSchema } from '../records/valueSchemas';
+import { normalizeName } from '../text/names';
 
 export const CHECKLIST_TABLE: TableDefinition<ChecklistDoc> = {
   fields: {

@@ -1,5 +1,4 @@
 import { CRAFT_SIDES, CRAFT_TYPES, type Craft } from '../../types/entities';
-import { normalizeName } from '../names';
 import {
   CREATION_TIME_FIELD,
   defineEnum,
@@ -9,6 +8,7 @@ import {
   type TableDefinition,
 } from '../records/definitions';
 import { MAX_INTERVAL_DAYS, nameSchema, positiveCountSchema } from '../records/valueSchemas';
+import { normalizeName } from '../text/names';
 
 /** Two craft with the same natural key are duplicates, which a merge joins. */
 export function getCraftNaturalKey(

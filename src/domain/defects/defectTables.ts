@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { DEFECT_STATUSES, type Defect, type Department } from '../../types/entities';
-import { normalizeName } from '../names';
 import {
   CREATION_TIME_FIELD,
   defineEnum,
@@ -14,6 +13,7 @@ import {
   type TableDefinition,
 } from '../records/definitions';
 import { dateSchema, instantSchema, nameSchema, textSchema } from '../records/valueSchemas';
+import { normalizeName } from '../text/names';
 
 export const DEPARTMENT_TABLE: TableDefinition<Department> = {
   fields: {

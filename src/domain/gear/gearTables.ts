@@ -1,5 +1,4 @@
 import type { GearEntry, GearItem } from '../../types/entities';
-import { normalizeName } from '../names';
 import {
   CREATION_TIME_FIELD,
   defineDate,
@@ -11,6 +10,7 @@ import {
   type TableDefinition,
 } from '../records/definitions';
 import { countSchema, instantSchema, nameSchema } from '../records/valueSchemas';
+import { normalizeName } from '../text/names';
 
 export const GEAR_ITEM_TABLE: TableDefinition<GearItem> = {
   fields: {

@@ -29,7 +29,7 @@ async function addGear(services, craft, itemFields) {
   return addRecord(services, 'gearEntries', entry, { quantity: 0 });
 }
 
-describe('a craft created on both phones', () => {
+describe('a craft created on both devices', () => {
   function createDeviceWithCraft(craftFields) {
     const craft = buildCraft(craftFields);
     return createTestServices({ craft: [craft], defects: [buildDefect({ craftId: craft.id })] });
@@ -94,7 +94,7 @@ it('moves incoming defects to the local department of the same name', async () =
   expect(await listRows(local, 'defects')).toMatchObject([{ departmentId: DEPARTMENT_IDS.Deck }]);
 });
 
-describe('"Hand flares" added to the same craft on both phones', () => {
+describe('"Hand flares" added to the same craft on both devices', () => {
   it('becomes one item with one entry', async () => {
     const [local, remote] = await createDevicePair({ craft: [LB1] });
     await addGear(local, LB1, { name: 'Hand flares' });

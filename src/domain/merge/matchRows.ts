@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import type { RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import { listRowIds } from '../backup/recordSets';
+import { listRowIds } from '../records/recordSets';
 import { TABLES } from '../records/tables';
 import { mergeRows } from './mergeRows';
 
-/** The rows of both phones that stand for one record. At most one of the lists is empty. */
+/** The rows of both devices that stand for one record. At most one of the lists is empty. */
 interface RowGroup<Row> {
   localRows: Row[];
   incomingRows: Row[];

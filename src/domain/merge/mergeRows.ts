@@ -1,8 +1,8 @@
 import { isEqual, pickBy, union } from 'es-toolkit';
 import type { RecordTableName, StampedRecord } from '../../types/entities';
-import { isSameName } from '../names';
+import { EPOCH, getFieldStamp, type Stamps } from '../records/stamps';
 import { getFields } from '../records/tables';
-import { EPOCH, getFieldStamp, type Stamps } from '../stamps';
+import { isSameName } from '../text/names';
 
 /** Orders two different values of one field. Null is the least value. */
 function isGreater<Value>(value: Value, otherValue: Value): boolean {

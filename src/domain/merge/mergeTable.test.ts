@@ -9,7 +9,7 @@ import {
 } from '../../../test/backup/devices';
 import { buildFullRecords } from '../../../test/backup/vessel';
 import { listRows } from '../../../test/testServices';
-import { deleteRecordWithFiles } from '../../services/deleteRecordWithFiles';
+import { deleteRecordWithFiles } from '../../services/storage/deleteRecordWithFiles';
 
 const RECORDS = buildFullRecords({ side: 'STBD' });
 const [craft] = RECORDS.craft;

@@ -1,7 +1,6 @@
 import type { RecordTableName, RecordTables } from '../../types/entities';
 import { listIds } from '../../utils/collections';
-import type { DeviceData } from '../backup/backupFormat';
-import { listRowIds } from '../backup/recordSets';
+import { listRowIds, type DeviceData } from '../records/recordSets';
 import { listForeignKeys, RECORD_TABLE_NAMES } from '../records/tables';
 import { matchRows, type RowMatch } from './matchRows';
 

@@ -1,11 +1,11 @@
 import { readRecords, sortRecords } from '../../../test/backup/devices';
 import { checkHistories, deleteRows, mergeData } from '../../../test/backup/histories';
 import { createTestServices, NOW } from '../../../test/testServices';
-import { revertImport, writeImport } from '../../database/backupImportRepository';
-import { readDeviceData } from '../../database/backupRecords';
-import { runWrite } from '../../database/runWrite';
+import { revertImport, writeImport } from '../../database/backup/backupImportRepository';
+import { readDeviceData } from '../../database/backup/backupRecords';
+import { runWrite } from '../../database/records/runWrite';
 import { listIds } from '../../utils/collections';
-import { listRowIds } from '../backup/recordSets';
+import { listRowIds } from '../records/recordSets';
 import { planMerge } from './planMerge';
 
 function getRecords(device) {

@@ -13,9 +13,9 @@ import {
 } from '../../../test/backup/requiredQtyHistory';
 import { buildCraft } from '../../../test/builders';
 import { createTestServices } from '../../../test/testServices';
-import { addGearItem, updateGearItem } from '../../database/gearItemRepository';
-import { listGearLines } from '../../database/gearLineQueries';
-import { runWrite } from '../../database/runWrite';
+import { listEntriesWithItems } from '../../database/gear/gearEntryQueries';
+import { addGearItem, updateGearItem } from '../../database/gear/gearItemRepository';
+import { runWrite } from '../../database/records/runWrite';
 
 const LB1 = buildCraft({ id: 'lb1', name: 'LB1' });
 const LB2 = buildCraft({ id: 'lb2', name: 'LB2' });
@@ -41,15 +41,15 @@ async function createDevices(remoteCraft, remoteQty) {
 /** Saves the gear item form a day later. */
 async function editRequiredQty(services, requiredQty) {
   advanceClock(services, 24);
-  const lines = await listGearLines(services.database, [LB1.id, LB2.id]);
+  const entries = await listEntriesWithItems(services.database, [LB1.id, LB2.id]);
   await runWrite(services, context =>
-    updateGearItem(context, lines, { ...WATER, requiredQty, craftIds: [] }),
+    updateGearItem(context, entries, { ...WATER, requiredQty, craftIds: [] }),
   );
 }
 
 async function getRequiredQuantities({ database }) {
-  const lines = await listGearLines(database, [LB1.id, LB2.id]);
-  return Object.fromEntries(lines.map(line => [line.craftId, line.requiredQty]));
+  const entries = await listEntriesWithItems(database, [LB1.id, LB2.id]);
+  return Object.fromEntries(entries.map(entry => [entry.craftId, entry.requiredQty]));
 }
 
 describe('two items that join', () => {
@@ -89,7 +89,7 @@ it('does not apply an edit to a craft that the editing device has deleted', asyn
   expect(await getRequiredQuantities(remote)).toEqual({ lb1: 100, lb2: 96 });
 });
 
-describe('an edit on a phone that has not merged since the items joined elsewhere', () => {
+describe('an edit on a device that has not merged since the items joined elsewhere', () => {
   it('survives the next exchange', async () => {
     const { local, remote } = await createDevices(LB2, 450);
     await mergeDevice({ from: local, into: remote });
@@ -114,7 +114,7 @@ describe('an edit on a phone that has not merged since the items joined elsewher
   });
 });
 
-it('gives each craft its latest edited quantity after any history on three phones', async () => {
+it('gives each craft its latest edited quantity after any history on three devices', async () => {
   await fc.assert(
     fc.asyncProperty(requiredQtyHistory, async steps => {
       const { devices, lastEditedQuantities } = await runRequiredQtyHistory(steps);

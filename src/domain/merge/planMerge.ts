@@ -1,17 +1,16 @@
-import type { DeviceData } from '../backup/backupFormat';
-import { buildRecordSet } from '../backup/recordSets';
+import { buildRecordSet, type DeviceData } from '../records/recordSets';
 import { mergeTables } from './mergeTable';
 import { summarizeMerge, type MergeSummary } from './summarizeMerge';
 
 interface MergePlan {
-  /** What the phone holds after the merge. */
+  /** What the device holds after the merge. */
   result: DeviceData;
   summary: MergeSummary;
 }
 
 /**
- * Merges a backup into this phone's data by the rules in docs/backup-format.md. It ignores the
- * settings and the `deletedIds` of `incomingData`. Records deleted on this phone are left out,
+ * Merges a backup into this device's data by the rules in docs/backup-format.md. It ignores the
+ * settings and the `deletedIds` of `incomingData`. Records deleted on this device are left out,
  * except those whose id is in `undeletedIds`.
  */
 export function planMerge(

@@ -1,16 +1,10 @@
-import {
-  type Craft,
-  type RecordSet,
-  type RecordTableName,
-  type StampedRecord,
-} from '../../types/entities';
-import { RECORD_TABLE_NAMES } from '../records/tables';
+import { isEqual, sumBy } from 'es-toolkit';
+import type { Craft, RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
 import { countWhere, groupByCraftId } from '../../utils/collections';
-import { sumBy } from 'es-toolkit';
-import { isEqual } from 'es-toolkit';
-import { listRowIds } from '../backup/recordSets';
-import { isSameName, sortByName } from '../names';
-import { getVesselKey, listVesselNames } from '../vessels';
+import { getVesselKey, listVesselNames } from '../craft/vessels';
+import { listRowIds } from '../records/recordSets';
+import { RECORD_TABLE_NAMES } from '../records/tables';
+import { isSameName, sortByName } from '../text/names';
 import { listSourceRows, type RowMatch } from './matchRows';
 import type { MergedTables, MergeInput } from './mergeTable';
 import { createRecordReader, type RecordLabel, type RecordReader } from './recordLabels';
@@ -40,13 +34,13 @@ export interface MergeSummary {
   joinedRecords: RecordLabel[];
   replacedValues: ReplacedValue[];
   unitConflicts: UnitConflict[];
-  /** Craft in the file that were deleted on this phone. The user must decide on each. */
+  /** Craft in the file that were deleted on this device. The user must decide on each. */
   deletedCraft: DeletedCraft[];
-  /** The other records in the file that were deleted on this phone. */
+  /** The other records in the file that were deleted on this device. */
   deletedRecords: RecordLabel[];
   /** Craft without a vessel name that are joined by name. The user must confirm the join. */
   unnamedVesselCraft: Craft[];
-  /** The vessels in the file that are unknown to a phone that already has craft. */
+  /** The vessels in the file that are unknown to a device that already has craft. */
   otherVesselNames: string[];
   /** Every craft that this summary refers to. */
   craftList: Craft[];
@@ -115,7 +109,7 @@ function listOtherVesselNames({ localData, incomingData }: MergeInput): string[]
   );
 }
 
-/** Describes how `records`, the result of the merge, differ from this phone's records. */
+/** Describes how `records`, the result of the merge, differ from this device's records. */
 export function summarizeMerge(
   input: MergeInput,
   tables: MergedTables,

@@ -1,5 +1,4 @@
 import type { Photo } from '../../types/entities';
-import { markupSchema } from '../markup';
 import {
   CREATION_TIME_FIELD,
   defineField,
@@ -11,6 +10,7 @@ import {
   type TableDefinition,
 } from '../records/definitions';
 import { fileNameSchema, positiveCountSchema, textSchema } from '../records/valueSchemas';
+import { markupSchema } from './markup';
 
 export const PHOTO_TABLE: TableDefinition<Photo> = {
   fields: {

@@ -1,7 +1,7 @@
 import type { ParseKeys, TFunction } from 'i18next';
 import { z } from 'zod';
 import type { AliasedRecord, CalendarDate, RecordTableName } from '../../types/entities';
-import { formatDate } from '../dates';
+import { formatDate } from '../time/dates';
 import { dateSchema, idSchema, instantSchema, textSchema } from './valueSchemas';
 
 export interface FieldDefinition<Value = unknown> {

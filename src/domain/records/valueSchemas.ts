@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from '../../types/entities';
-import { isCalendarDate } from '../dates';
+import { isCalendarDate } from '../time/dates';
 
 // These schemas validate stored values in a backup. The limits of the forms do not apply here.
 

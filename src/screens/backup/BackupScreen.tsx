@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../components/Card';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { LinkRow } from '../../components/ListRow';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { SectionHeading } from '../../components/SectionHeading';
-import { showSuccessToast } from '../../components/Toast';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { showSuccessToast } from '../../components/feedback/Toast';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { LinkRow } from '../../components/lists/ListRow';
 import {
   useBackupOverview,
   useBackupProgress,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
 import { deviceNameSchema } from '../../domain/backup/backupForms';
 import { useDeviceName, useRenameDevice } from '../../hooks/useBackup';
 import { SingleFieldForm } from '../shared/SingleFieldForm';

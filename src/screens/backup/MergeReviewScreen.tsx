@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { Caption } from '../../components/Text';
-import { CheckboxRow } from '../../components/ToggleRows';
+import { Caption } from '../../components/content/Text';
+import { CheckboxRow } from '../../components/controls/ToggleRows';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { useDeletionDecisions, useMergeBackup, useMergePreview } from '../../hooks/useBackupImport';
 import type { MergePreview } from '../../services/backup/previewImport';
 import { formatCraftNames } from './backupText';

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard } from '../../components/Card';
-import { FormTextField } from '../../components/FormFields';
-import { LinkRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Notice } from '../../components/feedback/Notice';
+import { FormTextField } from '../../components/forms/FormFields';
+import { Card, ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { LinkRow } from '../../components/lists/ListRow';
 import { restoreFormSchema } from '../../domain/backup/backupForms';
 import type { RestoreSummary } from '../../domain/backup/planRestore';
 import { useRestoreBackup, useRestorePreview, useStagedBackup } from '../../hooks/useBackupImport';
@@ -18,10 +18,10 @@ import { MissingFileNotices } from './components/MissingFileNotices';
 import { RestoreComparisonCard } from './components/RestoreComparisonCard';
 import { useImportScreen } from './useImportScreen';
 
-function LostCraftNotice({ lostCraft, localCraft }: RestoreSummary): ReactNode {
+function LocalOnlyCraftNotice({ localOnlyCraft, localCraft }: RestoreSummary): ReactNode {
   const { t } = useTranslation();
   const { isPartial } = useStagedBackup().data;
-  const craftNames = formatCraftNames(lostCraft, localCraft);
+  const craftNames = formatCraftNames(localOnlyCraft, localCraft);
   if (!isPartial && !craftNames) {
     return null;
   }
@@ -29,10 +29,10 @@ function LostCraftNotice({ lostCraft, localCraft }: RestoreSummary): ReactNode {
     <Notice
       tone="warning"
       icon="alert-outline"
-      title={t(isPartial ? 'backup.restore.partialTitle' : 'backup.restore.lostCraftTitle')}
+      title={t(isPartial ? 'backup.restore.partialTitle' : 'backup.restore.localOnlyCraftTitle')}
       body={
         craftNames
-          ? t('backup.restore.lostCraftBody', { craftNames })
+          ? t('backup.restore.localOnlyCraftBody', { craftNames })
           : t('backup.restore.partialBody')
       }
     />
@@ -58,7 +58,7 @@ function RestoreForm({ summary }: { summary: RestoreSummary }): ReactNode {
       submitLabel={t('backup.restore.apply')}
     >
       <BackupSourceCard />
-      <LostCraftNotice {...summary} />
+      <LocalOnlyCraftNotice {...summary} />
       {summary.localCraft.length > 0 && (
         <ListCard>
           <LinkRow

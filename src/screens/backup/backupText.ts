@@ -1,8 +1,8 @@
-import { formatDate } from '../../domain/dates';
-import { toLocalDateTime, type LocalDay } from '../../domain/localTime';
 import type { DisplayValue, RecordLabel } from '../../domain/merge/recordLabels';
 import { isBlankValue } from '../../domain/merge/replacedValues';
-import { sortByName } from '../../domain/names';
+import { sortByName } from '../../domain/text/names';
+import { formatDate } from '../../domain/time/dates';
+import { toLocalDateTime, type LocalDay } from '../../domain/time/localTime';
 import { formatList, getCraftLabels, joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import type { Craft, Instant } from '../../types/entities';

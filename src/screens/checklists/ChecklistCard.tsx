@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ListCard } from '../../components/Card';
-import { useConfirmation } from '../../components/ConfirmProvider';
-import { Column, Row } from '../../components/Layout';
-import { LinkRow } from '../../components/ListRow';
-import { OverflowMenu } from '../../components/OverflowMenu';
-import { showSuccessToast } from '../../components/Toast';
-import type { NamedChecklist } from '../../domain/checklistNames';
-import { formatDate } from '../../domain/dates';
-import { toLocalDate } from '../../domain/localTime';
+import { OverflowMenu } from '../../components/controls/OverflowMenu';
+import { useConfirmation } from '../../components/feedback/ConfirmProvider';
+import { showSuccessToast } from '../../components/feedback/Toast';
+import { ListCard } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Layout';
+import { LinkRow } from '../../components/lists/ListRow';
+import type { NamedChecklist } from '../../domain/checklists/checklistNames';
+import { formatDate } from '../../domain/time/dates';
+import { toLocalDate } from '../../domain/time/localTime';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteChecklist } from '../../hooks/useChecklists';
-import { useToday } from '../../hooks/useToday';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { formatFileSize, joinDetails } from '../../i18n/format';
 import { SPACING } from '../../theme/tokens';
 
@@ -24,7 +24,7 @@ export function ChecklistCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone } = useToday();
+  const { timeZone } = useLocalDay();
   const requestConfirmation = useConfirmation();
   const deleteChecklist = useDeleteChecklist();
   const { runTask } = useAction();

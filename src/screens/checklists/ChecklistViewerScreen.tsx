@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { getChecklistPath } from '../../services/directories';
-import type { ScreenProps } from '../../types/routes';
+import { getChecklistPath } from '../../services/storage/directories';
+import type { ScreenProps } from '../routes';
 import { PdfViewer } from '../shared/PdfViewer';
 
 export function ChecklistViewerScreen({ route }: ScreenProps<'ChecklistViewer'>): ReactNode {

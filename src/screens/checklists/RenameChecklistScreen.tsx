@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { MAX_CHECKLIST_NAME_LENGTH } from '../../domain/checklistNames';
-import { listOtherNames } from '../../domain/names';
-import { buildUniqueNameSchema } from '../../domain/validation';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { MAX_CHECKLIST_NAME_LENGTH } from '../../domain/checklists/checklistNames';
+import { listOtherNames } from '../../domain/text/names';
+import { buildUniqueNameSchema } from '../../domain/text/validation';
 import { useChecklists, useRenameChecklist } from '../../hooks/useChecklists';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { SingleFieldForm } from '../shared/SingleFieldForm';
 
 export function RenameChecklistScreen({ route }: ScreenProps<'RenameChecklist'>): ReactNode {

@@ -2,27 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../components/Button';
-import { CollapsingHeader } from '../../components/CollapsingHeader';
-import { Fab } from '../../components/Fab';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { LightStatusBar, ScreenFrame, ScreenHeader } from '../../components/Screen';
-import { TabBar } from '../../components/TabBar';
-import type { CraftOverview } from '../../domain/craftOverview';
-import { getVesselKey } from '../../domain/vessels';
+import { Button } from '../../components/controls/Button';
+import { Fab } from '../../components/controls/Fab';
+import { IconButton } from '../../components/controls/IconButton';
+import { TabBar } from '../../components/controls/TabBar';
+import { QueryView } from '../../components/feedback/QueryView';
+import { CollapsingHeader } from '../../components/layout/CollapsingHeader';
+import { LightStatusBar, ScreenFrame, ScreenHeader } from '../../components/layout/Screen';
+import type { CraftOverview } from '../../domain/craft/craftOverview';
+import { getVesselKey } from '../../domain/craft/vessels';
 import { useCraftOverview } from '../../hooks/useCraft';
 import { createDefectFilterStore } from '../../store/defectFilterStore';
 import { BannerTheme } from '../../theme/ThemeProvider';
 import type { DefectStatus } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
 import { DefectList } from '../defects/components/DefectList';
 import { GearMatrixView } from '../gear/components/GearMatrixView';
+import type { ScreenProps } from '../routes';
 import { CraftBanner } from './components/CraftBanner';
 
 type Tab = DefectStatus | 'GEAR';
 
-/** In a lower window, the banner and the matrix controls leave no space for a row of gear. */
+/** In a short viewport, the banner and the matrix controls leave no space for a row of gear. */
 const MIN_HEIGHT_FOR_BANNER_WITH_GEAR = 700;
 
 interface CraftDetailProps {

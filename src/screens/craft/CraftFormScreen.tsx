@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { buildCraftFormSchema, type CraftInput } from '../../domain/craftForm';
-import { planCapacityChange } from '../../domain/gearPlans';
-import { getVesselKey, listVesselNames } from '../../domain/vessels';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { buildCraftFormSchema, type CraftInput } from '../../domain/craft/craftForm';
+import { getVesselKey, listVesselNames } from '../../domain/craft/vessels';
+import { planCapacityChange } from '../../domain/gear/gearPlans';
 import {
   useCraftFormData,
   useCreateCraft,
@@ -17,7 +17,7 @@ import { useFormScreen } from '../../hooks/useFormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useShowVessel } from '../../hooks/useShowVessel';
 import { usePreference } from '../../hooks/useStores';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
 import { useCapacityPrompt } from '../shared/useCapacityPrompt';
 import { CraftIdentityCard } from './components/CraftIdentityCard';
@@ -30,7 +30,7 @@ function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shownVesselKey = usePreference('vesselKey');
-  const { allCraft, gearLines, recordCounts } = data;
+  const { allCraft, gearEntries, recordCounts } = data;
   const editedCraft = isCopy ? null : data.craft;
   const form = useSchemaForm(
     buildCraftFormSchema(allCraft.filter(({ id }) => id !== editedCraft?.id)),
@@ -44,14 +44,14 @@ function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boo
 
   async function saveCraft(input: CraftInput): Promise<void> {
     const gearChanges = await promptCapacityChange(
-      planCapacityChange(input, data.craft?.personCapacity, gearLines),
+      planCapacityChange(input, data.craft?.personCapacity, gearEntries),
     );
     const message = t('common.saved', { name: input.name });
     if (editedCraft) {
       await updateCraft(editedCraft.id, input, gearChanges);
       formScreen.closeScreen(message);
     } else {
-      await createCraft(input, gearLines, gearChanges);
+      await createCraft(input, gearEntries, gearChanges);
       formScreen.closeScreen(message, () => navigation.dispatch(StackActions.popToTop()));
     }
     if (!editedCraft || getVesselKey(editedCraft) !== getVesselKey(input)) {

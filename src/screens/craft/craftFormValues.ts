@@ -1,7 +1,10 @@
-import { DEFAULT_INSPECTION_INTERVAL_DAYS, type CraftFormValues } from '../../domain/craftForm';
-import { DEFAULT_INTERVAL_MONTHS } from '../../domain/dueInspections';
-import { suggestNextName } from '../../domain/names';
-import { getVesselKey } from '../../domain/vessels';
+import {
+  DEFAULT_INSPECTION_INTERVAL_DAYS,
+  type CraftFormValues,
+} from '../../domain/craft/craftForm';
+import { getVesselKey } from '../../domain/craft/vessels';
+import { DEFAULT_INTERVAL_MONTHS } from '../../domain/inspections/dueInspections';
+import { suggestNextName } from '../../domain/text/names';
 import type { CraftFormData } from '../../hooks/useCraft';
 import { SCHEDULE_KINDS } from '../../types/entities';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fab } from '../../components/Fab';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { TabBar } from '../../components/TabBar';
-import { listOccupiedSides } from '../../domain/craftForm';
-import { getVesselTotals } from '../../domain/craftOverview';
+import { Fab } from '../../components/controls/Fab';
+import { TabBar } from '../../components/controls/TabBar';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { listOccupiedSides } from '../../domain/craft/craftForm';
+import { getVesselTotals } from '../../domain/craft/craftOverview';
 import { useVesselOverview } from '../../hooks/useCraft';
 import { createDefectFilterStore } from '../../store/defectFilterStore';
-import { type DefectStatus } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
+import type { DefectStatus } from '../../types/entities';
+import type { ScreenProps } from '../routes';
 import { DefectFilterChips } from './components/DefectFilterChips';
 import { DefectList } from './components/DefectList';
 

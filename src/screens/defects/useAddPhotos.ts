@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/formPhotos';
+import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos/formPhotos';
 import { useAction } from '../../hooks/useAction';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import type { FormScreen } from '../../hooks/useFormScreen';
 import { useServices } from '../../hooks/useServices';
-import { importPhotos, type SkippedPhotoCounts } from '../../services/photoImport';
+import { importPhotos, type SkippedPhotoCounts } from '../../services/photos/photoImport';
 
 type PhotoSource = 'camera' | 'library';
 

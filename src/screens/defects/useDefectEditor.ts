@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../components/Toast';
-import type { DefectFormData } from '../../database/defectFormQueries';
-import { buildDefectFormSchema, type DefectFormValues } from '../../domain/defectForm';
+import { showErrorToast } from '../../components/feedback/Toast';
+import { buildDefectFormSchema, type DefectFormValues } from '../../domain/defects/defectForm';
+import type { DefectFormData } from '../../domain/defects/defectViews';
 import { useDefectDraft, type DefectForm } from '../../hooks/useDefectDraft';
 import { useDeleteDefect, useDiscardDraft, useSaveDefect } from '../../hooks/useDefects';
 import { useFormScreen, type FormScreen } from '../../hooks/useFormScreen';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
 import type { DefectStatus } from '../../types/entities';
 import { createId } from '../../utils/ids';
 
@@ -27,7 +27,7 @@ interface DefectEditor {
 export function useDefectEditor(data: DefectFormData): DefectEditor {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { craft, defect, baseValues, initialValues } = data;
   const [draftId] = useState(() => data.restoredDraftId ?? defect?.id ?? createId());
   const [isRestored] = useState(data.restoredDraftId !== undefined);

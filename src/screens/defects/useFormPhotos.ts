@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/formPhotos';
+import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos/formPhotos';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import { useStores } from '../../hooks/useStores';
 

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
-import { useConfirmation } from '../../components/ConfirmProvider';
-import { CraftStrip } from '../../components/CraftStrip';
-import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenContent';
-import { Caption } from '../../components/Text';
-import type { GearCountData } from '../../database/vesselGearQueries';
-import { quantitySchema } from '../../domain/gearForms';
-import { getVesselKey } from '../../domain/vessels';
+import { Caption } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { CraftStrip } from '../../components/craft/CraftStrip';
+import { useConfirmation } from '../../components/feedback/ConfirmProvider';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenContent';
+import { GroupedList } from '../../components/lists/GroupedList';
+import { getVesselKey } from '../../domain/craft/vessels';
+import { quantitySchema } from '../../domain/gear/gearForms';
+import type { GearCountData } from '../../domain/gear/gearViews';
 import { useGearCountData } from '../../hooks/useGear';
 import { formatList } from '../../i18n/format';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { CountRow } from './components/CountRow';
 import { useGearCounter, type GearCounter } from './useGearCounter';
 
@@ -30,13 +30,13 @@ function CountFooter({
   const requestConfirmation = useConfirmation();
   const texts = useStore(counter.textStore);
   const uncountedCells = cells.filter(
-    ({ line }) =>
-      !countedIds.includes(line.id) && !quantitySchema.safeParse(texts[line.id]).success,
+    ({ entry }) =>
+      !countedIds.includes(entry.id) && !quantitySchema.safeParse(texts[entry.id]).success,
   );
   // A quantity of 0 usually means that the entry has never been counted.
   const shortNames = uncountedCells
-    .filter(({ line, status }) => status.shortQty > 0 && line.quantity > 0)
-    .map(({ line }) => line.name);
+    .filter(({ entry, status }) => status.shortQty > 0 && entry.quantity > 0)
+    .map(({ entry }) => entry.name);
 
   async function markRestAsFull(): Promise<void> {
     counter.saveTypedCounts();
@@ -50,9 +50,9 @@ function CountFooter({
     });
     if (isConfirmed) {
       await counter.saveCounts(
-        uncountedCells.map(({ line, status }) => ({
-          id: line.id,
-          quantity: Math.max(line.quantity, status.requiredQty),
+        uncountedCells.map(({ entry, status }) => ({
+          id: entry.id,
+          quantity: Math.max(entry.quantity, status.requiredQty),
         })),
       );
     }
@@ -100,11 +100,11 @@ function CountList(data: GearCountData): ReactNode {
     <>
       <GroupedList
         sections={[{ rows: cells }]}
-        getKey={({ line }) => line.id}
+        getKey={({ entry }) => entry.id}
         renderRow={cell => (
           <CountRow
             cell={cell}
-            isCounted={countedIds.includes(cell.line.id)}
+            isCounted={countedIds.includes(cell.entry.id)}
             counter={counter}
             onFocus={() => setFocusedIndex(cells.indexOf(cell))}
           />

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CraftStrip } from '../../components/CraftStrip';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import type { GearEntryFormData } from '../../database/vesselGearQueries';
+import { CraftStrip } from '../../components/craft/CraftStrip';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
 import {
   gearEntryFormSchema,
   getVesselRequiredQty,
   type GearEntryInput,
-} from '../../domain/gearForms';
+} from '../../domain/gear/gearForms';
+import type { GearEntryFormData } from '../../domain/gear/gearViews';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useGearEntryFormData, useRemoveGearEntry, useSaveGearEntry } from '../../hooks/useGear';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { FormContent } from '../shared/FormContent';
 import { DeliveryCards } from './components/DeliveryCards';
@@ -22,13 +22,13 @@ import { QuantityCard } from './components/QuantityCard';
 /** For a craft that does not carry the item yet, Save adds it. */
 function GearEntryForm({ data }: { data: GearEntryFormData }): ReactNode {
   const { t } = useTranslation();
-  const { item, craft, lines } = data;
-  const line = lines.find(({ craftId }) => craftId === craft.id);
-  const vesselRequiredQty = lines.length > 0 ? getVesselRequiredQty(lines) : item.requiredQty;
+  const { item, craft, entries } = data;
+  const entry = entries.find(({ craftId }) => craftId === craft.id);
+  const vesselRequiredQty = entries.length > 0 ? getVesselRequiredQty(entries) : item.requiredQty;
   const form = useSchemaForm(gearEntryFormSchema, {
-    quantity: String(line?.quantity ?? 0),
-    requiredQty: String(line ? line.requiredQty : vesselRequiredQty),
-    expiresAt: line?.expiresAt ?? null,
+    quantity: String(entry?.quantity ?? 0),
+    requiredQty: String(entry ? entry.requiredQty : vesselRequiredQty),
+    expiresAt: entry?.expiresAt ?? null,
     deliveryEntryIds: [],
     isQuantityDelivered: false,
   });
@@ -38,7 +38,7 @@ function GearEntryForm({ data }: { data: GearEntryFormData }): ReactNode {
   const names = { item: item.name, craft: craft.name };
 
   async function saveEntry(input: GearEntryInput): Promise<void> {
-    await saveGearEntry({ item, craftId: craft.id, entryId: line?.id }, input);
+    await saveGearEntry({ item, craftId: craft.id, entryId: entry?.id }, input);
     formScreen.closeScreen(
       t('gear.entryForm.saved', { name: item.name, count: 1 + input.deliveryEntryIds.length }),
     );
@@ -56,14 +56,14 @@ function GearEntryForm({ data }: { data: GearEntryFormData }): ReactNode {
         <QuantityCard form={form} item={item} />
         <ExpiryCard form={form} />
         <DeliveryCards form={form} data={data} />
-        {line && (
+        {entry && (
           <DeleteButton
             formScreen={formScreen}
             label={t('gear.entryForm.remove')}
             question={t('gear.entryForm.removeTitle', names)}
             consequence={t('gear.entryForm.removeBody')}
             confirmLabel={t('common.remove')}
-            onDelete={() => removeEntry(line.id)}
+            onDelete={() => removeEntry(entry.id)}
           />
         )}
       </FormContent>

@@ -1,27 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard } from '../../components/Card';
-import { EqualColumns } from '../../components/EqualColumns';
+import { Caption } from '../../components/content/Text';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
 import {
   FormCraftSelector,
   FormNumberField,
   FormSwitchRow,
   FormTextField,
-} from '../../components/FormFields';
-import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { Caption } from '../../components/Text';
-import type { GearItemFormData } from '../../database/vesselGearQueries';
+} from '../../components/forms/FormFields';
+import { Card, ListCard } from '../../components/layout/Card';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Screen } from '../../components/layout/Screen';
 import {
   buildEditGearItemSchema,
   buildNewGearItemSchema,
   getVesselRequiredQty,
   type GearItemFormValues,
   type GearItemInput,
-} from '../../domain/gearForms';
-import type { GearLine } from '../../domain/gearStatus';
-import { listOtherNames } from '../../domain/names';
+} from '../../domain/gear/gearForms';
+import type { GearEntryWithItem } from '../../domain/gear/gearStatus';
+import type { GearItemFormData } from '../../domain/gear/gearViews';
+import { listOtherNames } from '../../domain/text/names';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import {
   useAddGearItem,
@@ -30,16 +30,16 @@ import {
   useUpdateGearItem,
 } from '../../hooks/useGear';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { FormContent } from '../shared/FormContent';
 
 function getInitialValues(
-  lines: GearLine[],
+  entries: GearEntryWithItem[],
   craftId: string | undefined,
   defaultUnit: string,
 ): GearItemFormValues {
-  if (lines.length === 0) {
+  if (entries.length === 0) {
     return {
       name: '',
       unit: defaultUnit,
@@ -48,44 +48,52 @@ function getInitialValues(
       craftIds: craftId ? [craftId] : [],
     };
   }
-  const [{ name, unit, hasExpiry }] = lines;
-  return { name, unit, requiredQty: String(getVesselRequiredQty(lines)), hasExpiry, craftIds: [] };
+  const [{ name, unit, hasExpiry }] = entries;
+  return {
+    name,
+    unit,
+    requiredQty: String(getVesselRequiredQty(entries)),
+    hasExpiry,
+    craftIds: [],
+  };
 }
 
 function GearItemForm({
-  data: { craftList, lines, items, isSharedWithOtherVessels },
+  data: { craftList, entries, items, isSharedWithOtherVessels },
   craftId,
 }: {
   data: GearItemFormData;
   craftId?: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const isNew = lines.length === 0;
+  const isNew = entries.length === 0;
   const form = useSchemaForm(
     isNew
       ? buildNewGearItemSchema(items)
-      : buildEditGearItemSchema(listOtherNames(items, lines[0].gearItemId)),
-    getInitialValues(lines, craftId, t('gear.itemForm.defaultUnit')),
+      : buildEditGearItemSchema(listOtherNames(items, entries[0].gearItemId)),
+    getInitialValues(entries, craftId, t('gear.itemForm.defaultUnit')),
   );
   const formScreen = useFormScreen(form.formState.isDirty);
   const addGearItem = useAddGearItem();
   const updateGearItem = useUpdateGearItem();
   const deleteGearItem = useDeleteGearItem();
-  const unequippedCraft = craftList.filter(craft => !lines.some(line => line.craftId === craft.id));
+  const unequippedCraft = craftList.filter(
+    craft => !entries.some(entry => entry.craftId === craft.id),
+  );
 
   async function saveItem(input: GearItemInput): Promise<void> {
     if (isNew) {
       const count = await addGearItem(input);
       formScreen.closeScreen(t('gear.itemForm.added', { name: input.name, count }));
     } else {
-      await updateGearItem(lines, input);
+      await updateGearItem(entries, input);
       formScreen.closeScreen(t('common.saved', { name: input.name }));
     }
   }
 
   async function deleteItem(): Promise<void> {
-    await deleteGearItem(lines);
-    formScreen.closeScreen(t('common.deleted', { name: lines[0].name }));
+    await deleteGearItem(entries);
+    formScreen.closeScreen(t('common.deleted', { name: entries[0].name }));
   }
 
   return (
@@ -147,8 +155,8 @@ function GearItemForm({
       {!isNew && (
         <DeleteButton
           formScreen={formScreen}
-          question={t('common.deleteQuestion', { name: lines[0].name })}
-          consequence={t('gear.itemForm.deleteBody', { count: lines.length })}
+          question={t('common.deleteQuestion', { name: entries[0].name })}
+          consequence={t('gear.itemForm.deleteBody', { count: entries.length })}
           onDelete={deleteItem}
         />
       )}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CollapsingHeader } from '../../components/CollapsingHeader';
-import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../types/routes';
+import { CollapsingHeader } from '../../components/layout/CollapsingHeader';
+import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../routes';
 import { GearMatrixView } from './components/GearMatrixView';
 
 export function GearMatrixScreen({ route }: ScreenProps<'GearMatrix'>): ReactNode {

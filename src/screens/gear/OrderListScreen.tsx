@@ -1,33 +1,33 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { InlineEmptyState } from '../../components/EmptyState';
-import { EqualColumns } from '../../components/EqualColumns';
-import { GroupedList } from '../../components/GroupedList';
-import { Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Caption, Text } from '../../components/Text';
-import type { VesselGear } from '../../database/vesselGearQueries';
-import { formatDate } from '../../domain/dates';
+import { Caption, Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { InlineEmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Column } from '../../components/layout/Layout';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenContent';
+import { GroupedList } from '../../components/lists/GroupedList';
+import { ListRow } from '../../components/lists/ListRow';
+import type { VesselGear } from '../../domain/gear/gearViews';
 import {
   buildOrderList,
   ORDER_MONTH_COUNTS,
   type OrderItem,
   type OrderList,
-} from '../../domain/orderList';
+} from '../../domain/gear/orderList';
+import { formatDate } from '../../domain/time/dates';
 import { useAction } from '../../hooks/useAction';
 import { useVesselGear } from '../../hooks/useGear';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
-import { describeCraftOrders } from '../../i18n/descriptions';
 import { formatList, getCraftLabels } from '../../i18n/format';
-import { shareOrderCsv, shareOrderPdf } from '../../services/orderListExport';
-import type { ScreenProps } from '../../types/routes';
+import { describeCraftOrders } from '../../i18n/gearText';
+import { shareOrderCsv, shareOrderPdf } from '../../services/gear/orderListExport';
+import type { ScreenProps } from '../routes';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -71,7 +71,7 @@ function OrderQuantity({ totalQty, unit }: OrderItem): ReactNode {
 function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
   const { t } = useTranslation();
   const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
-  const orderList = buildOrderList(gear, useToday().today, monthCount);
+  const orderList = buildOrderList(gear, useLocalDay().today, monthCount);
   const { items, endDate, dateMissingCount, undatedItemNames } = orderList;
   const craftLabels = getCraftLabels(gear.craftList);
 

@@ -1,30 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { FormCraftSelector } from '../../components/FormFields';
-import { Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import type { VesselGear } from '../../database/vesselGearQueries';
-import { planCapacityChange, planStarterGear } from '../../domain/gearPlans';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { FormCraftSelector } from '../../components/forms/FormFields';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/layout/SectionHeading';
+import { planCapacityChange, planStarterGear } from '../../domain/gear/gearPlans';
+import type { VesselGear } from '../../domain/gear/gearViews';
 import {
   getSelectedCraft,
   starterFormSchema,
   type StarterFormValues,
-} from '../../domain/starterForm';
+} from '../../domain/gear/starterForm';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useApplyStarterGear, useVesselGear } from '../../hooks/useGear';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { ScreenProps } from '../../types/routes';
 import { listIds } from '../../utils/collections';
+import type { ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
 import { useCapacityPrompt } from '../shared/useCapacityPrompt';
 import { CapacityCard, ItemsCard } from './components/StarterCards';
 
 function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
   const { t } = useTranslation();
-  const { craftList, lines } = gear;
+  const { craftList, entries } = gear;
   const form = useSchemaForm(starterFormSchema, {
     craftIds: listIds(craftList),
     capacities: craftList.map(({ id, personCapacity }) => ({
@@ -46,7 +46,7 @@ function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
       planCapacityChange(
         craft,
         craftList.find(({ id }) => id === craft.id)?.personCapacity,
-        lines.filter(line => line.craftId === craft.id),
+        entries.filter(entry => entry.craftId === craft.id),
       ),
     );
     const count = await applyStarterGear(

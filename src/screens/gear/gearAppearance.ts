@@ -1,5 +1,5 @@
-import type { IconName } from '../../components/Icon';
-import type { GearLevel } from '../../domain/gearStatus';
+import type { IconName } from '../../components/content/Icon';
+import type { GearLevel } from '../../domain/gear/gearStatus';
 import type { StatusTone } from '../../theme/colors';
 
 /** The tint and the icon of each level. OK has neither. */

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { showErrorToast } from '../../components/Toast';
-import type { GearCount } from '../../database/gearEntryRepository';
-import { quantitySchema } from '../../domain/gearForms';
+import { showErrorToast } from '../../components/feedback/Toast';
+import { quantitySchema } from '../../domain/gear/gearForms';
+import type { GearCount } from '../../domain/gear/gearViews';
 import { logUnexpectedError } from '../../hooks/queryClient';
 import { useBackgroundEffect } from '../../hooks/useAppStateEffect';
 import { useSaveGearCounts } from '../../hooks/useGear';

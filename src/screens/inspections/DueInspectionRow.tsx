@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { LinkRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
-import { formatCompactDate } from '../../domain/dates';
-import type { DatedInspection } from '../../domain/dueInspections';
-import type { DueRow } from '../../domain/dueList';
-import { getVesselKey } from '../../domain/vessels';
-import { useToday } from '../../hooks/useToday';
+import { Badge } from '../../components/content/Badge';
+import { Text } from '../../components/content/Text';
+import { LinkRow } from '../../components/lists/ListRow';
+import { getVesselKey } from '../../domain/craft/vessels';
+import type { DatedInspection } from '../../domain/inspections/dueInspections';
+import type { DueRow } from '../../domain/inspections/dueList';
+import { formatCompactDate } from '../../domain/time/dates';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { joinDetails } from '../../i18n/format';
 
 function DueDate({ state, dueAt, daysUntilDue }: DatedInspection): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   switch (state) {
     case 'OVERDUE':
       return <Badge tone="danger" label={t('common.dayCount', { count: -daysUntilDue })} />;
@@ -31,7 +31,7 @@ export function DueInspectionRow({
 }: DueRow & { craftLabel?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { kind } = inspection;
   const title = joinDetails([craftLabel, t(`inspections.kinds.${kind}`)]);
 

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CraftStrip } from '../../components/CraftStrip';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { formatDate } from '../../domain/dates';
-import { buildInspectionFormSchema, type InspectionInput } from '../../domain/inspectionForm';
-import type { LogRecord } from '../../domain/reportModel';
+import { CraftStrip } from '../../components/craft/CraftStrip';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import {
+  buildInspectionFormSchema,
+  type InspectionInput,
+} from '../../domain/inspections/inspectionForm';
+import { formatDate } from '../../domain/time/dates';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useInspectionRecord, useUpdateInspection } from '../../hooks/useInspections';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToday } from '../../hooks/useToday';
 import type { Craft } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { FormContent } from '../shared/FormContent';
 import { InspectionFields } from './InspectionFields';
@@ -28,9 +31,15 @@ function pickEditableFields({
   return { inspectedAt, inspectionKinds, inspectorName, isSkipped, notes };
 }
 
-function EditInspectionForm({ craft, record }: { craft: Craft; record: LogRecord }): ReactNode {
+function EditInspectionForm({
+  craft,
+  record,
+}: {
+  craft: Craft;
+  record: InspectionLogEntry;
+}): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(buildInspectionFormSchema(useToday().today), {
+  const form = useSchemaForm(buildInspectionFormSchema(useLocalDay().today), {
     ...pickEditableFields(record),
     craftIds: [craft.id],
   });

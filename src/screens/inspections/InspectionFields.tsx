@@ -1,13 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard } from '../../components/Card';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { EqualColumns } from '../../components/EqualColumns';
-import { Field } from '../../components/Field';
-import { FormSwitchRow, FormTextField, type Form } from '../../components/FormFields';
-import { MAX_INSPECTION_NOTES_LENGTH, type InspectionInput } from '../../domain/inspectionForm';
-import { useToday } from '../../hooks/useToday';
+import { Chip, ChipGroup } from '../../components/controls/Chip';
+import { Field } from '../../components/forms/Field';
+import { FormSwitchRow, FormTextField, type Form } from '../../components/forms/FormFields';
+import { Card, ListCard } from '../../components/layout/Card';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import {
+  MAX_INSPECTION_NOTES_LENGTH,
+  type InspectionInput,
+} from '../../domain/inspections/inspectionForm';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { INSPECTION_KINDS } from '../../types/entities';
 import { toggleItem } from '../../utils/collections';
 import { DateField } from '../shared/DateField';
@@ -18,7 +21,7 @@ export function InspectionFields({
   children,
 }: PropsWithChildren<{ form: Form<InspectionInput, InspectionInput> }>): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { control } = form;
   const { field: kindsField, fieldState: kindsState } = useController({
     control,

@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { CraftStrip } from '../../components/CraftStrip';
-import { InlineEmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
-import { LinkRow } from '../../components/ListRow';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenContent';
-import { formatDate } from '../../domain/dates';
-import type { LogRecord } from '../../domain/reportModel';
-import { getVesselKey } from '../../domain/vessels';
+import { Badge } from '../../components/content/Badge';
+import { Button } from '../../components/controls/Button';
+import { CraftStrip } from '../../components/craft/CraftStrip';
+import { InlineEmptyState } from '../../components/feedback/EmptyState';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenContent';
+import { GroupedList } from '../../components/lists/GroupedList';
+import { LinkRow } from '../../components/lists/ListRow';
+import { getVesselKey } from '../../domain/craft/vessels';
+import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import { formatDate } from '../../domain/time/dates';
 import { useInspectionHistory } from '../../hooks/useInspections';
-import { describeInspectionKinds } from '../../i18n/descriptions';
 import { joinDetails } from '../../i18n/format';
+import { describeInspectionKinds } from '../../i18n/inspectionText';
 import type { Craft } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
 import { groupBy } from '../../utils/collections';
+import type { ScreenProps } from '../routes';
 
-function HistoryRow({ record }: { record: LogRecord }): ReactNode {
+function HistoryRow({ record }: { record: InspectionLogEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -38,7 +38,13 @@ function HistoryRow({ record }: { record: LogRecord }): ReactNode {
   );
 }
 
-function InspectionHistory({ craft, records }: { craft: Craft; records: LogRecord[] }): ReactNode {
+function InspectionHistory({
+  craft,
+  records,
+}: {
+  craft: Craft;
+  records: InspectionLogEntry[];
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const recordsByMonth = groupBy(records, record => formatDate(record.inspectedAt, 'monthYear'));

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
-import { GroupedList } from '../../components/GroupedList';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenFooter } from '../../components/ScreenContent';
-import type { CraftOverview } from '../../domain/craftOverview';
-import { buildDueList } from '../../domain/dueList';
+import { Button } from '../../components/controls/Button';
+import { QueryView } from '../../components/feedback/QueryView';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenContent';
+import { GroupedList } from '../../components/lists/GroupedList';
+import type { CraftOverview } from '../../domain/craft/craftOverview';
+import { buildDueList } from '../../domain/inspections/dueList';
 import { useVesselOverview } from '../../hooks/useCraft';
 import { getCraftLabels } from '../../i18n/format';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { DueInspectionRow } from './DueInspectionRow';
 
 function DueList({ overviews }: { overviews: CraftOverview[] }): ReactNode {

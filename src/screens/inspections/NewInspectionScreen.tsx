@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { CraftStrip } from '../../components/CraftStrip';
-import { FormCraftSelector } from '../../components/FormFields';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { buildInspectionFormSchema, type InspectionInput } from '../../domain/inspectionForm';
+import { CraftStrip } from '../../components/craft/CraftStrip';
+import { QueryView } from '../../components/feedback/QueryView';
+import { FormCraftSelector } from '../../components/forms/FormFields';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import {
+  buildInspectionFormSchema,
+  type InspectionInput,
+} from '../../domain/inspections/inspectionForm';
 import { useVesselCraft } from '../../hooks/useCraft';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useCreateInspections } from '../../hooks/useInspections';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { usePreference, useStores } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
 import type { Craft } from '../../types/entities';
-import type { RouteParams, ScreenProps } from '../../types/routes';
+import type { RouteParams, ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
 import { InspectionFields } from './InspectionFields';
 
@@ -25,7 +28,7 @@ function NewInspectionForm({
   kind = 'ROUTINE',
 }: RouteParams['NewInspection'] & { craftList: Craft[] }): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { haptics } = useServices();
   const { preferences } = useStores();
   const fixedCraft =

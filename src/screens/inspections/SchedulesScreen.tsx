@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { Text } from '../../components/Text';
-import { SwitchRow } from '../../components/ToggleRows';
-import type { CraftOverview } from '../../domain/craftOverview';
+import type { IconName } from '../../components/content/Icon';
+import { Text } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { SwitchRow } from '../../components/controls/ToggleRows';
+import { QueryView } from '../../components/feedback/QueryView';
+import { ListCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
+import type { CraftOverview } from '../../domain/craft/craftOverview';
 import { useAction } from '../../hooks/useAction';
 import { useVesselOverview } from '../../hooks/useCraft';
 import { useSetSchedulesEnabled } from '../../hooks/useInspections';
 import { SCHEDULE_KINDS, type ScheduleKind } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
 import { countWhere } from '../../utils/collections';
+import type { ScreenProps } from '../routes';
 
 const SCHEDULE_ICONS: Record<ScheduleKind, IconName> = {
   MONTHLY: 'calendar-month-outline',

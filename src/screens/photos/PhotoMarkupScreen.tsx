@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Caption } from '../../components/Text';
-import { MAX_SHAPE_COUNT } from '../../domain/markup';
+import { Caption } from '../../components/content/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { MAX_SHAPE_COUNT } from '../../domain/photos/markup';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import type { MarkupShape } from '../../types/entities';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { MarkupCanvas, type MarkupTool } from './components/MarkupCanvas';
 import { MarkupToolbar } from './components/MarkupToolbar';
 import { PhotoScreen } from './components/PhotoScreen';

@@ -1,13 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
-import { IconButton } from '../../components/IconButton';
-import { OutlinedInput } from '../../components/TextField';
-import { MAX_CAPTION_LENGTH, selectReportPhotos, toggleReportPhoto } from '../../domain/formPhotos';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { OutlinedInput } from '../../components/forms/TextField';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import {
+  MAX_CAPTION_LENGTH,
+  selectReportPhotos,
+  toggleReportPhoto,
+} from '../../domain/photos/formPhotos';
 import { useIsPhotoMissing } from '../../hooks/usePhotoUris';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { PhotoPager } from './components/PhotoPager';
 import { PhotoScreen } from './components/PhotoScreen';
 import { PhotoStrip } from './components/PhotoStrip';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import type { FormPhoto, PhotoEdits } from '../../domain/formPhotos';
+import type { FormPhoto, PhotoEdits } from '../../domain/photos/formPhotos';
 import { useStores } from '../../hooks/useStores';
 import type { PhotoEditor } from '../../store/photoViewerStore';
 

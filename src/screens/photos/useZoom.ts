@@ -6,7 +6,8 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import { fitInside, type FormPhoto, type Size } from '../../domain/formPhotos';
+import { fitInside, type FormPhoto } from '../../domain/photos/formPhotos';
+import type { Size } from '../../types/geometry';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 3;

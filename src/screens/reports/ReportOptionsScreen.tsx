@@ -2,21 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { FormCraftSelector, FormTextField } from '../../components/FormFields';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { EMPTY_DEFECT_FILTER } from '../../domain/defectFilter';
-import { reportFormSchema, toReportRequest, type ReportFormValues } from '../../domain/reportForm';
-import type { ReportData } from '../../domain/reportModel';
+import { QueryView } from '../../components/feedback/QueryView';
+import { FormCraftSelector, FormTextField } from '../../components/forms/FormFields';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { EMPTY_DEFECT_FILTER } from '../../domain/defects/defectFilter';
+import {
+  reportFormSchema,
+  toReportRequest,
+  type ReportFormValues,
+} from '../../domain/reports/reportForm';
+import type { ReportData } from '../../domain/reports/reportModel';
 import { useFormScreen } from '../../hooks/useFormScreen';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useReportData } from '../../hooks/useReports';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { usePreference, useStores } from '../../hooks/useStores';
-import { useToday } from '../../hooks/useToday';
 import type { Craft, CraftSide } from '../../types/entities';
-import type { RouteParams, ScreenProps } from '../../types/routes';
 import { listIds } from '../../utils/collections';
+import type { RouteParams, ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
 import { FilterNotice } from './components/FilterNotice';
 import { PeriodCard } from './components/PeriodCard';
@@ -37,7 +41,7 @@ function ReportOptionsForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { preferences } = useStores();
   const { craftId, defectFilter = EMPTY_DEFECT_FILTER } = params;
   const options = usePreference('reportOptions');

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/ErrorState';
-import { ProgressView } from '../../components/ProgressView';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { ProgressView } from '../../components/feedback/ProgressView';
+import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useReportFile } from '../../hooks/useReports';
 import { useServices } from '../../hooks/useServices';
 import { PDF_MIME_TYPE, type PdfFile } from '../../services/pdf/pdfFile';
-import type { ReportProgress } from '../../services/report/createReport';
-import type { ScreenProps } from '../../types/routes';
+import type { ReportProgress } from '../../services/reports/createReport';
+import type { ScreenProps } from '../routes';
 import { PdfViewer } from '../shared/PdfViewer';
 
 function ReportProgressView({ step, preparedPhotoCount, photoCount }: ReportProgress): ReactNode {

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import type { Form } from '../../components/FormFields';
-import { toReportRequest, type ReportFormValues } from '../../domain/reportForm';
-import type { ReportData, ReportRequest } from '../../domain/reportModel';
-import { useToday } from '../../hooks/useToday';
+import type { Form } from '../../components/forms/FormFields';
+import { toReportRequest, type ReportFormValues } from '../../domain/reports/reportForm';
+import type { ReportData, ReportRequest } from '../../domain/reports/reportModel';
+import { useLocalDay } from '../../hooks/useLocalDay';
 
 export type ReportForm = Form<ReportFormValues, ReportFormValues>;
 
@@ -14,5 +14,5 @@ export interface ReportFormProps {
 /** The request that `form` describes now. It omits the inspector, so typing there renders nothing. */
 export function useReportRequest(form: ReportForm): ReportRequest {
   const content = useWatch({ control: form.control, name: 'content' });
-  return toReportRequest({ content, inspectorName: '' }, useToday().today);
+  return toReportRequest({ content, inspectorName: '' }, useLocalDay().today);
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { CraftMark } from '../../components/CraftMark';
-import { Column } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { ScreenContent } from '../../components/ScreenContent';
-import { Caption, Text } from '../../components/Text';
+import { Caption, Text } from '../../components/content/Text';
+import { CraftMark } from '../../components/craft/CraftMark';
+import { Card } from '../../components/layout/Card';
+import { Column } from '../../components/layout/Layout';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { SupportToolNotice } from '../shared/SupportToolNotice';

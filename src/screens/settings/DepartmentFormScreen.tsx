@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import type { DepartmentUsage } from '../../database/departmentRepository';
-import { listOtherNames } from '../../domain/names';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import type { DepartmentUsage } from '../../domain/defects/defectViews';
 import { MAX_DEPARTMENT_NAME_LENGTH } from '../../domain/settings';
-import { buildUniqueNameSchema } from '../../domain/validation';
+import { listOtherNames } from '../../domain/text/names';
+import { buildUniqueNameSchema } from '../../domain/text/validation';
 import { useDeleteDepartment, useDepartments, useSaveDepartment } from '../../hooks/useDepartments';
 import type { FormScreen } from '../../hooks/useFormScreen';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { SingleFieldForm } from '../shared/SingleFieldForm';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import type { TextFieldProps } from '../../components/TextField';
-import { vesselNameSchema } from '../../domain/craftForm';
+import { QueryView } from '../../components/feedback/QueryView';
+import type { TextFieldProps } from '../../components/forms/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { vesselNameSchema } from '../../domain/craft/craftForm';
 import { expiryWarnDaysSchema } from '../../domain/settings';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import type { Settings } from '../../types/entities';

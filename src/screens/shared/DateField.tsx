@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, useInputBoxStyle, type FieldProps } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { formatDate } from '../../domain/dates';
+import { Icon } from '../../components/content/Icon';
+import { Text } from '../../components/content/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { Field, useInputBoxStyle, type FieldProps } from '../../components/forms/Field';
+import { Row } from '../../components/layout/Layout';
+import { formatDate } from '../../domain/time/dates';
+import { useLocalDay } from '../../hooks/useLocalDay';
 import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
 import type { CalendarDate } from '../../types/entities';
 
 interface DateFieldProps extends FieldProps {
@@ -28,7 +28,7 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const boxStyle = useInputBoxStyle(Boolean(fieldProps.error));
   const text = value ? formatDate(value) : (placeholder ?? t('common.chooseDate'));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { useConfirmation } from '../../components/ConfirmProvider';
+import { Button } from '../../components/controls/Button';
+import { useConfirmation } from '../../components/feedback/ConfirmProvider';
 import type { FormScreen } from '../../hooks/useFormScreen';
 
 interface DeleteButtonProps {

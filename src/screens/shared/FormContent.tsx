@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EqualColumns } from '../../components/EqualColumns';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { ScreenContent } from '../../components/ScreenContent';
+import { Button } from '../../components/controls/Button';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { ScreenContent } from '../../components/layout/ScreenContent';
 import type { FormScreen } from '../../hooks/useFormScreen';
 
 interface FormContentProps {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EqualColumns } from '../../components/EqualColumns';
-import { ErrorState } from '../../components/ErrorState';
-import { Column } from '../../components/Layout';
-import { ScreenFooter, useSidePadding } from '../../components/ScreenContent';
-import { Caption, Text } from '../../components/Text';
+import { Caption, Text } from '../../components/content/Text';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { EqualColumns } from '../../components/layout/EqualColumns';
+import { Column } from '../../components/layout/Layout';
+import { ScreenFooter, useSidePadding } from '../../components/layout/ScreenContent';
 import { AppError } from '../../domain/errors';
 import { useServices } from '../../hooks/useServices';
 import { formatFileSize } from '../../i18n/format';

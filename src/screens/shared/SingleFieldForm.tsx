@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Card } from '../../components/Card';
-import { FormTextField } from '../../components/FormFields';
-import type { TextFieldProps } from '../../components/TextField';
+import { FormTextField } from '../../components/forms/FormFields';
+import type { TextFieldProps } from '../../components/forms/TextField';
+import { Card } from '../../components/layout/Card';
 import { useFormScreen, type FormScreen } from '../../hooks/useFormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormContent } from './FormContent';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/content/Text';
+import { Card } from '../../components/layout/Card';
 
 export function SupportToolNotice(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../components/ConfirmProvider';
-import type { RequiredQtyChange } from '../../domain/gearPlans';
+import { useConfirmation } from '../../components/feedback/ConfirmProvider';
+import type { RequiredQtyChange } from '../../domain/gear/gearPlans';
 
 /** Returns a function that offers the gear changes of a new capacity, and returns all or none. */
 export function useCapacityPrompt(): (
@@ -9,11 +9,11 @@ export function useCapacityPrompt(): (
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
 
-  function describeChange({ line, requiredQty }: RequiredQtyChange): string {
+  function describeChange({ entry, requiredQty }: RequiredQtyChange): string {
     return t('craft.capacityChange.line', {
-      name: line.name,
-      unit: line.unit,
-      previousQty: line.requiredQty,
+      name: entry.name,
+      unit: entry.unit,
+      previousQty: entry.requiredQty,
       requiredQty,
     });
   }

@@ -1,15 +1,11 @@
-import {
-  findUndoableImport,
-  getBackupState,
-  type UndoableImport,
-} from '../../database/backupStateRepository';
-import { listChecklists } from '../../database/checklistRepository';
-import { listCraft } from '../../database/craftRepository';
-import { countRowsByCraft, listCraftPhotoFiles } from '../../database/exportSizeQueries';
-import type { ExportStatus } from '../../domain/backup/exportStatus';
+import { sumBy } from 'es-toolkit';
+import { findUndoableImport, getBackupState } from '../../database/backup/backupStateRepository';
+import { countRowsByCraft, listCraftPhotoFiles } from '../../database/backup/exportSizeQueries';
+import { listChecklists } from '../../database/checklists/checklistRepository';
+import { listCraft } from '../../database/craft/craftRepository';
+import type { ExportStatus, UndoableImport } from '../../domain/backup/exportStatus';
 import type { Craft } from '../../types/entities';
 import { groupByCraftId } from '../../utils/collections';
-import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
 import { getStoredFileSizes } from './storedFiles';
 
@@ -33,7 +29,7 @@ export interface BackupOverview {
   checklistSizeBytes: number;
 }
 
-/** Returns the name that the user gave this phone, or else the device's own name. */
+/** Returns the name that the user gave this device, or else the device's own name. */
 export async function getDeviceName({ database, deviceInfo }: AppServices): Promise<string> {
   return (await getBackupState(database)).deviceName ?? deviceInfo.getDeviceName();
 }

@@ -11,11 +11,11 @@ import {
 import { buildFullRecords } from '../../../test/backup/vessel';
 import { buildCraft } from '../../../test/builders';
 import { createTestServices, listRows, NOW } from '../../../test/testServices';
-import { getBackupState } from '../../database/backupStateRepository';
+import { getBackupState } from '../../database/backup/backupStateRepository';
 import { MAX_DATA_SIZE_BYTES } from '../../domain/backup/backupFormat';
 import { hasUnexportedChanges } from '../../domain/backup/exportStatus';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { getPhotoPath } from '../directories';
+import { getPhotoPath } from '../storage/directories';
 
 const PORT_RECORDS = buildFullRecords();
 const starboardCraft = buildCraft({ name: 'LB2', side: 'STBD' });

@@ -1,26 +1,25 @@
-import { readDeviceData } from '../../database/backupRecords';
-import { getBackupState, saveFullExport } from '../../database/backupStateRepository';
+import { sumBy } from 'es-toolkit';
+import { readDeviceData } from '../../database/backup/backupRecords';
+import { getBackupState, saveFullExport } from '../../database/backup/backupStateRepository';
 import {
   DATA_FILE_NAME,
   MAX_DATA_SIZE_BYTES,
   MAX_ENTRY_COUNT,
 } from '../../domain/backup/backupFormat';
-import {
-  getFileDirectoryName,
-  FILE_TABLE_NAMES,
-  type FileTableName,
-} from '../../domain/records/tables';
 import { planExport, type ExportPlan } from '../../domain/backup/planExport';
 import { AppError } from '../../domain/errors';
+import {
+  FILE_TABLE_NAMES,
+  getFileDirectoryName,
+  type FileTableName,
+} from '../../domain/records/tables';
 import type { Archiver, DirectoryEntry, FileSystem } from '../../types/platform';
-import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
-import { createTemporaryDirectory } from '../directories';
-import { runWithFreeStorage } from '../freeStorage';
+import { createTemporaryDirectory, getStorageDirectory } from '../storage/directories';
+import { runWithFreeStorage } from '../storage/freeStorage';
 import { getDeviceName } from './backupOverview';
 import { copyWithProgress, type ProgressListener } from './backupProgress';
 import { getStoredFileSizes } from './storedFiles';
-import { getStorageDirectory } from '../directories';
 
 export interface ExportOptions {
   /** Null exports every craft. */
@@ -40,7 +39,7 @@ interface ArchiveJob {
   files: ExportedFile[];
 }
 
-/** A row whose file is missing on this phone is exported without it. */
+/** A row whose file is missing on this device is exported without it. */
 async function listExportedFiles(
   fileSystem: FileSystem,
   { records }: ExportPlan,

@@ -13,7 +13,7 @@ import {
 import { buildFullRecords } from '../../../test/backup/vessel';
 import { buildDefect, DEPARTMENT_IDS } from '../../../test/builders';
 import { createTestServices, listRows } from '../../../test/testServices';
-import { findUndoableImport } from '../../database/backupStateRepository';
+import { findUndoableImport } from '../../database/backup/backupStateRepository';
 import { getSettings, updateSettings } from '../../database/settingsRepository';
 import { undoImport } from './importBackup';
 
@@ -34,8 +34,8 @@ beforeEach(async () => {
 
 describe('restore', () => {
   it.each([
-    ['an empty phone', {}],
-    ['a phone with other records', LOCAL_RECORDS],
+    ['an empty device', {}],
+    ['a device with other records', LOCAL_RECORDS],
   ])('gives %s the same rows and byte-identical files', async (_description, localRecords) => {
     await editRecord(source, 'defects', SOURCE_RECORDS.defects[0].id, { title: 'Hook seized' });
     await removeRecord(source, 'departments', DEPARTMENT_IDS.Safety);
@@ -64,7 +64,7 @@ describe('restore', () => {
     });
   });
 
-  it('keeps this phone’s checklists when the file has no PDFs', async () => {
+  it('keeps this device’s checklists when the file has no PDFs', async () => {
     const target = await createTestServices(LOCAL_RECORDS);
 
     await restoreArchive(target, await exportArchive(source, { includesChecklists: false }));

@@ -1,15 +1,16 @@
-import { revertImport, writeImport } from '../../database/backupImportRepository';
-import { readDeviceData } from '../../database/backupRecords';
-import { runWrite } from '../../database/runWrite';
-import type { DeviceData, StagedBackup } from '../../domain/backup/backupFormat';
+import { sumBy } from 'es-toolkit';
+import { revertImport, writeImport } from '../../database/backup/backupImportRepository';
+import { readDeviceData } from '../../database/backup/backupRecords';
+import { runWrite } from '../../database/records/runWrite';
+import type { StagedBackup } from '../../domain/backup/backupFormat';
 import { planRestore } from '../../domain/backup/planRestore';
 import { planMerge } from '../../domain/merge/planMerge';
+import type { DeviceData } from '../../domain/records/recordSets';
 import type { ImportOperation, RecordSet } from '../../types/entities';
-import { sumBy } from 'es-toolkit';
 import { createId } from '../../utils/ids';
 import type { AppServices } from '../appServices';
-import { runWithFreeStorage } from '../freeStorage';
-import { deleteOrphanedFiles } from '../orphanedFiles';
+import { runWithFreeStorage } from '../storage/freeStorage';
+import { deleteOrphanedFiles } from '../storage/orphanedFiles';
 import { copyWithProgress, type ProgressListener } from './backupProgress';
 import { planFileCopies } from './planFileCopies';
 

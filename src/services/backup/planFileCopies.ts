@@ -1,11 +1,11 @@
+import { listRowIds } from '../../domain/records/recordSets';
 import type { FileTableName } from '../../domain/records/tables';
-import { listRowIds } from '../../domain/backup/recordSets';
 import type { ChecklistDoc, Photo } from '../../types/entities';
 import type { FileSystem } from '../../types/platform';
 import { indexById } from '../../utils/collections';
 import { createId } from '../../utils/ids';
+import { getStorageDirectory } from '../storage/directories';
 import { getStoredFileSizes } from './storedFiles';
-import { getStorageDirectory } from '../directories';
 
 const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklistDocs: 'pdf' };
 
@@ -23,7 +23,7 @@ interface FileRows<Row> {
   importedRows: readonly Row[];
   /** The path of each staged file by the id of its row in the backup. */
   stagedPaths: ReadonlyMap<string, string>;
-  /** True if a record whose file is on this phone keeps it even when the staged file differs. */
+  /** True if a record whose file is on this device keeps it even when the staged file differs. */
   keepsLocalFiles: boolean;
 }
 

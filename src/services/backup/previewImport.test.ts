@@ -25,7 +25,7 @@ it('counts new and updated rows by table', async () => {
   expect(counts).toEqual([{ tableName: 'defects', newCount: 1, updatedCount: 1 }]);
 });
 
-it('finds no change in a phone’s own export', async () => {
+it('finds no change in a device’s own export', async () => {
   const local = await createTestServices(RECORDS);
 
   const { hasChanges } = await mergeDevice({ from: local, into: local });
@@ -98,7 +98,7 @@ it('flags joined gear items with different units', async () => {
 it.each([
   ['mv  aurora', []],
   ['MV Borealis', ['MV Borealis']],
-])('compares the vessel "%s" with this phone’s', async (vesselName, expectedNames) => {
+])('compares the vessel "%s" with this device’s', async (vesselName, expectedNames) => {
   const local = await createTestServices({ craft: [craft] });
 
   const preview = await mergeArchive(local, buildArchive({ craft: [buildCraft({ vesselName })] }));

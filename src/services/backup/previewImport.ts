@@ -1,13 +1,13 @@
-import { readDeviceData } from '../../database/backupRecords';
+import { readDeviceData } from '../../database/backup/backupRecords';
 import type { StagedBackup } from '../../domain/backup/backupFormat';
 import { planRestore, type RestoreSummary } from '../../domain/backup/planRestore';
-import { DAY_MS } from '../../domain/dates';
 import { planMerge } from '../../domain/merge/planMerge';
 import type { MergeSummary } from '../../domain/merge/summarizeMerge';
+import { DAY_MS } from '../../domain/time/dates';
 import type { AppServices } from '../appServices';
 
 export interface MergePreview extends MergeSummary {
-  /** True if the backup is dated more than a day ahead of this phone's clock. */
+  /** True if the backup is dated more than a day ahead of this device's clock. */
   isDatedAhead: boolean;
   hasChanges: boolean;
 }

@@ -1,18 +1,18 @@
+import { sumBy } from 'es-toolkit';
 import { getArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
 import {
   createInvalidBackupError,
   type BackupData,
   type StagedBackup,
 } from '../../domain/backup/backupFormat';
-import { type FileTableName } from '../../domain/records/tables';
 import { parseBackup } from '../../domain/backup/parseBackup';
+import type { FileTableName } from '../../domain/records/tables';
 import type { ImportOperation } from '../../types/entities';
 import type { ArchiveEntry } from '../../types/platform';
 import { countWhere, getRequiredValue } from '../../utils/collections';
-import { sumBy } from 'es-toolkit';
 import type { AppServices } from '../appServices';
-import { createTemporaryDirectory } from '../directories';
-import { runWithFreeStorage } from '../freeStorage';
+import { createTemporaryDirectory } from '../storage/directories';
+import { runWithFreeStorage } from '../storage/freeStorage';
 import type { ProgressListener } from './backupProgress';
 import { getFilePresence } from './storedFiles';
 

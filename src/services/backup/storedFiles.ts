@@ -1,8 +1,8 @@
-import { listFileReferences } from '../../database/fileReferenceQueries';
+import { listFileReferences } from '../../database/records/fileReferenceQueries';
 import type { FileTableName } from '../../domain/records/tables';
 import type { FileSystem } from '../../types/platform';
 import type { AppServices } from '../appServices';
-import { getStorageDirectory } from '../directories';
+import { getStorageDirectory } from '../storage/directories';
 
 /** Maps the name of each file in the directory of `tableName` to its size in bytes. */
 export async function getStoredFileSizes(
@@ -13,7 +13,7 @@ export async function getStoredFileSizes(
   return new Map(entries.map(({ name, sizeBytes }) => [name, sizeBytes]));
 }
 
-/** Maps the id of each row of `tableName` to whether its file is on this phone. */
+/** Maps the id of each row of `tableName` to whether its file is on this device. */
 export async function getFilePresence(
   { database, fileSystem }: AppServices,
   tableName: FileTableName,

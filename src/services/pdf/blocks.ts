@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit';
 import { CRAFT_MARK_SIZE, CRAFT_MARKS } from '../../assets/craftMarks';
 import { t } from '../../i18n/i18n';
 import { LIGHT_COLORS } from '../../theme/colors';
-import { chunk } from 'es-toolkit';
 import { safeHtml, type Html, type HtmlContent } from './html';
 import { STYLESHEET } from './stylesheet';
 

@@ -3,8 +3,8 @@ import { PDF_PAGE } from '../../constants/pdfPage';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
 import { decodeBase64, encodeBase64 } from '../../utils/base64';
-import { runWithFreeStorage } from '../freeStorage';
-import { writeShareableFile } from '../shareableFile';
+import { runWithFreeStorage } from '../storage/freeStorage';
+import { writeShareableFile } from '../storage/shareableFile';
 
 const FOOTER_FONT_SIZE_PT = 7.5;
 const FOOTER_BASELINE_PT = 25;

@@ -1,5 +1,5 @@
-import { formatDate } from '../../domain/dates';
-import type { ReminderDay, ReminderTarget } from '../../domain/planReminders';
+import type { ReminderDay, ReminderTarget } from '../../domain/reminders/planReminders';
+import { formatDate } from '../../domain/time/dates';
 import { formatList, summarizeCraftLabels } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import type { CalendarDate } from '../../types/entities';

@@ -7,7 +7,7 @@ import {
 } from '../../../test/builders';
 import { buildCraftList, buildCraftWithFlares } from '../../../test/scenarios';
 import { createTestServices, listRows, TODAY } from '../../../test/testServices';
-import { addDays } from '../../domain/dates';
+import { addDays } from '../../domain/time/dates';
 import { rebuildReminders } from './rebuildReminders';
 
 async function rebuildWithRecords(records) {

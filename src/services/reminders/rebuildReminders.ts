@@ -1,8 +1,8 @@
-import { listCraft } from '../../database/craftRepository';
-import { replaceScheduledReminders } from '../../database/reminderRepository';
+import { listCraft } from '../../database/craft/craftRepository';
+import { replaceScheduledReminders } from '../../database/reminders/reminderRepository';
 import { getSettings } from '../../database/settingsRepository';
-import { getLocalDay } from '../../domain/localTime';
-import { planReminders, type ReminderPlan } from '../../domain/planReminders';
+import { planReminders, type ReminderPlan } from '../../domain/reminders/planReminders';
+import { getLocalDay } from '../../domain/time/localTime';
 import { t } from '../../i18n/i18n';
 import type { Instant } from '../../types/entities';
 import type { PermissionStatus } from '../../types/platform';

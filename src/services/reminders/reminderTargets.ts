@@ -1,15 +1,15 @@
-import { listCraftInspectionData } from '../../database/craftOverviewQueries';
-import { listCraft } from '../../database/craftRepository';
-import { listGearLines } from '../../database/gearLineQueries';
+import { listCraftInspectionData } from '../../database/craft/craftOverviewQueries';
+import { listCraft } from '../../database/craft/craftRepository';
+import { listEntriesWithItems } from '../../database/gear/gearEntryQueries';
 import type { Database } from '../../database/schema';
+import type { GearEntryWithItem } from '../../domain/gear/gearStatus';
 import {
   getRoutineInspection,
   listScheduledInspections,
   type CraftInspectionData,
-} from '../../domain/dueInspections';
-import type { GearLine } from '../../domain/gearStatus';
-import type { LocalDay } from '../../domain/localTime';
-import type { ReminderTarget } from '../../domain/planReminders';
+} from '../../domain/inspections/dueInspections';
+import type { ReminderTarget } from '../../domain/reminders/planReminders';
+import type { LocalDay } from '../../domain/time/localTime';
 import { getCraftLabels } from '../../i18n/format';
 import { getRequiredValue, listIds } from '../../utils/collections';
 
@@ -35,7 +35,7 @@ function listInspectionTargets(
 
 /** Returns null for an entry without an expiry date. */
 function buildGearTarget(
-  { id, name, expiresAt }: GearLine,
+  { id, name, expiresAt }: GearEntryWithItem,
   craftLabel: string,
 ): ReminderTarget | null {
   return expiresAt === null
@@ -51,13 +51,13 @@ export async function listReminderTargets(
   const craftList = await listCraft(database);
   const craftLabels = getCraftLabels(craftList);
   const inspectionDataList = await listCraftInspectionData(database, craftList);
-  const gearLines = await listGearLines(database, listIds(craftList));
+  const gearEntries = await listEntriesWithItems(database, listIds(craftList));
 
   const inspectionTargets = inspectionDataList.flatMap(data =>
     listInspectionTargets(data, getRequiredValue(craftLabels, data.craft.id), localDay),
   );
-  const gearTargets = gearLines
-    .map(line => buildGearTarget(line, getRequiredValue(craftLabels, line.craftId)))
+  const gearTargets = gearEntries
+    .map(entry => buildGearTarget(entry, getRequiredValue(craftLabels, entry.craftId)))
     .filter(target => target !== null);
   return [...inspectionTargets, ...gearTargets];
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProgressView } from '../../../components/ProgressView';
-import { QueryView } from '../../../components/QueryView';
+import { ProgressView } from '../../../components/feedback/ProgressView';
+import { QueryView } from '../../../components/feedback/QueryView';
 import type { BackupProgress } from '../../../services/backup/backupProgress';
 
 export function BackupProgressView({

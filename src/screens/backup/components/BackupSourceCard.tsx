@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
-import { listVesselNames } from '../../../domain/vessels';
+import { ListCard } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/lists/ListRow';
+import { listVesselNames } from '../../../domain/craft/vessels';
 import { useStagedBackup } from '../../../hooks/useBackupImport';
-import { useToday } from '../../../hooks/useToday';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { formatFileSize, formatList, joinDetails } from '../../../i18n/format';
 import { formatInstant } from '../backupText';
 
@@ -13,7 +13,7 @@ export function BackupSourceCard(): ReactNode {
   const { t } = useTranslation();
   const { data, archiveSizeBytes } = useStagedBackup();
   const { deviceName, exportedAt, records } = data;
-  const time = formatInstant(exportedAt, useToday());
+  const time = formatInstant(exportedAt, useLocalDay());
   const vesselNames = formatList(listVesselNames(records.craft));
   const fileDetails = joinDetails([
     t('backup.import.exportedAt', { time }),

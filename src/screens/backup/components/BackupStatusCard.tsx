@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/Card';
-import { LinkRow, ListRow } from '../../../components/ListRow';
+import { ListCard } from '../../../components/layout/Card';
+import { LinkRow, ListRow } from '../../../components/lists/ListRow';
 import { hasUnexportedChanges } from '../../../domain/backup/exportStatus';
-import { useToday } from '../../../hooks/useToday';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import type { BackupOverview } from '../../../services/backup/backupOverview';
 import { formatInstant } from '../backupText';
 
@@ -15,7 +15,7 @@ export function BackupStatusCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const localDay = useToday();
+  const localDay = useLocalDay();
   const exportText =
     status.lastFullExportAt &&
     t(hasUnexportedChanges(status) ? 'backup.status.changed' : 'backup.status.current', {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../../components/ChoiceChips';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
 import { useDeletionDecisions } from '../../../hooks/useBackupImport';
 import type { DeletionDecision } from '../../../store/importReviewStore';
 
-const DECISIONS: DeletionDecision[] = ['BRING_BACK', 'LEAVE_OUT'];
+const DECISIONS: DeletionDecision[] = ['UNDELETE', 'EXCLUDE'];
 
 /** Gives one answer for all the deleted records in `ids`. */
 export function DecisionChips({ ids }: { ids: string[] }): ReactNode {

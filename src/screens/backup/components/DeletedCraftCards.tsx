@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/content/Text';
+import { Card } from '../../../components/layout/Card';
 import type { MergeSummary } from '../../../domain/merge/summarizeMerge';
 import { formatCraftNames } from '../backupText';
 import { DecisionChips } from './DecisionChips';
 
-/** Asks about each craft that was deleted on this phone and is still in the file. */
+/** Asks about each craft that was deleted on this device and is still in the file. */
 export function DeletedCraftCards({
   summary: { deletedCraft, craftList },
 }: {

@@ -1,13 +1,13 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { Column } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { Caption, Text } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { Column } from '../../../components/layout/Layout';
 import { formatFileSize, joinDetails } from '../../../i18n/format';
 import type { BackupOverview } from '../../../services/backup/backupOverview';
 import type { ExportOptions } from '../../../services/backup/exportBackup';
-import { sumBy } from 'es-toolkit';
 import { isCraftSelected, type ExportSelection } from '../exportSelection';
 
 interface ExportFooterProps {

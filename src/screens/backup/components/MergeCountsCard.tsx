@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { ListCard } from '../../../components/Card';
-import type { IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
+import { Badge } from '../../../components/content/Badge';
+import type { IconName } from '../../../components/content/Icon';
+import { Notice } from '../../../components/feedback/Notice';
+import { ListCard } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Layout';
+import { ListRow } from '../../../components/lists/ListRow';
 import { useStagedBackup } from '../../../hooks/useBackupImport';
 import type { MergePreview } from '../../../services/backup/previewImport';
 import { SPACING } from '../../../theme/tokens';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Caption } from '../../../components/Text';
+import { Caption } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
 
 interface MergeFooterProps {
   error: unknown;

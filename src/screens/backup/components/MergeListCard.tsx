@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Layout';
 import { SPACING } from '../../../theme/tokens';
 import { MergeListRow, type MergeListProps } from './MergeListRow';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { Icon } from '../../../components/content/Icon';
+import { Caption, Text } from '../../../components/content/Text';
+import { Chip } from '../../../components/controls/Chip';
+import { Column, Row } from '../../../components/layout/Layout';
 import type { MergeSummary } from '../../../domain/merge/summarizeMerge';
+import { getFields } from '../../../domain/records/tables';
 import { useDeletionDecisions } from '../../../hooks/useBackupImport';
 import { joinDetails } from '../../../i18n/format';
-import type { RouteParams } from '../../../types/routes';
-import { getFields } from '../../../domain/records/tables';
+import type { RouteParams } from '../../routes';
 import { formatDisplayValue, formatRecordLabel } from '../backupText';
 
 export type MergeListProps = RouteParams['MergeDetails'] & { summary: MergeSummary };
@@ -73,7 +73,7 @@ function DeletedRecordRow({ summary, index }: RowProps): ReactNode {
   const { decisions, setDecision } = useDeletionDecisions();
   const record = summary.deletedRecords[index];
   const name = formatRecordLabel(record, summary.craftList);
-  const isUndeleted = decisions[record.id] === 'BRING_BACK';
+  const isUndeleted = decisions[record.id] === 'UNDELETE';
   return (
     <Row gap="md">
       <Column isFlexible>
@@ -82,10 +82,10 @@ function DeletedRecordRow({ summary, index }: RowProps): ReactNode {
       </Column>
       <Chip
         role="checkbox"
-        label={t('backup.merge.decisions.BRING_BACK')}
-        accessibleName={t('backup.merge.bringBackRecord', { name })}
+        label={t('backup.merge.decisions.UNDELETE')}
+        accessibleName={t('backup.merge.undeleteRecord', { name })}
         isSelected={isUndeleted}
-        onPress={() => setDecision([record.id], isUndeleted ? 'LEAVE_OUT' : 'BRING_BACK')}
+        onPress={() => setDecision([record.id], isUndeleted ? 'EXCLUDE' : 'UNDELETE')}
       />
     </Row>
   );

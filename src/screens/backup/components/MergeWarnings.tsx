@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { formatList } from '../../../i18n/format';
 import type { MergePreview } from '../../../services/backup/previewImport';
 

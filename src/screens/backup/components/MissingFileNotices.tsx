@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useStagedBackup } from '../../../hooks/useBackupImport';
 
 export function MissingFileNotices(): ReactNode {

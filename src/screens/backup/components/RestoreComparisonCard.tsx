@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { Caption, Text } from '../../../components/content/Text';
+import { Card } from '../../../components/layout/Card';
+import { Column, Row } from '../../../components/layout/Layout';
 import type { RestoreSummary } from '../../../domain/backup/planRestore';
 import type { RecordTableName } from '../../../types/entities';
 
@@ -16,7 +16,7 @@ const CRAFT_TABLE_NAMES: RecordTableName[] = [
   'inspectionRecords',
 ];
 
-/** Shows the record counts of this phone beside those of the file. */
+/** Shows the record counts of this device beside those of the file. */
 export function RestoreComparisonCard({ summary }: { summary: RestoreSummary }): ReactNode {
   const { t } = useTranslation();
 

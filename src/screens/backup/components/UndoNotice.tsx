@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
-import type { UndoableImport } from '../../../database/backupStateRepository';
-import { useToday } from '../../../hooks/useToday';
+import { Notice } from '../../../components/feedback/Notice';
+import type { UndoableImport } from '../../../domain/backup/exportStatus';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { formatInstant } from '../backupText';
 
 export function UndoNotice({
@@ -11,7 +11,7 @@ export function UndoNotice({
   onUndo,
 }: UndoableImport & { onUndo(): void }): ReactNode {
   const { t } = useTranslation();
-  const time = formatInstant(createdAt, useToday());
+  const time = formatInstant(createdAt, useLocalDay());
   return (
     <Notice
       tone="success"

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { ChoiceChips } from '../../../components/ChoiceChips';
-import { Field } from '../../../components/Field';
-import { FormNumberField, FormTextField, type Form } from '../../../components/FormFields';
-import type { CraftFormValues, CraftInput } from '../../../domain/craftForm';
-import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/dueInspections';
-import { isSameName } from '../../../domain/names';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { Field } from '../../../components/forms/Field';
+import { FormNumberField, FormTextField, type Form } from '../../../components/forms/FormFields';
+import { Card } from '../../../components/layout/Card';
+import type { CraftFormValues, CraftInput } from '../../../domain/craft/craftForm';
+import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/inspections/dueInspections';
+import { isSameName } from '../../../domain/text/names';
 import { CRAFT_SIDES, CRAFT_TYPES, type CraftType } from '../../../types/entities';
 
 interface VesselSuggestionsProps {

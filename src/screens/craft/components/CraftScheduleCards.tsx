@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, ListCard } from '../../../components/Card';
-import { FormNumberField, type Form } from '../../../components/FormFields';
-import { Column } from '../../../components/Layout';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { SwitchRow } from '../../../components/ToggleRows';
+import { SwitchRow } from '../../../components/controls/ToggleRows';
+import { FormNumberField, type Form } from '../../../components/forms/FormFields';
+import { Card, ListCard } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Layout';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import {
   intervalMonthsSchema,
   type CraftFormValues,
   type CraftInput,
-} from '../../../domain/craftForm';
-import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/dueInspections';
+} from '../../../domain/craft/craftForm';
+import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/inspections/dueInspections';
 import { SPACING } from '../../../theme/tokens';
 import { SCHEDULE_KINDS } from '../../../types/entities';
 

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CraftRecordCounts } from '../../../database/craftRepository';
+import type { CraftRecordCounts } from '../../../domain/craft/craftOverview';
 import { useDeleteCraft } from '../../../hooks/useCraft';
 import type { FormScreen } from '../../../hooks/useFormScreen';
 import { formatList } from '../../../i18n/format';

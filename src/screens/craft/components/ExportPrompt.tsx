@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/Card';
-import { LinkRow } from '../../../components/ListRow';
+import { ListCard } from '../../../components/layout/Card';
+import { LinkRow } from '../../../components/lists/ListRow';
 import { isExportOverdue } from '../../../domain/backup/exportStatus';
-import { formatCompactDate } from '../../../domain/dates';
-import { toLocalDate } from '../../../domain/localTime';
+import { formatCompactDate } from '../../../domain/time/dates';
+import { toLocalDate } from '../../../domain/time/localTime';
 import { useExportStatus } from '../../../hooks/useBackup';
-import { useToday } from '../../../hooks/useToday';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 
 /** Links to Backup while `isExportOverdue` is true. */
 export function ExportPrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const localDay = useToday();
+  const localDay = useLocalDay();
   const { data: status } = useExportStatus();
   if (!status || !isExportOverdue(status, localDay)) {
     return null;

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import type { VesselOverview } from '../../../domain/craftOverview';
-import { formatDate } from '../../../domain/dates';
-import { useToday } from '../../../hooks/useToday';
+import { Text } from '../../../components/content/Text';
+import { Column, Row } from '../../../components/layout/Layout';
+import type { VesselOverview } from '../../../domain/craft/craftOverview';
+import { formatDate } from '../../../domain/time/dates';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { SPACING } from '../../../theme/tokens';
 import { VesselPicker } from './VesselPicker';
 
@@ -21,7 +21,7 @@ export function HomeHeader({
   children,
 }: PropsWithChildren<HomeHeaderProps>): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const insets = useSafeAreaInsets();
   const spacing = {
     gap: 0,

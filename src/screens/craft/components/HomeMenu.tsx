@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OverflowMenu } from '../../../components/OverflowMenu';
+import { OverflowMenu } from '../../../components/controls/OverflowMenu';
 
 export function HomeMenu(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
-import type { DatedInspection, DueInspection } from '../../../domain/dueInspections';
-import { describeScheduleState } from '../../../i18n/descriptions';
+import { Badge } from '../../../components/content/Badge';
+import type { DatedInspection, DueInspection } from '../../../domain/inspections/dueInspections';
+import { describeScheduleState } from '../../../i18n/inspectionText';
 import type { StatusTone } from '../../../theme/colors';
 
 const STATE_TONES: Record<DueInspection['state'], StatusTone> = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipScroller } from '../../../components/Chip';
-import { isCraftOverdue, type CraftOverview } from '../../../domain/craftOverview';
+import { Chip, ChipScroller } from '../../../components/controls/Chip';
+import { isCraftOverdue, type CraftOverview } from '../../../domain/craft/craftOverview';
 import type { CraftSide } from '../../../types/entities';
 
 interface SideFilterProps {

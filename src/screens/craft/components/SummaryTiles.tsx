@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TouchableCard } from '../../../components/Card';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
-import { getVesselTotals, type VesselOverview } from '../../../domain/craftOverview';
+import { Icon, type IconName } from '../../../components/content/Icon';
+import { Caption, Text } from '../../../components/content/Text';
+import { TouchableCard } from '../../../components/layout/Card';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { Row } from '../../../components/layout/Layout';
+import { getVesselTotals, type VesselOverview } from '../../../domain/craft/craftOverview';
 import { SPACING } from '../../../theme/tokens';
 
 interface TileProps {

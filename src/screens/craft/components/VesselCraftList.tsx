@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { CardList } from '../../../components/CardList';
-import { listOccupiedSides } from '../../../domain/craftForm';
-import type { VesselOverview } from '../../../domain/craftOverview';
+import { CardList } from '../../../components/lists/CardList';
+import { listOccupiedSides } from '../../../domain/craft/craftForm';
+import type { VesselOverview } from '../../../domain/craft/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
 import { CraftCard } from './CraftCard';

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DividedRows } from '../../../components/Card';
-import { Dialog } from '../../../components/Dialog';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { RadioRow } from '../../../components/ToggleRows';
-import { Touchable } from '../../../components/Touchable';
-import { isCraftOverdue, type VesselOverview } from '../../../domain/craftOverview';
+import { Icon } from '../../../components/content/Icon';
+import { Text } from '../../../components/content/Text';
+import { RadioRow } from '../../../components/controls/ToggleRows';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Dialog } from '../../../components/feedback/Dialog';
+import { DividedRows } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Layout';
+import { isCraftOverdue, type VesselOverview } from '../../../domain/craft/craftOverview';
 import { useShowVessel } from '../../../hooks/useShowVessel';
 import { joinDetails } from '../../../i18n/format';
 import { countWhere } from '../../../utils/collections';
@@ -17,7 +17,7 @@ interface VesselPickerProps {
   selectedVessel: VesselOverview;
 }
 
-/** Home's title when the phone holds several vessels. */
+/** Home's title when the device holds several vessels. */
 export function VesselPicker({ vessels, selectedVessel }: VesselPickerProps): ReactNode {
   const { t } = useTranslation();
   const showVessel = useShowVessel();

@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
-import { ChoiceChips } from '../../../components/ChoiceChips';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { Field } from '../../../components/Field';
-import { FormTextField } from '../../../components/FormFields';
-import { Caption } from '../../../components/Text';
-import type { DefectFormData } from '../../../database/defectFormQueries';
-import { formatDate } from '../../../domain/dates';
-import { getCompletedDate, getDefectAgeDays } from '../../../domain/defectAge';
+import { Caption } from '../../../components/content/Text';
+import { Chip, ChipGroup } from '../../../components/controls/Chip';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { Field } from '../../../components/forms/Field';
+import { FormTextField } from '../../../components/forms/FormFields';
+import { Card } from '../../../components/layout/Card';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { getCompletedDate, getDefectAgeDays } from '../../../domain/defects/defectAge';
+import type { DefectFormData } from '../../../domain/defects/defectViews';
+import { formatDate } from '../../../domain/time/dates';
 import type { DefectForm } from '../../../hooks/useDefectDraft';
-import { useToday } from '../../../hooks/useToday';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { joinDetails } from '../../../i18n/format';
 import { DEFECT_STATUSES, type Defect } from '../../../types/entities';
 import { DateField } from '../../shared/DateField';
 
 function DefectDates({ defect }: { defect: Defect }): ReactNode {
   const { t } = useTranslation();
-  const localDay = useToday();
+  const localDay = useLocalDay();
   const completedDate = getCompletedDate(defect, localDay.timeZone);
   return (
     <Caption>
@@ -43,7 +43,7 @@ export function DefectDetailsCard({
   data: DefectFormData;
 }): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { control } = form;
   const { field: departmentField } = useController({ control, name: 'departmentId' });
   const { field: statusField } = useController({ control, name: 'status' });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Chip, ChipScroller } from '../../../components/Chip';
-import { EMPTY_DEFECT_FILTER, type DefectFilter } from '../../../domain/defectFilter';
+import { Chip, ChipScroller } from '../../../components/controls/Chip';
+import { EMPTY_DEFECT_FILTER, type DefectFilter } from '../../../domain/defects/defectFilter';
 import { useDepartments } from '../../../hooks/useDepartments';
 import type { DefectFilterStore } from '../../../store/defectFilterStore';
 import type { CraftSide } from '../../../types/entities';

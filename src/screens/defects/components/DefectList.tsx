@@ -1,12 +1,12 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '../../../components/Button';
-import { CardList } from '../../../components/CardList';
-import { InlineEmptyState } from '../../../components/EmptyState';
-import { QueryView } from '../../../components/QueryView';
-import { SearchField } from '../../../components/SearchField';
-import { createDefectPredicate, EMPTY_DEFECT_FILTER } from '../../../domain/defectFilter';
+import { Button } from '../../../components/controls/Button';
+import { InlineEmptyState } from '../../../components/feedback/EmptyState';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { SearchField } from '../../../components/forms/SearchField';
+import { CardList } from '../../../components/lists/CardList';
+import { createDefectPredicate, EMPTY_DEFECT_FILTER } from '../../../domain/defects/defectFilter';
 import { useDefects } from '../../../hooks/useDefects';
 import { getCraftLabels } from '../../../i18n/format';
 import type { DefectFilterStore } from '../../../store/defectFilterStore';

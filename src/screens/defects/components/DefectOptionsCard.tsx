@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ListCard } from '../../../components/Card';
-import { CraftSelector } from '../../../components/CraftSelector';
-import { FormSwitchRow } from '../../../components/FormFields';
-import { SwitchRow } from '../../../components/ToggleRows';
+import { SwitchRow } from '../../../components/controls/ToggleRows';
+import { CraftSelector } from '../../../components/craft/CraftSelector';
+import { FormSwitchRow } from '../../../components/forms/FormFields';
+import { Card, ListCard } from '../../../components/layout/Card';
 import type { DefectForm } from '../../../hooks/useDefectDraft';
 import type { Craft } from '../../../types/entities';
 

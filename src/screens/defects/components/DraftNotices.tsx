@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../../components/ConfirmProvider';
-import { CraftChoiceDialog } from '../../../components/CraftChoiceDialog';
-import { Notice } from '../../../components/Notice';
-import type { DraftOffer } from '../../../database/defectFormQueries';
+import { CraftChoiceDialog } from '../../../components/craft/CraftChoiceDialog';
+import { useConfirmation } from '../../../components/feedback/ConfirmProvider';
+import { Notice } from '../../../components/feedback/Notice';
+import type { RecoverableDraft } from '../../../domain/defects/defectViews';
 import { useAction } from '../../../hooks/useAction';
-import { useDiscardDraft, useDraftOffers } from '../../../hooks/useDefects';
+import { useDiscardDraft, useRecoverableDrafts } from '../../../hooks/useDefects';
 import { getCraftLabels, joinDetails } from '../../../i18n/format';
 import type { Craft } from '../../../types/entities';
 
@@ -14,7 +14,7 @@ function DraftNotice({
   draft,
   isTargetMissing,
   craftList,
-}: DraftOffer & { craftList: Craft[] }): ReactNode {
+}: RecoverableDraft & { craftList: Craft[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -80,6 +80,6 @@ function DraftNotice({
 
 /** Offers each draft of an interrupted form. */
 export function DraftNotices({ craftList }: { craftList: Craft[] }): ReactNode {
-  const { data: offers = [] } = useDraftOffers();
+  const { data: offers = [] } = useRecoverableDrafts();
   return offers.map(offer => <DraftNotice key={offer.draft.id} craftList={craftList} {...offer} />);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { hasErrorCode } from '../../../domain/errors';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Chip, ChipGroup } from '../../../components/Chip';
-import { suggestTitles } from '../../../domain/titleSuggestions';
+import { Chip, ChipGroup } from '../../../components/controls/Chip';
+import { suggestTitles } from '../../../domain/defects/titleSuggestions';
 import type { DefectForm } from '../../../hooks/useDefectDraft';
 import { useDefectTitles } from '../../../hooks/useDefects';
 

@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { FieldError } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
-import { Stepper } from '../../../components/Stepper';
-import { Caption, Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { formatDate } from '../../../domain/dates';
-import { MAX_QUANTITY, quantitySchema } from '../../../domain/gearForms';
-import type { GearCell } from '../../../domain/gearMatrix';
+import { Badge } from '../../../components/content/Badge';
+import { Icon } from '../../../components/content/Icon';
+import { Caption, Text } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { Touchable } from '../../../components/controls/Touchable';
+import { FieldError } from '../../../components/forms/Field';
+import { Stepper } from '../../../components/forms/Stepper';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { Column, Row } from '../../../components/layout/Layout';
+import { MAX_QUANTITY, quantitySchema } from '../../../domain/gear/gearForms';
+import type { GearCell } from '../../../domain/gear/gearMatrix';
+import { formatDate } from '../../../domain/time/dates';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { GEAR_APPEARANCE } from '../gearAppearance';
@@ -28,15 +28,15 @@ interface CountRowProps {
 }
 
 export function CountRow({
-  cell: { line, status },
+  cell: { entry, status },
   counter,
   isCounted,
   onFocus,
 }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, gearItemId, craftId, name, unit, expiresAt } = line;
-  const text = useStore(counter.textStore, texts => texts[id]) ?? String(line.quantity);
+  const { id, gearItemId, craftId, name, unit, expiresAt } = entry;
+  const text = useStore(counter.textStore, texts => texts[id]) ?? String(entry.quantity);
   const isInvalid = !quantitySchema.safeParse(text).success;
   const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
   const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
@@ -85,7 +85,7 @@ export function CountRow({
             onPress={openEntryForm}
             style={styles.expiry}
           >
-            {expiresAt || line.hasExpiry ? (
+            {expiresAt || entry.hasExpiry ? (
               <Badge icon="calendar-outline" {...expiryAppearance} label={expiryText} />
             ) : (
               <Icon name="calendar-plus-outline" size="sm" color="secondaryText" />

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DividedRows, ListCard } from '../../../components/Card';
-import { CraftShortcuts } from '../../../components/CraftSelector';
-import { FormSwitchRow, type Form } from '../../../components/FormFields';
-import { Caption } from '../../../components/Text';
-import { CheckboxRow, SwitchRow } from '../../../components/ToggleRows';
-import type { GearEntryFormData } from '../../../database/vesselGearQueries';
-import { formatDate } from '../../../domain/dates';
-import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gearForms';
-import { type GearLine } from '../../../domain/gearStatus';
+import { Caption } from '../../../components/content/Text';
+import { CheckboxRow, SwitchRow } from '../../../components/controls/ToggleRows';
+import { CraftShortcuts } from '../../../components/craft/CraftSelector';
+import { FormSwitchRow, type Form } from '../../../components/forms/FormFields';
+import { Card, DividedRows, ListCard } from '../../../components/layout/Card';
+import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/gearForms';
+import type { GearEntryWithItem } from '../../../domain/gear/gearStatus';
+import type { GearEntryFormData } from '../../../domain/gear/gearViews';
+import { formatDate } from '../../../domain/time/dates';
 import { getCraftLabels, joinDetails } from '../../../i18n/format';
 import { listIds, toggleItem } from '../../../utils/collections';
 
@@ -21,25 +21,27 @@ interface DeliveryCardsProps {
 /** Applies the entry's date, and optionally its quantity, to other craft that carry the item. */
 export function DeliveryCards({
   form,
-  data: { craft, craftList, lines },
+  data: { craft, craftList, entries },
 }: DeliveryCardsProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'deliveryEntryIds' });
   const [isEnabled, setIsEnabled] = useState(false);
   const craftLabels = getCraftLabels(craftList);
   const otherCraft = craftList.filter(
-    ({ id }) => id !== craft.id && lines.some(line => line.craftId === id),
+    ({ id }) => id !== craft.id && entries.some(entry => entry.craftId === id),
   );
-  const otherLines = otherCraft.flatMap(({ id }) => lines.filter(line => line.craftId === id));
-  const selectedCraftIds = otherLines
-    .filter(line => field.value.includes(line.id))
-    .map(line => line.craftId);
-  if (otherLines.length === 0) {
+  const otherEntries = otherCraft.flatMap(({ id }) =>
+    entries.filter(entry => entry.craftId === id),
+  );
+  const selectedCraftIds = otherEntries
+    .filter(entry => field.value.includes(entry.id))
+    .map(entry => entry.craftId);
+  if (otherEntries.length === 0) {
     return null;
   }
 
   function selectCraft(craftIds: string[]): void {
-    field.onChange(listIds(otherLines.filter(line => craftIds.includes(line.craftId))));
+    field.onChange(listIds(otherEntries.filter(entry => craftIds.includes(entry.craftId))));
   }
 
   function changeEnabled(value: boolean): void {
@@ -47,14 +49,14 @@ export function DeliveryCards({
     selectCraft([]);
   }
 
-  function describeStock(line: GearLine): string {
+  function describeStock(entry: GearEntryWithItem): string {
     return joinDetails([
       t('gear.delivery.currentStock', {
-        quantity: line.quantity,
-        requiredQty: line.requiredQty,
+        quantity: entry.quantity,
+        requiredQty: entry.requiredQty,
       }),
-      line.expiresAt
-        ? t('gear.matrix.expires', { date: formatDate(line.expiresAt) })
+      entry.expiresAt
+        ? t('gear.matrix.expires', { date: formatDate(entry.expiresAt) })
         : t('gear.statuses.NO_DATE'),
     ]);
   }
@@ -88,13 +90,13 @@ export function DeliveryCards({
           />
           <Caption>{t('gear.delivery.questionHint')}</Caption>
           <DividedRows>
-            {otherLines.map(line => (
+            {otherEntries.map(entry => (
               <CheckboxRow
-                key={line.id}
-                title={craftLabels.get(line.craftId) ?? ''}
-                subtitle={describeStock(line)}
-                value={selectedCraftIds.includes(line.craftId)}
-                onChange={() => selectCraft(toggleItem(selectedCraftIds, line.craftId))}
+                key={entry.id}
+                title={craftLabels.get(entry.craftId) ?? ''}
+                subtitle={describeStock(entry)}
+                value={selectedCraftIds.includes(entry.craftId)}
+                onChange={() => selectCraft(toggleItem(selectedCraftIds, entry.craftId))}
               />
             ))}
           </DividedRows>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
-import type { Form } from '../../../components/FormFields';
-import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gearForms';
-import { useToday } from '../../../hooks/useToday';
+import { Chip, ChipGroup } from '../../../components/controls/Chip';
+import type { Form } from '../../../components/forms/FormFields';
+import { Card } from '../../../components/layout/Card';
+import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/gearForms';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import type { CalendarDate } from '../../../types/entities';
 import { DateField } from '../../shared/DateField';
 import { MonthPicker } from './MonthPicker';
@@ -16,7 +16,7 @@ export function ExpiryCard({
   form: Form<GearEntryFormValues, GearEntryInput>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { field, fieldState } = useController({ control: form.control, name: 'expiresAt' });
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { ScrollingList } from '../../../components/CollapsingHeader';
-import { InlineEmptyState } from '../../../components/EmptyState';
-import { Fab } from '../../../components/Fab';
-import { QueryView } from '../../../components/QueryView';
+import { Button } from '../../../components/controls/Button';
+import { Fab } from '../../../components/controls/Fab';
+import { InlineEmptyState } from '../../../components/feedback/EmptyState';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { ScrollingList } from '../../../components/layout/CollapsingHeader';
 import { useGearMatrix } from '../../../hooks/useGear';
 import { MatrixTable } from './MatrixTable';
 

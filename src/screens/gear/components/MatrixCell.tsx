@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { formatDate } from '../../../domain/dates';
-import type { GearCell } from '../../../domain/gearMatrix';
-import { describeGearStatus } from '../../../i18n/descriptions';
+import { Icon } from '../../../components/content/Icon';
+import { Caption, Text } from '../../../components/content/Text';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Column, Row } from '../../../components/layout/Layout';
+import type { GearCell } from '../../../domain/gear/gearMatrix';
+import { formatDate } from '../../../domain/time/dates';
+import { describeGearStatus } from '../../../i18n/gearText';
 import { t } from '../../../i18n/i18n';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
@@ -27,7 +27,7 @@ function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellPro
   if (!cell) {
     return t('gear.matrix.addToCraft', { item, craft });
   }
-  const { quantity, expiresAt } = cell.line;
+  const { quantity, expiresAt } = cell.entry;
   return [
     t('gear.matrix.cell', { item, craft, quantity, requiredQty: cell.status.requiredQty }),
     expiresAt && t('gear.matrix.expires', { date: formatDate(expiresAt) }),
@@ -37,7 +37,7 @@ function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellPro
     .join(', ');
 }
 
-function CellContent({ line, status }: GearCell): ReactNode {
+function CellContent({ entry, status }: GearCell): ReactNode {
   const colors = useColors();
   const { tone, icon } = GEAR_APPEARANCE[status.level];
   return (
@@ -48,10 +48,10 @@ function CellContent({ line, status }: GearCell): ReactNode {
     >
       <Row justify="center" isWrapping style={styles.quantity}>
         {icon && <Icon name={icon} size="xs" tone={tone} />}
-        <Text variant="label" tone={tone}>{`${line.quantity}/${status.requiredQty}`}</Text>
+        <Text variant="label" tone={tone}>{`${entry.quantity}/${status.requiredQty}`}</Text>
       </Row>
-      {line.expiresAt !== null && (
-        <Caption tone={tone}>{formatDate(line.expiresAt, 'shortYear')}</Caption>
+      {entry.expiresAt !== null && (
+        <Caption tone={tone}>{formatDate(entry.expiresAt, 'shortYear')}</Caption>
       )}
       {status.isDateMissing && <Caption tone={tone}>{t('gear.statuses.NO_DATE')}</Caption>}
       {status.shortQty > 0 && status.level !== 'SHORT' && (

@@ -7,10 +7,10 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PinnedOverList, ScrollingList } from '../../../components/CollapsingHeader';
-import { InlineEmptyState } from '../../../components/EmptyState';
-import { Column } from '../../../components/Layout';
-import type { VesselGearMatrix } from '../../../database/vesselGearQueries';
+import { InlineEmptyState } from '../../../components/feedback/EmptyState';
+import { PinnedOverList, ScrollingList } from '../../../components/layout/CollapsingHeader';
+import { Column } from '../../../components/layout/Layout';
+import type { VesselGearMatrix } from '../../../domain/gear/gearViews';
 import { SIZE } from '../../../theme/tokens';
 import { useLayoutSize } from '../../../utils/useLayoutSize';
 import { useMatrixColumns } from '../useMatrixColumns';

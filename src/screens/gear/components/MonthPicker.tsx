@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, ChipGroup } from '../../../components/Chip';
-import { Dialog } from '../../../components/Dialog';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
-import { addMonths, formatDate, getEndOfMonth } from '../../../domain/dates';
+import { Caption, Text } from '../../../components/content/Text';
+import { Chip, ChipGroup } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Dialog } from '../../../components/feedback/Dialog';
+import { Row } from '../../../components/layout/Layout';
+import { addMonths, formatDate, getEndOfMonth } from '../../../domain/time/dates';
 import type { CalendarDate } from '../../../types/entities';
 
 const MONTH_COUNT = 12;

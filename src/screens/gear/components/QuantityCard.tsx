@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Field } from '../../../components/Field';
-import { FormNumberField, type Form } from '../../../components/FormFields';
-import { Row } from '../../../components/Layout';
-import { Stepper } from '../../../components/Stepper';
-import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gearForms';
+import { Button } from '../../../components/controls/Button';
+import { Field } from '../../../components/forms/Field';
+import { FormNumberField, type Form } from '../../../components/forms/FormFields';
+import { Stepper } from '../../../components/forms/Stepper';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Layout';
+import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/gearForms';
 import type { GearItem } from '../../../types/entities';
 
 export function QuantityCard({

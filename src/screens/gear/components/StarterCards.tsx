@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Card, ListCard } from '../../../components/Card';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { FormNumberField, type Form } from '../../../components/FormFields';
-import { Notice } from '../../../components/Notice';
-import { Caption } from '../../../components/Text';
-import { CheckboxRow } from '../../../components/ToggleRows';
-import type { VesselGear } from '../../../database/vesselGearQueries';
-import { planStarterGear, type GearAddition } from '../../../domain/gearPlans';
+import { Caption } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { CheckboxRow } from '../../../components/controls/ToggleRows';
+import { Notice } from '../../../components/feedback/Notice';
+import { FormNumberField, type Form } from '../../../components/forms/FormFields';
+import { Card, ListCard } from '../../../components/layout/Card';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import { planStarterGear, type GearAddition } from '../../../domain/gear/gearPlans';
+import type { VesselGear } from '../../../domain/gear/gearViews';
 import {
   fillEmptyCapacities,
   getSelectedCraft,
   type StarterFormValues,
-} from '../../../domain/starterForm';
+} from '../../../domain/gear/starterForm';
 import { getCraftLabels, joinDetails, summarizeCraftLabels } from '../../../i18n/format';
 import { groupBy, toggleItem } from '../../../utils/collections';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InlineEmptyState } from '../../../components/EmptyState';
-import { MarkedImage } from '../../../components/MarkedImage';
-import type { PhotoImage } from '../../../domain/formPhotos';
+import { MarkedImage } from '../../../components/content/MarkedImage';
+import { InlineEmptyState } from '../../../components/feedback/EmptyState';
+import type { PhotoImage } from '../../../domain/photos/formPhotos';
 import { usePhotoUri } from '../../../hooks/usePhotoUris';
 
 /** The stored photo with its mark-up, uncropped. */

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { extendShape, isShapeVisible, toMarkupPoint } from '../../../domain/markup';
-import { fitInside, type PhotoImage } from '../../../domain/formPhotos';
+import { fitInside, type PhotoImage } from '../../../domain/photos/formPhotos';
+import { extendShape, isShapeVisible, toMarkupPoint } from '../../../domain/photos/markup';
 import type { MarkupPoint, MarkupShape } from '../../../types/entities';
 import { useLayoutSize } from '../../../utils/useLayoutSize';
 import { FullPhoto } from './FullPhoto';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/Layout';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Touchable } from '../../../components/Touchable';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Row } from '../../../components/layout/Layout';
 import { MARKUP_PALETTE } from '../../../theme/colors';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS } from '../../../theme/tokens';

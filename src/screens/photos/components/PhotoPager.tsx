@@ -13,7 +13,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fitInside, type FormPhoto, type Size } from '../../../domain/formPhotos';
+import { fitInside, type FormPhoto } from '../../../domain/photos/formPhotos';
+import type { Size } from '../../../types/geometry';
 import { useLayoutSize } from '../../../utils/useLayoutSize';
 import { useZoom, type Zoom } from '../useZoom';
 import { FullPhoto } from './FullPhoto';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, Row } from '../../../components/Layout';
-import { LightStatusBar, Screen } from '../../../components/Screen';
-import { ScreenFooter, useSidePadding } from '../../../components/ScreenContent';
+import { Column, Row } from '../../../components/layout/Layout';
+import { LightStatusBar, Screen } from '../../../components/layout/Screen';
+import { ScreenFooter, useSidePadding } from '../../../components/layout/ScreenContent';
 import { ViewerTheme } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 

@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { selectReportPhotos, type FormPhoto } from '../../../domain/formPhotos';
+import { Icon } from '../../../components/content/Icon';
+import { Touchable } from '../../../components/controls/Touchable';
+import { selectReportPhotos, type FormPhoto } from '../../../domain/photos/formPhotos';
 import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';

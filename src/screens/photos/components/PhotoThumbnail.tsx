@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { MarkedImage } from '../../../components/MarkedImage';
-import type { PhotoImage } from '../../../domain/formPhotos';
+import { Icon } from '../../../components/content/Icon';
+import { MarkedImage } from '../../../components/content/MarkedImage';
+import type { PhotoImage } from '../../../domain/photos/formPhotos';
 import { useThumbnailUri } from '../../../hooks/usePhotoUris';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS } from '../../../theme/tokens';

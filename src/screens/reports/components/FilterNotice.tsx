@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
-import { EMPTY_DEFECT_FILTER, isFilterActive } from '../../../domain/defectFilter';
-import { isWorkList } from '../../../domain/reportModel';
-import { describeDefectFilter } from '../../../i18n/descriptions';
+import { Notice } from '../../../components/feedback/Notice';
+import { EMPTY_DEFECT_FILTER, isFilterActive } from '../../../domain/defects/defectFilter';
+import { isWorkList } from '../../../domain/reports/reportModel';
+import { describeDefectFilter } from '../../../i18n/defectText';
 import type { ReportFormProps } from '../useReportRequest';
 
 /** Shows the filter that was carried over from the defect list. */

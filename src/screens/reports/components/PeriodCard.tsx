@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { ChoiceChips } from '../../../components/ChoiceChips';
-import { EqualColumns } from '../../../components/EqualColumns';
-import { Caption } from '../../../components/Text';
-import { PERIOD_PRESETS, type Period, type PeriodPreset } from '../../../domain/reportOptions';
-import { useToday } from '../../../hooks/useToday';
+import { Caption } from '../../../components/content/Text';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { Card } from '../../../components/layout/Card';
+import { EqualColumns } from '../../../components/layout/EqualColumns';
+import {
+  PERIOD_PRESETS,
+  type Period,
+  type PeriodPreset,
+} from '../../../domain/reports/reportOptions';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { DateField } from '../../shared/DateField';
 import { useReportRequest, type ReportForm } from '../useReportRequest';
 
 export function PeriodCard({ form }: { form: ReportForm }): ReactNode {
   const { t } = useTranslation();
-  const { today } = useToday();
+  const { today } = useLocalDay();
   const { period } = useReportRequest(form);
   const { field: presetField } = useController({
     control: form.control,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
-import { buildReportModel } from '../../../domain/reportModel';
+import { Caption, Text } from '../../../components/content/Text';
+import { Column } from '../../../components/layout/Layout';
+import { buildReportModel } from '../../../domain/reports/reportModel';
 import { useReportSizeEstimate } from '../../../hooks/useReports';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { formatFileSize, joinDetails } from '../../../i18n/format';
-import { getReportOutline } from '../../../services/report/estimateReportSize';
+import { getReportOutline } from '../../../services/reports/estimateReportSize';
 import { useReportRequest, type ReportFormProps } from '../useReportRequest';
 
 export function ReportEstimate({ form, data }: ReportFormProps): ReactNode {

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../components/Card';
-import { FormSwitchRow } from '../../../components/FormFields';
-import { isWorkList, selectCompletedDefects, selectLogRecords } from '../../../domain/reportModel';
+import { FormSwitchRow } from '../../../components/forms/FormFields';
+import { ListCard } from '../../../components/layout/Card';
+import {
+  isWorkList,
+  selectCompletedDefects,
+  selectLogEntries,
+} from '../../../domain/reports/reportModel';
 import { useReportRequest, type ReportFormProps } from '../useReportRequest';
 
 export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
@@ -10,7 +14,7 @@ export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
   const request = useReportRequest(form);
   // The counts say what each switch adds, also while it is off.
   const completedCount = selectCompletedDefects(data, request).length;
-  const logCount = selectLogRecords(data, request).length;
+  const logCount = selectLogEntries(data, request).length;
 
   return (
     <ListCard>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DividedRows } from '../../../components/Card';
-import { Dialog } from '../../../components/Dialog';
-import type { IconName } from '../../../components/Icon';
-import { LinkRow } from '../../../components/ListRow';
-import { RadioRow } from '../../../components/ToggleRows';
+import type { IconName } from '../../../components/content/Icon';
+import { RadioRow } from '../../../components/controls/ToggleRows';
+import { Dialog } from '../../../components/feedback/Dialog';
+import { DividedRows } from '../../../components/layout/Card';
+import { LinkRow } from '../../../components/lists/ListRow';
 import { usePreference, useStores } from '../../../hooks/useStores';
 import { APPEARANCES, type Appearance } from '../../../types/platform';
 

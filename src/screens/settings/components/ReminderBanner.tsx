@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Notice } from '../../../components/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useAction } from '../../../hooks/useAction';
 import { useReminders } from '../../../hooks/useReminders';
 import { useServices } from '../../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '../../../components/ListRow';
-import { formatTime } from '../../../domain/localTime';
+import { LinkRow } from '../../../components/lists/ListRow';
+import { formatTime } from '../../../domain/time/localTime';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { useUpdateSettings } from '../../../hooks/useSettings';

@@ -1,0 +1,78 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DefectRow } from '../../domain/defects/defectFilter';
+import type { DefectListItem } from '../../domain/defects/defectViews';
+import type { DefectStatus } from '../../types/entities';
+import type { Database, Schema } from '../schema';
+
+type DefectQuery<Row> = SelectQueryBuilder<Schema, 'defects', Row>;
+
+const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
+  SELECT json_object(
+    'fileName', fileName, 'width', width, 'height', height, 'markup', json(markup),
+    'photoCount', (SELECT count(*) FROM photos WHERE defectId = defects.id)
+  )
+  FROM photos WHERE defectId = defects.id ORDER BY photos.createdAt, photos.id LIMIT 1
+)`;
+
+function selectDefectRows(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): DefectQuery<DefectRow> {
+  return database
+    .selectFrom('defects')
+    .innerJoin('craft', 'craft.id', 'defects.craftId')
+    .leftJoin('departments', 'departments.id', 'defects.departmentId')
+    .select([
+      'defects.id',
+      'craftId',
+      'title',
+      'notes',
+      'departmentId',
+      'workOrderNo',
+      'isCritical',
+      'reportedAt',
+      'completedAt',
+      'departments.name as departmentName',
+      'side as craftSide',
+    ])
+    .where('craftId', 'in', craftIds)
+    .where('status', '=', status);
+}
+
+function orderByReportedAt<Row>(query: DefectQuery<Row>): DefectQuery<Row> {
+  return query.orderBy('reportedAt').orderBy('defects.createdAt').orderBy('defects.id');
+}
+
+/** Returns the defects in order of `reportedAt`. */
+export function listDefectRows(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): Promise<DefectRow[]> {
+  return selectDefectRows(database, craftIds, status).$call(orderByReportedAt).execute();
+}
+
+/** Active defects are listed oldest first, and completed defects most recently completed first. */
+export function listDefectItems(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): Promise<DefectListItem[]> {
+  return selectDefectRows(database, craftIds, status)
+    .select(FIRST_PHOTO.as('firstPhoto'))
+    .orderBy('completedAt', 'desc')
+    .$call(orderByReportedAt)
+    .execute();
+}
+
+/** Returns each title that has been used, the most frequent first. */
+export async function listDefectTitles(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('defects')
+    .select('title')
+    .groupBy('title')
+    .orderBy(({ fn }) => fn.countAll(), 'desc')
+    .execute();
+  return rows.map(row => row.title);
+}

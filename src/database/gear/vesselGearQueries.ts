@@ -1,0 +1,85 @@
+import { getVesselKey } from '../../domain/craft/vessels';
+import { buildGearMatrix, listGearCells } from '../../domain/gear/gearMatrix';
+import type {
+  GearCountData,
+  GearEntryFormData,
+  GearItemFormData,
+  VesselGear,
+  VesselGearMatrix,
+} from '../../domain/gear/gearViews';
+import { sortByName } from '../../domain/text/names';
+import { toInstant, type LocalDay } from '../../domain/time/localTime';
+import type { CalendarDate } from '../../types/entities';
+import { listIds } from '../../utils/collections';
+import { listVesselCraft } from '../craft/craftRepository';
+import { getRecord } from '../records/records';
+import type { Database } from '../schema';
+import { getSettings } from '../settingsRepository';
+import { listEntriesWithItems } from './gearEntryQueries';
+import { isOnOtherVessels, listGearItems } from './gearItemRepository';
+
+export async function loadVesselGear(database: Database, vesselKey: string): Promise<VesselGear> {
+  const craftList = await listVesselCraft(database, vesselKey);
+  return {
+    craftList,
+    entries: await listEntriesWithItems(database, listIds(craftList)),
+    items: await listGearItems(database),
+  };
+}
+
+export async function loadGearMatrix(
+  database: Database,
+  vesselKey: string,
+  today: CalendarDate,
+): Promise<VesselGearMatrix> {
+  const craftList = await listVesselCraft(database, vesselKey);
+  const entries = await listEntriesWithItems(database, listIds(craftList));
+  const { expiryWarnDays } = await getSettings(database);
+  return { craftList, expiryWarnDays, ...buildGearMatrix(entries, today, expiryWarnDays) };
+}
+
+export async function loadGearItemFormData(
+  database: Database,
+  vesselKey: string,
+  gearItemId: string | undefined,
+): Promise<GearItemFormData> {
+  const craftList = await listVesselCraft(database, vesselKey);
+  const entries = gearItemId
+    ? await listEntriesWithItems(database, listIds(craftList), gearItemId)
+    : [];
+  return {
+    craftList,
+    entries,
+    items: await listGearItems(database),
+    isSharedWithOtherVessels: entries.length > 0 && (await isOnOtherVessels(database, entries)),
+  };
+}
+
+export async function loadGearEntryFormData(
+  database: Database,
+  gearItemId: string,
+  craftId: string,
+): Promise<GearEntryFormData> {
+  const craft = await getRecord(database, 'craft', craftId);
+  const item = await getRecord(database, 'gearItems', gearItemId);
+  const craftList = await listVesselCraft(database, getVesselKey(craft));
+  const entries = await listEntriesWithItems(database, listIds(craftList), gearItemId);
+  return { craft, item, craftList, entries };
+}
+
+export async function loadGearCountData(
+  database: Database,
+  craftId: string,
+  { today, timeZone }: LocalDay,
+): Promise<GearCountData> {
+  const { expiryWarnDays } = await getSettings(database);
+  const startOfDay = toInstant(today, '00:00', timeZone);
+  const entries = sortByName(await listEntriesWithItems(database, [craftId]));
+  return {
+    craft: await getRecord(database, 'craft', craftId),
+    cells: listGearCells(entries, today, expiryWarnDays),
+    countedIds: listIds(
+      entries.filter(({ countedAt }) => countedAt !== null && countedAt >= startOfDay),
+    ),
+  };
+}

@@ -1,0 +1,47 @@
+import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import type { InspectionInput } from '../../domain/inspections/inspectionForm';
+import { createRecords, updateRecord, type RecordFields } from '../records/records';
+import type { WriteContext } from '../records/runWrite';
+import type { Database } from '../schema';
+
+/** Returns the records that are not voided, in order of `inspectedAt`. */
+export function listLogEntries(
+  database: Database,
+  craftIds: readonly string[],
+): Promise<InspectionLogEntry[]> {
+  return database
+    .selectFrom('inspectionRecords')
+    .select([
+      'id',
+      'craftId',
+      'inspectedAt',
+      'inspectionKinds',
+      'inspectorName',
+      'isSkipped',
+      'isVoided',
+      'notes',
+    ])
+    .where('craftId', 'in', craftIds)
+    .where('isVoided', '=', false)
+    .orderBy('inspectedAt')
+    .orderBy('updatedAt')
+    .execute();
+}
+
+/** Creates one record for each of `craftIds`. */
+export async function createInspections(
+  context: WriteContext,
+  { craftIds, ...fields }: InspectionInput,
+): Promise<void> {
+  const rows = craftIds.map(craftId => ({ ...fields, craftId, isVoided: false }));
+  await createRecords(context, 'inspectionRecords', rows);
+}
+
+/** A record is removed by setting `isVoided`, which reaches other devices in a merge; a delete would not. */
+export async function updateInspection(
+  context: WriteContext,
+  recordId: string,
+  changes: Partial<RecordFields<'inspectionRecords'>>,
+): Promise<void> {
+  await updateRecord(context, 'inspectionRecords', recordId, changes);
+}

@@ -1,0 +1,41 @@
+import type { ReportData, ReportPhoto } from '../../domain/reports/reportModel';
+import type { LocalDay } from '../../domain/time/localTime';
+import type { Craft } from '../../types/entities';
+import { listIds } from '../../utils/collections';
+import { listCraftOverviews } from '../craft/craftOverviewQueries';
+import { listDefectRows } from '../defects/defectQueries';
+import { listDepartments } from '../defects/departmentRepository';
+import { listEntriesWithItems } from '../gear/gearEntryQueries';
+import { listLogEntries } from '../inspections/inspectionRepository';
+import type { Database } from '../schema';
+import { getSettings } from '../settingsRepository';
+
+function listReportPhotos(database: Database, craftIds: string[]): Promise<ReportPhoto[]> {
+  return database
+    .selectFrom('defects')
+    .innerJoin('photos', 'photos.defectId', 'defects.id')
+    .select(['defectId', 'fileName', 'caption', 'width', 'height', 'markup', 'isInReport'])
+    .where('craftId', 'in', craftIds)
+    .orderBy('photos.createdAt')
+    .orderBy('photos.id')
+    .execute();
+}
+
+export async function loadReportData(
+  database: Database,
+  craftList: readonly Craft[],
+  localDay: LocalDay,
+): Promise<ReportData> {
+  const craftIds = listIds(craftList);
+  return {
+    localDay,
+    expiryWarnDays: (await getSettings(database)).expiryWarnDays,
+    departments: await listDepartments(database),
+    overviews: await listCraftOverviews(database, craftList, localDay),
+    activeDefects: await listDefectRows(database, craftIds, 'ACTIVE'),
+    completedDefects: await listDefectRows(database, craftIds, 'COMPLETED'),
+    photos: await listReportPhotos(database, craftIds),
+    gearEntries: await listEntriesWithItems(database, craftIds),
+    logEntries: await listLogEntries(database, craftIds),
+  };
+}

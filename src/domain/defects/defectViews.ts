@@ -1,0 +1,32 @@
+import type { Craft, Defect, Department } from '../../types/entities';
+import type { PhotoImage } from '../photos/formPhotos';
+import type { DefectDraft } from './defectChanges';
+import type { DefectRow } from './defectFilter';
+import type { DefectFormValues } from './defectForm';
+
+// The data that the defect and department screens load.
+
+export interface DefectFormData {
+  craft: Craft;
+  /** The other craft of the same vessel. */
+  otherCraft: Craft[];
+  departments: Department[];
+  defect: Defect | null;
+  /** The values that changes are measured against: the stored defect, or a blank form. */
+  baseValues: DefectFormValues;
+  /** `baseValues` with the draft applied. */
+  initialValues: DefectFormValues;
+  restoredDraftId: string | undefined;
+}
+
+export interface RecoverableDraft {
+  draft: DefectDraft;
+  /** True if the draft's craft or defect has been deleted. */
+  isTargetMissing: boolean;
+}
+
+export interface DefectListItem extends DefectRow {
+  firstPhoto: (PhotoImage & { photoCount: number }) | null;
+}
+
+export type DepartmentUsage = Department & { defectCount: number };

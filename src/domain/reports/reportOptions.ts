@@ -1,0 +1,56 @@
+import type { CalendarDate, Instant } from '../../types/entities';
+import { addDays, addMonths } from '../time/dates';
+import { toInstant } from '../time/localTime';
+
+export const PERIOD_PRESETS = ['WEEK', 'MONTH', 'THREE_MONTHS', 'ALL'] as const;
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
+export interface ReportSwitches {
+  includesPhotos: boolean;
+  includesCompleted: boolean;
+  includesInspectionLog: boolean;
+  isSmallestFile: boolean;
+}
+
+/** The choices that are remembered for the next report. */
+export interface ReportOptions extends ReportSwitches {
+  periodPreset: PeriodPreset;
+}
+
+export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
+  includesPhotos: true,
+  includesCompleted: false,
+  includesInspectionLog: true,
+  isSmallestFile: false,
+  periodPreset: 'THREE_MONTHS',
+};
+
+/** Both dates are included. A null `startDate` means that the period has no start. */
+export interface Period {
+  startDate: CalendarDate | null;
+  endDate: CalendarDate;
+}
+
+export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Period {
+  const startDates: Record<PeriodPreset, CalendarDate | null> = {
+    WEEK: addDays(today, -7),
+    MONTH: addMonths(today, -1),
+    THREE_MONTHS: addMonths(today, -3),
+    ALL: null,
+  };
+  return { startDate: startDates[preset], endDate: today };
+}
+
+export function isInPeriod(date: CalendarDate, { startDate, endDate }: Period): boolean {
+  return (startDate === null || date >= startDate) && date <= endDate;
+}
+
+/** Converts the limits of `period` once, because a time zone conversion of each instant is slow. */
+export function createPeriodPredicate(
+  { startDate, endDate }: Period,
+  timeZone: string,
+): (instant: Instant) => boolean {
+  const startInstant = startDate && toInstant(startDate, '00:00', timeZone);
+  const endInstant = toInstant(addDays(endDate, 1), '00:00', timeZone);
+  return instant => (startInstant === null || instant >= startInstant) && instant < endInstant;
+}

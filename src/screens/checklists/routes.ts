@@ -1,0 +1,5 @@
+export type ChecklistRoutes = {
+  Checklists: undefined;
+  ChecklistViewer: { checklistId: string };
+  RenameChecklist: { checklistId: string };
+};

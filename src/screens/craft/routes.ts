@@ -1,0 +1,6 @@
+export type CraftRoutes = {
+  CraftList: undefined;
+  CraftForm: { craftId?: string };
+  CopyCraft: { craftId: string };
+  CraftDetail: { craftId: string };
+};

@@ -1,0 +1,9 @@
+import type { InspectionKind } from '../../types/entities';
+
+export type InspectionRoutes = {
+  NewInspection: { vesselKey: string; craftId?: string; kind?: InspectionKind };
+  EditInspection: { recordId: string };
+  InspectionHistory: { craftId: string };
+  InspectionsDue: { vesselKey: string };
+  Schedules: { vesselKey: string };
+};
