@@ -1,9 +1,12 @@
+import { findStarterKey } from '../../src/domain/gear/starterGear';
 import { EPOCH } from '../../src/domain/records/stamps';
 import type {
   AliasedRecord,
+  CheckItem,
   ChecklistDoc,
   Craft,
   Defect,
+  DefectUpdate,
   Department,
   GearEntry,
   GearItem,
@@ -64,7 +67,37 @@ export function buildDefect(fields: Partial<Defect> = {}): Defect {
     status: fields.completedAt ? 'COMPLETED' : 'ACTIVE',
     reportedAt: DEFAULT_DATE,
     completedAt: null,
+    dueAt: null,
+    checkItemId: null,
+    notesAncestorStamps: [],
     createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildDefectUpdate(fields: Partial<DefectUpdate> = {}): DefectUpdate {
+  return {
+    ...buildStampedRecord(),
+    defectId: createId(),
+    kind: 'NOTE',
+    text: 'Cable greased',
+    authorName: '',
+    writtenAt: DEFAULT_DATE,
+    photoId: null,
+    isVoided: false,
+    createdAt: DEFAULT_INSTANT,
+    ...fields,
+  };
+}
+
+export function buildCheckItem(fields: Partial<CheckItem> = {}): CheckItem {
+  return {
+    ...buildAliasedRecord(),
+    name: 'Drain plugs in place',
+    inspectionKind: 'ROUTINE',
+    craftTypes: ['LIFEBOAT', 'FRC'],
+    sortOrder: 100,
+    isEnabled: true,
     ...fields,
   };
 }
@@ -91,6 +124,7 @@ export function buildGearItem(fields: Partial<GearItem> = {}): GearItem {
     unit: 'pcs',
     requiredQty: 6,
     hasExpiry: false,
+    starterKey: findStarterKey({ name: 'Hand flares', unit: 'pcs', ...fields }),
     createdAt: DEFAULT_INSTANT,
     ...fields,
   };
@@ -105,6 +139,7 @@ export function buildGearEntry(fields: Partial<GearEntry> = {}): GearEntry {
     countedAt: '2027-03-01T08:00:00.000Z',
     requiredQty: 6,
     expiresAt: null,
+    lots: [],
     ...fields,
   };
 }
@@ -117,6 +152,8 @@ export function buildInspectionRecord(fields: Partial<InspectionRecord> = {}): I
     notes: '',
     inspectionKinds: ['ROUTINE'],
     inspectorName: '',
+    checkResults: [],
+    engineRunMinutes: null,
     isSkipped: false,
     isVoided: false,
     ...fields,

@@ -99,6 +99,7 @@ export function buildCruise(
     craft: craftList,
     defects: defects.map(({ defect }) => defect),
     photos: defects.flatMap(({ photos }) => photos),
+    defectUpdates: defects.flatMap(({ updates }) => updates),
     ...gear,
     inspectionSchedules: craftList.flatMap(buildAllSchedules),
     inspectionRecords: inspectionRecords.slice(0, INSPECTION_COUNT * scale),

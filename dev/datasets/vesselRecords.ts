@@ -1,11 +1,13 @@
 import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/gear/starterGear';
 import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/inspections/dueInspections';
+import { STARTER_CHECKS } from '../../src/domain/inspections/starterChecks';
 import { addDays } from '../../src/domain/time/dates';
 import {
   SCHEDULE_KINDS,
   type CalendarDate,
   type Craft,
   type Defect,
+  type DefectUpdate,
   type GearEntry,
   type GearItem,
   type InspectionKind,
@@ -18,6 +20,7 @@ import {
 import { createId } from '../../src/utils/ids';
 import {
   buildDefect,
+  buildDefectUpdate,
   buildGearEntry,
   buildGearItem,
   buildInspectionRecord,
@@ -28,10 +31,10 @@ import {
 import type { DefectSample } from './defectSamples';
 import type { DrawingName } from './drawings';
 
-export type VesselRecords = Omit<RecordSet, 'departments' | 'checklistDocs'>;
+export type VesselRecords = Omit<RecordSet, 'departments' | 'checkItems' | 'checklistDocs'>;
 
 const INSPECTION_NOTES: Record<InspectionKind, string> = {
-  ROUTINE: 'Hooks and release gear checked. Engine run 5 minutes, ahead and astern.',
+  ROUTINE: '',
   MONTHLY: 'Turned out. Equipment counted.',
   LAUNCH: 'Launched and manoeuvred for 20 minutes with the assigned crew.',
   ANNUAL: 'Thorough examination by the maker’s service engineer.',
@@ -43,10 +46,44 @@ export function getDrawingName(photo: Photo): DrawingName {
   return photo.fileName.split('-')[0] as DrawingName;
 }
 
+/** A defect with a work order has a spare on order, and a completed one has a close-out. */
+function buildSampleUpdates({
+  id: defectId,
+  reportedAt,
+  completedAt,
+  workOrderNo,
+  isCritical,
+}: Defect): DefectUpdate[] {
+  const buildUpdate = (writtenAt: CalendarDate, fields: Partial<DefectUpdate>): DefectUpdate =>
+    buildDefectUpdate({ defectId, writtenAt, createdAt: `${writtenAt}T11:00:00.000Z`, ...fields });
+  return [
+    isCritical &&
+      buildUpdate(reportedAt, {
+        kind: 'TEMPORARY_REPAIR',
+        text: 'Cleaned, greased and tested. Master informed.',
+        authorName: 'Bosun',
+      }),
+    workOrderNo &&
+      buildUpdate(reportedAt, {
+        kind: 'SPARE_ORDERED',
+        text: 'Requisition sent, for delivery in Rotterdam.',
+        authorName: 'Chief Officer',
+        createdAt: `${reportedAt}T11:30:00.000Z`,
+      }),
+    completedAt &&
+      buildUpdate(completedAt.slice(0, 10), {
+        kind: 'COMPLETED',
+        text: 'Repaired and function tested.',
+        authorName: 'Second Engineer',
+        createdAt: completedAt,
+      }),
+  ].filter((update): update is DefectUpdate => Boolean(update));
+}
+
 export function buildSampleDefect(
   sample: DefectSample,
   fields: Partial<Defect> & Pick<Defect, 'reportedAt'>,
-): { defect: Defect; photos: Photo[] } {
+): { defect: Defect; photos: Photo[]; updates: DefectUpdate[] } {
   const { title, notes, isCritical = false } = sample;
   const createdAt = `${fields.reportedAt}T09:00:00.000Z`;
   const defect = buildDefect({
@@ -65,7 +102,7 @@ export function buildSampleDefect(
       ...(index === 0 && sample.firstPhoto),
     }),
   );
-  return { defect, photos };
+  return { defect, photos, updates: buildSampleUpdates(defect) };
 }
 
 /** Gives every craft its full starter list. `getEntryFields` then sets dates and shortages. */
@@ -128,6 +165,11 @@ export function buildSampleInspection(
     inspectionKinds,
     inspectorName,
     notes: INSPECTION_NOTES[mainKind],
+    checkResults: STARTER_CHECKS.filter(
+      check =>
+        inspectionKinds.includes(check.inspectionKind) && check.craftTypes.includes(craft.type),
+    ).map(({ id, name }) => ({ checkItemId: id, name, result: 'OK' })),
+    engineRunMinutes: inspectionKinds.includes('ROUTINE') ? 5 : null,
   });
 }
 

@@ -27,6 +27,12 @@ interface DefectDraftRow {
   fileNames: string[];
 }
 
+/** A round in progress. `id` is the key of its vessel. */
+interface RoundDraftRow {
+  id: string;
+  contentJson: string;
+}
+
 export interface Schema extends RecordTables {
   settings: Settings;
   scheduledReminders: ScheduledReminder;
@@ -34,6 +40,7 @@ export interface Schema extends RecordTables {
   backupState: BackupState;
   undoSnapshots: UndoSnapshotRow;
   defectDrafts: DefectDraftRow;
+  roundDrafts: RoundDraftRow;
 }
 
 /** The database handle or an open transaction. */

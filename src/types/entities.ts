@@ -9,6 +9,16 @@ export const CRAFT_SIDES = ['PORT', 'STBD', 'AFT', 'OTHER'] as const;
 export const DEFECT_STATUSES = ['ACTIVE', 'COMPLETED'] as const;
 export const SCHEDULE_KINDS = ['MONTHLY', 'LAUNCH', 'ANNUAL', 'FIVE_YEARLY'] as const;
 export const INSPECTION_KINDS = ['ROUTINE', ...SCHEDULE_KINDS] as const;
+export const DEFECT_UPDATE_KINDS = [
+  'NOTE',
+  'SPARE_ORDERED',
+  'TEMPORARY_REPAIR',
+  'COMPLETED',
+  'REOPENED',
+  'MOVED',
+  'REPLACED_NOTES',
+] as const;
+export const CHECK_OUTCOMES = ['OK', 'FAULT', 'NOT_APPLICABLE'] as const;
 export const MARKUP_KINDS = ['ARROW', 'CIRCLE', 'FREEHAND'] as const;
 export const MARKUP_COLORS = ['YELLOW', 'WHITE', 'CYAN', 'GREEN'] as const;
 
@@ -17,6 +27,8 @@ export type CraftSide = (typeof CRAFT_SIDES)[number];
 export type DefectStatus = (typeof DEFECT_STATUSES)[number];
 export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
 export type InspectionKind = (typeof INSPECTION_KINDS)[number];
+export type DefectUpdateKind = (typeof DEFECT_UPDATE_KINDS)[number];
+export type CheckOutcome = (typeof CHECK_OUTCOMES)[number];
 export type MarkupKind = (typeof MARKUP_KINDS)[number];
 export type MarkupColor = (typeof MARKUP_COLORS)[number];
 
@@ -54,6 +66,25 @@ export interface Defect extends StampedRecord {
   status: DefectStatus;
   reportedAt: CalendarDate;
   completedAt: Instant | null;
+  /** The "Fix by" date. */
+  dueAt: CalendarDate | null;
+  /** The check that found the defect. */
+  checkItemId: string | null;
+  /** The stamps of the earlier texts that `notes` descends from. */
+  notesAncestorStamps: Instant[];
+  createdAt: Instant;
+}
+
+/** One line of a defect's timeline. It is removed by setting `isVoided`, and never edited. */
+export interface DefectUpdate extends StampedRecord {
+  defectId: string;
+  kind: DefectUpdateKind;
+  text: string;
+  authorName: string;
+  writtenAt: CalendarDate;
+  /** One of the defect's photos. */
+  photoId: string | null;
+  isVoided: boolean;
   createdAt: Instant;
 }
 
@@ -94,7 +125,14 @@ export interface GearItem extends AliasedRecord {
   /** Only prefills forms. Each entry has its own. */
   requiredQty: number;
   hasExpiry: boolean;
+  /** The name of the starter item whose capacity rule applies, whatever this item is renamed to. */
+  starterKey: string | null;
   createdAt: Instant;
+}
+
+export interface GearLot {
+  quantity: number;
+  expiresAt: CalendarDate;
 }
 
 export interface GearEntry extends AliasedRecord {
@@ -104,7 +142,25 @@ export interface GearEntry extends AliasedRecord {
   /** Null until a user counts the entry. */
   countedAt: Instant | null;
   requiredQty: number;
+  /** The earliest expiry date of the stock. */
   expiresAt: CalendarDate | null;
+  /** In date order, and empty when all stock has one date. Read it through `listStockLots`. */
+  lots: GearLot[];
+}
+
+export interface CheckItem extends AliasedRecord {
+  name: string;
+  inspectionKind: InspectionKind;
+  craftTypes: CraftType[];
+  sortOrder: number;
+  isEnabled: boolean;
+}
+
+export interface CheckResult {
+  checkItemId: string;
+  /** The wording of the check on the day of the inspection. */
+  name: string;
+  result: CheckOutcome;
 }
 
 export interface InspectionRecord extends StampedRecord {
@@ -114,6 +170,8 @@ export interface InspectionRecord extends StampedRecord {
   notes: string;
   inspectionKinds: InspectionKind[];
   inspectorName: string;
+  checkResults: CheckResult[];
+  engineRunMinutes: number | null;
   isSkipped: boolean;
   isVoided: boolean;
 }
@@ -134,7 +192,7 @@ export interface ChecklistDoc extends AliasedRecord {
 
 export interface ScheduledReminder {
   id: string;
-  kind: 'INSPECTION' | 'GEAR_EXPIRY';
+  kind: 'INSPECTION' | 'GEAR_EXPIRY' | 'DEFECT_DUE';
   targetId: string;
   fireAt: Instant;
   osNotificationId: string;
@@ -153,8 +211,10 @@ export interface Settings {
 export interface RecordTables {
   craft: Craft;
   departments: Department;
+  checkItems: CheckItem;
   defects: Defect;
   photos: Photo;
+  defectUpdates: DefectUpdate;
   gearItems: GearItem;
   gearEntries: GearEntry;
   inspectionRecords: InspectionRecord;
@@ -171,6 +231,8 @@ export type RecordSet = { [Table in RecordTableName]: RecordTables[Table][] };
 export interface DeletedId {
   id: string;
   tableName: RecordTableName;
+  /** Recognises the same record when another device has it under another id. */
+  naturalKey: string | null;
 }
 
 /** A single row that describes this device. An import never replaces it. */
@@ -182,4 +244,4 @@ export interface BackupState {
   lastFullExportAt: Instant | null;
 }
 
-export type ImportOperation = 'MERGE' | 'RESTORE';
+export type ImportOperation = 'MERGE' | 'RESTORE' | 'SPREADSHEET';

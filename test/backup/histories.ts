@@ -29,6 +29,14 @@ const TABLE_MODELS = {
     buildRow: builders.buildDepartment,
     changes: [{ name: 'Deck' }, { name: 'Hotel' }, { name: 'HOTEL' }],
   },
+  checkItems: {
+    buildRow: builders.buildCheckItem,
+    changes: [{ name: 'Plugs' }, { name: 'Lights' }, { isEnabled: false }],
+  },
+  defectUpdates: {
+    buildRow: builders.buildDefectUpdate,
+    changes: [{ isVoided: true }, { isVoided: false }],
+  },
   defects: {
     buildRow: builders.buildDefect,
     changes: [
@@ -149,7 +157,7 @@ const RECORD_ACTIONS = {
     device.data = {
       ...device.data,
       records: deleteRows(records, ids),
-      deletedIds: [...deletedIds, ...ids.map(id => ({ id, tableName }))],
+      deletedIds: [...deletedIds, ...ids.map(id => ({ id, tableName, naturalKey: null }))],
     };
   },
 };

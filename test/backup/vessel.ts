@@ -1,7 +1,9 @@
 import {
+  buildCheckItem,
   buildChecklistDoc,
   buildCraft,
   buildDefect,
+  buildDefectUpdate,
   buildDepartment,
   buildGearEntry,
   buildGearItem,
@@ -15,12 +17,16 @@ export function buildFullRecords(craftFields = {}) {
   const craft = buildCraft({ personCapacity: 32, ...craftFields });
   const craftId = craft.id;
   const department = buildDepartment();
+  const checkItem = buildCheckItem({ craftTypes: ['FRC'], isEnabled: false });
   const defect = buildDefect({
     craftId,
     departmentId: department.id,
     notes: 'Stiff at 5 °C.\n“Ærø” 救生艇 🛟',
     workOrderNo: '0012345',
     isCritical: true,
+    dueAt: '2027-03-20',
+    checkItemId: checkItem.id,
+    notesAncestorStamps: ['2027-03-09T09:00:00.000Z'],
     completedAt: '2027-03-10T09:00:00.000Z',
   });
   const points = [
@@ -31,7 +37,11 @@ export function buildFullRecords(craftFields = {}) {
   return {
     craft: [craft],
     departments: [department],
+    checkItems: [checkItem],
     defects: [defect],
+    defectUpdates: [
+      buildDefectUpdate({ defectId: defect.id, authorName: 'Bosun', isVoided: true }),
+    ],
     photos: [
       buildPhoto({
         defectId: defect.id,
@@ -47,6 +57,10 @@ export function buildFullRecords(craftFields = {}) {
         gearItemId: gearItem.id,
         requiredQty: 8,
         expiresAt: '2028-01-31',
+        lots: [
+          { quantity: 2, expiresAt: '2028-01-31' },
+          { quantity: 4, expiresAt: '2030-01-31' },
+        ],
       }),
     ],
     inspectionRecords: [
@@ -55,6 +69,8 @@ export function buildFullRecords(craftFields = {}) {
         inspectedAt: '2027-03-08',
         inspectionKinds: ['ROUTINE', 'LAUNCH'],
         inspectorName: 'Third Officer',
+        checkResults: [{ checkItemId: checkItem.id, name: checkItem.name, result: 'FAULT' }],
+        engineRunMinutes: 5,
       }),
       buildInspectionRecord({ craftId, notes: 'Heavy weather', isSkipped: true, isVoided: true }),
     ],

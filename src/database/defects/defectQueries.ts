@@ -33,6 +33,8 @@ function selectDefectRows(
       'isCritical',
       'reportedAt',
       'completedAt',
+      'dueAt',
+      'checkItemId',
       'departments.name as departmentName',
       'side as craftSide',
     ])

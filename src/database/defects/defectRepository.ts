@@ -22,6 +22,9 @@ export async function createDefect(
     ...values,
     ...getStatusFields(values.status, context.now),
     workOrderNo: values.workOrderNo || null,
+    dueAt: null,
+    checkItemId: null,
+    notesAncestorStamps: [],
     createdAt: context.now,
   };
   const rows = [craftId, ...otherCraftIds].map(id => ({ ...fields, craftId: id }));

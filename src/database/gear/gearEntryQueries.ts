@@ -21,8 +21,9 @@ export function listEntriesWithItems(
       'countedAt',
       'gearEntries.requiredQty',
       'expiresAt',
+      'lots',
     ])
-    .select(['name', 'unit', 'hasExpiry'])
+    .select(['name', 'unit', 'hasExpiry', 'starterKey'])
     .where('craftId', 'in', craftIds);
   return (gearItemId ? query.where('gearItemId', '=', gearItemId) : query).execute();
 }

@@ -26,6 +26,7 @@ export function createBlankEntries(
     countedAt: null,
     requiredQty,
     expiresAt: null,
+    lots: [],
   }));
   return createRecords(context, 'gearEntries', entries, { quantity: 0 });
 }

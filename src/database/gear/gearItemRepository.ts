@@ -5,6 +5,7 @@ import {
   type GearItemSummary,
 } from '../../domain/gear/gearPlans';
 import type { GearEntryWithItem } from '../../domain/gear/gearStatus';
+import { findStarterKey } from '../../domain/gear/starterGear';
 import { listIds } from '../../utils/collections';
 import { createRecords, deleteRecord, updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
@@ -53,7 +54,12 @@ async function createItem(
   context: WriteContext,
   { targets, ...fields }: GearAddition,
 ): Promise<GearItemSummary> {
-  const item = { ...fields, requiredQty: targets[0].requiredQty, createdAt: context.now };
+  const item = {
+    ...fields,
+    requiredQty: targets[0].requiredQty,
+    starterKey: findStarterKey(fields),
+    createdAt: context.now,
+  };
   const [id] = await createRecords(context, 'gearItems', [item]);
   return { ...item, id };
 }

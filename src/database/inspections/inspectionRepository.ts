@@ -20,6 +20,8 @@ export function listLogEntries(
       'isSkipped',
       'isVoided',
       'notes',
+      'checkResults',
+      'engineRunMinutes',
     ])
     .where('craftId', 'in', craftIds)
     .where('isVoided', '=', false)
@@ -33,7 +35,13 @@ export async function createInspections(
   context: WriteContext,
   { craftIds, ...fields }: InspectionInput,
 ): Promise<void> {
-  const rows = craftIds.map(craftId => ({ ...fields, craftId, isVoided: false }));
+  const rows = craftIds.map(craftId => ({
+    ...fields,
+    craftId,
+    checkResults: [],
+    engineRunMinutes: null,
+    isVoided: false,
+  }));
   await createRecords(context, 'inspectionRecords', rows);
 }
 

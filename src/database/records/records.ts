@@ -1,7 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 import { AppError } from '../../domain/errors';
+import { listRowIds } from '../../domain/records/recordSets';
 import { pickChangedFields, stampFields, stampNewRow } from '../../domain/records/stamps';
+import { TABLES } from '../../domain/records/tables';
 import type {
   AliasedRecord,
   RecordTableName,
@@ -116,17 +118,17 @@ export async function updateRecord<Table extends RecordTableName>(
 }
 
 /** Deletes a record and stores its id and aliases. Child rows cascade, and their ids are not stored. */
-export async function deleteRecord(
+export async function deleteRecord<Table extends RecordTableName>(
   { transaction }: WriteContext,
-  tableName: RecordTableName,
+  tableName: Table,
   id: string,
 ): Promise<void> {
   const record = await getRecord(transaction, tableName, id);
-  const aliasIds = 'aliasIds' in record ? record.aliasIds : [];
+  const naturalKey = TABLES[tableName].getNaturalKey?.(record) ?? null;
   await transaction
     .insertInto('deletedIds')
-    .values([id, ...aliasIds].map(deletedId => ({ id: deletedId, tableName })))
+    .values(listRowIds(record).map(deletedId => ({ id: deletedId, tableName, naturalKey })))
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  await transaction.deleteFrom(tableName).where('id', '=', id).execute();
+  await toUntypedDatabase(transaction).deleteFrom<string>(tableName).where('id', '=', id).execute();
 }

@@ -56,7 +56,11 @@ export function parseValue<Value>(
 export type UnparsedTables = Record<RecordTableName, unknown[]>;
 
 /** A file that holds only the tables of the specification is valid. */
-const OPTIONAL_TABLE_NAMES: RecordTableName[] = ['inspectionSchedules'];
+const OPTIONAL_TABLE_NAMES: RecordTableName[] = [
+  'inspectionSchedules',
+  'checkItems',
+  'defectUpdates',
+];
 const unparsedRowsSchema = z.array(z.unknown());
 
 export const versionSchema = z.object({ schemaVersion: z.int().min(1) });
@@ -73,7 +77,13 @@ export const documentSchema = z.object({
       : unparsedRowsSchema,
   ),
   deletedIds: addFallback(
-    z.array(z.object({ id: idSchema, tableName: z.enum(RECORD_TABLE_NAMES) })),
+    z.array(
+      z.object({
+        id: idSchema,
+        tableName: z.enum(RECORD_TABLE_NAMES),
+        naturalKey: textSchema.nullable().default(null),
+      }),
+    ),
     [],
   ),
   settings: z.object({

@@ -9,6 +9,8 @@ import type {
   RecordSet,
 } from '../../types/entities';
 import { groupByCraftId, indexById } from '../../utils/collections';
+import { findStarterKey } from '../gear/starterGear';
+import { STARTER_CHECKS } from '../inspections/starterChecks';
 import { EPOCH } from '../records/stamps';
 import { MAX_ID_LENGTH } from '../records/valueSchemas';
 
@@ -72,6 +74,8 @@ function listMissingRecords(
     notes: '',
     inspectionKinds: ['ROUTINE'],
     inspectorName: '',
+    checkResults: [],
+    engineRunMinutes: null,
     isSkipped: false,
     isVoided: false,
   };
@@ -82,13 +86,16 @@ function listMissingRecords(
  * Converts rows of format 1 for migration 002 and for an import alike. It reads no clock and creates
  * no random id, so that two devices that upgrade separately get equal rows.
  */
-export function upgradeFormat1(tables: Format1Tables): Pick<RecordSet, keyof Format1Tables> {
+export function upgradeFormat1(
+  tables: Format1Tables,
+): Pick<RecordSet, keyof Format1Tables | 'checkItems'> {
   const { craft, gearItems, gearEntries, inspectionRecords } = tables;
   const itemsById = indexById(gearItems);
   const recordsByCraftId = groupByCraftId(inspectionRecords);
   return {
     craft: craft.map(row => omit(row, ['lastInspectionAt'])),
-    gearItems,
+    checkItems: [...STARTER_CHECKS],
+    gearItems: gearItems.map(item => ({ ...item, starterKey: findStarterKey(item) })),
     gearEntries: gearEntries.map(entry => upgradeGearEntry(entry, itemsById.get(entry.gearItemId))),
     inspectionRecords: [
       ...inspectionRecords,

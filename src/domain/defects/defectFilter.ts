@@ -21,7 +21,7 @@ export const EMPTY_DEFECT_FILTER: DefectFilter = {
 /** A defect with what lists, filters and reports need from its craft and department. */
 export interface DefectRow extends Omit<
   Defect,
-  'status' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'
+  'status' | 'notesAncestorStamps' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'
 > {
   departmentName: string | null;
   craftSide: CraftSide;

@@ -1,11 +1,19 @@
 import { z } from 'zod';
-import { DEFECT_STATUSES, type Defect, type Department } from '../../types/entities';
+import {
+  DEFECT_STATUSES,
+  DEFECT_UPDATE_KINDS,
+  type Defect,
+  type DefectUpdate,
+  type Department,
+} from '../../types/entities';
 import {
   CREATION_TIME_FIELD,
+  defineDate,
   defineEnum,
   defineField,
   defineFlag,
   defineImmutable,
+  defineList,
   defineParent,
   defineReference,
   defineText,
@@ -26,7 +34,7 @@ export const DEPARTMENT_TABLE: TableDefinition<Department> = {
 
 export const DEFECT_TABLE: TableDefinition<Defect> = {
   fields: {
-    craftId: defineParent('craft'),
+    craftId: defineParent('craft', 'backup.fields.craftId'),
     status: defineEnum(
       DEFECT_STATUSES,
       'backup.fields.status',
@@ -38,6 +46,9 @@ export const DEFECT_TABLE: TableDefinition<Defect> = {
     workOrderNo: makeOptional(defineField(textSchema, 'backup.fields.workOrderNo')),
     departmentId: defineReference('departments', 'backup.fields.departmentId'),
     isCritical: defineFlag('backup.fields.isCritical'),
+    dueAt: makeOptional(defineDate('backup.fields.dueAt')),
+    checkItemId: defineReference('checkItems'),
+    notesAncestorStamps: { ...defineList(z.array(instantSchema), null), mergeRule: 'UNION' },
     reportedAt: defineImmutable(dateSchema),
     createdAt: CREATION_TIME_FIELD,
   },
@@ -51,4 +62,18 @@ export const DEFECT_TABLE: TableDefinition<Defect> = {
       .overwrite(defect =>
         defect.status === 'ACTIVE' ? { ...defect, completedAt: null } : defect,
       ),
+};
+
+export const DEFECT_UPDATE_TABLE: TableDefinition<DefectUpdate> = {
+  fields: {
+    defectId: defineParent('defects'),
+    kind: defineImmutable(z.enum(DEFECT_UPDATE_KINDS)),
+    text: { ...defineText(null), mergeRule: 'IMMUTABLE' },
+    authorName: { ...defineText(null), mergeRule: 'IMMUTABLE' },
+    writtenAt: defineImmutable(dateSchema),
+    photoId: defineReference('photos'),
+    isVoided: defineFlag('backup.fields.isUpdateVoided'),
+    createdAt: CREATION_TIME_FIELD,
+  },
+  nameFieldName: 'defectId',
 };

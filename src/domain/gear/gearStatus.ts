@@ -5,9 +5,9 @@ import { countDaysBetween } from '../time/dates';
 /** A gear entry joined with its item: one cell of the matrix. `id` is the entry's id. */
 export type GearEntryWithItem = Pick<
   GearEntry,
-  'id' | 'gearItemId' | 'craftId' | 'quantity' | 'countedAt' | 'requiredQty' | 'expiresAt'
+  'id' | 'gearItemId' | 'craftId' | 'quantity' | 'countedAt' | 'requiredQty' | 'expiresAt' | 'lots'
 > &
-  Pick<GearItem, 'name' | 'unit' | 'hasExpiry'>;
+  Pick<GearItem, 'name' | 'unit' | 'hasExpiry' | 'starterKey'>;
 
 /** In order of precedence. Every level except OK needs attention. */
 export type GearLevel = 'EXPIRED' | 'DUE' | 'SHORT' | 'NO_DATE' | 'OK';

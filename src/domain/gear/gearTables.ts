@@ -1,16 +1,25 @@
+import { z } from 'zod';
 import type { GearEntry, GearItem } from '../../types/entities';
 import {
   CREATION_TIME_FIELD,
   defineDate,
   defineField,
   defineFlag,
+  defineList,
   defineParent,
   defineText,
   makeOptional,
   type TableDefinition,
 } from '../records/definitions';
-import { countSchema, instantSchema, nameSchema } from '../records/valueSchemas';
-import { normalizeName } from '../text/names';
+import { countSchema, dateSchema, instantSchema, nameSchema } from '../records/valueSchemas';
+import { compareStrings, normalizeName } from '../text/names';
+import { formatDate } from '../time/dates';
+
+const lotsSchema = z
+  .array(z.object({ quantity: countSchema, expiresAt: dateSchema }))
+  .overwrite(lots =>
+    lots.sort((first, second) => compareStrings(first.expiresAt, second.expiresAt)),
+  );
 
 export const GEAR_ITEM_TABLE: TableDefinition<GearItem> = {
   fields: {
@@ -18,6 +27,7 @@ export const GEAR_ITEM_TABLE: TableDefinition<GearItem> = {
     unit: defineText('backup.fields.unit'),
     requiredQty: defineField(countSchema, null),
     hasExpiry: defineFlag('backup.fields.hasExpiry'),
+    starterKey: makeOptional(defineField(nameSchema, null)),
     createdAt: CREATION_TIME_FIELD,
   },
   nameFieldName: 'name',
@@ -31,6 +41,16 @@ export const GEAR_ENTRY_TABLE: TableDefinition<GearEntry> = {
     quantity: defineField(countSchema, 'backup.fields.quantity'),
     countedAt: { ...makeOptional(defineField(instantSchema, null)), stampFieldName: 'quantity' },
     expiresAt: makeOptional(defineDate('backup.fields.expiresAt')),
+    lots: {
+      ...defineList(lotsSchema, 'backup.fields.lots', (lots, t) =>
+        lots
+          .map(({ quantity, expiresAt }) =>
+            t('backup.values.lot', { quantity, date: formatDate(expiresAt) }),
+          )
+          .join(', '),
+      ),
+      stampFieldName: 'expiresAt',
+    },
     requiredQty: defineField(countSchema, 'backup.fields.requiredQty'),
   },
   nameFieldName: 'gearItemId',

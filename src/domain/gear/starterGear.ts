@@ -1,4 +1,5 @@
-import type { CraftType } from '../../types/entities';
+import type { CraftType, GearItem } from '../../types/entities';
+import { isSameName } from '../text/names';
 
 /** A fixed quantity, or one that depends on the craft's capacity in persons. */
 type QuantityRule = number | ((personCapacity: number) => number);
@@ -106,4 +107,14 @@ export function getStarterQuantity(
     return craft.personCapacity === null ? null : rule(craft.personCapacity);
   }
   return rule ?? null;
+}
+
+/** Returns the name of the starter item that `name` and `unit` denote. An empty unit agrees with any. */
+export function findStarterKey({ name, unit }: Pick<GearItem, 'name' | 'unit'>): string | null {
+  const starterItem = STARTER_ITEMS.find(
+    item => isSameName(name, item.name) || isSameName(name, `${item.name} (${item.unit})`),
+  );
+  return starterItem && (unit === '' || isSameName(unit, starterItem.unit))
+    ? starterItem.name
+    : null;
 }

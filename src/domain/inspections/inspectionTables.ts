@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import {
+  CHECK_OUTCOMES,
+  CRAFT_TYPES,
   INSPECTION_KINDS,
   SCHEDULE_KINDS,
+  type CheckItem,
   type InspectionRecord,
   type InspectionSchedule,
 } from '../../types/entities';
@@ -13,12 +16,39 @@ import {
   defineList,
   defineParent,
   defineText,
+  makeOptional,
   type TableDefinition,
 } from '../records/definitions';
-import { positiveCountSchema } from '../records/valueSchemas';
+import { countSchema, idSchema, nameSchema, positiveCountSchema } from '../records/valueSchemas';
+import { normalizeName } from '../text/names';
 
 /** Keeps date arithmetic in range. */
 const MAX_INTERVAL_MONTHS = 1_200;
+
+const checkResultsSchema = z.array(
+  z.object({ checkItemId: idSchema, name: nameSchema, result: z.enum(CHECK_OUTCOMES) }),
+);
+
+export const CHECK_ITEM_TABLE: TableDefinition<CheckItem> = {
+  fields: {
+    name: defineField(nameSchema, 'backup.fields.name'),
+    inspectionKind: defineEnum(
+      INSPECTION_KINDS,
+      'backup.fields.inspectionKinds',
+      kind => `inspections.kinds.${kind}`,
+    ),
+    craftTypes: {
+      ...defineList(z.array(z.enum(CRAFT_TYPES)), 'backup.fields.type', (types, t) =>
+        types.map(type => t(`craft.types.${type}`)).join(', '),
+      ),
+      defaultValue: [...CRAFT_TYPES],
+    },
+    sortOrder: defineField(z.int32(), null),
+    isEnabled: { ...defineFlag('backup.fields.isCheckEnabled'), defaultValue: true },
+  },
+  nameFieldName: 'name',
+  getNaturalKey: ({ inspectionKind, name }) => `${inspectionKind}/${normalizeName(name)}`,
+};
 
 export const INSPECTION_RECORD_TABLE: TableDefinition<InspectionRecord> = {
   fields: {
@@ -34,6 +64,10 @@ export const INSPECTION_RECORD_TABLE: TableDefinition<InspectionRecord> = {
       defaultValue: ['ROUTINE'],
     },
     inspectorName: defineText('backup.fields.inspectorName'),
+    checkResults: defineList(checkResultsSchema, 'backup.fields.checkResults', (results, t) =>
+      t('backup.values.checkCount', { count: results.length }),
+    ),
+    engineRunMinutes: makeOptional(defineField(countSchema, 'backup.fields.engineRunMinutes')),
     isSkipped: defineFlag('backup.fields.isSkipped'),
     isVoided: defineFlag('backup.fields.isVoided'),
   },

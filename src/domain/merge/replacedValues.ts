@@ -31,22 +31,27 @@ export function listReplacedValues(
 ): ReplacedValue[] {
   return REVIEW_TABLE_NAMES.flatMap(tableName => {
     const changedRows = tables[tableName].matches.flatMap(({ row, localRows }) =>
-      localRows
-        .filter(localRow => localRow !== row)
-        .map(({ id }) => ({ oldRow: localReader.getRow(tableName, id), newRow: row })),
+      localRows.filter(localRow => localRow !== row).map(localRow => ({ localRow, newRow: row })),
     );
     const fields = getFields(tableName);
     const fieldNames = Object.keys(fields).filter(fieldName => fields[fieldName].labelKey);
     return fieldNames.flatMap(fieldName =>
-      changedRows.flatMap(({ oldRow, newRow }) => {
-        const oldValue = localReader.getDisplayValue(tableName, oldRow, fieldName).value;
-        const newValue = mergedReader.getDisplayValue(tableName, newRow, fieldName).value;
-        return isEqual(oldValue, newValue) ||
-          isBlankValue(oldValue) ||
-          isUncountedQuantity(oldRow, fieldName)
-          ? []
-          : [{ record: mergedReader.getLabel(tableName, newRow), fieldName, oldValue, newValue }];
-      }),
+      changedRows
+        .filter(
+          ({ localRow, newRow }) =>
+            Reflect.get(localRow, fieldName) !== Reflect.get(newRow, fieldName),
+        )
+        .flatMap(({ localRow, newRow }) => {
+          // The foreign keys of `localRow` already refer to the merged parents.
+          const oldRow = localReader.getRow(tableName, localRow.id);
+          const oldValue = localReader.getDisplayValue(tableName, oldRow, fieldName).value;
+          const newValue = mergedReader.getDisplayValue(tableName, newRow, fieldName).value;
+          return isEqual(oldValue, newValue) ||
+            isBlankValue(oldValue) ||
+            isUncountedQuantity(oldRow, fieldName)
+            ? []
+            : [{ record: mergedReader.getLabel(tableName, newRow), fieldName, oldValue, newValue }];
+        }),
     );
   });
 }

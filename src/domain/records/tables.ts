@@ -1,9 +1,13 @@
 import type { RecordTableName, RecordTables } from '../../types/entities';
 import { CHECKLIST_TABLE } from '../checklists/checklistTable';
 import { CRAFT_TABLE } from '../craft/craftTable';
-import { DEFECT_TABLE, DEPARTMENT_TABLE } from '../defects/defectTables';
+import { DEFECT_TABLE, DEFECT_UPDATE_TABLE, DEPARTMENT_TABLE } from '../defects/defectTables';
 import { GEAR_ENTRY_TABLE, GEAR_ITEM_TABLE } from '../gear/gearTables';
-import { INSPECTION_RECORD_TABLE, SCHEDULE_TABLE } from '../inspections/inspectionTables';
+import {
+  CHECK_ITEM_TABLE,
+  INSPECTION_RECORD_TABLE,
+  SCHEDULE_TABLE,
+} from '../inspections/inspectionTables';
 import { PHOTO_TABLE } from '../photos/photoTable';
 import type { FieldDefinition, TableDefinition } from './definitions';
 
@@ -11,8 +15,10 @@ import type { FieldDefinition, TableDefinition } from './definitions';
 export const TABLES: { [Table in RecordTableName]: TableDefinition<RecordTables[Table]> } = {
   craft: CRAFT_TABLE,
   departments: DEPARTMENT_TABLE,
+  checkItems: CHECK_ITEM_TABLE,
   defects: DEFECT_TABLE,
   photos: PHOTO_TABLE,
+  defectUpdates: DEFECT_UPDATE_TABLE,
   gearItems: GEAR_ITEM_TABLE,
   gearEntries: GEAR_ENTRY_TABLE,
   inspectionRecords: INSPECTION_RECORD_TABLE,

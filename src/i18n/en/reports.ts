@@ -73,3 +73,10 @@ export const pdf = {
   inspectorSignature: 'Inspector: name, signature and date',
   masterSignature: 'Master: name, signature and date',
 };
+
+export const reportErrors = {
+  REPORT_FAILED: {
+    title: 'Report could not be created, try without photos',
+    hint: 'Your records are not affected.',
+  },
+};

@@ -4,7 +4,6 @@ import { readDeviceData } from '../../database/backup/backupRecords';
 import { runWrite } from '../../database/records/runWrite';
 import type { StagedBackup } from '../../domain/backup/backupFormat';
 import { planRestore } from '../../domain/backup/planRestore';
-import { planMerge } from '../../domain/merge/planMerge';
 import type { DeviceData } from '../../domain/records/recordSets';
 import type { ImportOperation, RecordSet } from '../../types/entities';
 import { createId } from '../../utils/ids';
@@ -17,7 +16,7 @@ import { planFileCopies } from './planFileCopies';
 interface ImportJob {
   operation: ImportOperation;
   backup: StagedBackup;
-  getResult(localData: DeviceData): DeviceData;
+  getResult(localData: DeviceData): DeviceData | Promise<DeviceData>;
   onProgress: ProgressListener;
 }
 
@@ -56,13 +55,13 @@ async function storeFiles(
 }
 
 /** Until the transaction commits, no row refers to a new file, and no old file is deleted. */
-async function runImport(services: AppServices, job: ImportJob): Promise<void> {
+export async function runImport(services: AppServices, job: ImportJob): Promise<void> {
   job.onProgress({ step: 'COMPARING' });
   try {
     await services.storedFileMutex.runExclusive(() =>
       runWrite(services, async context => {
         const localData = await readDeviceData(context.transaction);
-        const result = job.getResult(localData);
+        const result = await job.getResult(localData);
         const records = await storeFiles(services, job, localData.records, result.records);
         job.onProgress({ step: 'SAVING' });
         await writeImport(context, job.operation, localData, { ...result, records });
@@ -71,20 +70,6 @@ async function runImport(services: AppServices, job: ImportJob): Promise<void> {
   } finally {
     await deleteOrphanedFiles(services);
   }
-}
-
-export function mergeBackup(
-  services: AppServices,
-  backup: StagedBackup,
-  undeletedIds: readonly string[],
-  onProgress: ProgressListener,
-): Promise<void> {
-  return runImport(services, {
-    operation: 'MERGE',
-    backup,
-    getResult: localData => planMerge(localData, backup.data, undeletedIds).result,
-    onProgress,
-  });
 }
 
 /** `backup` must have been staged for a restore. */

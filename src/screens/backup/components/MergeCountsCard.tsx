@@ -17,6 +17,8 @@ const TABLE_ICONS: Record<RecordTableName, IconName> = {
   departments: 'account-group-outline',
   defects: 'wrench-outline',
   photos: 'image-outline',
+  defectUpdates: 'message-text-outline',
+  checkItems: 'format-list-checks',
   gearItems: 'format-list-bulleted',
   gearEntries: 'lifebuoy',
   inspectionRecords: 'calendar-check-outline',

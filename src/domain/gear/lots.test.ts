@@ -1,0 +1,15 @@
+import { listStockLots } from './lots';
+
+const OLD_LOT = { quantity: 2, expiresAt: '2027-02-28' };
+const NEW_LOT = { quantity: 4, expiresAt: '2030-01-31' };
+
+it.each([
+  [6, [OLD_LOT, NEW_LOT]],
+  [3, [OLD_LOT, { ...NEW_LOT, quantity: 1 }]],
+  [7, [OLD_LOT, NEW_LOT, { quantity: 1, expiresAt: null }]],
+  [0, []],
+])('fills lots of 2 and 4 from the earliest up to a count of %i', (quantity, expectedLots) => {
+  const entry = { quantity, expiresAt: OLD_LOT.expiresAt, lots: [OLD_LOT, NEW_LOT] };
+
+  expect(listStockLots(entry)).toEqual(expectedLots);
+});
