@@ -35,7 +35,7 @@ export const photoPicker: PhotoPicker = {
 
 export const documentPicker: DocumentPicker = {
   async pickDocument({ fileType, maxSizeBytes = Infinity }) {
-    const [file] = await chooseFiles(`.${fileType}`);
+    const [file] = await chooseFiles(fileType === 'spreadsheet' ? '' : `.${fileType}`);
     if (!file) {
       return null;
     }

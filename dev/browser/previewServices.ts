@@ -1,6 +1,11 @@
 import { version } from '../../package.json';
 import { clock } from '../../src/adapters/clock';
-import type { FileSystem, KeyValueStorage, PlatformServices } from '../../src/types/platform';
+import type {
+  FileSystem,
+  KeyValueStorage,
+  PlatformServices,
+  ShareResult,
+} from '../../src/types/platform';
 import { DateTimePicker } from './DateTimePicker';
 import { DEVICE_CONDITIONS } from './deviceConditions';
 import { PdfView } from './PdfView';
@@ -33,11 +38,14 @@ function createKeyValueStorage(keyPrefix: string): KeyValueStorage {
   };
 }
 
-async function downloadFile(path: string): Promise<void> {
-  Object.assign(document.createElement('a'), {
-    href: getFileUri(path),
-    download: path.split('/').at(-1),
-  }).click();
+async function downloadFile(path: string): Promise<ShareResult> {
+  if (DEVICE_CONDITIONS.shareResult !== 'CANCELLED') {
+    Object.assign(document.createElement('a'), {
+      href: getFileUri(path),
+      download: path.split('/').at(-1),
+    }).click();
+  }
+  return DEVICE_CONDITIONS.shareResult;
 }
 
 export async function createPreviewServices(): Promise<PlatformServices> {

@@ -21,13 +21,24 @@ import { toFilePath } from './fileUri';
 
 type FileType = PickDocumentOptions['fileType'];
 
-/** Mail apps and Windows give a ZIP file these MIME types. iOS uses type identifiers instead. */
-const OTHER_ZIP_MIME_TYPES = ['application/x-zip-compressed', 'application/octet-stream'];
+/** `.xls` can be picked, so that the user learns why it cannot be read. */
+const PICKER_TYPES: Record<FileType, string[]> = {
+  pdf: [types.pdf],
+  zip: [types.zip],
+  spreadsheet: [types.xlsx, types.csv, types.xls, types.plainText].flat(),
+};
+
+/** Mail apps and Windows give files these MIME types. iOS uses type identifiers instead. */
+const OTHER_MIME_TYPES: Record<FileType, string[]> = {
+  pdf: [],
+  zip: ['application/x-zip-compressed', 'application/octet-stream'],
+  spreadsheet: ['application/csv', 'application/octet-stream'],
+};
 
 async function pickFile(fileType: FileType): Promise<DocumentPickerResponse | null> {
-  const otherTypes = fileType === 'zip' && Platform.OS === 'android' ? OTHER_ZIP_MIME_TYPES : [];
+  const otherTypes = Platform.OS === 'android' ? OTHER_MIME_TYPES[fileType] : [];
   try {
-    const [file] = await pick({ type: [types[fileType], ...otherTypes] });
+    const [file] = await pick({ type: [...PICKER_TYPES[fileType], ...otherTypes] });
     return file;
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

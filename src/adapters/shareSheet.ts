@@ -9,7 +9,12 @@ export function createShareSheet(cacheDirectory: string): ShareSheet {
       if (!path.startsWith(`${cacheDirectory}/`)) {
         throw new Error(`path must be inside cacheDirectory: cacheDirectory=${cacheDirectory}`);
       }
-      await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
+      const result = await Share.open({
+        url: toFileUri(path),
+        type: mimeType,
+        failOnCancel: false,
+      });
+      return result?.success ? 'SHARED' : 'UNKNOWN';
     },
   };
 }

@@ -2,6 +2,7 @@ export type AppErrorCode =
   | 'BACKUP_INVALID'
   | 'CAMERA_DENIED'
   | 'CAMERA_UNAVAILABLE'
+  | 'DATABASE_DAMAGED'
   | 'DATABASE_TOO_NEW'
   | 'EXPORT_FAILED'
   | 'FILE_TOO_LARGE'
@@ -9,6 +10,7 @@ export type AppErrorCode =
   | 'PDF_UNREADABLE'
   | 'RECORD_NOT_FOUND'
   | 'REPORT_FAILED'
+  | 'SPREADSHEET_INVALID'
   | 'STORAGE_FULL';
 
 interface AppErrorOptions {

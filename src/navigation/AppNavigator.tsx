@@ -13,6 +13,7 @@ import { GEAR_SCREENS } from './gearScreens';
 import { INSPECTION_SCREENS } from './inspectionScreens';
 import { REPORT_SCREENS } from './reportScreens';
 import { SETTINGS_SCREENS } from './settingsScreens';
+import { SPREADSHEET_SCREENS } from './spreadsheetScreens';
 import { Stack } from './stack';
 
 // The first of the craft screens is Home.
@@ -25,6 +26,7 @@ const MAIN_SCREENS = (
     {CHECKLIST_SCREENS}
     {REPORT_SCREENS}
     {BACKUP_SCREENS}
+    {SPREADSHEET_SCREENS}
     {SETTINGS_SCREENS}
   </>
 );

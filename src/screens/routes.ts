@@ -7,6 +7,7 @@ import type { GearRoutes } from './gear/routes';
 import type { InspectionRoutes } from './inspections/routes';
 import type { ReportRoutes } from './reports/routes';
 import type { SettingsRoutes } from './settings/routes';
+import type { SpreadsheetRoutes } from './spreadsheets/routes';
 
 /** Routes carry ids, never records: each screen reads the current rows itself. */
 export type RouteParams = { Disclaimer: undefined } & CraftRoutes &
@@ -16,6 +17,7 @@ export type RouteParams = { Disclaimer: undefined } & CraftRoutes &
   ChecklistRoutes &
   ReportRoutes &
   BackupRoutes &
+  SpreadsheetRoutes &
   SettingsRoutes;
 
 export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<

@@ -124,7 +124,7 @@ export interface PhotoPicker {
 
 export interface PickDocumentOptions {
   /** A hint for the picker only: the user can still choose a file of another type. */
-  fileType: 'pdf' | 'zip';
+  fileType: 'pdf' | 'zip' | 'spreadsheet';
   maxSizeBytes?: number;
 }
 
@@ -144,12 +144,12 @@ export interface DocumentPicker {
   pickDocument(options: PickDocumentOptions): Promise<PickedDocument | null>;
 }
 
+/** Android often reports a successful share as cancelled, so there a cancel is UNKNOWN. */
+export type ShareResult = 'SHARED' | 'CANCELLED' | 'UNKNOWN';
+
 export interface ShareSheet {
-  /**
-   * `path` must be inside `FileSystem.cacheDirectory`. Also resolves on cancel, because Android
-   * does not report whether the file was sent.
-   */
-  shareFile(path: string, mimeType: string): Promise<void>;
+  /** `path` must be inside `FileSystem.cacheDirectory`. */
+  shareFile(path: string, mimeType: string): Promise<ShareResult>;
 }
 
 export interface KeyValueStorage {

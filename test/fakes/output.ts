@@ -24,6 +24,7 @@ export function createFakeShareSheet(cacheDirectory) {
         throw new Error(`File cannot be shared: path=${path}`);
       }
       sharedFiles.push({ path, mimeType });
+      return 'SHARED';
     },
   };
 }

@@ -1,11 +1,15 @@
 import type { AppErrorCode } from '../../domain/errors';
 import { backupErrors } from './backupErrors';
+import { recoveryErrors } from './recovery';
 import { reportErrors } from './reports';
+import { spreadsheetErrors } from './spreadsheets';
 
 /** The user's message for each `AppError` code. `hint_<reason>` replaces `hint` for that reason. */
 export const errors = {
   ...backupErrors,
+  ...recoveryErrors,
   ...reportErrors,
+  ...spreadsheetErrors,
   CAMERA_DENIED: {
     title: 'Camera access is off',
     hint: 'Choose a photo from the library, or allow the camera in the phone’s settings.',
@@ -36,7 +40,10 @@ export const errors = {
     title: 'Device storage full',
     hint: 'Free some space on this phone, then try again.',
   },
-  UNEXPECTED: { title: 'Something went wrong', hint: 'Your saved records are safe. Try again.' },
+  UNEXPECTED: {
+    title: 'Something went wrong',
+    hint: 'Try again. If it keeps happening, restart Davit.',
+  },
 } satisfies Record<
   AppErrorCode | 'UNEXPECTED',
   { title: string; [hintKey: `hint${string}`]: string }

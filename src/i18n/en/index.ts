@@ -7,9 +7,11 @@ import { errors } from './errors';
 import { gear } from './gear';
 import { inspections } from './inspections';
 import { onboarding } from './onboarding';
+import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { pdf, reports } from './reports';
 import { departments, settings } from './settings';
+import { spreadsheets } from './spreadsheets';
 
 export const en = {
   backup,
@@ -25,8 +27,10 @@ export const en = {
   onboarding,
   pdf,
   photos,
+  recovery,
   reminders,
   reports,
   settings,
+  spreadsheets,
   validation,
 } as const;
