@@ -1,4 +1,5 @@
-import type { CalendarDate, Instant } from '../../types/entities';
+import type { CalendarDate, DefectStatus, Instant } from '../../types/entities';
+import type { DefectFilter } from '../defects/defectFilter';
 import { addDays, addMonths } from '../time/dates';
 import { toInstant } from '../time/localTime';
 
@@ -24,6 +25,12 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   isSmallestFile: false,
   periodPreset: 'THREE_MONTHS',
 };
+
+/** Selects the same rows as the defect list that shows `status` with `filter`. */
+export interface WorkList {
+  status: DefectStatus;
+  filter: DefectFilter;
+}
 
 /** Both dates are included. A null `startDate` means that the period has no start. */
 export interface Period {

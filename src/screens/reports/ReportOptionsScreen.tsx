@@ -43,17 +43,19 @@ function ReportOptionsForm({
   const navigation = useNavigation();
   const { today } = useLocalDay();
   const { preferences } = useStores();
-  const { craftId, defectFilter = EMPTY_DEFECT_FILTER } = params;
+  const { craftId, defectFilter = params.workList?.filter ?? EMPTY_DEFECT_FILTER } = params;
   const options = usePreference('reportOptions');
   const form = useSchemaForm(reportFormSchema, {
     inspectorName: usePreference('inspectorName'),
     content: {
-      craftIds: craftId ? [craftId] : listIds(listSelectableCraft(data, defectFilter.side)),
+      craftIds:
+        params.craftIds ??
+        (craftId ? [craftId] : listIds(listSelectableCraft(data, defectFilter.side))),
       options: {
         ...options,
         includesCompleted: params.includesCompleted || options.includesCompleted,
       },
-      customPeriod: null,
+      customPeriod: params.period ?? null,
       defectFilter,
     },
   });
