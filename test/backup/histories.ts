@@ -80,8 +80,8 @@ const TABLE_MODELS = {
 };
 
 /** Merges `incomingData` into `device`, and returns the plan. */
-export function mergeData(device, incomingData) {
-  const plan = planMerge(device.data, incomingData, []);
+export async function mergeData(device, incomingData) {
+  const plan = await planMerge(device.data, incomingData);
   device.data = plan.result;
   return plan;
 }
@@ -163,24 +163,24 @@ const RECORD_ACTIONS = {
 };
 
 /** Returns the devices after `steps`, and every backup that one of them merged on the way. */
-function runHistory(steps) {
+async function runHistory(steps) {
   const devices = Array.from({ length: DEVICE_COUNT }, () => ({
     data: { records: buildRecordSet(() => []), deletedIds: [], settings: SETTINGS },
     now: NOW,
   }));
   const merges = [];
-  steps.forEach((step, stepIndex) => {
+  for (const [stepIndex, step] of steps.entries()) {
     const device = devices[step.deviceIndex];
     device.now = new Date(Date.parse(device.now) + step.hourCount * 3_600_000).toISOString();
     if (step.action === 'MERGE') {
       const incomingData = devices[step.rowIndex % DEVICE_COUNT].data;
-      mergeData(device, incomingData);
+      await mergeData(device, incomingData);
       merges.push({ device, incomingData });
     } else {
       // A join keeps the smallest id, so ids must not follow the order of creation.
       RECORD_ACTIONS[step.action](device, step, `${step.idPrefix}-${stepIndex}`);
     }
-  });
+  }
   return { devices, merges };
 }
 
@@ -205,7 +205,7 @@ export function checkHistories({ hasDeletes, historyCount = 200 }, assertPropert
   const step = buildStepArbitrary(hasDeletes ? [...actions, 'DELETE'] : actions);
   return fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 160, size: 'max' }), async steps => {
-      await assertProperty(runHistory(steps));
+      await assertProperty(await runHistory(steps));
     }),
     { seed: SEED, numRuns: historyCount, unbiased: true },
   );

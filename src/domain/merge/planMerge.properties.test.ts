@@ -17,44 +17,52 @@ function listAllIds(records) {
 }
 
 /** Every device merges the backup of every device, twice over. */
-function exchangeBackups(devices) {
+async function exchangeBackups(devices) {
   for (const target of [...devices, ...devices]) {
-    devices.forEach(source => mergeData(target, source.data));
+    for (const source of devices) {
+      await mergeData(target, source.data);
+    }
+  }
+}
+
+async function repeatMerges(merges) {
+  for (const { device, incomingData } of merges) {
+    await mergeData(device, incomingData);
   }
 }
 
 it('changes nothing when the same backup is merged twice', () =>
-  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
-    mergeData(first, second.data);
+  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
+    await mergeData(first, second.data);
     const expectedRecords = getRecords(first);
 
-    const { summary } = mergeData(first, second.data);
+    const { summary } = await mergeData(first, second.data);
 
     expect(getRecords(first)).toEqual(expectedRecords);
     expect(summary).toMatchObject({ counts: [], joinedRecords: [], replacedValues: [] });
   }));
 
 it('gives the same records in both directions', () =>
-  checkHistories({ hasDeletes: false }, ({ devices: [first, second] }) => {
+  checkHistories({ hasDeletes: false }, async ({ devices: [first, second] }) => {
     const firstData = first.data;
 
-    mergeData(first, second.data);
-    mergeData(second, firstData);
+    await mergeData(first, second.data);
+    await mergeData(second, firstData);
 
     expect(getRecords(first)).toEqual(getRecords(second));
   }));
 
 it('makes three devices converge', () =>
-  checkHistories({ hasDeletes: false }, ({ devices }) => {
-    exchangeBackups(devices);
+  checkHistories({ hasDeletes: false }, async ({ devices }) => {
+    await exchangeBackups(devices);
 
     const [firstRecords, ...otherRecords] = devices.map(getRecords);
     expect(otherRecords).toEqual([firstRecords, firstRecords]);
   }));
 
 it('leaves devices equal except for what each deleted', () =>
-  checkHistories({ hasDeletes: true }, ({ devices }) => {
-    exchangeBackups(devices);
+  checkHistories({ hasDeletes: true }, async ({ devices }) => {
+    await exchangeBackups(devices);
 
     const [first, second] = devices;
     expect(deleteRows(getRecords(first), listIds(second.data.deletedIds))).toEqual(
@@ -63,28 +71,28 @@ it('leaves devices equal except for what each deleted', () =>
   }));
 
 it('undoes nothing when old backups are merged again', () =>
-  checkHistories({ hasDeletes: false }, ({ devices, merges }) => {
+  checkHistories({ hasDeletes: false }, async ({ devices, merges }) => {
     const expectedRecords = devices.map(getRecords);
 
-    merges.forEach(({ device, incomingData }) => mergeData(device, incomingData));
+    await repeatMerges(merges);
 
     expect(devices.map(getRecords)).toEqual(expectedRecords);
   }));
 
 it('removes no local record', () =>
-  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
+  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
     const localIds = listAllIds(first.data.records);
 
-    mergeData(first, second.data);
+    await mergeData(first, second.data);
 
     expect(listAllIds(first.data.records)).toEqual(expect.arrayContaining(localIds));
   }));
 
 it('holds every incoming record when all deleted records are undeleted', () =>
-  checkHistories({ hasDeletes: true }, ({ devices: [first, second] }) => {
+  checkHistories({ hasDeletes: true }, async ({ devices: [first, second] }) => {
     const incomingIds = listAllIds(second.data.records);
 
-    const { result } = planMerge(first.data, second.data, incomingIds);
+    const { result } = await planMerge(first.data, second.data, { undeletedIds: incomingIds });
 
     expect(listAllIds(result.records)).toEqual(expect.arrayContaining(incomingIds));
   }));
@@ -103,7 +111,7 @@ describe('in the database', () => {
 
     await checkHistories(OPTIONS, async ({ devices: [first, second] }) => {
       await storeData(services, first.data);
-      await storeData(services, mergeData(first, second.data).result);
+      await storeData(services, (await mergeData(first, second.data)).result);
 
       expect(await readRecords(services)).toEqual(getRecords(first));
     });
@@ -114,7 +122,7 @@ describe('in the database', () => {
 
     await checkHistories(OPTIONS, async ({ devices: [first, second] }) => {
       await storeData(services, first.data);
-      await storeData(services, planMerge(first.data, second.data, []).result);
+      await storeData(services, (await planMerge(first.data, second.data)).result);
 
       await revertImport(services.database, NOW);
 

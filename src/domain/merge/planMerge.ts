@@ -1,4 +1,5 @@
 import { buildRecordSet, type DeviceData } from '../records/recordSets';
+import { NO_ANSWERS, type MergeAnswers } from './mergeAnswers';
 import { mergeTables } from './mergeTable';
 import { summarizeMerge, type MergeSummary } from './summarizeMerge';
 
@@ -13,11 +14,12 @@ interface MergePlan {
  * settings and the `deletedIds` of `incomingData`. Records deleted on this device are left out,
  * except those whose id is in `undeletedIds`.
  */
-export function planMerge(
+export async function planMerge(
   localData: DeviceData,
   incomingData: DeviceData,
-  undeletedIds: readonly string[],
-): MergePlan {
+  answers: Partial<MergeAnswers> = {},
+): Promise<MergePlan> {
+  const { undeletedIds } = { ...NO_ANSWERS, ...answers };
   const input = { localData, incomingData, undeletedIds: new Set(undeletedIds) };
   const tables = mergeTables(input);
   const records = buildRecordSet(tableName => tables[tableName].matches.map(({ row }) => row));

@@ -13,7 +13,8 @@ export function mergeBackup(
   return runImport(services, {
     operation: 'MERGE',
     backup,
-    getResult: localData => planMerge(localData, backup.data, undeletedIds).result,
+    getResult: async localData =>
+      (await planMerge(localData, backup.data, { undeletedIds })).result,
     onProgress,
   });
 }

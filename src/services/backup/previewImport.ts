@@ -17,7 +17,9 @@ export async function previewMerge(
   backup: StagedBackup,
   undeletedIds: readonly string[],
 ): Promise<MergePreview> {
-  const { summary } = planMerge(await readDeviceData(database), backup.data, undeletedIds);
+  const { summary } = await planMerge(await readDeviceData(database), backup.data, {
+    undeletedIds,
+  });
   return {
     ...summary,
     isDatedAhead: Date.parse(backup.data.exportedAt) - Date.parse(clock.getNow()) > DAY_MS,
