@@ -23,7 +23,7 @@ interface DraftWriter {
 /** Synchronises the draft `draftId` with the unsaved changes of `form`. */
 export function useDefectDraft(
   form: DefectForm,
-  { craft, defect, baseValues }: DefectFormData,
+  { craft, defect, baseValues, checkItemId }: DefectFormData,
   draftId: string,
 ): DraftWriter {
   const { database, clock, logger } = useServices();
@@ -42,6 +42,7 @@ export function useDefectDraft(
       defectId: defect?.id ?? null,
       title: values.title,
       reportedAt: values.reportedAt,
+      checkItemId,
       changes,
     };
     try {

@@ -1,13 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import {
-  listRecoverableDrafts,
-  loadDefectFormData,
-  type DefectFormIds,
-} from '../database/defects/defectFormQueries';
+import { listRecoverableDrafts, loadDefectFormData } from '../database/defects/defectFormQueries';
 import { listDefectItems, listDefectTitles } from '../database/defects/defectQueries';
 import type {
   DefectFormData,
+  DefectFormParams,
   DefectListItem,
   RecoverableDraft,
 } from '../domain/defects/defectViews';
@@ -30,11 +27,11 @@ export function useDefectTitles(): UseQueryResult<string[]> {
   return useRecordQuery(['defectTitles'], listDefectTitles);
 }
 
-export function useDefectFormData(ids: DefectFormIds): UseQueryResult<DefectFormData> {
+export function useDefectFormData(params: DefectFormParams): UseQueryResult<DefectFormData> {
   // A form that stays open over midnight keeps the date on which it was opened.
   const [openingDate] = useState(useLocalDay().today);
-  return useRecordQuery(['defectForm', ids, openingDate], database =>
-    loadDefectFormData(database, ids, openingDate),
+  return useRecordQuery(['defectForm', params, openingDate], database =>
+    loadDefectFormData(database, params, openingDate),
   );
 }
 
@@ -43,13 +40,12 @@ export function useRecoverableDrafts(): UseQueryResult<RecoverableDraft[]> {
 }
 
 export function useSaveDefect(): (submission: DefectSubmission) => Promise<void> {
-  return useServiceMutation(saveDefect, { affectsReminders: false });
+  return useServiceMutation(saveDefect);
 }
 
 export function useDeleteDefect(): (defectId: string) => Promise<void> {
-  return useServiceMutation(
-    (services, defectId) => deleteRecordWithFiles(services, 'defects', defectId),
-    { affectsReminders: false },
+  return useServiceMutation((services, defectId) =>
+    deleteRecordWithFiles(services, 'defects', defectId),
   );
 }
 

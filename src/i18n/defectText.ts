@@ -1,4 +1,7 @@
 import type { DefectFilter } from '../domain/defects/defectFilter';
+import type { UpdateLine } from '../domain/defects/defectUpdates';
+import type { DueStatus } from '../domain/defects/dueStatus';
+import { formatDate } from '../domain/time/dates';
 import type { Department } from '../types/entities';
 import { t } from './i18n';
 
@@ -15,7 +18,23 @@ export function describeDefectFilter(
     filter.side && t(`craft.sides.${filter.side}`),
     filter.isCriticalOnly && t('defects.critical'),
     filter.isWithoutWorkOrderOnly && t('defects.noWorkOrder'),
+    filter.isWithDueDateOnly && t('defects.hasDueDate'),
     searchText && t('pdf.searchText', { searchText }),
   ].filter(Boolean);
   return criteria.length > 0 ? t('pdf.filter', { criteria: criteria.join(', ') }) : '';
+}
+
+/** Returns text such as "Fix by 31 Jan 2027", "Fix within 3 days" or "Fix overdue 2 days". */
+export function describeDueStatus({ kind, dueAt, remainingDays }: DueStatus): string {
+  return t(`defects.due.${kind}`, { count: Math.abs(remainingDays), date: formatDate(dueAt) });
+}
+
+/** Returns the label of the update's kind, or null where its text says it all. */
+export function getUpdateLabel({ kind }: UpdateLine): string | null {
+  return kind === 'NOTE' || kind === 'MOVED' ? null : t(`defects.updates.kinds.${kind}`);
+}
+
+/** The result can be empty. A `MOVED` update stores only the name of the previous craft. */
+export function getUpdateText({ kind, text }: UpdateLine): string {
+  return kind === 'MOVED' ? t('defects.updates.movedFrom', { craftName: text }) : text;
 }

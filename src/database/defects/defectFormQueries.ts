@@ -5,7 +5,11 @@ import {
   getStoredDefectValues,
   type DefectFormValues,
 } from '../../domain/defects/defectForm';
-import type { DefectFormData, RecoverableDraft } from '../../domain/defects/defectViews';
+import type {
+  DefectFormData,
+  DefectFormParams,
+  RecoverableDraft,
+} from '../../domain/defects/defectViews';
 import type { CalendarDate } from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { listVesselCraft } from '../craft/craftRepository';
@@ -14,14 +18,6 @@ import { getRecord } from '../records/records';
 import type { Database } from '../schema';
 import { listDepartments } from './departmentRepository';
 import { listDrafts } from './draftRepository';
-
-export interface DefectFormIds {
-  craftId: string;
-  /** Absent for a new defect. */
-  defectId?: string;
-  /** The draft of a new defect to continue. An existing defect's draft has the defect's id. */
-  draftId?: string;
-}
 
 /** Drops the draft's references to rows that have been deleted since it was written. */
 function getDraftValues(
@@ -38,9 +34,21 @@ function getDraftValues(
   };
 }
 
+/** Returns null if the check has been deleted. */
+async function findCheckItemId(
+  database: Database,
+  checkItemId?: string | null,
+): Promise<string | null> {
+  if (!checkItemId) {
+    return null;
+  }
+  const checkItems = await database.selectFrom('checkItems').select(['id', 'aliasIds']).execute();
+  return checkItems.find(({ id, aliasIds }) => [id, ...aliasIds].includes(checkItemId))?.id ?? null;
+}
+
 export async function loadDefectFormData(
   database: Database,
-  { craftId, defectId, draftId }: DefectFormIds,
+  { craftId, defectId, draftId, title = '', checkItemId }: DefectFormParams,
   today: CalendarDate,
 ): Promise<DefectFormData> {
   const craft = await getRecord(database, 'craft', craftId);
@@ -54,7 +62,8 @@ export async function loadDefectFormData(
     defect,
     baseValues: defect
       ? getStoredDefectValues(defect, await listPhotos(database, defect.id))
-      : getBlankDefectValues(today),
+      : { ...getBlankDefectValues(today), title },
+    checkItemId: await findCheckItemId(database, draft?.checkItemId ?? checkItemId),
   };
   return {
     ...data,

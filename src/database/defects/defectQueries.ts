@@ -14,6 +14,16 @@ const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
   FROM photos WHERE defectId = defects.id ORDER BY photos.createdAt, photos.id LIMIT 1
 )`;
 
+// The two kinds that a user chooses are named like their labels, so a search finds them too.
+const ATTACHED_TEXT = sql<string | null>`(
+  SELECT group_concat(line, char(10)) FROM (
+    SELECT text || char(10) || authorName ||
+      iif(kind IN ('SPARE_ORDERED', 'TEMPORARY_REPAIR'), char(10) || kind, '') AS line
+    FROM defectUpdates WHERE defectId = defects.id AND NOT isVoided
+    UNION ALL SELECT caption FROM photos WHERE defectId = defects.id
+  )
+)`;
+
 function selectDefectRows(
   database: Database,
   craftIds: readonly string[],
@@ -36,7 +46,9 @@ function selectDefectRows(
       'dueAt',
       'checkItemId',
       'departments.name as departmentName',
+      'craft.name as craftName',
       'side as craftSide',
+      ATTACHED_TEXT.as('attachedText'),
     ])
     .where('craftId', 'in', craftIds)
     .where('status', '=', status);

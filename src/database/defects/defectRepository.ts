@@ -1,8 +1,9 @@
 import type { DefectChanges } from '../../domain/defects/defectChanges';
 import type { DefectFormValues } from '../../domain/defects/defectForm';
+import { editNotes } from '../../domain/defects/defectNotes';
 import type { Defect, DefectStatus, Instant } from '../../types/entities';
 import { addPhotos, applyPhotoChanges } from '../photos/photoRepository';
-import { createRecords, updateRecord } from '../records/records';
+import { createRecords, getRecord, updateRecord, upsertRows } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 
 function getStatusFields(
@@ -15,7 +16,7 @@ function getStatusFields(
 /** Creates the defect on `craftId`, and a copy without photos on each of `otherCraftIds`. */
 export async function createDefect(
   context: WriteContext,
-  craftId: string,
+  { craftId, checkItemId }: Pick<Defect, 'craftId' | 'checkItemId'>,
   { photos, otherCraftIds, ...values }: DefectFormValues,
 ): Promise<void> {
   const fields = {
@@ -23,7 +24,7 @@ export async function createDefect(
     ...getStatusFields(values.status, context.now),
     workOrderNo: values.workOrderNo || null,
     dueAt: null,
-    checkItemId: null,
+    checkItemId,
     notesAncestorStamps: [],
     createdAt: context.now,
   };
@@ -39,13 +40,24 @@ export async function updateDefect(
   changes: DefectChanges,
 ): Promise<void> {
   const { title, notes, departmentId, isCritical, workOrderNo, status } = changes.fields;
+  if (notes !== undefined) {
+    const defect = await getRecord(context.transaction, 'defects', defectId);
+    await upsertRows(context.transaction, 'defects', [editNotes(defect, notes, context.now)]);
+  }
   await updateRecord(context, 'defects', defectId, {
     title,
-    notes,
     departmentId,
     isCritical,
     workOrderNo: workOrderNo === '' ? null : workOrderNo,
     ...(status && getStatusFields(status, context.now)),
   });
   await applyPhotoChanges(context, defectId, changes);
+}
+
+export function linkDefectToCheck(
+  context: WriteContext,
+  defectId: string,
+  checkItemId: string,
+): Promise<void> {
+  return updateRecord(context, 'defects', defectId, { checkItemId });
 }

@@ -21,6 +21,7 @@ export interface DefectDraft {
   /** `title` and `reportedAt` start a new defect, also when `defectId` no longer exists. */
   title: string;
   reportedAt: CalendarDate;
+  checkItemId?: string | null;
   changes: DefectChanges;
 }
 

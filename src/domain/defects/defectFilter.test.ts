@@ -4,6 +4,7 @@ import { createDefectPredicate, EMPTY_DEFECT_FILTER } from './defectFilter';
 const defect = {
   ...buildDefect({ title: 'Løs hook', notes: 'Worn by 50%', workOrderNo: '26/001234' }),
   departmentName: 'Deck',
+  craftName: 'LB1',
 };
 
 it.each([

@@ -1,5 +1,5 @@
 import type { CraftSide, Defect } from '../../types/entities';
-import { foldText, normalizeName } from '../text/names';
+import { createSearchPredicate, type SearchableDefect } from './defectSearch';
 
 /** Selects defects in the lists and in a report that is generated from a list. */
 export interface DefectFilter {
@@ -8,6 +8,7 @@ export interface DefectFilter {
   side: CraftSide | null;
   isCriticalOnly: boolean;
   isWithoutWorkOrderOnly: boolean;
+  isWithDueDateOnly: boolean;
 }
 
 export const EMPTY_DEFECT_FILTER: DefectFilter = {
@@ -16,14 +17,14 @@ export const EMPTY_DEFECT_FILTER: DefectFilter = {
   side: null,
   isCriticalOnly: false,
   isWithoutWorkOrderOnly: false,
+  isWithDueDateOnly: false,
 };
 
 /** A defect with what lists, filters and reports need from its craft and department. */
-export interface DefectRow extends Omit<
-  Defect,
-  'status' | 'notesAncestorStamps' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'
-> {
-  departmentName: string | null;
+export interface DefectRow
+  extends
+    SearchableDefect,
+    Omit<Defect, 'status' | 'notesAncestorStamps' | 'createdAt' | 'updatedAt' | 'fieldUpdatedAt'> {
   craftSide: CraftSide;
 }
 
@@ -32,24 +33,14 @@ function matchesCriteria(defect: DefectRow, filter: DefectFilter): boolean {
     (filter.departmentId === null || defect.departmentId === filter.departmentId) &&
     (filter.side === null || defect.craftSide === filter.side) &&
     (!filter.isCriticalOnly || defect.isCritical) &&
-    (!filter.isWithoutWorkOrderOnly || !defect.workOrderNo)
+    (!filter.isWithoutWorkOrderOnly || !defect.workOrderNo) &&
+    (!filter.isWithDueDateOnly || defect.dueAt !== null)
   );
 }
 
-function containsAllTerms(defect: DefectRow, searchTerms: readonly string[]): boolean {
-  // `searchTerms` contain no white space, so `text` needs no collapsing.
-  const text = foldText(
-    [defect.title, defect.notes, defect.departmentName, defect.workOrderNo].join(' '),
-  );
-  return searchTerms.every(searchTerm => text.includes(searchTerm));
-}
-
-/** Each word of `searchText` must occur in the title, notes, department or work order number. */
 export function createDefectPredicate(filter: DefectFilter): (defect: DefectRow) => boolean {
-  const searchText = normalizeName(filter.searchText);
-  const searchTerms = searchText.split(' ');
-  return defect =>
-    matchesCriteria(defect, filter) && (searchText === '' || containsAllTerms(defect, searchTerms));
+  const matchesSearch = createSearchPredicate(filter.searchText);
+  return defect => matchesCriteria(defect, filter) && matchesSearch(defect);
 }
 
 export function isFilterActive(filter: DefectFilter): boolean {

@@ -6,12 +6,26 @@ import type { DefectFormValues } from './defectForm';
 
 // The data that the defect and department screens load.
 
+export interface DefectFormParams {
+  craftId: string;
+  /** Absent for a new defect. */
+  defectId?: string;
+  /** The draft of a new defect to continue. An existing defect's draft has the defect's id. */
+  draftId?: string;
+  /** Prefills the title of a new defect. */
+  title?: string;
+  /** Links a new defect to the check that found it. */
+  checkItemId?: string;
+}
+
 export interface DefectFormData {
   craft: Craft;
   /** The other craft of the same vessel. */
   otherCraft: Craft[];
   departments: Department[];
   defect: Defect | null;
+  /** The check that a new defect is linked to. */
+  checkItemId: string | null;
   /** The values that changes are measured against: the stored defect, or a blank form. */
   baseValues: DefectFormValues;
   /** `baseValues` with the draft applied. */

@@ -1,4 +1,4 @@
-import type { Photo } from '../../types/entities';
+import type { DefectStatus, Photo } from '../../types/entities';
 import type { Size } from '../../types/geometry';
 import { listIds } from '../../utils/collections';
 
@@ -15,13 +15,22 @@ export type PhotoImage = Pick<Photo, 'fileName' | 'width' | 'height' | 'markup'>
 /** A photo in the defect form. Its file is stored, but it may not have a row yet. */
 export type FormPhoto = Pick<Photo, 'id'> & PhotoImage & PhotoEdits;
 
-/** Returns the photos that the user chose for the report, or else the first ones of `photos`. */
+/**
+ * Returns the photos that the user chose for the report. Without a choice, an active defect prints
+ * its first photos, and a completed one its first and its last.
+ */
 export function selectReportPhotos<Row extends Pick<Photo, 'isInReport'>>(
   photos: readonly Row[],
+  status: DefectStatus = 'ACTIVE',
 ): Row[] {
   const chosenPhotos = photos.filter(photo => photo.isInReport);
-  // A merge can leave more than MAX_REPORT_PHOTO_COUNT photos chosen.
-  return (chosenPhotos.length > 0 ? chosenPhotos : photos).slice(0, MAX_REPORT_PHOTO_COUNT);
+  if (chosenPhotos.length > 0) {
+    // A merge can leave more than MAX_REPORT_PHOTO_COUNT photos chosen.
+    return chosenPhotos.slice(0, MAX_REPORT_PHOTO_COUNT);
+  }
+  return status === 'COMPLETED'
+    ? photos.filter((_photo, index) => index === 0 || index === photos.length - 1)
+    : photos.slice(0, MAX_REPORT_PHOTO_COUNT);
 }
 
 /**

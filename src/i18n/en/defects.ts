@@ -12,6 +12,25 @@ export const defects = {
   wasOpen_other: 'was open {{count}} days',
   reportedOn: 'Reported {{date}}',
   completedOn: 'Completed {{date}}',
+  hasDueDate: 'With Fix by date',
+  due: {
+    LATER: 'Fix by {{date}}',
+    DUE_zero: 'Fix today',
+    DUE_one: 'Fix by tomorrow',
+    DUE_other: 'Fix within {{count}} days',
+    OVERDUE_one: 'Fix overdue {{count}} day',
+    OVERDUE_other: 'Fix overdue {{count}} days',
+  },
+  updates: {
+    kinds: {
+      SPARE_ORDERED: 'Spare ordered',
+      TEMPORARY_REPAIR: 'Temporary repair',
+      COMPLETED: 'Completed',
+      REOPENED: 'Reopened',
+      REPLACED_NOTES: 'Notes kept from a merge',
+    },
+    movedFrom: 'Moved from {{craftName}}.',
+  },
   empty: {
     ACTIVE: {
       title: 'No active defects',

@@ -22,8 +22,7 @@ export function AllDefectsScreen({ navigation, route }: ScreenProps<'AllDefects'
   function openReportOptions(): void {
     navigation.navigate('ReportOptions', {
       vesselKey,
-      defectFilter: filterStore.getState(),
-      includesCompleted: status === 'COMPLETED',
+      workList: { status, filter: filterStore.getState() },
     });
   }
 

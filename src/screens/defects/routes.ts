@@ -1,5 +1,7 @@
+import type { DefectFormParams } from '../../domain/defects/defectViews';
+
 export type DefectRoutes = {
-  DefectForm: { craftId: string; defectId?: string; draftId?: string };
+  DefectForm: DefectFormParams;
   PhotoViewer: { photoId: string };
   PhotoMarkup: { photoId: string };
   AllDefects: { vesselKey: string };

@@ -28,7 +28,7 @@ export function useDefectEditor(data: DefectFormData): DefectEditor {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { today } = useLocalDay();
-  const { craft, defect, baseValues, initialValues } = data;
+  const { craft, defect, checkItemId, baseValues, initialValues } = data;
   const [draftId] = useState(() => data.restoredDraftId ?? defect?.id ?? createId());
   const [isRestored] = useState(data.restoredDraftId !== undefined);
   const form = useSchemaForm(buildDefectFormSchema(defect?.reportedAt ?? today), initialValues);
@@ -42,7 +42,14 @@ export function useDefectEditor(data: DefectFormData): DefectEditor {
 
   async function saveAndClose(values: DefectFormValues): Promise<void> {
     await closeDraft(() =>
-      saveDefect({ craftId: craft.id, defectId: defect?.id ?? null, draftId, baseValues, values }),
+      saveDefect({
+        craftId: craft.id,
+        defectId: defect?.id ?? null,
+        checkItemId,
+        draftId,
+        baseValues,
+        values,
+      }),
     );
     if (values.status === baseValues.status) {
       formScreen.closeScreen(t('defects.form.saved', { count: 1 + values.otherCraftIds.length }));

@@ -10,6 +10,8 @@ export interface DefectSubmission {
   craftId: string;
   /** Null for a new defect. */
   defectId: string | null;
+  /** The check that a new defect is linked to. */
+  checkItemId?: string | null;
   draftId: string;
   baseValues: DefectFormValues;
   values: DefectFormValues;
@@ -18,14 +20,14 @@ export interface DefectSubmission {
 /** Saves a defect form and deletes its draft in one transaction. */
 export async function saveDefect(
   services: AppServices,
-  { craftId, defectId, draftId, baseValues, values }: DefectSubmission,
+  { craftId, defectId, checkItemId = null, draftId, baseValues, values }: DefectSubmission,
 ): Promise<void> {
   const changes = getDefectChanges(baseValues, values);
   await runWrite(services, async context => {
     await deleteDraft(context.transaction, draftId);
     await (defectId
       ? updateDefect(context, defectId, changes)
-      : createDefect(context, craftId, values));
+      : createDefect(context, { craftId, checkItemId }, values));
   });
   if (changes.removedPhotoIds.length > 0) {
     void deleteOrphanedFiles(services);
