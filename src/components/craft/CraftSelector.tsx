@@ -1,10 +1,11 @@
+import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listOccupiedSides } from '../../domain/craft/craftForm';
 import { getCraftLabels } from '../../i18n/format';
 import { SPACING } from '../../theme/tokens';
-import type { Craft } from '../../types/entities';
+import type { Craft, CraftSide } from '../../types/entities';
 import { listIds, toggleItem } from '../../utils/collections';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
@@ -20,7 +21,7 @@ interface CraftSelectorProps {
   error?: string;
 }
 
-/** The title, with controls that select all craft or exactly those of one side. */
+/** The title, with controls that select all craft or those of a side. */
 export function CraftShortcuts({
   title,
   craftList,
@@ -31,6 +32,12 @@ export function CraftShortcuts({
   const sides = listOccupiedSides(craftList);
   const hasSideShortcuts = sides.length > 1 && sides.length < craftList.length;
   const isAllSelected = craftList.every(craft => selectedIds.includes(craft.id));
+
+  /** Adds the side to the selection. From a full selection, it keeps that side alone. */
+  function selectSide(side: CraftSide): void {
+    const sideIds = listIds(craftList.filter(craft => craft.side === side));
+    onChange(isAllSelected ? sideIds : union(selectedIds, sideIds));
+  }
 
   return (
     <>
@@ -52,7 +59,7 @@ export function CraftShortcuts({
               role="button"
               icon="check-all"
               label={t(`craft.sideShortcuts.${side}`)}
-              onPress={() => onChange(listIds(craftList.filter(craft => craft.side === side)))}
+              onPress={() => selectSide(side)}
             />
           ))}
         </ChipGroup>
