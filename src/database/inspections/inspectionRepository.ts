@@ -1,5 +1,10 @@
-import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import {
+  getLatestValidDate,
+  type InspectionLogEntry,
+  type InspectionOutcome,
+} from '../../domain/inspections/dueInspections';
 import type { InspectionInput } from '../../domain/inspections/inspectionForm';
+import type { CalendarDate } from '../../types/entities';
 import { createRecords, updateRecord, type RecordFields } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
@@ -27,6 +32,26 @@ export function listLogEntries(
     .where('isVoided', '=', false)
     .orderBy('inspectedAt')
     .orderBy('updatedAt')
+    .execute();
+}
+
+/**
+ * Returns only the latest of the records that differ in nothing but their date. Future records are
+ * excluded here, because `max()` would let one hide the latest valid record.
+ */
+export function listLatestOutcomes(
+  database: Database,
+  craftIds: readonly string[],
+  today: CalendarDate,
+): Promise<InspectionOutcome[]> {
+  const groupColumns = ['craftId', 'inspectionKinds', 'isSkipped', 'isVoided'] as const;
+  return database
+    .selectFrom('inspectionRecords')
+    .select(groupColumns)
+    .select(({ fn }) => fn.max('inspectedAt').as('inspectedAt'))
+    .where('craftId', 'in', craftIds)
+    .where('inspectedAt', '<=', getLatestValidDate(today))
+    .groupBy(groupColumns)
     .execute();
 }
 

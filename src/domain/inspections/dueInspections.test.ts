@@ -30,6 +30,31 @@ describe('routine inspection', () => {
   });
 });
 
+describe('a wrong clock', () => {
+  const localDay = { today: '2027-03-10', timeZone: 'UTC' };
+
+  it.each([
+    ['2027-03-11', '2027-03-18'],
+    ['2027-03-12', '2027-03-08'],
+    ['2037-03-10', '2027-03-08'],
+  ])('on 10 March, a second record dated %s gives the due date %s', (inspectedAt, expectedDate) => {
+    const outcomes = [
+      buildInspectionRecord({ inspectedAt: '2027-03-01' }),
+      buildInspectionRecord({ inspectedAt }),
+    ];
+
+    expect(getRoutineInspection({ craft: buildCraft(), outcomes }, localDay).dueAt).toBe(
+      expectedDate,
+    );
+  });
+
+  it('makes a craft with a future createdAt due today', () => {
+    const craft = buildCraft({ createdAt: '2037-03-10T08:00:00.000Z' });
+
+    expect(getRoutineInspection({ craft, outcomes: [] }, localDay).state).toBe('DUE_TODAY');
+  });
+});
+
 it.each([{ isSkipped: true }, { isVoided: true }, { inspectionKinds: ['LAUNCH'] }])(
   'ignores a record with %j for the last routine date',
   fields => {
@@ -60,6 +85,15 @@ describe('schedules', () => {
     expect(listInspections({ kind: 'ANNUAL' }, [])).toEqual([
       { kind: 'ANNUAL', state: 'NO_RECORD' },
     ]);
+  });
+
+  it('ignores a record dated after tomorrow', () => {
+    const record = buildInspectionRecord({
+      inspectedAt: '2037-01-31',
+      inspectionKinds: ['ANNUAL'],
+    });
+
+    expect(listInspections({ kind: 'ANNUAL' }, [record])).toMatchObject([{ state: 'NO_RECORD' }]);
   });
 
   it('leaves out a disabled schedule', () => {

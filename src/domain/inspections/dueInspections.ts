@@ -43,6 +43,23 @@ export interface DatedInspection {
 
 export type DueInspection = DatedInspection | { kind: ScheduleKind; state: 'NO_RECORD' };
 
+/** A device on the other side of the date line is one day ahead, so tomorrow is a valid date. */
+export function getLatestValidDate(today: CalendarDate): CalendarDate {
+  return addDays(today, 1);
+}
+
+/** True for a date that only a wrong clock can have written. */
+export function isFutureDate(date: CalendarDate, today: CalendarDate): boolean {
+  return date > getLatestValidDate(today);
+}
+
+export function excludeFutureRecords<Row extends Pick<InspectionRecord, 'inspectedAt'>>(
+  records: readonly Row[],
+  today: CalendarDate,
+): Row[] {
+  return records.filter(record => !isFutureDate(record.inspectedAt, today));
+}
+
 function isCountedAs(outcome: InspectionOutcome, kind: InspectionKind): boolean {
   return !outcome.isSkipped && !outcome.isVoided && outcome.inspectionKinds.includes(kind);
 }
@@ -77,9 +94,9 @@ export function getRoutineInspection(
   { today, timeZone }: LocalDay,
 ): DatedInspection {
   const interval = craft.inspectionIntervalDays;
-  const lastInspectedAt = getLastInspectionDate(outcomes, 'ROUTINE');
+  const lastInspectedAt = getLastInspectionDate(excludeFutureRecords(outcomes, today), 'ROUTINE');
   const startDate = lastInspectedAt ?? toLocalDate(craft.createdAt, timeZone);
-  const dueAt = addDays(startDate, interval);
+  const dueAt = isFutureDate(startDate, today) ? today : addDays(startDate, interval);
   return buildDatedInspection({ kind: 'ROUTINE', interval, lastInspectedAt, dueAt }, today);
 }
 
@@ -88,7 +105,7 @@ function getScheduledInspection(
   outcomes: readonly InspectionOutcome[],
   today: CalendarDate,
 ): DueInspection {
-  const lastInspectedAt = getLastInspectionDate(outcomes, kind);
+  const lastInspectedAt = getLastInspectionDate(excludeFutureRecords(outcomes, today), kind);
   if (lastInspectedAt === null) {
     return { kind, state: 'NO_RECORD' };
   }

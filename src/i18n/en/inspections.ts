@@ -1,6 +1,7 @@
 export const inspections = {
   kinds: {
     ROUTINE: 'Routine inspection',
+    WEEKLY: 'Weekly inspection',
     MONTHLY: 'Monthly inspection',
     LAUNCH: 'Launch',
     ANNUAL: 'Annual examination',
@@ -8,6 +9,7 @@ export const inspections = {
   },
   shortKinds: {
     ROUTINE: 'Routine',
+    WEEKLY: 'Weekly',
     MONTHLY: 'Monthly',
     LAUNCH: 'Launch',
     ANNUAL: 'Annual',
@@ -40,6 +42,7 @@ export const inspections = {
   noRecord: 'No record yet',
   done: 'Inspection done',
   notDone: 'Not done',
+  futureDate: 'Date in the future',
   inspector: 'Inspector',
   inspectorPlaceholder: 'Name or rank',
   form: {
