@@ -8,7 +8,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
-  types: { pdf: 'pdf-type', zip: 'zip-type' },
+  types: { pdf: 'pdf-type', zip: 'zip-type', xlsx: 'xlsx-type', csv: ['csv-type'] },
 }));
 
 const CONTENT_URI = 'content://downloads/document/raw%3AMonthly%20LSA.pdf';
