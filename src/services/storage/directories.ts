@@ -25,7 +25,7 @@ export function getThumbnailDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/thumbnails`;
 }
 
-function getTemporaryRoot(fileSystem: FileSystem): string {
+export function getTemporaryRoot(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectory}/temporary`;
 }
 
