@@ -6,19 +6,54 @@ import { t } from './i18n';
 
 // Wording that the screens and the PDFs share.
 
-/** Names every condition that applies, such as "Expired, Short by 2". */
-export function describeGearStatus({
-  level,
-  shortQty,
-  isDateMissing,
-  daysUntilExpiry,
-}: GearStatus): string {
+/** Units are the user's text. Only these known plurals have a singular. */
+const PLURAL_UNITS = ['pcs', 'sets', 'kits', 'litres', 'rations', 'supplies', 'boxes'] as const;
+
+/** Returns `unit` as it reads after `quantity`: "set" after 1, "sets" after 2. */
+export function formatUnit(quantity: number, unit: string): string {
+  const pluralUnit = PLURAL_UNITS.find(knownUnit => knownUnit === unit);
+  return quantity === 1 && pluralUnit ? t(`gear.singularUnits.${pluralUnit}`) : unit;
+}
+
+/** Returns text such as "1 set" or "60 litres". */
+export function formatQuantity(quantity: number, unit: string): string {
+  return `${quantity} ${formatUnit(quantity, unit)}`.trim();
+}
+
+/** Returns null unless stock is expired or due. Split stock gets a quantity: "2 expired". */
+export function describeExpiry(status: GearStatus): string | null {
+  const { level, lots, expiredQty, daysUntilExpiry } = status;
+  const isSplit = lots.length > 1;
+  if (level === 'EXPIRED') {
+    return isSplit ? t('gear.counts.expired', { count: expiredQty }) : t('gear.statuses.EXPIRED');
+  }
+  if (level === 'DUE') {
+    const count = daysUntilExpiry ?? 0;
+    return isSplit
+      ? t('gear.statuses.lotDue', { count, quantity: lots[0].quantity })
+      : t('gear.statuses.DUE', { count });
+  }
+  return null;
+}
+
+/** Returns null unless a date is missing. Split stock gets a quantity: "2 with no date". */
+export function describeMissingDate({ isDateMissing, lots }: GearStatus): string | null {
+  if (!isDateMissing) {
+    return null;
+  }
+  return lots.length > 1
+    ? t('gear.counts.dateMissing', { count: lots[lots.length - 1].quantity })
+    : t('gear.statuses.NO_DATE');
+}
+
+/** Names every condition that applies, such as "2 expired, Short by 1". */
+export function describeGearStatus(status: GearStatus): string {
   const conditions = [
-    level === 'OK' && t('gear.statuses.OK'),
-    level === 'EXPIRED' && t('gear.statuses.EXPIRED'),
-    level === 'DUE' && t('gear.statuses.DUE', { count: daysUntilExpiry ?? 0 }),
-    shortQty > 0 && t('gear.statuses.SHORT', { count: shortQty }),
-    isDateMissing && t('gear.statuses.NO_DATE'),
+    status.level === 'OK' && t('gear.statuses.OK'),
+    describeExpiry(status),
+    status.shortQty > 0 && t('gear.statuses.SHORT', { count: status.shortQty }),
+    !status.isCounted && t('gear.statuses.NOT_COUNTED'),
+    describeMissingDate(status),
   ];
   return conditions.filter(Boolean).join(', ');
 }

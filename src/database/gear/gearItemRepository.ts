@@ -18,7 +18,7 @@ import { createBlankEntries, saveRequiredQtyChanges } from './gearEntryRepositor
 export function listGearItems(database: Database): Promise<GearItemSummary[]> {
   return database
     .selectFrom('gearItems')
-    .select(['id', 'name', 'unit', 'requiredQty'])
+    .select(['id', 'name', 'unit', 'requiredQty', 'hasExpiry', 'starterKey'])
     .where('id', 'in', database.selectFrom('gearEntries').select('gearItemId'))
     .execute();
 }

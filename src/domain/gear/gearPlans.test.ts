@@ -38,7 +38,7 @@ it('skips an item that the craft carries under another spelling', () => {
 it('leaves a fixed quantity out of a capacity change', () => {
   const entry = buildEntryWithItem({ name: 'Hand flares', requiredQty: 12 });
 
-  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), 32, [entry])).toEqual([]);
+  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), [entry])).toEqual([]);
 });
 
 it('adds a separate item when its name is in use with another unit', () => {
@@ -50,7 +50,7 @@ it('adds a separate item when its name is in use with another unit', () => {
 });
 
 it('leaves an item in another unit out of a capacity change', () => {
-  const entry = buildEntryWithItem({ name: 'Fresh water', unit: 'sachets' });
+  const entry = buildEntryWithItem({ name: 'Fresh water', unit: 'sachets', starterKey: null });
 
-  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), 32, [entry])).toEqual([]);
+  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), [entry])).toEqual([]);
 });

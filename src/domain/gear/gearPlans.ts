@@ -1,10 +1,18 @@
 import type { Craft, GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import { isSameName, normalizeName } from '../text/names';
+import { isSameName, normalizeName, sortByName } from '../text/names';
 import type { GearEntryWithItem } from './gearStatus';
-import { getStarterQuantity, STARTER_ITEMS, type StarterItem } from './starterGear';
+import {
+  findCapacityRule,
+  getStarterQuantity,
+  STARTER_ITEMS,
+  type StarterItem,
+} from './starterGear';
 
-export type GearItemSummary = Pick<GearItem, 'id' | 'name' | 'unit' | 'requiredQty'>;
+export type GearItemSummary = Pick<
+  GearItem,
+  'id' | 'name' | 'unit' | 'requiredQty' | 'hasExpiry' | 'starterKey'
+>;
 
 /** An item to add to craft, each with its own required quantity. */
 export interface GearAddition extends Pick<GearItem, 'name' | 'unit' | 'hasExpiry'> {
@@ -28,36 +36,37 @@ export function areUnitsDifferent(firstUnit: string, secondUnit: string): boolea
   return firstUnit !== '' && secondUnit !== '' && !isSameName(firstUnit, secondUnit);
 }
 
-function appendUnit(name: string, unit: string): string {
-  return `${name} (${unit})`;
-}
+type StarterCraft = Pick<Craft, 'id' | 'type' | 'personCapacity'>;
 
-/** Units are never converted: beside "Fresh water" in sachets, the list adds "Fresh water (litres)". */
-function getStarterItemName(
+/**
+ * An item that came from `starterItem` is reused, whatever it is renamed to. Units are never
+ * converted: beside an unrelated "Fresh water" in sachets, the list adds "Fresh water (litres)".
+ */
+function getStarterNameAndUnit(
   { name, unit }: StarterItem,
   items: readonly GearItemSummary[],
-): string {
-  const existingItem = findItemByName(items, name);
-  return existingItem && areUnitsDifferent(existingItem.unit, unit) ? appendUnit(name, unit) : name;
-}
-
-function findStarterEntry(
-  entries: readonly GearEntryWithItem[],
-  { name, unit }: StarterItem,
-): GearEntryWithItem | undefined {
-  return findItemByName(entries, name) ?? findItemByName(entries, appendUnit(name, unit));
+): Pick<GearItem, 'name' | 'unit'> {
+  const linkedItem = items.find(item => item.starterKey === name);
+  if (linkedItem) {
+    return { name: linkedItem.name, unit: linkedItem.unit || unit };
+  }
+  const namesake = findItemByName(items, name);
+  const isNameTaken = namesake !== undefined && areUnitsDifferent(namesake.unit, unit);
+  return { name: isNameTaken ? `${name} (${unit})` : name, unit };
 }
 
 /** Returns the starter items that `craftList` lacks. `items` are the items of every vessel. */
 export function planStarterGear(
-  craftList: readonly Craft[],
+  craftList: readonly StarterCraft[],
   { entries, items }: { entries: readonly GearEntryWithItem[]; items: readonly GearItemSummary[] },
 ): GearAddition[] {
   const entriesByName = groupBy(entries, entry => normalizeName(entry.name));
+  const entriesByStarterKey = groupBy(entries, entry => entry.starterKey ?? '');
   const additions = STARTER_ITEMS.map(item => {
-    const name = getStarterItemName(item, items);
+    const { name, unit } = getStarterNameAndUnit(item, items);
     const equippedCraftIds = [item.name, name]
       .flatMap(itemName => entriesByName.get(normalizeName(itemName)) ?? [])
+      .concat(entriesByStarterKey.get(item.name) ?? [])
       .map(entry => entry.craftId);
     const targets = craftList.flatMap(craft => {
       const requiredQty = getStarterQuantity(item, craft);
@@ -65,30 +74,33 @@ export function planStarterGear(
         ? []
         : [{ craftId: craft.id, requiredQty }];
     });
-    return { name, unit: item.unit, hasExpiry: item.hasExpiry ?? false, targets };
+    return { name, unit, hasExpiry: item.hasExpiry ?? false, targets };
   });
   return additions.filter(({ targets }) => targets.length > 0);
 }
 
-/** Returns the new required quantity of each of `entries` that depends on a changed capacity. */
+/** Returns the whole starter list of a craft without gear, such as a copy of another type. */
+export function planNewCraftGear(
+  craft: StarterCraft,
+  items: readonly GearItemSummary[],
+): GearAddition[] {
+  return planStarterGear([craft], { entries: [], items });
+}
+
+/** Returns each of `entries`, the gear of `craft`, that differs from its capacity rule. */
 export function planCapacityChange(
-  craft: Pick<Craft, 'type' | 'personCapacity'>,
-  previousCapacity: number | null | undefined,
+  { type, personCapacity }: Pick<Craft, 'type' | 'personCapacity'>,
   entries: readonly GearEntryWithItem[],
 ): RequiredQtyChange[] {
-  if (craft.personCapacity === previousCapacity) {
+  if (personCapacity === null) {
     return [];
   }
-  return STARTER_ITEMS.filter(item => typeof item.quantities[craft.type] === 'function').flatMap(
-    item => {
-      const entry = findStarterEntry(entries, item);
-      const requiredQty = getStarterQuantity(item, craft);
-      if (!entry || requiredQty === null || areUnitsDifferent(entry.unit, item.unit)) {
-        return [];
-      }
-      return requiredQty === entry.requiredQty ? [] : [{ entry, requiredQty }];
-    },
-  );
+  return sortByName(entries).flatMap(entry => {
+    const requiredQty = findCapacityRule(entry.starterKey, type)?.(personCapacity);
+    return requiredQty === undefined || requiredQty === entry.requiredQty
+      ? []
+      : [{ entry, requiredQty }];
+  });
 }
 
 /** Gives `craftId` the items and required quantities of `sourceEntries`, after `changes`. */

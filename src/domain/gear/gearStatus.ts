@@ -1,6 +1,7 @@
 import type { CalendarDate, GearEntry, GearItem } from '../../types/entities';
 import { countWhere } from '../../utils/collections';
 import { countDaysBetween } from '../time/dates';
+import { listStockLots, type StockLot } from './lots';
 
 /** A gear entry joined with its item: one cell of the matrix. `id` is the entry's id. */
 export type GearEntryWithItem = Pick<
@@ -10,16 +11,29 @@ export type GearEntryWithItem = Pick<
   Pick<GearItem, 'name' | 'unit' | 'hasExpiry' | 'starterKey'>;
 
 /** In order of precedence. Every level except OK needs attention. */
-export type GearLevel = 'EXPIRED' | 'DUE' | 'SHORT' | 'NO_DATE' | 'OK';
+export const GEAR_LEVELS = ['EXPIRED', 'DUE', 'SHORT', 'NOT_COUNTED', 'NO_DATE', 'OK'] as const;
+
+export type GearLevel = (typeof GEAR_LEVELS)[number];
 
 export interface GearStatus {
   level: GearLevel;
   requiredQty: number;
-  /** Above 0 whenever the entry is short, also at the levels EXPIRED and DUE. */
+  /** False whenever the quantity is unknown, also at the levels EXPIRED and DUE. */
+  isCounted: boolean;
+  /** Above 0 whenever a counted entry is short, also at the levels EXPIRED and DUE. */
   shortQty: number;
-  /** True whenever an item with `hasExpiry` has no date, also at the level SHORT. */
+  /** The stock by date, the earliest first. */
+  lots: StockLot[];
+  expiredQty: number;
+  /** The stock that has not expired, but does within the warning window. */
+  dueQty: number;
+  /** The stock with a date that has not passed. It includes `dueQty`. */
+  inDateQty: number;
+  /** True whenever stock that needs a date has none, at any level. */
   isDateMissing: boolean;
-  /** Negative after the expiry date, and null without one. */
+  /** The earliest date of `lots`. */
+  expiresAt: CalendarDate | null;
+  /** Negative after `expiresAt`, and null without it. */
   daysUntilExpiry: number | null;
 }
 
@@ -27,14 +41,23 @@ export interface GearStatusCounts {
   expiredCount: number;
   dueCount: number;
   shortCount: number;
+  notCountedCount: number;
   dateMissingCount: number;
   /** Counts each entry once, however many of the other counts include it. */
   attentionCount: number;
 }
 
+/** A backup may hold a quantity without `countedAt`. Only a blank entry's 0 is unknown. */
+export function isEntryCounted(entry: Pick<GearEntry, 'quantity' | 'countedAt'>): boolean {
+  return entry.countedAt !== null || entry.quantity > 0;
+}
+
 function getGearLevel(status: Omit<GearStatus, 'level'>, expiryWarnDays: number): GearLevel {
   if (status.daysUntilExpiry !== null && status.daysUntilExpiry <= expiryWarnDays) {
     return status.daysUntilExpiry < 0 ? 'EXPIRED' : 'DUE';
+  }
+  if (!status.isCounted) {
+    return 'NOT_COUNTED';
   }
   if (status.shortQty > 0) {
     return 'SHORT';
@@ -42,18 +65,46 @@ function getGearLevel(status: Omit<GearStatus, 'level'>, expiryWarnDays: number)
   return status.isDateMissing ? 'NO_DATE' : 'OK';
 }
 
-/** The only source of gear status, for the craft cards, the matrix and the PDF alike. */
+function sumLotsByExpiry(
+  lots: readonly StockLot[],
+  today: CalendarDate,
+  expiryWarnDays: number,
+): Pick<GearStatus, 'expiredQty' | 'dueQty' | 'inDateQty'> {
+  const totals = { expiredQty: 0, dueQty: 0, inDateQty: 0 };
+  for (const { quantity, expiresAt } of lots) {
+    if (expiresAt !== null && expiresAt < today) {
+      totals.expiredQty += quantity;
+    } else if (expiresAt !== null) {
+      totals.inDateQty += quantity;
+      totals.dueQty += countDaysBetween(today, expiresAt) <= expiryWarnDays ? quantity : 0;
+    }
+  }
+  return totals;
+}
+
+/** The only source of gear status, for the craft cards, the matrix, the order list and the PDF. */
 export function getGearStatus(
   entry: GearEntryWithItem,
   today: CalendarDate,
   expiryWarnDays: number,
 ): GearStatus {
   const { requiredQty } = entry;
+  const isCounted = isEntryCounted(entry);
+  const lots = listStockLots(entry);
+  const expiresAt = lots.at(0)?.expiresAt ?? null;
+  const needsDate = (entry.hasExpiry || expiresAt !== null) && (entry.quantity > 0 || !isCounted);
+  const { expiredQty, dueQty, inDateQty } = sumLotsByExpiry(lots, today, expiryWarnDays);
   const status = {
     requiredQty,
-    shortQty: Math.max(0, requiredQty - entry.quantity),
-    isDateMissing: entry.hasExpiry && entry.expiresAt === null,
-    daysUntilExpiry: entry.expiresAt === null ? null : countDaysBetween(today, entry.expiresAt),
+    isCounted,
+    shortQty: isCounted ? Math.max(0, requiredQty - entry.quantity) : 0,
+    lots,
+    expiredQty,
+    dueQty,
+    inDateQty,
+    isDateMissing: needsDate && lots.some(lot => lot.expiresAt === null),
+    expiresAt,
+    daysUntilExpiry: expiresAt === null ? null : countDaysBetween(today, expiresAt),
   };
   return { ...status, level: getGearLevel(status, expiryWarnDays) };
 }
@@ -63,6 +114,7 @@ export function countGearStatuses(statuses: readonly GearStatus[]): GearStatusCo
     expiredCount: countWhere(statuses, status => status.level === 'EXPIRED'),
     dueCount: countWhere(statuses, status => status.level === 'DUE'),
     shortCount: countWhere(statuses, status => status.shortQty > 0),
+    notCountedCount: countWhere(statuses, status => !status.isCounted),
     dateMissingCount: countWhere(statuses, status => status.isDateMissing),
     attentionCount: countWhere(statuses, status => status.level !== 'OK'),
   };

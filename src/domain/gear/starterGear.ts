@@ -1,8 +1,10 @@
 import type { CraftType, GearItem } from '../../types/entities';
 import { isSameName } from '../text/names';
 
+type CapacityRule = (personCapacity: number) => number;
+
 /** A fixed quantity, or one that depends on the craft's capacity in persons. */
-type QuantityRule = number | ((personCapacity: number) => number);
+type QuantityRule = number | CapacityRule;
 
 export interface StarterItem {
   name: string;
@@ -107,6 +109,19 @@ export function getStarterQuantity(
     return craft.personCapacity === null ? null : rule(craft.personCapacity);
   }
   return rule ?? null;
+}
+
+export function findStarterItem(starterKey: string | null): StarterItem | undefined {
+  return STARTER_ITEMS.find(item => item.name === starterKey);
+}
+
+/** Returns undefined if the item's quantity on `craftType` does not depend on the capacity. */
+export function findCapacityRule(
+  starterKey: string | null,
+  craftType: CraftType,
+): CapacityRule | undefined {
+  const rule = findStarterItem(starterKey)?.quantities[craftType];
+  return typeof rule === 'function' ? rule : undefined;
 }
 
 /** Returns the name of the starter item that `name` and `unit` denote. An empty unit agrees with any. */

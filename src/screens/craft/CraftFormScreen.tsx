@@ -44,7 +44,9 @@ function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boo
 
   async function saveCraft(input: CraftInput): Promise<void> {
     const gearChanges = await promptCapacityChange(
-      planCapacityChange(input, data.craft?.personCapacity, gearEntries),
+      input.personCapacity === data.craft?.personCapacity
+        ? []
+        : planCapacityChange(input, gearEntries),
     );
     const message = t('common.saved', { name: input.name });
     if (editedCraft) {

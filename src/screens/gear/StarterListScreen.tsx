@@ -42,10 +42,12 @@ function StarterListForm({ gear }: { gear: VesselGear }): ReactNode {
     const additions = planStarterGear(selectedCraft, gear).filter(
       ({ name }) => !values.excludedNames.includes(name),
     );
-    const gearChanges = selectedCraft.flatMap(craft =>
+    const resizedCraft = selectedCraft.filter(
+      craft => craft.personCapacity !== craftList.find(({ id }) => id === craft.id)?.personCapacity,
+    );
+    const gearChanges = resizedCraft.flatMap(craft =>
       planCapacityChange(
         craft,
-        craftList.find(({ id }) => id === craft.id)?.personCapacity,
         entries.filter(entry => entry.craftId === craft.id),
       ),
     );

@@ -20,6 +20,7 @@ const GEAR_MARKS: Record<Exclude<GearLevel, 'OK'>, StatusMark> = {
   EXPIRED: 'alert',
   DUE: 'clock',
   SHORT: 'arrow',
+  NOT_COUNTED: 'square',
   NO_DATE: 'square',
 };
 
