@@ -27,6 +27,7 @@ async function createFileSystem(): Promise<FileSystem> {
     deletePath: bindProcedure('deletePath'),
     readFile: bindProcedure('readFile'),
     readFileHeader: bindProcedure('readFileHeader'),
+    appendFile: bindProcedure('appendFile'),
     writeFile: bindProcedure('writeFile'),
   };
 }

@@ -40,6 +40,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     readFile: (path, encoding) => fs.readFile(path, encoding),
     readFileHeader: async (path, byteCount) =>
       Array.from(await buffer(createReadStream(path, { end: byteCount - 1 }))),
+    appendFile: (path, base64) => fs.appendFile(path, base64, 'base64'),
     writeFile: (path, content, encoding) => fs.writeFile(path, content, encoding),
   };
 }

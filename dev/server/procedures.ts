@@ -36,6 +36,7 @@ export const PATH_ARGUMENT_INDEXES: Record<keyof Procedures, number[]> = {
   readFile: [0],
   readFileHeader: [0],
   resizeImage: [0],
+  appendFile: [0],
   writeFile: [0],
 };
 

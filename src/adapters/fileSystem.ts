@@ -80,5 +80,8 @@ export const fileSystem: FileSystem = {
     }
   },
 
+  async appendFile(path, base64) {
+    await fs.appendFile(path, base64, 'base64');
+  },
   writeFile: (path, content, encoding) => fs.writeFile(path, content, encoding),
 };

@@ -9,7 +9,7 @@ import type {
   Settings,
 } from '../types/entities';
 
-/** The rows from before the last merge or restore. The table holds at most one snapshot. */
+/** One part of the snapshot from before the last import. The table holds at most one snapshot. */
 export interface UndoSnapshotRow {
   operation: ImportOperation;
   createdAt: Instant;
@@ -33,10 +33,17 @@ interface RoundDraftRow {
   contentJson: string;
 }
 
+/** A deleted record, of either device, that a merge review has already asked about. */
+interface ReviewedDeletionRow {
+  id: string;
+  reviewedAt: Instant;
+}
+
 export interface Schema extends RecordTables {
   settings: Settings;
   scheduledReminders: ScheduledReminder;
   deletedIds: DeletedId;
+  reviewedDeletions: ReviewedDeletionRow;
   backupState: BackupState;
   undoSnapshots: UndoSnapshotRow;
   defectDrafts: DefectDraftRow;

@@ -4,12 +4,14 @@ import type { PlatformServices } from '../types/platform';
 import { createImportReviewStore, type ImportReview } from './importReviewStore';
 import { createPhotoViewerStore, type PhotoViewerStore } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
+import { createSavedDefectStore, type SavedDefectStore } from './savedDefectStore';
 
 /** UI state that several screens share. It holds no records. */
 export interface Stores {
   importReview: StoreApi<ImportReview>;
   photoViewer: PhotoViewerStore;
   preferences: StoreApi<Preferences>;
+  savedDefect: SavedDefectStore;
   homeFilter: StoreApi<{ side: CraftSide | null }>;
 }
 
@@ -18,6 +20,7 @@ export async function loadStores(platform: PlatformServices): Promise<Stores> {
     importReview: createImportReviewStore(),
     photoViewer: createPhotoViewerStore(),
     preferences: await loadPreferencesStore(platform),
+    savedDefect: createSavedDefectStore(),
     homeFilter: createStore<{ side: CraftSide | null }>(() => ({ side: null })),
   };
 }

@@ -41,6 +41,8 @@ export interface FileSystem {
   /** Returns the first `byteCount` bytes, or all bytes of a shorter file. */
   readFileHeader(path: string, byteCount: number): Promise<number[]>;
   writeFile(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
+  /** Adds the decoded bytes to the end of an existing file. */
+  appendFile(path: string, base64: string): Promise<void>;
 }
 
 export interface ArchiveEntry {

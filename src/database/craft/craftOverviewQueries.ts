@@ -4,9 +4,10 @@ import type {
   InspectionOutcome,
 } from '../../domain/inspections/dueInspections';
 import type { LocalDay } from '../../domain/time/localTime';
-import type { Craft } from '../../types/entities';
+import type { CalendarDate, Craft } from '../../types/entities';
 import { groupByCraftId, indexById, listIds } from '../../utils/collections';
 import { listEntriesWithItems } from '../gear/gearEntryQueries';
+import { listLatestOutcomes } from '../inspections/inspectionRepository';
 import { listSchedules } from '../inspections/scheduleRepository';
 import type { Database } from '../schema';
 import { getSettings } from '../settingsRepository';
@@ -16,18 +17,6 @@ interface DefectCounts {
   id: string;
   activeCount: number;
   criticalCount: number;
-}
-
-/** Returns only the latest of the records that differ in nothing but their date. */
-function listLatestOutcomes(database: Database, craftIds: string[]): Promise<InspectionOutcome[]> {
-  const groupColumns = ['craftId', 'inspectionKinds', 'isSkipped', 'isVoided'] as const;
-  return database
-    .selectFrom('inspectionRecords')
-    .select(groupColumns)
-    .select(({ fn }) => fn.max('inspectedAt').as('inspectedAt'))
-    .where('craftId', 'in', craftIds)
-    .groupBy(groupColumns)
-    .execute();
 }
 
 function countActiveDefects(database: Database, craftIds: string[]): Promise<DefectCounts[]> {
@@ -48,10 +37,11 @@ function countActiveDefects(database: Database, craftIds: string[]): Promise<Def
 export async function listCraftInspectionData(
   database: Database,
   craftList: readonly Craft[],
+  today: CalendarDate,
 ): Promise<CraftInspectionData[]> {
   const craftIds = listIds(craftList);
   const schedulesByCraftId = groupByCraftId(await listSchedules(database, craftIds));
-  const outcomesByCraftId = groupByCraftId(await listLatestOutcomes(database, craftIds));
+  const outcomesByCraftId = groupByCraftId(await listLatestOutcomes(database, craftIds, today));
   return craftList.map(craft => ({
     craft,
     schedules: schedulesByCraftId.get(craft.id) ?? [],
@@ -69,7 +59,7 @@ export async function listCraftOverviews(
   const { expiryWarnDays } = await getSettings(database);
   const gearEntriesByCraftId = groupByCraftId(await listEntriesWithItems(database, craftIds));
   const defectCountsByCraftId = indexById(await countActiveDefects(database, craftIds));
-  const inspectionDataList = await listCraftInspectionData(database, craftList);
+  const inspectionDataList = await listCraftInspectionData(database, craftList, localDay.today);
 
   return inspectionDataList.map(inspectionData => {
     const craftId = inspectionData.craft.id;

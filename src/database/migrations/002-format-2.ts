@@ -44,6 +44,7 @@ const ADDITIONS = [
   'CREATE INDEX defectUpdatesByPhoto ON defectUpdates (photoId)',
 
   'ALTER TABLE deletedIds ADD COLUMN naturalKey TEXT',
+  'CREATE TABLE reviewedDeletions (id TEXT PRIMARY KEY NOT NULL, reviewedAt TEXT NOT NULL) STRICT',
 ];
 
 const REMOVALS = [

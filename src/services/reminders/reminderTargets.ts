@@ -50,7 +50,7 @@ export async function listReminderTargets(
 ): Promise<ReminderTarget[]> {
   const craftList = await listCraft(database);
   const craftLabels = getCraftLabels(craftList);
-  const inspectionDataList = await listCraftInspectionData(database, craftList);
+  const inspectionDataList = await listCraftInspectionData(database, craftList, localDay.today);
   const gearEntries = await listEntriesWithItems(database, listIds(craftList));
 
   const inspectionTargets = inspectionDataList.flatMap(data =>
