@@ -11,8 +11,8 @@ import { Row } from '../layout/Layout';
 import { useSidePadding } from '../layout/ScreenContent';
 import { CraftMark } from './CraftMark';
 
-/** Names the craft that a nested screen belongs to. */
-export function CraftStrip({ craft }: { craft: Craft }): ReactNode {
+/** Names the craft that a nested screen belongs to. `detail` replaces the vessel's name. */
+export function CraftStrip({ craft, detail }: { craft: Craft; detail?: string }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const sidePadding = useSidePadding();
@@ -27,7 +27,7 @@ export function CraftStrip({ craft }: { craft: Craft }): ReactNode {
           {craft.name}
         </Text>
         <Caption numberOfLines={1} style={styles.details}>
-          {joinDetails([t(`craft.sides.${craft.side}`), craft.vesselName])}
+          {joinDetails([t(`craft.sides.${craft.side}`), detail ?? craft.vesselName])}
         </Caption>
       </Row>
     </Row>
