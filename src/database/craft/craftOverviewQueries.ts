@@ -1,8 +1,5 @@
 import { buildCraftOverview, type CraftOverview } from '../../domain/craft/craftOverview';
-import type {
-  CraftInspectionData,
-  InspectionOutcome,
-} from '../../domain/inspections/dueInspections';
+import type { CraftInspectionData } from '../../domain/inspections/dueInspections';
 import type { LocalDay } from '../../domain/time/localTime';
 import type { CalendarDate, Craft } from '../../types/entities';
 import { groupByCraftId, indexById, listIds } from '../../utils/collections';
