@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { insertRecordSet } from '../dev/datasets/insertRecordSet';
 import { createNodeStorage } from '../dev/node/nodeStorage';
+import { DATABASE_FILE_NAME } from '../src/constants/database';
 import { updateSettings } from '../src/database/settingsRepository';
 import { startAppServices } from '../src/services/startAppServices';
 import { getChecklistPath, getPhotoPath } from '../src/services/storage/directories';
@@ -11,6 +12,7 @@ import { createFakeClock } from './fakes/clock';
 import { createFakePdfPrinter, createFakeShareSheet } from './fakes/output';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './fakes/pickers';
 import { createFakeNotificationPermission, createFakeReminderScheduler } from './fakes/reminders';
+import { createFakeTaskQueue } from './fakes/taskQueue';
 import { FakeDateTimePicker, FakePdfView } from './fakes/views';
 import { trackFileOperations, waitForFileOperations } from './fileOperations';
 import { createJpeg, createPdf } from './files';
@@ -34,13 +36,13 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
   const clock = createFakeClock(now, timeZone);
   const notificationPermission = createFakeNotificationPermission();
   const logger = { logError: (operation, error) => console.error(operation, error) };
-  let sqlConnection;
+  const sqlConnections = new Map();
 
   registerTeardown(async () => {
     // Background database work, such as a reminder rebuild, fails once the connection is closed.
     logger.logError = () => {};
     await waitForFileOperations();
-    storage.closeSqlConnection();
+    await Promise.all([...sqlConnections.keys()].map(storage.closeSqlConnection));
     rmSync(rootDirectory, { recursive: true });
   });
 
@@ -49,14 +51,21 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
     fileSystem: trackFileOperations(storage.fileSystem),
     archiver: trackFileOperations(storage.archiver),
     imageResizer: trackFileOperations(storage.imageResizer),
-    // The test and each launch of the app share one connection.
-    async openSqlConnection() {
-      if (!sqlConnection) {
-        sqlConnection = await storage.openSqlConnection();
-        await sqlConnection.execute('PRAGMA synchronous = OFF', []);
+    // The test and each launch of the app share one connection to each file.
+    async openSqlConnection(fileName = DATABASE_FILE_NAME) {
+      if (!sqlConnections.has(fileName)) {
+        const sqlConnection = await storage.openSqlConnection(fileName);
+        sqlConnections.set(fileName, sqlConnection);
+        // The pragma fails on a damaged file, which only the app's own statements may report.
+        await sqlConnection.execute('PRAGMA synchronous = OFF', []).catch(() => {});
       }
-      return sqlConnection;
+      return sqlConnections.get(fileName);
     },
+    closeSqlConnection(fileName = DATABASE_FILE_NAME) {
+      sqlConnections.delete(fileName);
+      return storage.closeSqlConnection(fileName);
+    },
+    ...createFakeTaskQueue(),
     applyAppearance: jest.fn(),
     clock,
     logger,

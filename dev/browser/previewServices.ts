@@ -1,5 +1,7 @@
 import { version } from '../../package.json';
 import { clock } from '../../src/adapters/clock';
+import { deferTask } from '../../src/adapters/deferTask';
+import { DATABASE_FILE_NAME } from '../../src/constants/database';
 import type {
   FileSystem,
   KeyValueStorage,
@@ -53,10 +55,14 @@ export async function createPreviewServices(): Promise<PlatformServices> {
   const fileSystem = await createFileSystem();
   return {
     prepareStorage: bindProcedure('prepareStorage'),
-    async openSqlConnection() {
-      await bindProcedure('openSqlConnection')();
-      return { execute: bindProcedure('executeSql') };
+    async openSqlConnection(fileName = DATABASE_FILE_NAME) {
+      await bindProcedure('openSqlConnection')(fileName);
+      return {
+        execute: (sql, parameters) => bindProcedure('executeSql')(sql, parameters, fileName),
+      };
     },
+    closeSqlConnection: bindProcedure('closeSqlConnection'),
+    deferTask,
     applyAppearance: () => {},
     fileSystem,
     archiver: {

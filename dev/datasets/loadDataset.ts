@@ -79,5 +79,5 @@ export async function loadDataset(storage: NodeStorage, datasetName: DatasetName
     .updateTable('backupState')
     .set({ lastChangeAt: clock.getNow(), lastFullExportAt: lastWeek })
     .execute();
-  storage.closeSqlConnection();
+  await storage.closeSqlConnection();
 }

@@ -1,3 +1,4 @@
+import { DATABASE_FILE_NAME } from '../../src/constants/database';
 import type { PlatformServices } from '../../src/types/platform';
 import { nodeArchiver } from './archiver';
 import { createNodeFileSystem } from './fileSystem';
@@ -7,17 +8,21 @@ import { openNodeSqlConnection, type NodeSqlConnection } from './sqlConnection';
 /** One device's files and database, shared by the preview, the tests and the benchmarks. */
 export interface NodeStorage extends Pick<
   PlatformServices,
-  'prepareStorage' | 'openSqlConnection' | 'fileSystem' | 'archiver' | 'imageResizer'
+  | 'prepareStorage'
+  | 'openSqlConnection'
+  | 'closeSqlConnection'
+  | 'fileSystem'
+  | 'archiver'
+  | 'imageResizer'
 > {
   /** Holds the output of the pickers, the resizer and the printer, as the device's tmp does. */
   temporaryDirectory: string;
-  closeSqlConnection(): void;
 }
 
 export function createNodeStorage(rootDirectory: string): NodeStorage {
   const fileSystem = createNodeFileSystem(rootDirectory);
   const temporaryDirectory = `${rootDirectory}/davit-tmp`;
-  let sqlConnection: NodeSqlConnection | undefined;
+  const sqlConnections = new Map<string, NodeSqlConnection>();
 
   return {
     fileSystem,
@@ -34,12 +39,15 @@ export function createNodeStorage(rootDirectory: string): NodeStorage {
         await fileSystem.createDirectory(directory);
       }
     },
-    async openSqlConnection() {
+    async openSqlConnection(fileName = DATABASE_FILE_NAME) {
       // Closing rolls back a transaction that the previous launch left open, as process death does.
-      sqlConnection?.close();
-      sqlConnection = openNodeSqlConnection(`${fileSystem.dataDirectory}/davit.sqlite`);
+      sqlConnections.get(fileName)?.close();
+      const sqlConnection = openNodeSqlConnection(`${fileSystem.dataDirectory}/${fileName}`);
+      sqlConnections.set(fileName, sqlConnection);
       return sqlConnection;
     },
-    closeSqlConnection: () => sqlConnection?.close(),
+    async closeSqlConnection(fileName = DATABASE_FILE_NAME) {
+      sqlConnections.get(fileName)?.close();
+    },
   };
 }

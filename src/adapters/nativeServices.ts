@@ -4,6 +4,7 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { applyAppearance } from './appearance';
 import { createArchiver } from './archiver';
 import { clock } from './clock';
+import { deferTask } from './deferTask';
 import { deviceInfo } from './deviceInfo';
 import { createDocumentPicker } from './documentPicker';
 import { encryptedStorage } from './encryptedStorage';
@@ -20,13 +21,14 @@ import { preferences } from './preferences';
 import { prepareStorage } from './prepareStorage';
 import { createReminderScheduler } from './reminderScheduler';
 import { createShareSheet } from './shareSheet';
-import { createSqlConnectionOpener } from './sqlConnection';
+import { createSqlConnections } from './sqlConnection';
 
 export function createNativeServices(): PlatformServices {
   const notificationPermission = createNotificationPermission(preferences);
   return {
     prepareStorage: () => prepareStorage(logger),
-    openSqlConnection: createSqlConnectionOpener(),
+    ...createSqlConnections(),
+    deferTask,
     applyAppearance,
     fileSystem,
     archiver: createArchiver(fileSystem),

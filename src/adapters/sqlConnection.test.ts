@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { NitroSQLite, open } from 'react-native-nitro-sqlite';
-import { createSqlConnectionOpener } from './sqlConnection';
+import { createSqlConnections } from './sqlConnection';
 
 jest.mock('react-native-nitro-sqlite', () => ({
   open: jest.fn(),
@@ -7,7 +8,9 @@ jest.mock('react-native-nitro-sqlite', () => ({
 }));
 
 const executeAsync = jest.fn();
+const close = jest.fn();
 let openSqlConnection;
+let closeSqlConnection;
 
 function failNextOpen(message) {
   open.mockImplementationOnce(() => {
@@ -17,8 +20,8 @@ function failNextOpen(message) {
 
 beforeEach(() => {
   jest.resetAllMocks();
-  open.mockReturnValue({ executeAsync });
-  openSqlConnection = createSqlConnectionOpener();
+  open.mockReturnValue({ executeAsync, close });
+  ({ openSqlConnection, closeSqlConnection } = createSqlConnections());
 });
 
 it('opens the database inside the data directory', async () => {
@@ -53,4 +56,27 @@ it('rejects for any other failure to open', async () => {
   failNextOpen('unable to open database file');
 
   await expect(openSqlConnection()).rejects.toThrow('unable to open database file');
+});
+
+it('closes a connection only after its running statement', async () => {
+  const events = [];
+  executeAsync.mockImplementation(async () => {
+    await setImmediate();
+    events.push('executed');
+    return { rows: { _array: [] } };
+  });
+  close.mockImplementation(() => events.push('closed'));
+  const connection = await openSqlConnection();
+
+  await Promise.all([connection.execute('SELECT 1', []), closeSqlConnection()]);
+
+  expect(events).toEqual(['executed', 'closed']);
+});
+
+it('rejects a statement on a closed connection after its file name is open again', async () => {
+  const connection = await openSqlConnection();
+  await closeSqlConnection();
+  await openSqlConnection();
+
+  await expect(connection.execute('DELETE FROM craft', [])).rejects.toThrow('closed');
 });

@@ -48,6 +48,8 @@ export interface Schema extends RecordTables {
   undoSnapshots: UndoSnapshotRow;
   defectDrafts: DefectDraftRow;
   roundDrafts: RoundDraftRow;
+  /** The stored files that no record named after a recovery. Only the user deletes them. */
+  recoveredFiles: { fileName: string };
 }
 
 /** The database handle or an open transaction. */

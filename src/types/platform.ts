@@ -211,7 +211,12 @@ export interface PlatformServices {
    * files that the pickers, the resizer and the printer left behind.
    */
   prepareStorage(): Promise<void>;
-  openSqlConnection(): Promise<SqlConnection>;
+  /** Opens or creates `fileName` in the data directory. The default is `DATABASE_FILE_NAME`. */
+  openSqlConnection(fileName?: string): Promise<SqlConnection>;
+  /** Waits for running statements; later ones reject. Resolves if `fileName` is not open. */
+  closeSqlConnection(fileName?: string): Promise<void>;
+  /** Runs `task` once the current screen has had time to load. Returns a function that cancels it. */
+  deferTask(task: () => unknown): () => void;
   /** Makes the system's own views, such as pickers and the share sheet, follow `appearance`. */
   applyAppearance(appearance: Appearance): void;
   fileSystem: FileSystem;

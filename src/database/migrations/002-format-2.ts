@@ -45,6 +45,7 @@ const ADDITIONS = [
 
   'ALTER TABLE deletedIds ADD COLUMN naturalKey TEXT',
   'CREATE TABLE reviewedDeletions (id TEXT PRIMARY KEY NOT NULL, reviewedAt TEXT NOT NULL) STRICT',
+  'CREATE TABLE recoveredFiles (fileName TEXT PRIMARY KEY NOT NULL) STRICT',
 ];
 
 const REMOVALS = [
