@@ -4,13 +4,18 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { insertRecordSet } from '../dev/datasets/insertRecordSet';
 import { createNodeStorage } from '../dev/node/nodeStorage';
+import { createEventQueue } from '../src/adapters/eventQueue';
 import { DATABASE_FILE_NAME } from '../src/constants/database';
 import { updateSettings } from '../src/database/settingsRepository';
 import { startAppServices } from '../src/services/startAppServices';
 import { getChecklistPath, getPhotoPath } from '../src/services/storage/directories';
 import { createFakeClock } from './fakes/clock';
 import { createFakePdfPrinter, createFakeShareSheet } from './fakes/output';
-import { createFakeDocumentPicker, createFakePhotoPicker } from './fakes/pickers';
+import {
+  createFakeDocumentPicker,
+  createFakeIncomingFiles,
+  createFakePhotoPicker,
+} from './fakes/pickers';
 import { createFakeNotificationPermission, createFakeReminderScheduler } from './fakes/reminders';
 import { createFakeTaskQueue } from './fakes/taskQueue';
 import { FakeDateTimePicker, FakePdfView } from './fakes/views';
@@ -70,6 +75,8 @@ export function createTestPlatform({ now = NOW, timeZone = 'UTC' } = {}) {
     clock,
     logger,
     notificationPermission,
+    notificationTaps: createEventQueue(),
+    incomingFiles: createFakeIncomingFiles(storage.temporaryDirectory),
     reminderScheduler: createFakeReminderScheduler(clock, notificationPermission),
     pdfPrinter: createFakePdfPrinter(storage.temporaryDirectory),
     photoPicker: createFakePhotoPicker(storage.temporaryDirectory),

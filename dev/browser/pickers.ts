@@ -1,5 +1,11 @@
+import { createEventQueue } from '../../src/adapters/eventQueue';
 import { AppError } from '../../src/domain/errors';
-import type { DocumentPicker, PhotoPicker } from '../../src/types/platform';
+import type {
+  DocumentPicker,
+  IncomingFile,
+  PhotoPicker,
+  PickedDocument,
+} from '../../src/types/platform';
 import { DEVICE_CONDITIONS } from './deviceConditions';
 import { uploadFile } from './serverClient';
 
@@ -33,6 +39,10 @@ export const photoPicker: PhotoPicker = {
   openCameraSettings: async () => alert('On a phone, the system settings open here.'),
 };
 
+async function copyDocument(file: File): Promise<PickedDocument> {
+  return { path: await uploadFile(file), name: file.name, sizeBytes: file.size };
+}
+
 export const documentPicker: DocumentPicker = {
   async pickDocument({ fileType, maxSizeBytes = Infinity }) {
     const [file] = await chooseFiles(fileType === 'spreadsheet' ? '' : `.${fileType}`);
@@ -45,6 +55,17 @@ export const documentPicker: DocumentPicker = {
         `File is too large: sizeBytes=${file.size}, maxSizeBytes=${maxSizeBytes}`,
       );
     }
-    return { path: await uploadFile(file), name: file.name, sizeBytes: file.size };
+    return copyDocument(file);
   },
 };
+
+/** Dropping a file on the page stands in for opening it from another app. */
+export const incomingFiles = createEventQueue<IncomingFile>();
+
+addEventListener('dragover', event => event.preventDefault());
+addEventListener('drop', event => {
+  event.preventDefault();
+  for (const file of Array.from(event.dataTransfer?.files ?? [])) {
+    incomingFiles.emit({ copyToCache: () => copyDocument(file) });
+  }
+});

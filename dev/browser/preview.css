@@ -44,3 +44,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* In a browser only, Paper stretches its progress bar to the height of the parent. */
+[data-testid='progress-bar'] {
+  height: auto;
+}

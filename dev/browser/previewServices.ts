@@ -11,8 +11,8 @@ import type {
 import { DateTimePicker } from './DateTimePicker';
 import { DEVICE_CONDITIONS } from './deviceConditions';
 import { PdfView } from './PdfView';
-import { documentPicker, photoPicker } from './pickers';
-import { notificationPermission, reminderScheduler } from './reminders';
+import { documentPicker, incomingFiles, photoPicker } from './pickers';
+import { notificationPermission, notificationTaps, reminderScheduler } from './reminders';
 import { bindProcedure, getFileUri } from './serverClient';
 
 async function createFileSystem(): Promise<FileSystem> {
@@ -74,6 +74,8 @@ export async function createPreviewServices(): Promise<PlatformServices> {
     pdfPrinter: { printHtml: bindProcedure('printHtml') },
     reminderScheduler,
     notificationPermission,
+    notificationTaps,
+    incomingFiles,
     photoPicker,
     documentPicker,
     shareSheet: { shareFile: downloadFile },

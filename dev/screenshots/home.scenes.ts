@@ -23,7 +23,7 @@ scene('first launch and craft @main @large-text', async ({ app, page, captureScr
 
 scene('craft form states', async ({ app, page, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^LB1/, 'Copy craft');
+  await app.pressControls(/^LB1/, 'Menu', 'Copy craft');
   await captureScreen('craft-form-copy');
   await app.pressControls('Back', 'Edit craft', 'Delete');
   await captureScreen('craft-delete');
@@ -89,7 +89,7 @@ scene.describe('new device', () => {
     await page.reload();
     await app.pressControls(/^LB1/);
     await captureScreen('defects-empty');
-    await app.pressControls('Inspection history');
+    await app.pressControls('Menu', 'Inspection history');
     await captureScreen('inspection-history-empty');
     await app.pressControls('Back', 'Small gear');
     await captureScreen('gear-matrix-empty');
@@ -99,6 +99,7 @@ scene.describe('new device', () => {
     await app.pressControls(
       'Back',
       'Discard',
+      'Menu',
       'Copy craft',
       'Save',
       /^LB1/,
@@ -134,7 +135,7 @@ scene.describe('new device', () => {
     await app.pressControls('Critical', 'Save');
     await app.waitForText('Defect saved');
     await page.reload();
-    await app.waitForText('1 critical defect');
+    await app.waitForText('1 critical');
     await captureScreen('long-home');
     await app.pressControls(/^Totally/);
     await captureScreen('long-craft-detail');

@@ -50,7 +50,7 @@ async function pickFile(fileType: FileType): Promise<DocumentPickerResponse | nu
   }
 }
 
-async function copyToCache(uri: string, fileName: string): Promise<string> {
+export async function copyToCache(uri: string, fileName: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
     destination: 'cachesDirectory',

@@ -11,9 +11,11 @@ import { encryptedStorage } from './encryptedStorage';
 import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
 import { imageResizer } from './imageResizer';
+import { createIncomingFiles } from './incomingFiles';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { logger } from './logger';
 import { createNotificationPermission } from './notificationPermission';
+import { createNotificationTaps } from './notificationTaps';
 import { createPdfPrinter } from './pdfPrinter';
 import { PdfView } from './PdfView';
 import { photoPicker } from './photoPicker';
@@ -36,6 +38,8 @@ export function createNativeServices(): PlatformServices {
     pdfPrinter: createPdfPrinter(fileSystem),
     reminderScheduler: createReminderScheduler(notificationPermission),
     notificationPermission,
+    notificationTaps: createNotificationTaps(preferences, logger),
+    incomingFiles: createIncomingFiles(fileSystem, deviceInfo, logger),
     photoPicker,
     documentPicker: createDocumentPicker(fileSystem, deviceInfo),
     shareSheet: createShareSheet(fileSystem.cacheDirectory),

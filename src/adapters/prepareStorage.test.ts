@@ -51,7 +51,6 @@ it.each([
   ['android', '/app/Caches', UUID],
   ['ios', '/app/Caches', `${UUID.toUpperCase()}.jpg`],
   ['ios', '/app/tmp', `${UUID}.pdf`],
-  ['ios', '/app/tmp', 'app.davit.inspections-Inbox'],
 ])('on %s, deletes %s/%s', async (os, directory, name) => {
   setPlatform(os);
   setDirectoryContents({ [directory]: [name] });
@@ -59,6 +58,15 @@ it.each([
   await prepareStorage(logger);
 
   expect(fs.unlink.mock.calls).toEqual([[`${directory}/${name}`]]);
+});
+
+it('keeps the iOS Inbox, which can hold the file that launched the app', async () => {
+  setPlatform('ios');
+  setDirectoryContents({ '/app/tmp': ['app.davit.inspections-Inbox'] });
+
+  await prepareStorage(logger);
+
+  expect(fs.unlink).not.toHaveBeenCalled();
 });
 
 it('keeps thumbnails and system caches', async () => {

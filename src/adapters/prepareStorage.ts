@@ -8,8 +8,6 @@ const TEMPORARY_NAME_PATTERNS = [
   /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i,
   // The Android photo picker.
   /^rn_image_picker_lib_temp_/,
-  // The directory into which iOS copies a picked document.
-  /-Inbox$/,
 ];
 
 async function deleteTemporaryFiles(directory: string): Promise<void> {

@@ -21,10 +21,6 @@ beforeEach(() => {
   scheduler = createReminderScheduler(permission);
 });
 
-it('registers a background event handler', () => {
-  expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
-});
-
 it('sets an alarm that needs no exact alarm permission', async () => {
   const { trigger } = await scheduleReminder();
 
@@ -74,9 +70,13 @@ it('cancels one pending reminder', async () => {
   expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder-1');
 });
 
-it('cancels all pending reminders and keeps the displayed ones', async () => {
+it.each([
+  [['reminder-1'], [[['reminder-1']]]],
+  [[], []],
+])('cancels the pending reminders %j by id, and never by a wipe', async (ids, expectedCalls) => {
+  notifee.getTriggerNotificationIds.mockResolvedValue(ids);
+
   await scheduler.cancelAll();
 
-  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
-  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+  expect(notifee.cancelTriggerNotifications.mock.calls).toEqual(expectedCalls);
 });

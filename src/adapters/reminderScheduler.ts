@@ -1,4 +1,4 @@
-import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidStyle, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { t } from '../i18n/i18n';
 import { LIGHT_COLORS } from '../theme/colors';
@@ -11,11 +11,8 @@ function toNotificationText(text: string): string {
 }
 
 export function createReminderScheduler(permission: NotificationPermission): ReminderScheduler {
-  // Notifee requires a handler when it delivers in the background. A tap only opens the app.
-  notifee.onBackgroundEvent(async () => {});
-
   return {
-    async schedule(id, fireAt, title, body) {
+    async schedule(id, fireAt, title, body, data = {}) {
       if ((await permission.getStatus()) !== 'GRANTED') {
         return;
       }
@@ -29,7 +26,9 @@ export function createReminderScheduler(permission: NotificationPermission): Rem
           id,
           title: toNotificationText(title),
           body: toNotificationText(body),
+          data,
           android: {
+            style: { type: AndroidStyle.BIGTEXT, text: toNotificationText(body) },
             channelId: REMINDER_CHANNEL_ID,
             smallIcon: 'ic_notification',
             color: LIGHT_COLORS.accent,
@@ -47,7 +46,13 @@ export function createReminderScheduler(permission: NotificationPermission): Rem
       );
     },
     cancel: id => notifee.cancelTriggerNotification(id),
-    // `cancelAllNotifications` would also remove the reminders that are already displayed.
-    cancelAll: () => notifee.cancelTriggerNotifications(),
+    // Without ids, Android wipes its database after the call has resolved, and drops new reminders.
+    async cancelAll() {
+      const ids = await notifee.getTriggerNotificationIds();
+      if (ids.length > 0) {
+        await notifee.cancelTriggerNotifications(ids);
+      }
+    },
+    listPendingIds: () => notifee.getTriggerNotificationIds(),
   };
 }

@@ -1,10 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { listChecklists } from '../database/checklists/checklistRepository';
 import { updateRecord } from '../database/records/records';
 import type { NamedChecklist } from '../domain/checklists/checklistNames';
-import { importChecklist } from '../services/checklists/checklistImport';
+import { assertChecklistFile, storeChecklist } from '../services/checklists/checklistImport';
 import { deleteRecordWithFiles } from '../services/storage/deleteRecordWithFiles';
+import type { PickedDocument } from '../types/platform';
 import { useRecordQuery, useServiceMutation, useWriteMutation } from './useRecords';
+import { useServices } from './useServices';
 
 const MUTATION_OPTIONS = { affectsReminders: false };
 
@@ -12,8 +15,24 @@ export function useChecklists(): UseQueryResult<NamedChecklist[]> {
   return useRecordQuery(['checklists'], listChecklists);
 }
 
-export function useImportChecklist(): () => Promise<string | null> {
-  return useServiceMutation(importChecklist, MUTATION_OPTIONS);
+/** Checks the temporary `file`, and deletes it when the calling screen closes. */
+export function useChecklistFile(file: PickedDocument): UseQueryResult<PickedDocument> {
+  const { fileSystem, logger } = useServices();
+  useEffect(
+    () => () =>
+      void fileSystem
+        .deletePath(file.path)
+        .catch(error => logger.logError('deleteChecklistFile', error)),
+    [fileSystem, logger, file.path],
+  );
+  return useQuery({
+    queryKey: ['checklistFile', file.path],
+    queryFn: () => assertChecklistFile(fileSystem, file).then(() => file),
+  });
+}
+
+export function useStoreChecklist(): (file: PickedDocument) => Promise<string> {
+  return useServiceMutation(storeChecklist, MUTATION_OPTIONS);
 }
 
 export function useRenameChecklist(): (checklistId: string, displayName: string) => Promise<void> {

@@ -1,7 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { listCraftOverviews } from '../database/craft/craftOverviewQueries';
-import { countCraftRecords, listCraft, listVesselCraft } from '../database/craft/craftRepository';
-import { createCraftWithGear, updateCraftWithGear } from '../database/craft/craftSetup';
+import {
+  countCraftRecords,
+  createCraft,
+  listCraft,
+  listVesselCraft,
+  renameVessel,
+} from '../database/craft/craftRepository';
+import { copyCraft, updateCraftWithGear } from '../database/craft/craftSetup';
 import { listEntriesWithItems } from '../database/gear/gearEntryQueries';
 import { listSchedules } from '../database/inspections/scheduleRepository';
 import { getRecord } from '../database/records/records';
@@ -26,6 +32,10 @@ export interface CraftFormData {
   recordCounts: CraftRecordCounts | null;
   allCraft: Craft[];
   defaultVessel: string;
+}
+
+export function useAllCraft(): UseQueryResult<Craft[]> {
+  return useRecordQuery(['allCraft'], listCraft);
 }
 
 export function useVesselCraft(vesselKey: string): UseQueryResult<Craft[]> {
@@ -68,7 +78,9 @@ export function useCraftFormData(craftId: string | undefined): UseQueryResult<Cr
   }));
 }
 
-export const useCreateCraft = createWriteHook(createCraftWithGear);
+export const useCreateCraft = createWriteHook(createCraft);
+export const useCopyCraft = createWriteHook(copyCraft);
+export const useRenameVessel = createWriteHook(renameVessel);
 export const useUpdateCraft = createWriteHook(updateCraftWithGear);
 
 export function useDeleteCraft(): (craftId: string) => Promise<void> {

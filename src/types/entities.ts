@@ -194,6 +194,8 @@ export interface ScheduledReminder {
   id: string;
   kind: 'INSPECTION' | 'GEAR_EXPIRY' | 'DEFECT_DUE';
   targetId: string;
+  /** Tells the dates of one target apart, such as its lots or its kinds of inspection. */
+  targetKey: string;
   fireAt: Instant;
   osNotificationId: string;
 }

@@ -96,11 +96,30 @@ export interface PdfPrinter {
   printHtml(html: string): Promise<string>;
 }
 
+/** Comes back when the user taps the notification. */
+export type NotificationData = Record<string, string>;
+
 export interface ReminderScheduler {
-  /** Rejects if `fireAt` is not in the future. Does nothing while permission is missing. */
-  schedule(id: string, fireAt: Instant, title: string, body: string): Promise<void>;
+  /**
+   * Rejects if `fireAt` is not in the future. Does nothing while permission is missing. `id` must be
+   * new, because Android finishes cancelling an id after the call has resolved.
+   */
+  schedule(
+    id: string,
+    fireAt: Instant,
+    title: string,
+    body: string,
+    data?: NotificationData,
+  ): Promise<void>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
+  /** Includes a notification whose time passed while the device could not show it. */
+  listPendingIds(): Promise<string[]>;
+}
+
+export interface EventSource<Event> {
+  /** Takes one listener, which first receives the earlier events. Returns its unsubscribe function. */
+  subscribe(listener: (event: Event) => void): () => void;
 }
 
 export type PermissionStatus = 'GRANTED' | 'DENIED' | 'NOT_REQUESTED';
@@ -144,6 +163,12 @@ export interface DocumentPicker {
    * FILE_UNREADABLE, and then keeps no copy.
    */
   pickDocument(options: PickDocumentOptions): Promise<PickedDocument | null>;
+}
+
+/** A file that the user opened with this app from another. */
+export interface IncomingFile {
+  /** Call it at once. Rejects with the `AppError` code STORAGE_FULL or FILE_UNREADABLE. */
+  copyToCache(): Promise<PickedDocument>;
 }
 
 /** Android often reports a successful share as cancelled, so there a cancel is UNKNOWN. */
@@ -225,6 +250,8 @@ export interface PlatformServices {
   pdfPrinter: PdfPrinter;
   reminderScheduler: ReminderScheduler;
   notificationPermission: NotificationPermission;
+  notificationTaps: EventSource<NotificationData>;
+  incomingFiles: EventSource<IncomingFile>;
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;

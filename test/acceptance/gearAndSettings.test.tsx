@@ -79,7 +79,7 @@ it('8. Checklist rename: an imported PDF is listed under its new name and opens'
     content: await createPdf({ pageCount: 3 }),
   });
 
-  await pressControls('Menu', 'Checklists', 'Import', 'Actions for scan', 'Rename');
+  await pressControls('Menu', 'Checklists', 'Import', 'Done', 'Actions for scan', 'Rename');
   await enterText('Name', 'Monthly LSA');
   await pressControls('Save', 'Monthly LSA');
 

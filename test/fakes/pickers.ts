@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
+import { createEventQueue } from '../../src/adapters/eventQueue';
 import { AppError } from '../../src/domain/errors';
 
 export function writeTemporaryFile(directory, content) {
@@ -52,5 +53,20 @@ export function createFakeDocumentPicker(temporaryDirectory) {
         sizeBytes,
       };
     },
+  };
+}
+
+export function createFakeIncomingFiles(temporaryDirectory) {
+  const queue = createEventQueue();
+  return {
+    subscribe: queue.subscribe,
+    openFile: ({ name = '', content }) =>
+      queue.emit({
+        copyToCache: async () => ({
+          path: writeTemporaryFile(temporaryDirectory, content),
+          name,
+          sizeBytes: Buffer.byteLength(content),
+        }),
+      }),
   };
 }

@@ -21,7 +21,7 @@ export function createFakeNotificationPermission() {
 export function createFakeReminderScheduler(clock, permission) {
   const scheduler = {
     pendingReminders: [],
-    async schedule(id, fireAt, title, body) {
+    async schedule(id, fireAt, title, body, data) {
       if (permission.status !== 'GRANTED') {
         return;
       }
@@ -29,11 +29,18 @@ export function createFakeReminderScheduler(clock, permission) {
         throw new Error(`Trigger timestamp must be in the future: fireAt=${fireAt}`);
       }
       await scheduler.cancel(id);
-      scheduler.pendingReminders.push({ id, fireAt, title, body });
+      scheduler.pendingReminders.push({ id, fireAt, title, body, data });
     },
     async cancel(id) {
       scheduler.pendingReminders = scheduler.pendingReminders.filter(
         reminder => reminder.id !== id,
+      );
+    },
+    listPendingIds: async () => scheduler.pendingReminders.map(({ id }) => id),
+    /** Shows the notifications whose time has come, as a device that is switched on does. */
+    deliverDueReminders() {
+      scheduler.pendingReminders = scheduler.pendingReminders.filter(
+        ({ fireAt }) => fireAt > clock.getNow(),
       );
     },
     async cancelAll() {

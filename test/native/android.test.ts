@@ -90,3 +90,28 @@ describe('project', () => {
     expect(Object.fromEntries(entries)).toMatchObject({ page, accent });
   });
 });
+
+describe('Open with Davit', () => {
+  function findIntentFilter(action) {
+    return listElements(parseXml('main/AndroidManifest.xml'), 'intent-filter').find(filter =>
+      listAttributes(filter, 'action', 'android:name').includes(`android.intent.action.${action}`),
+    );
+  }
+
+  it.each(['VIEW', 'SEND'])('accepts backups, checklists and spreadsheets by %s', action => {
+    expect(listAttributes(findIntentFilter(action), 'data', 'android:mimeType')).toEqual(
+      expect.arrayContaining([
+        'application/zip',
+        'application/pdf',
+        'text/csv',
+        'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+      ]),
+    );
+  });
+
+  it('opens content URIs only', () => {
+    const schemes = listAttributes(findIntentFilter('VIEW'), 'data', 'android:scheme');
+
+    expect(schemes.filter(Boolean)).toEqual(['content']);
+  });
+});

@@ -26,12 +26,9 @@ describe('privacy', () => {
     });
   });
 
-  it.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace', 'UIBackgroundModes'])(
-    'omits %s',
-    key => {
-      expect(infoPlist).not.toHaveProperty(key);
-    },
-  );
+  it.each(['UIFileSharingEnabled', 'UIBackgroundModes'])('omits %s', key => {
+    expect(infoPlist).not.toHaveProperty(key);
+  });
 
   it.each([
     'NSCameraUsageDescription',
@@ -91,5 +88,22 @@ describe('project', () => {
     const parser = new DOMParser({ onError: onWarningStopParsing });
 
     expect(() => parser.parseFromString(text, 'text/xml')).not.toThrow();
+  });
+});
+
+describe('Open with Davit', () => {
+  it.each([
+    'public.zip-archive',
+    'com.adobe.pdf',
+    'org.openxmlformats.spreadsheetml.sheet',
+    'public.comma-separated-values-text',
+  ])('is offered for %s, without becoming its default app', type => {
+    expect(infoPlist.CFBundleDocumentTypes).toMatchObject([
+      { LSHandlerRank: 'Alternate', LSItemContentTypes: expect.arrayContaining([type]) },
+    ]);
+  });
+
+  it('receives a copy, because the import moves the file', () => {
+    expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
   });
 });

@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { useEffect } from 'react';
 import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildChecklistDoc } from '../builders';
+import { waitForFileOperations } from '../fileOperations';
 import { createPdf } from '../files';
-import { enterText, findControl, pressControls, renderApp } from '../renderApp';
+import { enterText, findControl, launchApp, pressControls, renderApp } from '../renderApp';
+import { createTestServices } from '../testServices';
+
+function AcceptingPdfView({ onPageChange }) {
+  useEffect(() => onPageChange(1, 1));
+  return null;
+}
 
 async function importFile(file, records) {
   const services = await renderApp(records);
@@ -15,7 +23,7 @@ async function importFile(file, records) {
 it('imports and opens a file whose name has accents, "%" and "#"', async () => {
   await importFile({ name: 'Månedlig 100% #1.PDF', content: await createPdf() });
 
-  await pressControls('Månedlig 100% #1');
+  await pressControls('Done', 'Månedlig 100% #1');
 
   expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
 });
@@ -26,6 +34,8 @@ it('numbers an import whose name is in use', async () => {
     { checklistDocs: [buildChecklistDoc()] },
   );
 
+  await pressControls('Done');
+
   expect(await findControl('WEEKLY CHECKS (2)')).toBeOnTheScreen();
 });
 
@@ -35,10 +45,16 @@ it('returns to the list when the picker is cancelled', async () => {
   expect(await screen.findByText('Import your company checklists')).toBeOnTheScreen();
 });
 
-it('refuses a text file with a PDF name and keeps no copy', async () => {
-  const services = await importFile({ name: 'notes.pdf', content: 'plain text' });
-
+it.each([
+  ['a text file', async () => 'plain text'],
+  ['a cut-off PDF', async () => (await createPdf()).subarray(0, 9)],
+])('refuses %s at once and keeps no copy', async (_description, createContent) => {
+  const services = await importFile({ name: 'notes.pdf', content: await createContent() });
   await screen.findByText('Cannot open this PDF');
+
+  await pressControls('Close');
+
+  await waitForFileOperations();
   expect([
     ...readdirSync(services.temporaryDirectory),
     ...readdirSync(getStorageDirectory(services.fileSystem, 'checklistDocs')),
@@ -49,17 +65,17 @@ it.each([
   [52_428_800, 'Manual imported'],
   [52_428_801, 'A checklist can be up to 50 MB.'],
 ])('answers a file of %i bytes with "%s"', async (sizeBytes, expectedMessage) => {
-  await importFile({ name: 'Manual.pdf', content: Buffer.alloc(sizeBytes, '%PDF-') });
+  const services = await createTestServices();
+  services.PdfView = AcceptingPdfView;
+  services.documentPicker.queueResult({
+    name: 'Manual.pdf',
+    content: Buffer.alloc(sizeBytes, '%PDF-'),
+  });
+  await launchApp(services);
+
+  await pressControls('Menu', 'Checklists', 'Import');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-});
-
-it('shows an error when the viewer cannot open a damaged PDF', async () => {
-  await importFile({ name: 'Damaged.pdf', content: '%PDF-1.7\n' });
-
-  await pressControls('Damaged');
-
-  expect(await screen.findByText('Cannot open this PDF')).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { intersection } from 'es-toolkit';
 import { readdirSync } from 'node:fs';
+import { listEntriesWithItems } from '../../src/database/gear/gearEntryQueries';
 import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildCraft, buildInspectionSchedule } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
@@ -29,7 +31,7 @@ describe('copying a craft', () => {
   it('suggests the next free name', async () => {
     await renderApp({ craft: buildCraftList(3) });
 
-    await pressControls('LB2', 'Copy craft');
+    await pressControls('LB2', 'Menu', 'Copy craft');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('LB4');
   });
@@ -37,19 +39,48 @@ describe('copying a craft', () => {
   it('copies gear lines without counts or dates', async () => {
     await renderApp(buildCraftWithFlares([{ requiredQty: 8, expiresAt: '2029-01-31' }]));
 
-    await pressControls('LB1', 'Copy craft', 'Save', 'Gear to check');
+    await pressControls('LB1', 'Menu', 'Copy craft', 'Save', 'Gear to check');
 
-    expect(await findControl('Hand flares, LB2: 0 of 8, Short by 8')).toBeOnTheScreen();
+    expect(await findControl(/^Hand flares, LB2.*Not counted/)).toBeOnTheScreen();
   });
 
   it('offers the quantities for a different capacity', async () => {
-    await renderApp(buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres' }));
-    await pressControls('LB1', 'Copy craft');
+    const services = await renderApp(
+      buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres' }),
+    );
+    await pressControls('LB1', 'Menu', 'Copy craft');
 
     await enterText('Capacity (persons)', '40');
-    await pressControls('Save', 'Update', 'Gear to check');
+    await pressControls('Save', 'Update');
 
-    expect(await findControl(/^Fresh water, LB2: 0 of 120/)).toBeOnTheScreen();
+    await screen.findByText('LB2 saved');
+    expect(await listRows(services, 'gearEntries')).toMatchObject([{}, { requiredQty: 120 }]);
+  });
+
+  it('makes 23 copies on alternating sides', async () => {
+    const services = await renderApp(buildCraftWithFlares([{}]));
+    await pressControls('LB1', 'Menu', 'Copy craft');
+
+    await enterText('Number of copies', '23');
+    await pressControls('Save');
+
+    await screen.findByText('23 craft added');
+    expect(await listRows(services, 'craft')).toMatchObject(
+      buildCraftList(24).map(({ name, side }) => ({ name, side })),
+    );
+  });
+
+  it('gives a copy of another type that type’s gear', async () => {
+    const services = await renderApp(buildCraftWithFlares([{}]));
+
+    await pressControls('LB1', 'Menu', 'Copy craft', 'FRC', 'Save');
+
+    await screen.findByText('LB2 saved');
+    const [, copy] = await listRows(services, 'craft');
+    const names = (await listEntriesWithItems(services.database, [copy.id])).map(
+      ({ name }) => name,
+    );
+    expect(intersection(names, ['Hand flares', 'Towline (50 m)'])).toEqual(['Towline (50 m)']);
   });
 
   it('copies schedules', async () => {
@@ -59,7 +90,7 @@ describe('copying a craft', () => {
       inspectionSchedules: [buildInspectionSchedule({ craftId: craft.id, intervalMonths: 6 })],
     });
 
-    await pressControls('LB1', 'Copy craft', 'Save');
+    await pressControls('LB1', 'Menu', 'Copy craft', 'Save');
 
     await findControl('LB2');
     expect(await listRows(services, 'inspectionSchedules')).toMatchObject([
@@ -70,6 +101,20 @@ describe('copying a craft', () => {
 });
 
 describe('changing the capacity', () => {
+  it('offers the quantities again after "Keep as is"', async () => {
+    const services = await renderApp(
+      buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres' }),
+    );
+    await pressControls('LB1', 'Edit craft');
+    await enterText('Capacity (persons)', '40');
+    await pressControls('Save', 'Keep as is');
+
+    await pressControls('Edit craft', 'Review', 'Update');
+
+    await findControl('Edit craft');
+    expect(await listRows(services, 'gearEntries')).toMatchObject([{ requiredQty: 120 }]);
+  });
+
   it.each([
     ['Update', 120],
     ['Keep as is', 96],

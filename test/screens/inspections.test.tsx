@@ -124,7 +124,7 @@ describe('Not done', () => {
 describe('history', () => {
   it('moves the due date with a corrected record', async () => {
     await renderApp(buildInspectedCraft('2027-03-01'));
-    await pressControls('LB1', 'Inspection history', /^1 Mar 2027/);
+    await pressControls('LB1', 'Menu', 'Inspection history', /^1 Mar 2027/);
 
     await pickValue('Date', '2027-03-08');
     await saveInspection();
@@ -136,7 +136,14 @@ describe('history', () => {
   it('falls back to the earlier record when the latest is removed', async () => {
     const services = await renderApp(buildInspectedCraft('2027-02-20', '2027-03-01'));
 
-    await pressControls('LB1', 'Inspection history', /^1 Mar 2027/, 'Remove inspection', 'Remove');
+    await pressControls(
+      'LB1',
+      'Menu',
+      'Inspection history',
+      /^1 Mar 2027/,
+      'Remove inspection',
+      'Remove',
+    );
 
     await screen.findByText('Inspection removed');
     expect(await getLastRoutineDate(services)).toBe('2027-02-20');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCraft } from '../builders';
 import {
   changeAppState,
@@ -9,6 +9,7 @@ import {
   pressControls,
   renderApp,
 } from '../renderApp';
+import { buildCraftList, buildCraftWithDefect, buildCraftWithFlares } from '../scenarios';
 import { captureLoggedErrors, createTestServices } from '../testServices';
 
 async function renderWithPermission(status, records) {
@@ -73,6 +74,32 @@ it('follows a time zone change on return to the foreground', async () => {
   await changeAppState('active');
 
   await waitForFirstReminder(services, '2027-03-17T00:00:00.000Z');
+});
+
+describe('a tapped notification', () => {
+  async function tapFirstReminder(records) {
+    const services = await renderApp(records);
+    await waitFor(() => expect(services.reminderScheduler.pendingReminders).not.toEqual([]));
+    act(() => services.notificationTaps.emit(services.reminderScheduler.pendingReminders[0].data));
+  }
+
+  it('opens its gear entry', async () => {
+    await tapFirstReminder(buildCraftWithFlares([{ expiresAt: '2027-03-20' }]));
+
+    expect(await findControl('Remove from this craft')).toBeOnTheScreen();
+  });
+
+  it('opens its defect', async () => {
+    await tapFirstReminder(buildCraftWithDefect({ dueAt: '2027-03-12' }));
+
+    expect(await findControl('Mark completed')).toBeOnTheScreen();
+  });
+
+  it('opens the due list for the inspections of several craft', async () => {
+    await tapFirstReminder({ craft: buildCraftList(2) });
+
+    expect(await findControl(/^LB2 · /)).toBeOnTheScreen();
+  });
 });
 
 describe('failing scheduler', () => {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useColors } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -20,7 +20,7 @@ export function OverflowMenu({ label, items }: OverflowMenuProps): ReactNode {
 
   // Paper's own listener does not consume the event, so Android would also leave the screen.
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
+    if (!isOpen) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -51,6 +51,6 @@ export function ProgressView({ title, detail, fraction }: ProgressViewProps): Re
 
 const styles = StyleSheet.create({
   container: { padding: SPACING.xl },
-  barContainer: { width: 220, height: BAR_HEIGHT },
+  barContainer: { width: 220 },
   bar: { height: BAR_HEIGHT, borderRadius: RADIUS.pill },
 });

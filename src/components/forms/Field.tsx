@@ -93,8 +93,12 @@ export function useInputBoxStyle(hasError: boolean, isFocused = false): StylePro
     {
       backgroundColor: colors.card,
       borderColor: hasError || isFocused ? focusColor : colors.outline,
+      // Only the width changes. If the outline is added on focus, Android replaces the input's
+      // background and the padding is lost. With `overflow: 'hidden'`, iOS would drop the focus.
+      outlineStyle: 'solid',
+      outlineColor: focusColor,
+      outlineWidth: isFocused ? 1 : 0,
     },
-    isFocused && { outlineStyle: 'solid', outlineWidth: 1, outlineColor: focusColor },
   ];
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { ScrollingList } from '../layout/CollapsingHeader';
 import { ContentColumn } from '../layout/ScreenContent';
 import { SectionHeading } from '../layout/SectionHeading';
@@ -14,19 +15,23 @@ interface GroupedListProps<Row> {
   /** The index, across all sections, of the row to keep above the keyboard. */
   focusedIndex?: number;
   header?: ReactNode;
+  /** The list reaches the bottom edge of the screen, beneath a FAB. */
+  hasFab?: boolean;
   emptyState?: ReactElement;
 }
 
-/** The virtualised form of a column of headed `ListCard`s, for a screen with a footer. */
+/** The virtualised form of a column of headed `ListCard`s. */
 export function GroupedList<Row>({
   sections,
   getKey,
   renderRow,
   focusedIndex,
   header,
+  hasFab,
   emptyState,
 }: GroupedListProps<Row>): ReactNode {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const colorStyle = { backgroundColor: colors.card, borderColor: colors.divider };
   const items = sections.flatMap(({ title, rows }) =>
     rows.map((row, index) => ({
@@ -61,7 +66,11 @@ export function GroupedList<Row>({
         )
       }
       ListEmptyComponent={emptyState}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={
+        hasFab
+          ? { paddingTop: SPACING.xs, paddingBottom: insets.bottom + SIZE.fabClearance }
+          : styles.content
+      }
     />
   );
 }

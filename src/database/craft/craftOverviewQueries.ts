@@ -14,15 +14,21 @@ interface DefectCounts {
   id: string;
   activeCount: number;
   criticalCount: number;
+  lateCount: number;
 }
 
-function countActiveDefects(database: Database, craftIds: string[]): Promise<DefectCounts[]> {
+function countActiveDefects(
+  database: Database,
+  craftIds: string[],
+  today: CalendarDate,
+): Promise<DefectCounts[]> {
   return database
     .selectFrom('defects')
     .select(({ fn }) => [
       'craftId as id',
       fn.countAll<number>().as('activeCount'),
       fn.sum<number>('isCritical').as('criticalCount'),
+      fn.countAll<number>().filterWhere('dueAt', '<', today).as('lateCount'),
     ])
     .where('craftId', 'in', craftIds)
     .where('status', '=', 'ACTIVE')
@@ -55,7 +61,9 @@ export async function listCraftOverviews(
   const craftIds = listIds(craftList);
   const { expiryWarnDays } = await getSettings(database);
   const gearEntriesByCraftId = groupByCraftId(await listEntriesWithItems(database, craftIds));
-  const defectCountsByCraftId = indexById(await countActiveDefects(database, craftIds));
+  const defectCountsByCraftId = indexById(
+    await countActiveDefects(database, craftIds, localDay.today),
+  );
   const inspectionDataList = await listCraftInspectionData(database, craftList, localDay.today);
 
   return inspectionDataList.map(inspectionData => {
@@ -65,6 +73,7 @@ export async function listCraftOverviews(
       ...inspectionData,
       activeDefectCount: defectCounts?.activeCount ?? 0,
       criticalDefectCount: defectCounts?.criticalCount ?? 0,
+      lateDefectCount: defectCounts?.lateCount ?? 0,
       gearEntries: gearEntriesByCraftId.get(craftId) ?? [],
     };
     return buildCraftOverview(data, localDay, expiryWarnDays);

@@ -8,6 +8,7 @@ import { saveSchedules } from '../inspections/scheduleRepository';
 import { createRecords, updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
+import { getSettings, updateSettings } from '../settingsRepository';
 
 /** Returns the craft of all vessels in natural name order. */
 export async function listCraft(database: Database): Promise<Craft[]> {
@@ -53,4 +54,26 @@ export async function updateCraft(
   const { schedules, ...fields } = input;
   await updateRecord(context, 'craft', craftId, fields);
   await saveSchedules(context, { id: craftId, type: input.type }, schedules);
+}
+
+/** Renames every craft of the vessel. The default vessel and a round in progress follow. */
+export async function renameVessel(
+  context: WriteContext,
+  vesselKey: string,
+  vesselName: string,
+): Promise<void> {
+  const { transaction } = context;
+  const newVesselKey = getVesselKey({ vesselName });
+  for (const craft of await listCraft(transaction)) {
+    if ([vesselKey, newVesselKey].includes(getVesselKey(craft))) {
+      await updateRecord(context, 'craft', craft.id, { vesselName });
+    }
+  }
+  const { defaultVessel } = await getSettings(transaction);
+  if (defaultVessel !== '' && getVesselKey({ vesselName: defaultVessel }) === vesselKey) {
+    await updateSettings(transaction, { defaultVessel: vesselName });
+  }
+  await sql`UPDATE OR IGNORE roundDrafts SET id = ${newVesselKey} WHERE id = ${vesselKey}`.execute(
+    transaction,
+  );
 }

@@ -1,37 +1,65 @@
 import type { CraftInput } from '../../domain/craft/craftForm';
+import { getVesselKey } from '../../domain/craft/vessels';
 import {
   planGearCopy,
+  planNewCraftGear,
   type GearAddition,
   type RequiredQtyChange,
 } from '../../domain/gear/gearPlans';
-import type { GearEntryWithItem } from '../../domain/gear/gearStatus';
 import type { Craft } from '../../types/entities';
+import { groupBy } from '../../utils/collections';
+import { listEntriesWithItems } from '../gear/gearEntryQueries';
 import { saveRequiredQtyChanges } from '../gear/gearEntryRepository';
-import { addGear } from '../gear/gearItemRepository';
+import { addGear, listGearItems } from '../gear/gearItemRepository';
 import { updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
-import { createCraft, updateCraft } from './craftRepository';
+import { createCraft, renameVessel, updateCraft } from './craftRepository';
 
 // Writes that change a craft and its gear in one transaction.
 
-/** The new craft gets a blank entry for each of `copiedEntries`. */
-export async function createCraftWithGear(
+/** Each copy gets blank entries for the original's gear, or the starter list if its type differs. */
+export async function copyCraft(
   context: WriteContext,
-  input: CraftInput,
-  copiedEntries: readonly GearEntryWithItem[],
+  original: Craft,
+  copies: readonly CraftInput[],
   gearChanges: readonly RequiredQtyChange[],
 ): Promise<void> {
-  const craftId = await createCraft(context, input);
-  await addGear(context, planGearCopy(copiedEntries, gearChanges, craftId));
+  const entries = await listEntriesWithItems(context.transaction, [original.id]);
+  const items = await listGearItems(context.transaction);
+  const additions: GearAddition[] = [];
+  for (const copy of copies) {
+    const id = await createCraft(context, copy);
+    const needsOtherGear = copy.type !== original.type && entries.length > 0;
+    additions.push(
+      ...(needsOtherGear
+        ? planNewCraftGear({ ...copy, id }, items)
+        : planGearCopy(entries, gearChanges, id)),
+    );
+  }
+  // One addition for each item keeps the number of statements independent of the number of copies.
+  const additionsByName = groupBy(additions, addition => addition.name);
+  await addGear(
+    context,
+    Array.from(additionsByName.values(), group => ({
+      ...group[0],
+      targets: group.flatMap(({ targets }) => targets),
+    })),
+  );
 }
 
 export async function updateCraftWithGear(
   context: WriteContext,
-  craftId: string,
+  craft: Craft,
   input: CraftInput,
-  gearChanges: readonly RequiredQtyChange[],
+  {
+    gearChanges,
+    renamesVessel,
+  }: { gearChanges: readonly RequiredQtyChange[]; renamesVessel: boolean },
 ): Promise<void> {
-  await updateCraft(context, craftId, input);
+  if (renamesVessel) {
+    await renameVessel(context, getVesselKey(craft), input.vesselName);
+  }
+  await updateCraft(context, craft.id, input);
   await saveRequiredQtyChanges(context, gearChanges);
 }
 

@@ -46,6 +46,7 @@ const ADDITIONS = [
   'ALTER TABLE deletedIds ADD COLUMN naturalKey TEXT',
   'CREATE TABLE reviewedDeletions (id TEXT PRIMARY KEY NOT NULL, reviewedAt TEXT NOT NULL) STRICT',
   'CREATE TABLE recoveredFiles (fileName TEXT PRIMARY KEY NOT NULL) STRICT',
+  `ALTER TABLE scheduledReminders ADD COLUMN targetKey TEXT NOT NULL DEFAULT ''`,
 ];
 
 const REMOVALS = [

@@ -22,6 +22,7 @@ import { getVesselKey } from './vessels';
 interface CraftOverviewData extends CraftInspectionData {
   activeDefectCount: number;
   criticalDefectCount: number;
+  lateDefectCount: number;
   gearEntries: GearEntryWithItem[];
 }
 
@@ -31,6 +32,8 @@ export interface CraftOverview {
   activeDefectCount: number;
   /** Counts active defects only. */
   criticalDefectCount: number;
+  /** Counts the active defects whose Fix by date has passed. */
+  lateDefectCount: number;
   routineInspection: DatedInspection;
   scheduledInspections: DueInspection[];
   gearCounts: GearStatusCounts;
@@ -57,6 +60,7 @@ export function buildCraftOverview(
     craft: data.craft,
     activeDefectCount: data.activeDefectCount,
     criticalDefectCount: data.criticalDefectCount,
+    lateDefectCount: data.lateDefectCount,
     routineInspection: getRoutineInspection(data, localDay),
     scheduledInspections: listScheduledInspections(data, localDay.today),
     gearCounts: countGearStatuses(

@@ -18,3 +18,14 @@ export function listVesselNames(craftList: readonly Craft[]): string[] {
     .map(({ name }) => name)
     .filter(name => name !== '');
 }
+
+export function listVesselCraftNames(allCraft: readonly Craft[], vesselName: string): string[] {
+  const vesselKey = getVesselKey({ vesselName });
+  return allCraft.filter(craft => getVesselKey(craft) === vesselKey).map(({ name }) => name);
+}
+
+/** Returns `vesselName` as the vessel's craft already spell it, if it has any. */
+export function getVesselSpelling(allCraft: readonly Craft[], vesselName: string): string {
+  const vesselKey = getVesselKey({ vesselName });
+  return allCraft.find(craft => getVesselKey(craft) === vesselKey)?.vesselName ?? vesselName;
+}

@@ -1,17 +1,13 @@
-import type { CalendarDate, InspectionKind, Instant, Settings } from '../../types/entities';
+import type { CalendarDate, Instant, Settings } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { addDays, countDaysBetween } from '../time/dates';
 import { formatTime, toInstant, toLocalDate } from '../time/localTime';
+import type { ReminderTarget } from './reminderTargets';
 
 /** iOS keeps at most 64 pending notifications, and Notifee documents 50 on Android. */
 const MAX_REMINDER_DAY_COUNT = 48;
 const REPEAT_INTERVAL_DAYS = 7;
 const REPEAT_COUNT = 4;
-
-/** `targetId` is the id of the craft or of the gear entry. */
-export type ReminderTarget = { targetId: string; craftLabel: string; dueAt: CalendarDate } & (
-  { kind: 'INSPECTION'; inspectionKind: InspectionKind } | { kind: 'GEAR_EXPIRY'; itemName: string }
-);
 
 /** The one notification of all targets that have a reminder on `date`. */
 export interface ReminderDay {
@@ -26,52 +22,63 @@ export interface ReminderPlan {
   overflowAt: Instant | null;
 }
 
-interface ReminderOptions extends Pick<
-  Settings,
-  'reminderHour' | 'reminderMinute' | 'expiryWarnDays'
-> {
+interface ReminderOptions extends Pick<Settings, 'reminderHour' | 'reminderMinute'> {
   now: Instant;
   timeZone: string;
+  /** The date of each target's latest delivered reminder, by `targetKey`. */
+  deliveredDates: ReadonlyMap<string, CalendarDate>;
 }
 
 /**
- * Repeats are planned even before `dueAt` has passed, because the app may not run again until then.
- * Recording the inspection or changing the date rebuilds the plan and removes them.
+ * Returns the warning date, the due date and the weekly repeats around `firstDate`. Repeats are
+ * planned even before `dueAt` has passed, because the app may not run again until then.
  */
-function listRepeatDates(dueAt: CalendarDate, firstDate: CalendarDate): CalendarDate[] {
-  const firstRepeat = Math.max(
-    1,
-    Math.ceil(countDaysBetween(dueAt, firstDate) / REPEAT_INTERVAL_DAYS),
+function listRegularDates(
+  { dueAt, noticeDayCount }: ReminderTarget,
+  firstDate: CalendarDate,
+): CalendarDate[] {
+  const pastRepeatCount = Math.max(
+    0,
+    Math.ceil(countDaysBetween(dueAt, firstDate) / REPEAT_INTERVAL_DAYS) - 1,
   );
-  return Array.from({ length: REPEAT_COUNT }, (_, index) =>
-    addDays(dueAt, (firstRepeat + index) * REPEAT_INTERVAL_DAYS),
+  const repeatDates = Array.from({ length: REPEAT_COUNT + 1 }, (_, index) =>
+    addDays(dueAt, (pastRepeatCount + index) * REPEAT_INTERVAL_DAYS),
   );
+  return noticeDayCount > 0 ? [addDays(dueAt, -noticeDayCount), ...repeatDates] : repeatDates;
 }
 
+/** A regular date that has passed without a delivery is made up for once, on `firstDate`. */
 function listReminderDates(
-  { kind, dueAt }: ReminderTarget,
+  target: ReminderTarget,
   firstDate: CalendarDate,
-  expiryWarnDays: number,
+  deliveredDate = '',
 ): CalendarDate[] {
-  const warningDates = kind === 'GEAR_EXPIRY' ? [addDays(dueAt, -expiryWarnDays)] : [];
-  return [...warningDates, dueAt, ...listRepeatDates(dueAt, firstDate)].filter(
-    date => date >= firstDate,
-  );
+  const regularDates = listRegularDates(target, firstDate);
+  const isMissed = regularDates.some(date => date < firstDate && date > deliveredDate);
+  const comingDates = regularDates.filter(date => date >= firstDate && date !== deliveredDate);
+  return isMissed && comingDates[0] !== firstDate ? [firstDate, ...comingDates] : comingDates;
 }
 
 export function planReminders(
   targets: readonly ReminderTarget[],
-  { reminderHour, reminderMinute, expiryWarnDays, now, timeZone }: ReminderOptions,
+  { reminderHour, reminderMinute, now, timeZone, deliveredDates }: ReminderOptions,
 ): ReminderPlan {
   const getFireAt = (date: CalendarDate): Instant =>
     toInstant(date, formatTime(reminderHour, reminderMinute), timeZone);
   const today = toLocalDate(now, timeZone);
   const firstDate = getFireAt(today) > now ? today : addDays(today, 1);
 
-  // Targets of one kind and due date share their reminder dates.
-  const targetGroups = Array.from(groupBy(targets, ({ kind, dueAt }) => kind + dueAt).values());
-  const reminders = targetGroups.flatMap(group =>
-    listReminderDates(group[0], firstDate, expiryWarnDays).map(date => ({ date, group })),
+  // Date arithmetic is slow on Hermes, so targets with equal inputs share their dates.
+  const targetGroups = groupBy(
+    targets,
+    ({ dueAt, noticeDayCount, targetKey }) =>
+      `${dueAt}/${noticeDayCount}/${deliveredDates.get(targetKey)}`,
+  );
+  const reminders = Array.from(targetGroups.values()).flatMap(group =>
+    listReminderDates(group[0], firstDate, deliveredDates.get(group[0].targetKey)).map(date => ({
+      date,
+      group,
+    })),
   );
   const remindersByDate = groupBy(reminders, ({ date }) => date);
   const dates = Array.from(remindersByDate.keys()).sort();

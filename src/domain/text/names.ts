@@ -55,13 +55,3 @@ export function listOtherNames(
 ): string[] {
   return items.filter(({ id }) => id !== itemId).map(({ name }) => name);
 }
-
-/** Increments the last number in `name`, or appends one, until it is not among `usedNames`. */
-export function suggestNextName(name: string, usedNames: readonly string[]): string {
-  const nextName = /\d/.test(name)
-    ? name.replace(/\d{1,9}(?=\D*$)/, digits =>
-        String(Number(digits) + 1).padStart(digits.length, '0'),
-      )
-    : `${name} 2`;
-  return isNameInUse(nextName, usedNames) ? suggestNextName(nextName, usedNames) : nextName;
-}

@@ -2,6 +2,7 @@ export const checklists = {
   title: 'Checklists',
   defaultName: 'Checklist',
   import: 'Import',
+  importTitle: 'Import checklist',
   importing: 'Importing the checklist',
   imported: '{{name}} imported',
   importedOn: 'imported {{date}}',

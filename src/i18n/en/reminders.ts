@@ -1,23 +1,39 @@
 export const reminders = {
   single: {
-    inspectionDue: '{{subject}} is due today',
-    inspectionOverdue: '{{subject}} is overdue since {{date}}',
-    gearExpiring: '{{subject}}: expiry on {{date}}',
-    gearExpiringToday: '{{subject}}: expiry today',
-    gearExpired: '{{subject}}: expired on {{date}}',
+    INSPECTION: {
+      AHEAD: '{{name}} is due on {{date}}',
+      TODAY: '{{name}} is due today',
+      PAST: '{{name}} is overdue since {{date}}',
+    },
+    GEAR_EXPIRY: {
+      AHEAD: '{{name}}: expiry on {{date}}',
+      TODAY: '{{name}}: expiry today',
+      PAST: '{{name}}: expired on {{date}}',
+    },
+    DEFECT_DUE: {
+      AHEAD: '{{name}}: fix by {{date}}',
+      TODAY: '{{name}}: fix by today',
+      PAST: '{{name}}: was to be fixed by {{date}}',
+    },
   },
-  counts: {
-    inspectionDue_one: '{{count}} inspection is due today',
-    inspectionDue_other: '{{count}} inspections are due today',
-    inspectionOverdue_one: '{{count}} inspection is overdue',
-    inspectionOverdue_other: '{{count}} inspections are overdue',
-    gearExpiring_one: '{{count}} gear item expires soon',
-    gearExpiring_other: '{{count}} gear items expire soon',
-    gearExpiringToday_one: '{{count}} gear item expires today',
-    gearExpiringToday_other: '{{count}} gear items expire today',
-    gearExpired_one: '{{count}} gear item has expired',
-    gearExpired_other: '{{count}} gear items have expired',
+  several: {
+    INSPECTION: {
+      AHEAD: 'Due soon: {{names}}.',
+      TODAY: 'Due today: {{names}}.',
+      PAST: 'Overdue: {{names}}.',
+    },
+    GEAR_EXPIRY: {
+      AHEAD: 'Expiring soon: {{names}}.',
+      TODAY: 'Expiring today: {{names}}.',
+      PAST: 'Expired: {{names}}.',
+    },
+    DEFECT_DUE: {
+      AHEAD: 'To fix soon: {{names}}.',
+      TODAY: 'To fix today: {{names}}.',
+      PAST: 'Not fixed in time: {{names}}.',
+    },
   },
+  otherCount: '{{count}} more',
   overflowTitle: 'Open Davit to keep your reminders coming',
   overflowBody: 'More inspections and expiry dates are waiting.',
 };

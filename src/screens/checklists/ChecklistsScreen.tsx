@@ -4,11 +4,13 @@ import { Fab } from '../../components/controls/Fab';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ProgressView } from '../../components/feedback/ProgressView';
 import { QueryView } from '../../components/feedback/QueryView';
-import { showSuccessToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
 import { CardList } from '../../components/lists/CardList';
+import { MAX_CHECKLIST_BYTES } from '../../domain/checklists/checklistNames';
 import { useAction } from '../../hooks/useAction';
-import { useChecklists, useImportChecklist } from '../../hooks/useChecklists';
+import { useChecklists } from '../../hooks/useChecklists';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../routes';
 import { ChecklistCard } from './ChecklistCard';
 
 function ChecklistList(): ReactNode {
@@ -34,15 +36,18 @@ function ChecklistList(): ReactNode {
   );
 }
 
-export function ChecklistsScreen(): ReactNode {
+export function ChecklistsScreen({ navigation }: ScreenProps<'Checklists'>): ReactNode {
   const { t } = useTranslation();
-  const importChecklist = useImportChecklist();
+  const { documentPicker } = useServices();
   const { runTask, isPending } = useAction();
 
   async function importPickedFile(): Promise<void> {
-    const name = await importChecklist();
-    if (name !== null) {
-      showSuccessToast(t('checklists.imported', { name }));
+    const incomingFile = await documentPicker.pickDocument({
+      fileType: 'pdf',
+      maxSizeBytes: MAX_CHECKLIST_BYTES,
+    });
+    if (incomingFile) {
+      navigation.navigate('ChecklistImport', { incomingFile, isRequested: true });
     }
   }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Fab } from '../../components/controls/Fab';
 import { IconButton } from '../../components/controls/IconButton';
@@ -19,11 +18,9 @@ import { DefectList } from '../defects/components/DefectList';
 import { GearMatrixView } from '../gear/components/GearMatrixView';
 import type { ScreenProps } from '../routes';
 import { CraftBanner } from './components/CraftBanner';
+import { CraftMenu } from './components/CraftMenu';
 
 type Tab = DefectStatus | 'GEAR';
-
-/** In a short viewport, the banner and the matrix controls leave no space for a row of gear. */
-const MIN_HEIGHT_FOR_BANNER_WITH_GEAR = 700;
 
 interface CraftDetailProps {
   overview: CraftOverview;
@@ -33,12 +30,10 @@ interface CraftDetailProps {
 function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
   const [tab, setTab] = useState<Tab>('ACTIVE');
   const [filterStore] = useState(createDefectFilterStore);
   const { craft, activeDefectCount } = overview;
   const craftParams = { vesselKey: getVesselKey(craft), craftId: craft.id };
-  const isBannerHidden = tab === 'GEAR' && height < MIN_HEIGHT_FOR_BANNER_WITH_GEAR * fontScale;
 
   /** The list changes first, so that it shows the new defect when the form closes. */
   function addDefect(): void {
@@ -78,7 +73,8 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
 
   return (
     <CollapsingHeader
-      banner={isBannerHidden ? undefined : banner}
+      // The gear table needs the whole height.
+      banner={tab === 'GEAR' ? undefined : banner}
       pinned={tabBar}
       onCollapsedChange={onCollapsedChange}
     >
@@ -102,20 +98,11 @@ export function CraftDetailScreen({ navigation, route }: ScreenProps<'CraftDetai
   const actions = (
     <>
       <IconButton
-        icon="history"
-        label={t('inspections.history.title')}
-        onPress={() => navigation.navigate('InspectionHistory', { craftId })}
-      />
-      <IconButton
-        icon="content-copy"
-        label={t('craft.copy.action')}
-        onPress={() => navigation.navigate('CopyCraft', { craftId })}
-      />
-      <IconButton
         icon="pencil-outline"
         label={t('craft.edit')}
         onPress={() => navigation.navigate('CraftForm', { craftId })}
       />
+      {query.data && <CraftMenu craft={query.data.craft} />}
     </>
   );
 

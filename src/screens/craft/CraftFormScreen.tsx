@@ -1,80 +1,63 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import { buildCraftFormSchema, type CraftInput } from '../../domain/craft/craftForm';
-import { getVesselKey, listVesselNames } from '../../domain/craft/vessels';
+import { buildCraftFormSchema } from '../../domain/craft/craftForm';
+import { listVesselNames } from '../../domain/craft/vessels';
 import { planCapacityChange } from '../../domain/gear/gearPlans';
-import {
-  useCraftFormData,
-  useCreateCraft,
-  useUpdateCraft,
-  type CraftFormData,
-} from '../../hooks/useCraft';
+import { useCraftFormData, type CraftFormData } from '../../hooks/useCraft';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useShowVessel } from '../../hooks/useShowVessel';
-import { usePreference } from '../../hooks/useStores';
 import type { ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
-import { useCapacityPrompt } from '../shared/useCapacityPrompt';
+import { CopyCountCard } from './components/CopyCountCard';
 import { CraftIdentityCard } from './components/CraftIdentityCard';
 import { CraftScheduleCards } from './components/CraftScheduleCards';
 import { DeleteCraftButton } from './components/DeleteCraftButton';
 import { getCopiedCraftValues, getInitialCraftValues } from './craftFormValues';
+import { useSaveCraft } from './useSaveCraft';
 
-/** With `isCopy`, `data.craft` is the original and Save creates a new craft. */
-function CraftForm({ data, isCopy = false }: { data: CraftFormData; isCopy?: boolean }): ReactNode {
+interface CraftFormProps {
+  data: CraftFormData;
+  /** With it, `data.craft` is the original and Save creates new craft. */
+  isCopy?: boolean;
+  /** The vessel that a new craft starts with. */
+  vesselKey?: string;
+}
+
+function CraftForm({ data, isCopy = false, vesselKey }: CraftFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const shownVesselKey = usePreference('vesselKey');
-  const { allCraft, gearEntries, recordCounts } = data;
-  const editedCraft = isCopy ? null : data.craft;
+  const { craft, allCraft, gearEntries, recordCounts } = data;
+  const editedCraft = isCopy ? null : craft;
   const form = useSchemaForm(
     buildCraftFormSchema(allCraft.filter(({ id }) => id !== editedCraft?.id)),
-    isCopy ? getCopiedCraftValues(data) : getInitialCraftValues(data, shownVesselKey),
+    isCopy ? getCopiedCraftValues(data) : getInitialCraftValues(data, vesselKey),
   );
   const formScreen = useFormScreen(form.formState.isDirty);
-  const createCraft = useCreateCraft();
-  const updateCraft = useUpdateCraft();
-  const promptCapacityChange = useCapacityPrompt();
-  const showVessel = useShowVessel();
-
-  async function saveCraft(input: CraftInput): Promise<void> {
-    const gearChanges = await promptCapacityChange(
-      input.personCapacity === data.craft?.personCapacity
-        ? []
-        : planCapacityChange(input, gearEntries),
-    );
-    const message = t('common.saved', { name: input.name });
-    if (editedCraft) {
-      await updateCraft(editedCraft.id, input, gearChanges);
-      formScreen.closeScreen(message);
-    } else {
-      await createCraft(input, gearEntries, gearChanges);
-      formScreen.closeScreen(message, () => navigation.dispatch(StackActions.popToTop()));
-    }
-    if (!editedCraft || getVesselKey(editedCraft) !== getVesselKey(input)) {
-      showVessel(getVesselKey(input));
-    }
-  }
+  const saveCraft = useSaveCraft(data, isCopy, formScreen);
+  const saveWithGearOffer = form.handleSubmit(output => saveCraft(output, { offersGear: true }));
 
   return (
-    <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveCraft)}>
-      {isCopy && (
-        <Notice
-          icon="content-copy"
-          title={t('craft.copy.noticeTitle', { name: data.craft?.name })}
-          body={t('craft.copy.noticeBody')}
-        />
-      )}
+    <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(output => saveCraft(output))}>
+      {isCopy && craft && <CopyCountCard form={form} original={craft} allCraft={allCraft} />}
       <CraftIdentityCard
         form={form}
         vesselNames={listVesselNames(allCraft)}
-        isNew={data.craft === null}
+        isNew={craft === null}
       />
+      {editedCraft && planCapacityChange(editedCraft, gearEntries).length > 0 && (
+        <Notice
+          icon="lifebuoy"
+          title={t('craft.capacityChange.mismatch', { count: editedCraft.personCapacity ?? 0 })}
+          actions={[
+            {
+              label: t('craft.capacityChange.review'),
+              onPress: () => formScreen.runTask(saveWithGearOffer),
+            },
+          ]}
+        />
+      )}
       <CraftScheduleCards form={form} />
       {editedCraft && recordCounts && (
         <DeleteCraftButton
@@ -100,10 +83,12 @@ export function CopyCraftScreen({ route }: ScreenProps<'CopyCraft'>): ReactNode 
 
 export function CraftFormScreen({ route }: ScreenProps<'CraftForm'>): ReactNode {
   const { t } = useTranslation();
-  const { craftId } = route.params;
+  const { craftId, vesselKey } = route.params;
   return (
     <Screen title={t(craftId ? 'craft.edit' : 'craft.form.newTitle')} backIcon="close">
-      <QueryView query={useCraftFormData(craftId)}>{data => <CraftForm data={data} />}</QueryView>
+      <QueryView query={useCraftFormData(craftId)}>
+        {data => <CraftForm data={data} vesselKey={vesselKey} />}
+      </QueryView>
     </Screen>
   );
 }

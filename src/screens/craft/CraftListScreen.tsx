@@ -31,7 +31,7 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
             onPress={() => navigation.navigate('ReportOptions', { vesselKey: vessel.key })}
           />
         )}
-        <HomeMenu />
+        <HomeMenu vesselKey={vessel?.key} />
       </HomeHeader>
       <QueryView query={vesselsQuery}>
         {() =>
@@ -49,7 +49,10 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
           )
         }
       </QueryView>
-      <Fab label={t('craft.add')} onPress={() => navigation.navigate('CraftForm', {})} />
+      <Fab
+        label={t('craft.add')}
+        onPress={() => navigation.navigate('CraftForm', { vesselKey: vessel?.key })}
+      />
     </ScreenFrame>
   );
 }

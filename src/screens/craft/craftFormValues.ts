@@ -1,38 +1,32 @@
+import { getNextPosition } from '../../domain/craft/craftCopies';
 import {
   DEFAULT_INSPECTION_INTERVAL_DAYS,
   type CraftFormValues,
 } from '../../domain/craft/craftForm';
-import { getVesselKey } from '../../domain/craft/vessels';
+import { getVesselKey, listVesselCraftNames } from '../../domain/craft/vessels';
 import { DEFAULT_INTERVAL_MONTHS } from '../../domain/inspections/dueInspections';
-import { suggestNextName } from '../../domain/text/names';
 import type { CraftFormData } from '../../hooks/useCraft';
 import { SCHEDULE_KINDS } from '../../types/entities';
 
-/** Without a default vessel, a new craft joins the vessel that Home shows. */
-function getInitialVesselName(
-  { allCraft, defaultVessel }: CraftFormData,
-  shownVesselKey: string | null,
-): string {
-  const shownCraft =
-    allCraft.find(craft => getVesselKey(craft) === shownVesselKey) ?? allCraft.at(0);
-  return defaultVessel || (shownCraft?.vesselName ?? '');
-}
-
 export function getInitialCraftValues(
   data: CraftFormData,
-  shownVesselKey: string | null,
+  shownVesselKey?: string,
 ): CraftFormValues {
   const { craft, schedules } = data;
+  const shownVesselName = data.allCraft.find(
+    other => getVesselKey(other) === shownVesselKey,
+  )?.vesselName;
   const type = craft?.type ?? 'LIFEBOAT';
   return {
     name: craft?.name ?? '',
     type,
     side: craft?.side ?? 'PORT',
-    vesselName: craft?.vesselName ?? getInitialVesselName(data, shownVesselKey),
+    vesselName: craft?.vesselName ?? (shownVesselName || data.defaultVessel),
     personCapacity: String(craft?.personCapacity ?? ''),
     inspectionIntervalDays: String(
       craft?.inspectionIntervalDays ?? DEFAULT_INSPECTION_INTERVAL_DAYS,
     ),
+    copyCount: '1',
     schedules: SCHEDULE_KINDS.map(kind => {
       const schedule = schedules.find(candidate => candidate.kind === kind);
       return {
@@ -44,15 +38,11 @@ export function getInitialCraftValues(
   };
 }
 
-/** Returns the values of the original craft under the next free name. */
+/** Returns the values of the original craft under the next free name and its side. */
 export function getCopiedCraftValues(data: CraftFormData): CraftFormValues {
-  const values = getInitialCraftValues(data, null);
-  const vesselCraft = data.allCraft.filter(craft => getVesselKey(craft) === getVesselKey(values));
+  const values = getInitialCraftValues(data);
   return {
     ...values,
-    name: suggestNextName(
-      values.name,
-      vesselCraft.map(({ name }) => name),
-    ),
+    ...getNextPosition(values, listVesselCraftNames(data.allCraft, values.vesselName)),
   };
 }

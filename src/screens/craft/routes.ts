@@ -1,6 +1,7 @@
 export type CraftRoutes = {
   CraftList: undefined;
-  CraftForm: { craftId?: string };
+  CraftForm: { craftId?: string; vesselKey?: string };
+  RenameVessel: { vesselKey: string };
   CopyCraft: { craftId: string };
   CraftDetail: { craftId: string };
 };

@@ -14,21 +14,28 @@ import { deleteOrphanedFiles } from '../storage/orphanedFiles';
 const PDF_HEADER_BYTE_COUNT = 1024;
 const PDF_SIGNATURE = '%PDF-';
 
-async function assertPdfSignature(
+export async function hasPdfSignature(fileSystem: FileSystem, path: string): Promise<boolean> {
+  const header = await fileSystem.readFileHeader(path, PDF_HEADER_BYTE_COUNT);
+  return String.fromCharCode(...header).includes(PDF_SIGNATURE);
+}
+
+/** Rejects for a file that cannot be a checklist. Only the viewer can tell whether a PDF opens. */
+export async function assertChecklistFile(
   fileSystem: FileSystem,
   { path, sizeBytes }: PickedDocument,
 ): Promise<void> {
-  const header = String.fromCharCode(
-    ...(await fileSystem.readFileHeader(path, PDF_HEADER_BYTE_COUNT)),
-  );
-  if (!header.includes(PDF_SIGNATURE)) {
+  if (sizeBytes > MAX_CHECKLIST_BYTES) {
+    throw new AppError('FILE_TOO_LARGE', `Checklist is too large: sizeBytes=${sizeBytes}`);
+  }
+  if (!(await hasPdfSignature(fileSystem, path))) {
     throw new AppError('PDF_UNREADABLE', `File has no PDF signature: sizeBytes=${sizeBytes}`, {
       reason: 'NOT_PDF',
     });
   }
 }
 
-function storeChecklist(
+/** Stores a copy, because the viewer has the file open. Returns the checklist's name. */
+export async function storeChecklist(
   services: AppServices,
   { path, name, sizeBytes }: PickedDocument,
 ): Promise<string> {
@@ -36,30 +43,16 @@ function storeChecklist(
   // The viewer percent-decodes its path, so the stored file never carries the user's name.
   const fileName = `${createId()}.pdf`;
   const baseName = getChecklistBaseName(name) || t('checklists.defaultName');
-  return storedFileMutex.runExclusive(async () => {
-    await runWithFreeStorage(deviceInfo, 0, () =>
-      fileSystem.moveFile(path, getChecklistPath(fileSystem, fileName)),
-    );
-    return runWrite(services, context =>
-      createChecklist(context, baseName, { fileName, sizeBytes }),
-    );
-  });
-}
-
-/** Lets the user pick a PDF and stores it. Returns the checklist's name, or null on cancel. */
-export async function importChecklist(services: AppServices): Promise<string | null> {
-  const document = await services.documentPicker.pickDocument({
-    fileType: 'pdf',
-    maxSizeBytes: MAX_CHECKLIST_BYTES,
-  });
-  if (document === null) {
-    return null;
-  }
   try {
-    await assertPdfSignature(services.fileSystem, document);
-    return await storeChecklist(services, document);
+    return await storedFileMutex.runExclusive(async () => {
+      await runWithFreeStorage(deviceInfo, sizeBytes, () =>
+        fileSystem.copyFile(path, getChecklistPath(fileSystem, fileName)),
+      );
+      return runWrite(services, context =>
+        createChecklist(context, baseName, { fileName, sizeBytes }),
+      );
+    });
   } catch (error) {
-    await services.fileSystem.deletePath(document.path);
     await deleteOrphanedFiles(services);
     throw error;
   }

@@ -1,49 +1,59 @@
-import type { ReminderDay, ReminderTarget } from '../../domain/reminders/planReminders';
+import { uniq } from 'es-toolkit';
+import type { ReminderDay } from '../../domain/reminders/planReminders';
+import type { ReminderTarget } from '../../domain/reminders/reminderTargets';
 import { formatDate } from '../../domain/time/dates';
 import { formatList, summarizeCraftLabels } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import type { CalendarDate } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 
-type Topic =
-  'inspectionDue' | 'inspectionOverdue' | 'gearExpiring' | 'gearExpiringToday' | 'gearExpired';
+const MAX_NAME_COUNT = 3;
+
+/** The most urgent first. */
+const TIMINGS = ['PAST', 'TODAY', 'AHEAD'] as const;
+type Timing = (typeof TIMINGS)[number];
 
 export interface NotificationText {
   title: string;
   body: string;
 }
 
-function getTopic({ kind, dueAt }: ReminderTarget, date: CalendarDate): Topic {
-  if (kind === 'INSPECTION') {
-    return date > dueAt ? 'inspectionOverdue' : 'inspectionDue';
-  }
+function getTiming({ dueAt }: ReminderTarget, date: CalendarDate): Timing {
   if (date === dueAt) {
-    return 'gearExpiringToday';
+    return 'TODAY';
   }
-  return date > dueAt ? 'gearExpired' : 'gearExpiring';
+  return date > dueAt ? 'PAST' : 'AHEAD';
 }
 
-function describeTarget(target: ReminderTarget, date: CalendarDate): string {
-  const subject =
-    target.kind === 'INSPECTION'
-      ? t(`inspections.kinds.${target.inspectionKind}`)
-      : target.itemName;
-  return t(`reminders.single.${getTopic(target, date)}`, {
-    subject,
-    date: formatDate(target.dueAt),
-  });
-}
-
-/** Names the craft and the item or inspection of a single reminder, and counts several. */
-export function getNotificationText({ date, targets }: ReminderDay): NotificationText {
-  const craftLabels = Array.from(new Set(targets.map(target => target.craftLabel)));
-  const title = summarizeCraftLabels(craftLabels);
-  if (targets.length === 1) {
-    return { title, body: describeTarget(targets[0], date) };
-  }
-  const targetsByTopic = groupBy(targets, target => getTopic(target, date));
-  const counts = Array.from(targetsByTopic, ([topic, group]) =>
-    t(`reminders.counts.${topic}`, { count: group.length }),
+function formatNames(targets: readonly ReminderTarget[]): string {
+  const names = uniq(targets.map(target => target.name));
+  const otherCount = names.length - MAX_NAME_COUNT;
+  return formatList(
+    otherCount > 0
+      ? [...names.slice(0, MAX_NAME_COUNT), t('reminders.otherCount', { count: otherCount })]
+      : names,
   );
-  return { title, body: formatList(counts) };
+}
+
+/** The title names the craft, and the body what is due on them. */
+export function getNotificationText({ date, targets }: ReminderDay): NotificationText {
+  const title = summarizeCraftLabels(uniq(targets.map(target => target.craftLabel)));
+  if (targets.length === 1) {
+    const [{ kind, name, dueAt }] = targets;
+    return {
+      title,
+      body: t(`reminders.single.${kind}.${getTiming(targets[0], date)}`, {
+        name,
+        date: formatDate(dueAt),
+      }),
+    };
+  }
+  const sentences = TIMINGS.flatMap(timing => {
+    const timedTargets = targets.filter(target => getTiming(target, date) === timing);
+    return Array.from(
+      groupBy(timedTargets, target => target.kind),
+      ([kind, group]) => t(`reminders.several.${kind}.${timing}`, { names: formatNames(group) }),
+    );
+  });
+  return { title, body: sentences.join(' ') };
 }

@@ -6,11 +6,11 @@ import { EqualColumns } from '../../../components/layout/EqualColumns';
 import { Column, Row } from '../../../components/layout/Layout';
 import { useSidePadding } from '../../../components/layout/ScreenContent';
 import type { CraftOverview } from '../../../domain/craft/craftOverview';
-import { isDueOrOverdue } from '../../../domain/inspections/dueInspections';
+import { listCraftStates, type CraftState } from '../../../domain/craft/craftStates';
 import { describeCraft } from '../../../i18n/format';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
-import { RoutineBadge, ScheduleBadges } from './InspectionBadges';
+import { CraftStateBadge } from './CraftStateBadge';
 
 const MIN_WIDTH_FOR_MARK = 360;
 const MAX_DISPLAY_NAME_LENGTH = 24;
@@ -24,7 +24,13 @@ export function CraftBanner({
   const sidePadding = useSidePadding();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= SIZE.twoColumnMinWidth * fontScale;
-  const { craft, routineInspection, scheduledInspections } = overview;
+  const { craft, routineInspection } = overview;
+  // The tabs beneath the banner show the defects and the gear.
+  const dueStates = listCraftStates(overview).filter(
+    ({ kind }) => kind === 'OVERDUE' || kind === 'DUE_SOON',
+  );
+  const states: CraftState[] =
+    dueStates.length > 0 ? dueStates : [{ kind: 'ON_TIME', inspection: routineInspection }];
 
   return (
     <Column
@@ -46,8 +52,9 @@ export function CraftBanner({
           </Text>
           <Text color="secondaryText">{describeCraft(craft)}</Text>
           <Row isWrapping style={styles.badges}>
-            <RoutineBadge inspection={routineInspection} wording="bannerStates" />
-            <ScheduleBadges inspections={scheduledInspections.filter(isDueOrOverdue)} />
+            {states.map((state, index) => (
+              <CraftStateBadge key={index} state={state} craft={craft} wording="bannerStates" />
+            ))}
           </Row>
         </Column>
         {width >= MIN_WIDTH_FOR_MARK * fontScale && (

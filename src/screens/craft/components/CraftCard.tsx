@@ -3,19 +3,19 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Badge } from '../../../components/content/Badge';
 import { Icon, type IconName } from '../../../components/content/Icon';
 import { Caption, Text } from '../../../components/content/Text';
 import { CraftMark } from '../../../components/craft/CraftMark';
 import { TouchableCard } from '../../../components/layout/Card';
 import { Column, Row } from '../../../components/layout/Layout';
 import type { CraftOverview } from '../../../domain/craft/craftOverview';
+import { listCraftStates, listDatedInspections } from '../../../domain/craft/craftStates';
 import { formatCompactDate } from '../../../domain/time/dates';
 import { useLocalDay } from '../../../hooks/useLocalDay';
 import { joinDetails } from '../../../i18n/format';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
-import { RoutineBadge, ScheduleBadges } from './InspectionBadges';
+import { CraftStateBadge } from './CraftStateBadge';
 
 interface CraftCardProps {
   overview: CraftOverview;
@@ -41,45 +41,14 @@ function Metric({
   );
 }
 
-function WarningBadges({ overview }: CraftCardProps): ReactNode {
-  const { t } = useTranslation();
-  const { criticalDefectCount, scheduledInspections } = overview;
-  const { shortCount, dateMissingCount } = overview.gearCounts;
-  const hasScheduleWarning = scheduledInspections.some(({ state }) => state !== 'UPCOMING');
-  if (criticalDefectCount + shortCount + dateMissingCount === 0 && !hasScheduleWarning) {
-    return null;
-  }
-  return (
-    <Row isWrapping>
-      {criticalDefectCount > 0 && (
-        <Badge
-          tone="danger"
-          icon="alert"
-          label={t('home.criticalCount', { count: criticalDefectCount })}
-        />
-      )}
-      <ScheduleBadges inspections={scheduledInspections} />
-      {shortCount > 0 && (
-        <Badge
-          tone="neutral"
-          icon="arrow-down-bold"
-          label={t('home.shortCount', { count: shortCount })}
-        />
-      )}
-      {dateMissingCount > 0 && (
-        <Badge tone="neutral" label={t('home.dateMissingCount', { count: dateMissingCount })} />
-      )}
-    </Row>
-  );
-}
-
 export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
   const { today } = useLocalDay();
   const { fontScale } = useWindowDimensions();
-  const { craft, routineInspection, gearCounts } = overview;
+  const { craft, gearCounts } = overview;
+  const [worstState, ...otherStates] = listCraftStates(overview);
 
   return (
     <TouchableCard onPress={() => navigation.navigate('CraftDetail', { craftId: craft.id })}>
@@ -90,7 +59,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
         <Column isFlexible style={styles.identity}>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="heading">{craft.name}</Text>
-            <RoutineBadge inspection={routineInspection} wording="routineStates" />
+            <CraftStateBadge state={worstState} craft={craft} />
           </Row>
           <Text color="secondaryText">
             {joinDetails([t(`craft.types.${craft.type}`), t(`craft.sides.${craft.side}`)])}
@@ -106,7 +75,7 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
         />
         <Metric
           icon="calendar-outline"
-          value={formatCompactDate(routineInspection.dueAt, today)}
+          value={formatCompactDate(listDatedInspections(overview)[0].dueAt, today)}
           label={t('home.nextInspection')}
         />
         <Metric
@@ -115,7 +84,13 @@ export const CraftCard = memo(function CraftCard({ overview }: CraftCardProps): 
           label={t('home.gearExpiredOrDue')}
         />
       </Row>
-      <WarningBadges overview={overview} />
+      {otherStates.length > 0 && (
+        <Row isWrapping>
+          {otherStates.map((state, index) => (
+            <CraftStateBadge key={index} state={state} craft={craft} />
+          ))}
+        </Row>
+      )}
     </TouchableCard>
   );
 });

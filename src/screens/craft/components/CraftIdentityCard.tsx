@@ -5,13 +5,13 @@ import { ChoiceChips } from '../../../components/controls/ChoiceChips';
 import { Field } from '../../../components/forms/Field';
 import { FormNumberField, FormTextField, type Form } from '../../../components/forms/FormFields';
 import { Card } from '../../../components/layout/Card';
-import type { CraftFormValues, CraftInput } from '../../../domain/craft/craftForm';
+import type { CraftFormOutput, CraftFormValues } from '../../../domain/craft/craftForm';
 import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/inspections/dueInspections';
 import { isSameName } from '../../../domain/text/names';
 import { CRAFT_SIDES, CRAFT_TYPES, type CraftType } from '../../../types/entities';
 
 interface VesselSuggestionsProps {
-  form: Form<CraftFormValues, CraftInput>;
+  form: Form<CraftFormValues, CraftFormOutput>;
   vesselNames: string[];
 }
 

@@ -9,15 +9,15 @@ import { Column } from '../../../components/layout/Layout';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import {
   intervalMonthsSchema,
+  type CraftFormOutput,
   type CraftFormValues,
-  type CraftInput,
 } from '../../../domain/craft/craftForm';
 import { DEFAULT_INTERVAL_MONTHS } from '../../../domain/inspections/dueInspections';
 import { SPACING } from '../../../theme/tokens';
 import { SCHEDULE_KINDS } from '../../../types/entities';
 
 interface CraftScheduleCardsProps {
-  form: Form<CraftFormValues, CraftInput>;
+  form: Form<CraftFormValues, CraftFormOutput>;
 }
 
 function ScheduleRow({ form, index }: CraftScheduleCardsProps & { index: number }): ReactNode {

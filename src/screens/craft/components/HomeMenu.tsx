@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OverflowMenu } from '../../../components/controls/OverflowMenu';
 
-export function HomeMenu(): ReactNode {
+export function HomeMenu({ vesselKey }: { vesselKey: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,6 +25,15 @@ export function HomeMenu(): ReactNode {
           icon: 'cog-outline',
           onPress: () => navigation.navigate('Settings'),
         },
+        ...(vesselKey === undefined
+          ? []
+          : [
+              {
+                label: t('craft.renameVessel.action'),
+                icon: 'ferry' as const,
+                onPress: () => navigation.navigate('RenameVessel', { vesselKey }),
+              },
+            ]),
       ]}
     />
   );

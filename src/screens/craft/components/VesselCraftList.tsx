@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { CardList } from '../../../components/lists/CardList';
+import { GroupedList } from '../../../components/lists/GroupedList';
 import { listOccupiedSides } from '../../../domain/craft/craftForm';
 import type { VesselOverview } from '../../../domain/craft/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
 import { CraftCard } from './CraftCard';
+import { CraftRow } from './CraftRow';
 import { ExportPrompt } from './ExportPrompt';
 import { SideFilter } from './SideFilter';
 import { SummaryTiles } from './SummaryTiles';
+
+const MIN_CRAFT_COUNT_FOR_ROWS = 9;
 
 export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNode {
   const { homeFilter } = useStores();
@@ -19,26 +23,39 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
   // The last craft of the stored side may have been deleted or moved.
   const selectedSide = sides.find(side => side === storedSide) ?? null;
 
-  return (
+  const shownOverviews = overviews.filter(
+    ({ craft }) => selectedSide === null || craft.side === selectedSide,
+  );
+  const header = (
+    <>
+      <DraftNotices craftList={craftList} />
+      <SummaryTiles vessel={vessel} />
+      <ExportPrompt />
+      {sides.length > 1 && (
+        <SideFilter
+          overviews={overviews}
+          sides={sides}
+          selectedSide={selectedSide}
+          onChange={side => homeFilter.setState({ side })}
+        />
+      )}
+    </>
+  );
+
+  return overviews.length >= MIN_CRAFT_COUNT_FOR_ROWS ? (
+    <GroupedList
+      hasFab
+      sections={[{ rows: shownOverviews }]}
+      getKey={({ craft }) => craft.id}
+      renderRow={overview => <CraftRow overview={overview} />}
+      header={header}
+    />
+  ) : (
     <CardList
-      items={overviews.filter(({ craft }) => selectedSide === null || craft.side === selectedSide)}
+      items={shownOverviews}
       getKey={({ craft }) => craft.id}
       renderCard={overview => <CraftCard overview={overview} />}
-      header={
-        <>
-          <DraftNotices craftList={craftList} />
-          <SummaryTiles vessel={vessel} />
-          <ExportPrompt />
-          {sides.length > 1 && (
-            <SideFilter
-              overviews={overviews}
-              sides={sides}
-              selectedSide={selectedSide}
-              onChange={side => homeFilter.setState({ side })}
-            />
-          )}
-        </>
-      }
+      header={header}
     />
   );
 }
