@@ -39,7 +39,7 @@ it.each([
   ['On both phones, joined into one', { craft: [buildCraft()], defects: [] }],
   ['Nothing new in this backup', {}],
   ['This backup is from another vessel', { craft: [craft, buildCraft({ vesselName: 'MV Vega' })] }],
-  ['This backup is dated in the future', { exportedAt: '2027-03-14T12:00:00.000Z' }],
+  ['Is today 10 Mar 2027?', { exportedAt: '2027-03-14T12:00:00.000Z' }],
   ['1 photo is missing from the file', { photos: [buildPhoto({ defectId: defect.id })] }],
   ['1 checklist is skipped', { checklistDocs: [buildChecklistDoc()] }],
 ])('says "%s" in the review', async (expectedText, fields) => {

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import type { RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { listRowIds } from '../records/recordSets';
@@ -23,7 +22,7 @@ export function listSourceRows<Row>({ localRows, incomingRows }: RowGroup<Row>):
 }
 
 /** Groups the rows that share an id or an alias, directly or through another row. */
-function groupByIds<Row extends StampedRecord>(
+export function groupByIds<Row extends StampedRecord>(
   localRows: readonly Row[],
   incomingRows: readonly Row[],
 ): RowGroup<Row>[] {
@@ -53,47 +52,58 @@ function groupByIds<Row extends StampedRecord>(
   return [...new Set(groupsById.values())];
 }
 
-/** Merges the values of a group into one row, which has the smallest id and the others as aliases. */
-function mergeGroup<Row extends StampedRecord>(
-  tableName: RecordTableName,
-  group: RowGroup<Row>,
-): Row {
-  const row = listSourceRows(group).reduce((first, second) => mergeRows(tableName, first, second));
+/** Merges `rows` into one row, which has the smallest id and the others as aliases. */
+function combineRows<Row extends StampedRecord>(tableName: RecordTableName, rows: Row[]): Row {
+  const row = rows.reduce((first, second) => mergeRows(tableName, first, second));
   if (!('aliasIds' in row)) {
     return row;
   }
-  const [id, ...aliasIds] = [...new Set(listSourceRows(group).flatMap(listRowIds))].sort();
-  return isEqual(listRowIds(row), [id, ...aliasIds]) ? row : { ...row, id, aliasIds };
+  const [id, ...aliasIds] = [...new Set(rows.flatMap(listRowIds))].sort();
+  return id === row.id && listRowIds(row).length === aliasIds.length + 1
+    ? row
+    : { ...row, id, aliasIds };
+}
+
+export function mergeGroup<Row extends StampedRecord>(
+  tableName: RecordTableName,
+  group: RowGroup<Row>,
+): RowMatch<Row> {
+  return { ...group, row: combineRows(tableName, listSourceRows(group)), isJoinedByKey: false };
+}
+
+/** Joins the matches whose merged rows share a natural key. */
+export function joinByNaturalKey<Table extends RecordTableName>(
+  tableName: Table,
+  idMatches: RowMatch<RecordTables[Table]>[],
+): RowMatch<RecordTables[Table]>[] {
+  const { getNaturalKey } = TABLES[tableName];
+  if (!getNaturalKey) {
+    return idMatches;
+  }
+  return Array.from(groupBy(idMatches, match => getNaturalKey(match.row)).values(), matches =>
+    matches.length === 1
+      ? matches[0]
+      : {
+          localRows: matches.flatMap(match => match.localRows),
+          incomingRows: matches.flatMap(match => match.incomingRows),
+          row: combineRows(
+            tableName,
+            matches.map(match => match.row),
+          ),
+          isJoinedByKey: true,
+        },
+  );
 }
 
 /**
- * Matches and merges the rows of one table: first by id or alias, which applies renames, and then
- * by natural key.
+ * Matches and merges the rows of one small table: first by id or alias, which applies renames, and
+ * then by natural key.
  */
 export function matchRows<Table extends RecordTableName>(
   tableName: Table,
   localRows: readonly RecordTables[Table][],
   incomingRows: readonly RecordTables[Table][],
 ): RowMatch<RecordTables[Table]>[] {
-  type Row = RecordTables[Table];
-  const { getNaturalKey } = TABLES[tableName];
-
-  function createMatch(group: RowGroup<Row>, isJoinedByKey: boolean): RowMatch<Row> {
-    return { ...group, row: mergeGroup(tableName, group), isJoinedByKey };
-  }
-
-  const idMatches = groupByIds(localRows, incomingRows).map(group => createMatch(group, false));
-  if (!getNaturalKey) {
-    return idMatches;
-  }
-  return Array.from(groupBy(idMatches, match => getNaturalKey(match.row)).values(), matches => {
-    if (matches.length === 1) {
-      return matches[0];
-    }
-    const group = {
-      localRows: matches.flatMap(match => match.localRows),
-      incomingRows: matches.flatMap(match => match.incomingRows),
-    };
-    return createMatch(group, true);
-  });
+  const idMatches = groupByIds(localRows, incomingRows).map(group => mergeGroup(tableName, group));
+  return joinByNaturalKey(tableName, idMatches);
 }

@@ -1,6 +1,6 @@
 import { isEqual, pickBy, union } from 'es-toolkit';
 import type { RecordTableName, StampedRecord } from '../../types/entities';
-import { EPOCH, getFieldStamp, type Stamps } from '../records/stamps';
+import { EPOCH, getFieldStamp, getStampKey, type Stamps } from '../records/stamps';
 import { getFields } from '../records/tables';
 import { isSameName } from '../text/names';
 
@@ -13,6 +13,22 @@ function isGreater<Value>(value: Value, otherValue: Value): boolean {
   return hasNull ? otherValue === null : value > otherValue;
 }
 
+/** Fields that share a stamp are one fact, so the first of them that differs decides for all. */
+function winsTie(
+  tableName: RecordTableName,
+  row: StampedRecord,
+  otherRow: StampedRecord,
+  fieldName: string,
+): boolean {
+  const stampKey = getStampKey(tableName, fieldName);
+  const [decidingFieldName] = Object.keys(getFields(tableName)).filter(
+    name =>
+      getStampKey(tableName, name) === stampKey &&
+      !isEqual(Reflect.get(row, name), Reflect.get(otherRow, name)),
+  );
+  return isGreater(Reflect.get(row, decidingFieldName), Reflect.get(otherRow, decidingFieldName));
+}
+
 function mergeField(
   tableName: RecordTableName,
   row: StampedRecord,
@@ -21,7 +37,8 @@ function mergeField(
 ): unknown {
   const value = Reflect.get(row, fieldName);
   const otherValue = Reflect.get(otherRow, fieldName);
-  if (value === otherValue) {
+  // Most lists are empty, and `isEqual` is slow on Hermes.
+  if (value === otherValue || (value?.length === 0 && otherValue?.length === 0)) {
     return value;
   }
   const { mergeRule } = getFields(tableName)[fieldName];
@@ -41,7 +58,7 @@ function mergeField(
   }
   // A spelling that no user set, such as "ENGINE" in another tool's file, replaces nothing.
   const isRespelling = stamp === EPOCH && fieldName === 'name' && isSameName(value, otherValue);
-  return !isRespelling && isGreater(otherValue, value) ? otherValue : value;
+  return !isRespelling && winsTie(tableName, otherRow, row, fieldName) ? otherValue : value;
 }
 
 /** Returns the stamps of `otherRow` that are newer than those of `row`. */

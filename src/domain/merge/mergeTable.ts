@@ -1,81 +1,122 @@
-import type { RecordTableName, RecordTables } from '../../types/entities';
-import { listIds } from '../../utils/collections';
-import { listRowIds, type DeviceData } from '../records/recordSets';
-import { listForeignKeys, RECORD_TABLE_NAMES } from '../records/tables';
-import { matchRows, type RowMatch } from './matchRows';
+import { partition, without } from 'es-toolkit';
+import type { RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
+import { createYielder } from '../../utils/createYielder';
+import { listReplacedNotesUpdates } from '../defects/defectNotes';
+import { listRowIds } from '../records/recordSets';
+import { RECORD_TABLE_NAMES } from '../records/tables';
+import { flatMapInBatches } from './flatMapInBatches';
+import { createDeletionFinder, getRecreationStamp } from './localDeletions';
+import { groupByIds, joinByNaturalKey, mergeGroup, type RowMatch } from './matchRows';
+import type { MergeInput } from './mergeAnswers';
+import type { CraftQuestions, MergedTable, MergedTables } from './mergedTables';
+import { listNameCollisions, separateCollidingCraft } from './nameCollisions';
+import { createParentRemapper } from './remapParents';
+import { joinVessels, listUnknownVessels } from './vesselJoins';
 
-export interface MergeInput {
-  localData: DeviceData;
-  incomingData: DeviceData;
-  /** The ids of the deleted records that the user chose to undelete. */
-  undeletedIds: ReadonlySet<string>;
+interface MergeContext {
+  input: MergeInput;
+  /** Holds the parents of the table that is being merged. */
+  tables: MergedTables;
+  yieldIfDue(): Promise<void>;
 }
 
-interface MergedTable<Row> {
-  /** One match for each row of the result. */
-  matches: RowMatch<Row>[];
-  /** The incoming records that were deleted on this device, whether undeleted or not. */
-  deletedMatches: RowMatch<Row>[];
-  /** Maps each id and alias to the id of its row in the result. Lacks the excluded rows. */
-  mergedIds: ReadonlyMap<string, string>;
+type Matches<Table extends RecordTableName> = RowMatch<RecordTables[Table]>[];
+
+function isListed(row: StampedRecord, ids: ReadonlySet<string>): boolean {
+  return ids.size > 0 && listRowIds(row).some(id => ids.has(id));
 }
 
-export type MergedTables = { [Table in RecordTableName]: MergedTable<RecordTables[Table]> };
-
-/** Points the foreign keys of `rows` at the merged parents. An excluded parent counts as deleted. */
-function remapParents<Row extends object>(
+/** The updates that keep a losing Notes text merge like rows of the file. */
+function listIncomingRows(
+  { input, tables }: MergeContext,
   tableName: RecordTableName,
-  rows: Row[],
-  mergedTables: MergedTables,
-): Row[] {
-  let remappedRows = rows;
-  for (const { fieldName, tableName: parentTableName, onDelete } of listForeignKeys(tableName)) {
-    const { mergedIds } = mergedTables[parentTableName];
-    remappedRows = remappedRows
-      .map(row => {
-        const parentId = Reflect.get(row, fieldName) as string;
-        const mergedId = mergedIds.get(parentId) ?? null;
-        return mergedId === parentId ? row : { ...row, [fieldName]: mergedId };
-      })
-      .filter(row => onDelete === 'SET_NULL' || Reflect.get(row, fieldName) !== null);
-  }
-  return remappedRows;
+): RecordTables[RecordTableName][] {
+  const rows = input.incomingData.records[tableName];
+  return tableName === 'defectUpdates'
+    ? [...rows, ...listReplacedNotesUpdates(tables.defects.matches, new Set())]
+    : rows;
 }
 
-/** `mergedTables` must hold the parents of `tableName`. */
-function mergeTable<Table extends RecordTableName>(
-  { localData, incomingData, undeletedIds }: MergeInput,
+async function matchByIds<Table extends RecordTableName>(
+  { input, tables, yieldIfDue }: MergeContext,
   tableName: Table,
-  mergedTables: MergedTables,
-): MergedTable<RecordTables[Table]> {
-  const allMatches = matchRows(
-    tableName,
-    remapParents(tableName, localData.records[tableName], mergedTables),
-    remapParents(tableName, incomingData.records[tableName], mergedTables),
+  incomingRows: readonly RecordTables[Table][],
+): Promise<Matches<Table>> {
+  const localRows: RecordTables[Table][] = input.localData.records[tableName];
+  const remapParents = createParentRemapper(tableName, localRows, tables);
+  const groups = groupByIds(
+    await flatMapInBatches(localRows, yieldIfDue, remapParents),
+    await flatMapInBatches(incomingRows, yieldIfDue, remapParents),
   );
+  return flatMapInBatches(groups, yieldIfDue, group => mergeGroup(tableName, group));
+}
 
-  const deletedIds = new Set(
-    listIds(localData.deletedIds.filter(deleted => deleted.tableName === tableName)),
-  );
-  const deletedMatches = allMatches.filter(
-    ({ row, localRows }) =>
-      localRows.length === 0 && listRowIds(row).some(id => deletedIds.has(id)),
-  );
-  const excludedMatches = new Set(deletedMatches.filter(({ row }) => !undeletedIds.has(row.id)));
-  const matches = allMatches.filter(match => !excludedMatches.has(match));
+/** Leaves out the deleted records, and joins the others after `prepareJoins` has seen them. */
+async function resolveMatches<Table extends RecordTableName>(
+  { input, tables, yieldIfDue }: MergeContext,
+  tableName: Table,
+  idMatches: Matches<Table>,
+  prepareJoins = (matches: Matches<Table>): Matches<Table> => matches,
+): Promise<MergedTable<RecordTables[Table]>> {
+  const finder = createDeletionFinder(tableName, idMatches, input.localData.deletedIds, tables);
+  const undeletedIds = new Set(input.undeletedIds);
+  const deletedIds = new Set(input.deletedIds);
 
-  const mergedIds = new Map<string, string>();
-  for (const { row } of matches) {
-    listRowIds(row).forEach(id => mergedIds.set(id, row.id));
-  }
-  return { matches, deletedMatches, mergedIds };
+  const deletedMatches = new Set(idMatches.filter(finder.isDeleted));
+  const [excludedMatches, includedMatches] = partition(idMatches, match =>
+    deletedMatches.has(match)
+      ? !isListed(match.row, undeletedIds)
+      : finder.isBeforeCutoff(match) || isListed(match.row, deletedIds),
+  );
+  await yieldIfDue();
+  const matches = joinByNaturalKey(tableName, prepareJoins(includedMatches));
+  const recreatedMatches = matches.filter(finder.isRecreated);
+  await yieldIfDue();
+
+  const rowsById = new Map<string, RecordTables[Table]>();
+  matches.forEach(({ row }) => listRowIds(row).forEach(id => rowsById.set(id, row)));
+  return {
+    matches,
+    rowsById,
+    deletedRows: Array.from(deletedMatches, ({ row }) => row),
+    recreatedRows: recreatedMatches.map(({ row }) => row),
+    childCutoffs: new Map(
+      recreatedMatches
+        .filter(({ row }) => !isListed(row, undeletedIds))
+        .map(({ row, localRows }) => [row.id, getRecreationStamp(tableName, localRows[0])]),
+    ),
+    excludedRows: excludedMatches.map(({ row }) => row),
+  };
+}
+
+/** Craft have two more steps before the join by natural key, and each raises a question. */
+async function mergeCraft(context: MergeContext): Promise<CraftQuestions> {
+  const { input, tables } = context;
+  const idMatches = await matchByIds(context, 'craft', input.incomingData.records.craft);
+  let nameCollisions: CraftQuestions['nameCollisions'] = [];
+  tables.craft = await resolveMatches(context, 'craft', joinVessels(idMatches, input), matches => {
+    nameCollisions = listNameCollisions(matches);
+    return separateCollidingCraft(matches, nameCollisions, input.joinedCollisionIds);
+  });
+
+  const deletedIds = new Set(input.localData.deletedIds.map(({ id }) => id));
+  const presentMatches = idMatches.filter(
+    ({ row }) => tables.craft.rowsById.has(row.id) || !isListed(row, deletedIds),
+  );
+  const unknownVessels = listUnknownVessels(presentMatches, input.localData.records.craft);
+  return { unknownVessels, nameCollisions };
 }
 
 /** Merges parent tables first, because a join changes the ids that their children refer to. */
-export function mergeTables(input: MergeInput): MergedTables {
+export async function mergeTables(
+  input: MergeInput,
+): Promise<{ tables: MergedTables; questions: CraftQuestions }> {
   const tables = {} as MergedTables;
-  for (const tableName of RECORD_TABLE_NAMES) {
-    Object.assign(tables, { [tableName]: mergeTable(input, tableName, tables) });
+  const context = { input, tables, yieldIfDue: createYielder() };
+  const questions = await mergeCraft(context);
+  for (const tableName of without(RECORD_TABLE_NAMES, 'craft')) {
+    const idMatches = await matchByIds(context, tableName, listIncomingRows(context, tableName));
+    Object.assign(tables, { [tableName]: await resolveMatches(context, tableName, idMatches) });
   }
-  return tables;
+  return { tables, questions };
 }

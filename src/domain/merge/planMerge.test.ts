@@ -93,10 +93,10 @@ describe('edits of one record on two devices', () => {
 
   it('changes nothing when an old file is merged again', async () => {
     const [local, remote] = await createDevicePair(RECORDS);
-    await editRecord(remote, 'defects', defect.id, { notes: 'Spare ordered' });
+    await editRecord(remote, 'defects', defect.id, { workOrderNo: 'WO-1' });
     const oldArchive = await exportArchive(remote);
     await mergeArchive(local, oldArchive);
-    await editRecord(local, 'defects', defect.id, { notes: 'Spare fitted', ...COMPLETION });
+    await editRecord(local, 'defects', defect.id, { workOrderNo: 'WO-2', ...COMPLETION });
     const expectedRecords = await readRecords(local);
 
     await mergeArchive(local, oldArchive);

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit';
 import type { RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
 import { getRequiredValue, indexById } from '../../utils/collections';
 import type { FieldDefinition } from '../records/definitions';
-import { getFields, mapTables, TABLES } from '../records/tables';
+import { getFields, TABLES } from '../records/tables';
 
 /** A value as the user sees it, with the definition that words it. */
 export interface DisplayValue {
@@ -28,9 +29,11 @@ export interface RecordReader {
 }
 
 export function createRecordReader(records: RecordSet): RecordReader {
-  const rowsByTable = mapTables(tableName => indexById<StampedRecord>(records[tableName]));
+  const getRowsById = memoize((tableName: RecordTableName) =>
+    indexById<StampedRecord>(records[tableName]),
+  );
   const getRow: RecordReader['getRow'] = (tableName, id) =>
-    getRequiredValue(rowsByTable[tableName], id);
+    getRequiredValue(getRowsById(tableName), id);
 
   const getDisplayValue: RecordReader['getDisplayValue'] = (tableName, row, fieldName) => {
     const field = getFields(tableName)[fieldName];

@@ -1,57 +1,71 @@
-import { isEqual, union } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { RecordTableName, StampedRecord } from '../../types/entities';
-import { getFields, RECORD_TABLE_NAMES } from '../records/tables';
-import type { MergedTables } from './mergeTable';
-import type { RecordLabel, RecordReader } from './recordLabels';
+import { defineDate } from '../records/definitions';
+import { getFields } from '../records/tables';
+import { toLocalDate } from '../time/localTime';
+import { getValueKey } from './keptValues';
+import type { DisplayValue, RecordLabel, RecordReader } from './recordLabels';
 
-/** The review shows the first few values, and those of defects and gear matter most. */
-const REVIEW_TABLE_NAMES = union<RecordTableName>(['defects', 'gearEntries'], RECORD_TABLE_NAMES);
+/** Users see `completedAt` as a day, so two completions on one day are the same value. */
+const COMPLETION_DATE_FIELD = defineDate('backup.merge.completionDate');
 
 /** For a foreign key, the values are the names of the parents. */
 export interface ReplacedValue {
+  key: string;
   record: RecordLabel;
   fieldName: string;
+  /** Names the field and words its values. */
+  field: DisplayValue['field'];
   oldValue: unknown;
   newValue: unknown;
+  /** True for Notes whose old text stays in the defect's updates. */
+  isKeptAsUpdate?: boolean;
+}
+
+export interface ChangeReaders {
+  oldReader: RecordReader;
+  newReader: RecordReader;
+  timeZone: string;
 }
 
 export function isBlankValue(value: unknown): boolean {
   return value === null || value === '' || (Array.isArray(value) && value.length === 0);
 }
 
-function isUncountedQuantity(row: StampedRecord, fieldName: string): boolean {
-  return fieldName === 'quantity' && Reflect.get(row, 'countedAt') === null;
+/** A blank or an uncounted quantity is filled, not replaced. A reopening is listed as the status. */
+function isReplacement(
+  oldRow: StampedRecord,
+  { fieldName, oldValue, newValue }: ReplacedValue,
+): boolean {
+  const isUncounted = fieldName === 'quantity' && Reflect.get(oldRow, 'countedAt') === null;
+  const isReopened = fieldName === 'completedAt' && newValue === null;
+  return !isBlankValue(oldValue) && !isUncounted && !isReopened && !isEqual(oldValue, newValue);
 }
 
-/** Lists the local values that the merge overwrites. Filling a blank field replaces nothing. */
+/** Lists the values of `localRow` that `newRow` overwrites. Both refer to the new parents. */
 export function listReplacedValues(
-  tables: MergedTables,
-  localReader: RecordReader,
-  mergedReader: RecordReader,
+  tableName: RecordTableName,
+  localRow: StampedRecord,
+  newRow: StampedRecord,
+  { oldReader, newReader, timeZone }: ChangeReaders,
 ): ReplacedValue[] {
-  return REVIEW_TABLE_NAMES.flatMap(tableName => {
-    const changedRows = tables[tableName].matches.flatMap(({ row, localRows }) =>
-      localRows.filter(localRow => localRow !== row).map(localRow => ({ localRow, newRow: row })),
-    );
-    const fields = getFields(tableName);
-    const fieldNames = Object.keys(fields).filter(fieldName => fields[fieldName].labelKey);
-    return fieldNames.flatMap(fieldName =>
-      changedRows
-        .filter(
-          ({ localRow, newRow }) =>
-            Reflect.get(localRow, fieldName) !== Reflect.get(newRow, fieldName),
-        )
-        .flatMap(({ localRow, newRow }) => {
-          // The foreign keys of `localRow` already refer to the merged parents.
-          const oldRow = localReader.getRow(tableName, localRow.id);
-          const oldValue = localReader.getDisplayValue(tableName, oldRow, fieldName).value;
-          const newValue = mergedReader.getDisplayValue(tableName, newRow, fieldName).value;
-          return isEqual(oldValue, newValue) ||
-            isBlankValue(oldValue) ||
-            isUncountedQuantity(oldRow, fieldName)
-            ? []
-            : [{ record: mergedReader.getLabel(tableName, newRow), fieldName, oldValue, newValue }];
-        }),
-    );
-  });
+  const oldRow = oldReader.getRow(tableName, localRow.id);
+  const record = newReader.getLabel(tableName, newRow);
+
+  function readValue(reader: RecordReader, row: StampedRecord, fieldName: string): unknown {
+    const { value } = reader.getDisplayValue(tableName, row, fieldName);
+    return fieldName === 'completedAt' && value ? toLocalDate(value as string, timeZone) : value;
+  }
+
+  return Object.entries(getFields(tableName))
+    .filter(([fieldName]) => Reflect.get(localRow, fieldName) !== Reflect.get(newRow, fieldName))
+    .map(([fieldName, field]) => ({
+      key: getValueKey(tableName, localRow.id, fieldName),
+      record,
+      fieldName,
+      field: fieldName === 'completedAt' ? COMPLETION_DATE_FIELD : field,
+      oldValue: readValue(oldReader, oldRow, fieldName),
+      newValue: readValue(newReader, newRow, fieldName),
+    }))
+    .filter(value => value.field.labelKey !== null && isReplacement(oldRow, value));
 }

@@ -6,7 +6,7 @@ export const EPOCH: Instant = '1970-01-01T00:00:00.000Z';
 
 export type Stamps = Pick<StampedRecord, 'updatedAt' | 'fieldUpdatedAt'>;
 
-function getStampKey(tableName: RecordTableName, fieldName: string): string {
+export function getStampKey(tableName: RecordTableName, fieldName: string): string {
   return getFields(tableName)[fieldName]?.stampFieldName ?? fieldName;
 }
 

@@ -1,44 +1,38 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '../../components/content/Text';
-import { CheckboxRow } from '../../components/controls/ToggleRows';
-import { ListCard } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenContent } from '../../components/layout/ScreenContent';
-import { useDeletionDecisions, useMergeBackup, useMergePreview } from '../../hooks/useBackupImport';
-import type { MergePreview } from '../../services/backup/previewImport';
-import { formatCraftNames } from './backupText';
+import { useMergeDecisions } from '../../hooks/useMergeDecisions';
+import {
+  useMarkDeletionsReviewed,
+  useMergeBackup,
+  useMergePreview,
+} from '../../hooks/useMergeReview';
 import { BackupProgressView, PreviewView } from './components/BackupProgressView';
 import { BackupSourceCard } from './components/BackupSourceCard';
-import { DeletedCraftCards } from './components/DeletedCraftCards';
-import { MergeCountsCard } from './components/MergeCountsCard';
+import type { MergeCardProps } from './components/MergeCardProps';
+import { MergeChanges } from './components/MergeChanges';
 import { MergeFooter } from './components/MergeFooter';
-import { MergeListCard } from './components/MergeListCard';
-import { MergeWarnings } from './components/MergeWarnings';
+import { getBlockingMessage, MergeQuestions } from './components/MergeQuestions';
 import { MissingFileNotices } from './components/MissingFileNotices';
 import { useImportScreen } from './useImportScreen';
 
-function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
+/** `isStale` is true from an answer until the comparison that includes it has finished. */
+function MergeReview({ isStale, ...cardProps }: MergeCardProps & { isStale: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { answers } = cardProps.decisions;
+  const markDeletionsReviewed = useMarkDeletionsReviewed();
   const { formScreen, progress, applyImport } = useImportScreen(
-    useMergeBackup(),
+    useMergeBackup(answers),
     t('backup.merge.done'),
   );
-  const { decisions, undeletedIds } = useDeletionDecisions();
-  const [isJoinConfirmed, setIsJoinConfirmed] = useState(false);
-  const { craftList, deletedCraft, unnamedVesselCraft } = preview;
-  // After a decision, `preview` is stale until the next comparison has finished.
-  const hasChanges = preview.hasChanges || undeletedIds.length > 0;
-  const needsJoinConfirmation = unnamedVesselCraft.length > 0;
+  const hasChanges =
+    cardProps.preview.hasChanges || answers.undeletedIds.length + answers.deletedIds.length > 0;
 
-  function getBlockingMessage(): string | null {
-    if (needsJoinConfirmation && !isJoinConfirmed) {
-      return t('backup.merge.sameCraftRequired');
-    }
-    const undecided = deletedCraft.find(({ craft }) => !decisions[craft.id]);
-    return undecided
-      ? t('backup.merge.decisionRequired', { name: formatCraftNames([undecided.craft], craftList) })
-      : null;
+  async function finishReview(): Promise<void> {
+    await markDeletionsReviewed(cardProps.preview);
+    formScreen.closeScreen();
   }
 
   if (progress) {
@@ -49,32 +43,19 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
       footer={
         <MergeFooter
           error={formScreen.error}
-          blockingMessage={getBlockingMessage()}
+          blockingMessage={getBlockingMessage(cardProps)}
           hasChanges={hasChanges}
+          isStale={isStale}
+          applyLabel={t('backup.merge.apply')}
           onApply={() => formScreen.runTask(applyImport)}
+          onDone={() => formScreen.runTask(finishReview)}
         />
       }
     >
       <BackupSourceCard />
-      <MergeWarnings preview={preview} />
-      {needsJoinConfirmation && (
-        <ListCard>
-          <CheckboxRow
-            title={t('backup.merge.sameCraft')}
-            subtitle={t('backup.merge.sameCraftHint', {
-              craftNames: formatCraftNames(unnamedVesselCraft, craftList),
-            })}
-            value={isJoinConfirmed}
-            onChange={setIsJoinConfirmed}
-          />
-        </ListCard>
-      )}
-      {/* Above the counts, which grow with each answer and would move the next question. */}
-      <DeletedCraftCards summary={preview} />
-      <MergeCountsCard preview={preview} />
-      <MergeListCard listName="replacedValues" summary={preview} />
-      <MergeListCard listName="deletedRecords" summary={preview} />
-      <MergeListCard listName="joinedRecords" summary={preview} />
+      {/* Above the changes, which grow with each answer and would move the next question. */}
+      <MergeQuestions {...cardProps} />
+      <MergeChanges {...cardProps} />
       <MissingFileNotices />
       {hasChanges && <Caption align="center">{t('backup.merge.footnote')}</Caption>}
     </ScreenContent>
@@ -83,10 +64,14 @@ function MergeReview({ preview }: { preview: MergePreview }): ReactNode {
 
 export function MergeReviewScreen(): ReactNode {
   const { t } = useTranslation();
+  const decisions = useMergeDecisions();
+  const query = useMergePreview(decisions.answers);
   return (
     <Screen title={t('backup.merge.title')} backIcon="close">
-      <PreviewView query={useMergePreview()}>
-        {preview => <MergeReview preview={preview} />}
+      <PreviewView query={query}>
+        {preview => (
+          <MergeReview preview={preview} decisions={decisions} isStale={query.isPlaceholderData} />
+        )}
       </PreviewView>
     </Screen>
   );

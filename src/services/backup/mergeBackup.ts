@@ -1,20 +1,45 @@
+import { saveReviewedDeletions } from '../../database/merge/reviewedDeletionRepository';
 import type { StagedBackup } from '../../domain/backup/backupFormat';
-import { planMerge } from '../../domain/merge/planMerge';
+import type { DeletionSummary } from '../../domain/merge/summarizeDeletions';
+import { listIds } from '../../utils/collections';
 import type { AppServices } from '../appServices';
+import { planBackupMerge, type BackupAnswers } from '../merge/planBackupMerge';
 import type { ProgressListener } from './backupProgress';
 import { runImport } from './importBackup';
 
-export function mergeBackup(
+/** Stops later reviews from asking about the deletions of `summary` again. */
+export function markDeletionsReviewed(
+  { database, clock }: AppServices,
+  { excludedIds, remoteDeletions }: DeletionSummary,
+  undeletedIds: readonly string[],
+): Promise<void> {
+  const reviewedIds = [...excludedIds, ...listIds(remoteDeletions)];
+  return saveReviewedDeletions(database, { reviewedIds, undeletedIds }, clock.getNow());
+}
+
+export async function mergeBackup(
   services: AppServices,
   backup: StagedBackup,
-  undeletedIds: readonly string[],
+  answers: Partial<BackupAnswers> | readonly string[],
   onProgress: ProgressListener,
 ): Promise<void> {
-  return runImport(services, {
+  let summary: DeletionSummary | undefined;
+  await runImport(services, {
     operation: 'MERGE',
     backup,
-    getResult: async localData =>
-      (await planMerge(localData, backup.data, { undeletedIds })).result,
+    getResult: async localData => {
+      const plan = await planBackupMerge(services.clock, localData, backup, answers);
+      summary = plan.summary;
+      return plan.result;
+    },
     onProgress,
   });
+  if (summary) {
+    // The merge has committed. If this write fails, the next review only asks again.
+    await markDeletionsReviewed(
+      services,
+      summary,
+      'undeletedIds' in answers ? (answers.undeletedIds ?? []) : [],
+    ).catch(error => services.logger.logError('markDeletionsReviewed', error));
+  }
 }

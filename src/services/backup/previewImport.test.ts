@@ -18,7 +18,7 @@ const [gearEntry] = RECORDS.gearEntries;
 it('counts new and updated rows by table', async () => {
   const [local, remote] = await createDevicePair(RECORDS);
   await addRecord(remote, 'defects', buildDefect({ craftId: craft.id }));
-  await editRecord(remote, 'defects', defect.id, { notes: 'Greased' });
+  await editRecord(remote, 'defects', defect.id, { title: 'Hook stiff' });
 
   const { counts } = await mergeDevice({ from: remote, into: local });
 
@@ -103,16 +103,16 @@ it.each([
 
   const preview = await mergeArchive(local, buildArchive({ craft: [buildCraft({ vesselName })] }));
 
-  expect(preview.otherVesselNames).toEqual(expectedNames);
+  expect(preview.unknownVessels.map(({ name }) => name)).toEqual(expectedNames);
 });
 
 it.each([
-  ['2027-03-11T12:00:00.000Z', false],
-  ['2027-03-11T12:01:00.000Z', true],
-])('gives a file exported at %s isDatedAhead=%s', async (exportedAt, expectedFlag) => {
+  ['2027-03-11T12:00:00.000Z', null],
+  ['2027-03-11T12:01:00.000Z', '2027-03-11T12:01:00.000Z'],
+])('gives a file exported at %s futureStamp=%s', async (exportedAt, expectedStamp) => {
   const local = await createTestServices({ now: '2027-03-10T12:00:00.000Z' });
 
-  const { isDatedAhead } = await mergeArchive(local, buildArchive({ exportedAt }));
+  const { futureStamp } = await mergeArchive(local, buildArchive({ exportedAt }));
 
-  expect(isDatedAhead).toBe(expectedFlag);
+  expect(futureStamp).toBe(expectedStamp);
 });

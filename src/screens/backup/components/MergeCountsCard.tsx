@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/content/Badge';
 import type { IconName } from '../../../components/content/Icon';
-import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/content/Text';
 import { ListCard } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Layout';
+import { Column, Row } from '../../../components/layout/Layout';
 import { ListRow } from '../../../components/lists/ListRow';
-import { useStagedBackup } from '../../../hooks/useBackupImport';
-import type { MergePreview } from '../../../services/backup/previewImport';
-import { SPACING } from '../../../theme/tokens';
+import type { ChangeSummary, TableCounts } from '../../../domain/merge/summarizeChanges';
+import { ICON_SIZE, SPACING } from '../../../theme/tokens';
 import type { RecordTableName } from '../../../types/entities';
+import { formatRecordLabel } from '../backupText';
+import { MergeList } from './MergeList';
 
-const TABLE_ICONS: Record<RecordTableName, IconName> = {
+const TABLE_ICONS: Partial<Record<RecordTableName, IconName>> = {
   craft: 'ferry',
   departments: 'account-group-outline',
   defects: 'wrench-outline',
@@ -26,51 +27,67 @@ const TABLE_ICONS: Record<RecordTableName, IconName> = {
   checklistDocs: 'file-document-outline',
 };
 
-export function MergeCountsCard({ preview }: { preview: MergePreview }): ReactNode {
+function TableRow({
+  counts: { tableName, newCount, updatedCount },
+  summary,
+}: {
+  counts: TableCounts;
+  summary: ChangeSummary;
+}): ReactNode {
   const { t } = useTranslation();
-  const { recoveredFileCount } = useStagedBackup();
-
-  if (!preview.hasChanges) {
-    const hasDeletedRecords = preview.deletedCraft.length + preview.deletedRecords.length > 0;
-    return (
-      <Notice
-        tone="success"
-        icon="check-circle-outline"
-        title={t('backup.merge.nothingNewTitle')}
-        body={t(hasDeletedRecords ? 'backup.merge.onlyDeletedBody' : 'backup.merge.nothingNewBody')}
+  const newRecords = summary.newRecords.filter(record => record.tableName === tableName);
+  return (
+    <View>
+      <ListRow
+        icon={TABLE_ICONS[tableName] ?? 'table'}
+        title={t(`backup.tables.${tableName}`)}
+        trailing={
+          <Row isWrapping justify="flex-end" style={styles.badges}>
+            {newCount > 0 && <Badge label={t('backup.merge.newCount', { count: newCount })} />}
+            {updatedCount > 0 && (
+              <Badge label={t('backup.merge.updatedCount', { count: updatedCount })} />
+            )}
+          </Row>
+        }
       />
-    );
+      {newRecords.length > 0 && (
+        <Column gap="xs" style={styles.names}>
+          <MergeList
+            items={newRecords}
+            renderItem={record => (
+              <Text color="secondaryText">{formatRecordLabel(record, summary.craftList)}</Text>
+            )}
+          />
+        </Column>
+      )}
+    </View>
+  );
+}
+
+/** Counts the changes of each table, and names the new records. `children` are further rows. */
+export function MergeCountsCard({
+  summary,
+  children,
+}: PropsWithChildren<{ summary: ChangeSummary }>): ReactNode {
+  if (summary.counts.length === 0 && !children) {
+    return null;
   }
   return (
     <ListCard>
-      {preview.counts.map(({ tableName, newCount, updatedCount }) => (
-        <ListRow
-          key={tableName}
-          icon={TABLE_ICONS[tableName]}
-          title={t(`backup.tables.${tableName}`)}
-          trailing={
-            <Row isWrapping justify="flex-end" style={styles.badges}>
-              {newCount > 0 && <Badge label={t('backup.merge.newCount', { count: newCount })} />}
-              {updatedCount > 0 && (
-                <Badge label={t('backup.merge.updatedCount', { count: updatedCount })} />
-              )}
-            </Row>
-          }
-        />
+      {summary.counts.map(counts => (
+        <TableRow key={counts.tableName} counts={counts} summary={summary} />
       ))}
-      {recoveredFileCount > 0 && (
-        <ListRow
-          icon="file-restore-outline"
-          title={t('backup.merge.recoveredFiles')}
-          trailing={
-            <Badge label={t('backup.merge.recoveredCount', { count: recoveredFileCount })} />
-          }
-        />
-      )}
+      {children}
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
   badges: { maxWidth: '52%', paddingVertical: SPACING.sm },
+  // Aligns the names with the title of their row.
+  names: {
+    marginStart: ICON_SIZE.md + SPACING.md,
+    marginTop: -SPACING.sm,
+    marginBottom: SPACING.md,
+  },
 });

@@ -11,19 +11,32 @@ interface MergeFooterProps {
   /** Names the missing decision that disables Apply, or is null. */
   blockingMessage: string | null;
   hasChanges: boolean;
+  /** Disables Apply while the review is being computed again. */
+  isStale?: boolean;
+  applyLabel: string;
   onApply(): void;
+  /** Ends a review that has nothing to apply. */
+  onDone(): void;
 }
 
 export function MergeFooter({
   error,
   blockingMessage,
   hasChanges,
+  isStale = false,
+  applyLabel,
   onApply,
+  onDone,
 }: MergeFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!hasChanges && blockingMessage === null) {
-    return <Button label={t('common.done')} onPress={navigation.goBack} />;
+    return (
+      <>
+        <ErrorNotice error={error} />
+        <Button label={t('common.done')} isDisabled={isStale} onPress={onDone} />
+      </>
+    );
   }
   return (
     <>
@@ -36,8 +49,8 @@ export function MergeFooter({
       <EqualColumns>
         <Button variant="outlined" label={t('common.cancel')} onPress={navigation.goBack} />
         <Button
-          label={t('backup.merge.apply')}
-          isDisabled={blockingMessage !== null}
+          label={applyLabel}
+          isDisabled={blockingMessage !== null || isStale}
           onPress={onApply}
         />
       </EqualColumns>
