@@ -15,7 +15,13 @@ function listColumns(storage: FieldDefinition['storage'], otherColumns: string[]
 // SQLite has neither booleans nor arrays. The driver decodes result columns by name, so a query
 // must not select them under an alias.
 const BOOLEAN_COLUMNS = listColumns('BOOLEAN', ['disclaimerAccepted']);
-const JSON_COLUMNS = listColumns('JSON', ['aliasIds', 'fieldUpdatedAt', 'fileNames', 'firstPhoto']);
+const JSON_COLUMNS = listColumns('JSON', [
+  'aliasIds',
+  'fieldUpdatedAt',
+  'fileNames',
+  'firstPhoto',
+  'latestUpdate',
+]);
 
 export function encodeParameter(value: unknown): SqlValue {
   switch (typeof value) {
