@@ -2,8 +2,13 @@ import { clock } from './clock';
 
 const { DateTimeFormat } = Intl;
 
+/** As on Android, a formatter reports any default zone but rejects an explicit one that it lacks. */
 function setDeviceTimeZone(timeZone) {
-  jest.spyOn(Intl, 'DateTimeFormat').mockReturnValue(new DateTimeFormat('en', { timeZone }));
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) =>
+      options ? new DateTimeFormat(locale, options) : { resolvedOptions: () => ({ timeZone }) },
+    );
 }
 
 afterEach(() => {
@@ -24,4 +29,17 @@ it('follows a time zone change while the app runs', () => {
   setDeviceTimeZone('Asia/Singapore');
 
   expect(clock.getTimeZone()).toBe('Asia/Singapore');
+});
+
+it('keeps a zone that is a fixed offset', () => {
+  setDeviceTimeZone('GMT+08:00');
+
+  expect(clock.getTimeZone()).toBe('GMT+08:00');
+});
+
+it('uses the UTC offset for a zone that the formatter rejects', () => {
+  setDeviceTimeZone('Unknown/Zone');
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(210);
+
+  expect(clock.getTimeZone()).toBe('GMT-03:30');
 });

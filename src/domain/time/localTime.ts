@@ -11,6 +11,10 @@ export interface LocalDay {
   timeZone: string;
 }
 
+const MINUTE_MS = 60_000;
+/** Android can report a zone such as `GMT+08:00`, which `Intl.DateTimeFormat` rejects. */
+const FIXED_OFFSET_PATTERN = /^GMT([+-])(\d{2}):(\d{2})$/;
+
 // Constructing a formatter costs far more than formatting with it.
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -30,8 +34,22 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** Returns null for a named zone. */
+function parseFixedOffsetMs(timeZone: string): number | null {
+  const match = FIXED_OFFSET_PATTERN.exec(timeZone);
+  if (!match) {
+    return null;
+  }
+  const [, sign, hours, minutes] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+}
+
 /** Returns the wall-clock time in `timeZone`, to the minute, encoded as a UTC timestamp. */
 function getWallClockMs(timestampMs: number, timeZone: string): number {
+  const offsetMs = parseFixedOffsetMs(timeZone);
+  if (offsetMs !== null) {
+    return Math.floor((timestampMs + offsetMs) / MINUTE_MS) * MINUTE_MS;
+  }
   const text = getFormatter(timeZone).format(timestampMs);
   const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);
   // Some ICU versions print midnight as hour 24 of the same day.
@@ -66,6 +84,13 @@ export function toInstant(date: CalendarDate, time: string, timeZone: string): I
 /** Returns `HH:mm`. */
 export function formatTime(hour: number, minute: number): string {
   return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
+}
+
+/** Returns a zone such as `GMT+08:00`, which every function of this module accepts. */
+export function formatFixedOffsetZone(offsetMinutes: number): string {
+  const minuteCount = Math.abs(offsetMinutes);
+  const sign = offsetMinutes < 0 ? '-' : '+';
+  return `GMT${sign}${formatTime(Math.floor(minuteCount / 60), minuteCount % 60)}`;
 }
 
 export function getLocalDay(clock: Clock): LocalDay {
