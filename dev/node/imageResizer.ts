@@ -10,6 +10,7 @@ export function createNodeImageResizer(outputDirectory: string): ImageResizer {
       const { width, height, size } = await sharp(await readFile(sourcePath))
         .autoOrient()
         .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
         .jpeg({ quality })
         .toFile(path);
       return { path, width, height, sizeBytes: size };
