@@ -1,32 +1,40 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
+  loadInspectionHistory,
+  loadInspectionRecord,
+} from '../database/inspections/inspectionQueries';
+import {
   createInspections,
-  listLogEntries,
+  listSameDayRecords,
   updateInspection,
 } from '../database/inspections/inspectionRepository';
 import { setSchedulesEnabled } from '../database/inspections/scheduleRepository';
-import { getRecord } from '../database/records/records';
 import type { InspectionLogEntry } from '../domain/inspections/dueInspections';
-import type { Craft } from '../types/entities';
+import type { InspectionSetup } from '../domain/inspections/inspectionForm';
+import type {
+  InspectionHistoryData,
+  InspectionRecordData,
+} from '../domain/inspections/inspectionViews';
+import { useLocalDay } from './useLocalDay';
 import { createWriteHook, useRecordQuery } from './useRecords';
+import { useServices } from './useServices';
 
-/** Returns the craft's records, the latest first. */
-export function useInspectionHistory(
-  craftId: string,
-): UseQueryResult<{ craft: Craft; records: InspectionLogEntry[] }> {
-  return useRecordQuery(['inspectionHistory', craftId], async database => ({
-    craft: await getRecord(database, 'craft', craftId),
-    records: (await listLogEntries(database, [craftId])).reverse(),
-  }));
+export function useInspectionHistory(craftId: string): UseQueryResult<InspectionHistoryData> {
+  return useRecordQuery(['inspectionHistory', craftId], database =>
+    loadInspectionHistory(database, craftId),
+  );
 }
 
-export function useInspectionRecord(
-  recordId: string,
-): UseQueryResult<{ craft: Craft; record: InspectionLogEntry }> {
-  return useRecordQuery(['inspectionRecord', recordId], async database => {
-    const record = await getRecord(database, 'inspectionRecords', recordId);
-    return { record, craft: await getRecord(database, 'craft', record.craftId) };
-  });
+export function useInspectionRecord(recordId: string): UseQueryResult<InspectionRecordData> {
+  const localDay = useLocalDay();
+  return useRecordQuery(['inspectionRecord', recordId, localDay], database =>
+    loadInspectionRecord(database, recordId, localDay),
+  );
+}
+
+export function useListSameDayRecords(): (setup: InspectionSetup) => Promise<InspectionLogEntry[]> {
+  const { database } = useServices();
+  return setup => listSameDayRecords(database, setup);
 }
 
 export const useCreateInspections = createWriteHook(createInspections);

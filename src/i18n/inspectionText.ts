@@ -1,5 +1,6 @@
-import type { DueInspection } from '../domain/inspections/dueInspections';
+import type { DueInspection, InspectionLogEntry } from '../domain/inspections/dueInspections';
 import type { Craft, InspectionKind } from '../types/entities';
+import { joinDetails } from './format';
 import { t } from './i18n';
 
 // Wording that the screens and the PDFs share. Each `craftList` holds the craft that the text is
@@ -42,4 +43,13 @@ export function describeScheduleState(
   craftList: CraftIntervals = [],
 ): string {
   return t(`inspections.scheduleStates.${state}`, { kind: getKindLabel(kind, craftList) });
+}
+
+/** Returns text such as "Weekly · Not done · Bosun". */
+export function describeRecord(record: InspectionLogEntry, craftList: CraftIntervals): string {
+  return joinDetails([
+    describeInspectionKinds(record.inspectionKinds, craftList),
+    t(record.isSkipped ? 'inspections.notDone' : 'inspections.doneState'),
+    record.inspectorName,
+  ]);
 }

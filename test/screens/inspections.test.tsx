@@ -7,7 +7,9 @@ import { listRows } from '../testServices';
 
 async function saveInspection() {
   await pressControls('Save');
-  await screen.findByText(/^(Inspection recorded|Recorded for|Inspection corrected)/);
+  await screen.findByText(
+    /^(Inspection recorded|Recorded for|Logged as not done|Inspection corrected)/,
+  );
 }
 
 async function getLastRoutineDate(services) {
@@ -47,7 +49,7 @@ describe('Inspection done', () => {
     await waitFor(() =>
       expect(reminderScheduler.pendingReminders[0]).toMatchObject({
         fireAt: '2027-03-17T08:00:00.000Z',
-        body: 'Routine inspection is due today',
+        body: 'Weekly inspection is due today',
       }),
     );
   });

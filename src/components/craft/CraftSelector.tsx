@@ -7,7 +7,7 @@ import { getCraftLabels } from '../../i18n/format';
 import { SPACING } from '../../theme/tokens';
 import type { Craft, CraftSide } from '../../types/entities';
 import { listIds, toggleItem } from '../../utils/collections';
-import { Text } from '../content/Text';
+import { Caption, Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Chip, ChipGroup } from '../controls/Chip';
 import { FieldFrame } from '../forms/Field';
@@ -15,6 +15,7 @@ import { Column, Row } from '../layout/Layout';
 
 interface CraftSelectorProps {
   title: string;
+  hint?: string;
   craftList: readonly Craft[];
   selectedIds: readonly string[];
   onChange(selectedIds: string[]): void;
@@ -24,6 +25,7 @@ interface CraftSelectorProps {
 /** The title, with controls that select all craft or those of a side. */
 export function CraftShortcuts({
   title,
+  hint,
   craftList,
   selectedIds,
   onChange,
@@ -42,9 +44,12 @@ export function CraftShortcuts({
   return (
     <>
       <Row justify="space-between" style={styles.buttonRow}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+        <Column isFlexible style={hint !== undefined && styles.titleWithHint}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {hint !== undefined && <Caption>{hint}</Caption>}
+        </Column>
         <Button
           variant="text"
           label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
@@ -93,4 +98,5 @@ export function CraftSelector(props: CraftSelectorProps): ReactNode {
 const styles = StyleSheet.create({
   // Offsets the empty part of the text button's touch target.
   buttonRow: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+  titleWithHint: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import {
   SCHEDULE_KINDS,
   type CalendarDate,
@@ -131,3 +132,20 @@ export function isDueOrOverdue(inspection: DueInspection): boolean {
 }
 
 export type InspectionLogEntry = Omit<InspectionRecord, 'updatedAt' | 'fieldUpdatedAt'>;
+
+function listDueDates(data: CraftInspectionData, localDay: LocalDay): (CalendarDate | null)[] {
+  return [
+    getRoutineInspection(data, localDay),
+    ...listScheduledInspections(data, localDay.today),
+  ].map(inspection => (inspection.state === 'NO_RECORD' ? null : inspection.dueAt));
+}
+
+/** True if a due date of the craft would change without the record `recordId`. */
+export function isSettingDueDate(
+  recordId: string,
+  data: Omit<CraftInspectionData, 'outcomes'> & { outcomes: InspectionLogEntry[] },
+  localDay: LocalDay,
+): boolean {
+  const outcomes = data.outcomes.filter(record => record.id !== recordId);
+  return !isEqual(listDueDates(data, localDay), listDueDates({ ...data, outcomes }, localDay));
+}

@@ -1,6 +1,6 @@
-import type { Craft } from '../../types/entities';
+import type { Craft, InspectionKind } from '../../types/entities';
 import { listInspections, type CraftOverview } from '../craft/craftOverview';
-import type { DueInspection } from './dueInspections';
+import { isDueOrOverdue, type DueInspection } from './dueInspections';
 
 const DUE_GROUPS = ['OVERDUE', 'NEXT_WEEK', 'LATER', 'NO_RECORD'] as const;
 const WEEK_DAY_COUNT = 7;
@@ -36,4 +36,18 @@ export function buildDueList(
     group,
     rows: rows.filter(({ inspection }) => getDueGroup(inspection) === group),
   })).filter(section => section.rows.length > 0);
+}
+
+/** Returns the ids of the craft on which one of `kinds` is due today or overdue. */
+export function listDueCraftIds(
+  overviews: readonly CraftOverview[],
+  kinds: readonly InspectionKind[],
+): string[] {
+  return overviews
+    .filter(overview =>
+      listInspections(overview).some(
+        inspection => kinds.includes(inspection.kind) && isDueOrOverdue(inspection),
+      ),
+    )
+    .map(({ craft }) => craft.id);
 }

@@ -46,7 +46,7 @@ function joinCheckResults(results: readonly CheckResult[]): CheckResult[] {
   );
 }
 
-function joinDistinctTexts(texts: readonly string[], separator: string): string {
+export function joinDistinctTexts(texts: readonly string[], separator: string): string {
   return uniq(texts.filter(Boolean)).join(separator);
 }
 

@@ -1,4 +1,8 @@
+import { checks, round } from './rounds';
+
 export const inspections = {
+  checks,
+  round,
   kinds: {
     ROUTINE: 'Routine inspection',
     WEEKLY: 'Weekly inspection',
@@ -15,20 +19,6 @@ export const inspections = {
     ANNUAL: 'Annual',
     FIVE_YEARLY: 'Five-yearly',
   },
-  routineStates: {
-    OVERDUE_one: 'Overdue {{count}} day',
-    OVERDUE_other: 'Overdue {{count}} days',
-    DUE_TODAY: 'Due today',
-    UPCOMING_one: 'Tomorrow',
-    UPCOMING_other: 'In {{count}} days',
-  },
-  bannerStates: {
-    OVERDUE_one: 'Inspection overdue {{count}} day',
-    OVERDUE_other: 'Inspection overdue {{count}} days',
-    DUE_TODAY: 'Inspection due today',
-    UPCOMING_one: 'Inspection due tomorrow',
-    UPCOMING_other: 'Inspection in {{count}} days',
-  },
   scheduleStates: {
     OVERDUE: '{{kind}} overdue',
     DUE_TODAY: '{{kind}} due today',
@@ -42,6 +32,7 @@ export const inspections = {
   noRecord: 'No record yet',
   done: 'Inspection done',
   notDone: 'Not done',
+  doneState: 'Done',
   futureDate: 'Date in the future',
   inspector: 'Inspector',
   inspectorPlaceholder: 'Name or rank',
@@ -58,14 +49,30 @@ export const inspections = {
     skippedHint: 'Logs the reason. The due date stays.',
     saved_one: 'Inspection recorded',
     saved_other: 'Recorded for {{count}} craft',
+    savedNotDone_one: 'Logged as not done',
+    savedNotDone_other: 'Logged as not done for {{count}} craft',
+    sameDayTitle: 'Correct the record of {{date}}?',
+    sameDayBody_one: '{{craft}} already has a record: {{record}}.',
+    sameDayBody_other: '{{craft}} already have a record of this inspection.',
+    sameDayConfirm_one: 'Correct record',
+    sameDayConfirm_other: 'Correct records',
+    futureBody:
+      'It was saved while a phone’s date was wrong, and sets no due date until you correct it.',
     corrected: 'Inspection corrected',
     removeTitle: 'Remove this inspection?',
-    removeBody:
-      'The record of {{date}} leaves the log, and due dates go back to the record before it.',
+    removeBody: 'The record of {{date}} leaves the log. No due date changes.',
+    removeDueDateBody:
+      'The record of {{date}} leaves the log, and the due date that it set goes back.',
     removed: 'Inspection removed',
   },
   history: {
     title: 'Inspection history',
+    outcomeCounts: { OK: '{{count}} OK', NOT_APPLICABLE: '{{count}} N/A' },
+    engineRun_zero: 'Engine under 1 min',
+    engineRun_one: 'Engine {{count}} min',
+    engineRun_other: 'Engine {{count}} min',
+    fault: 'Fault: {{name}}',
+    reported: 'Reported: {{title}}',
     emptyTitle: 'No inspections yet',
     emptyBody: 'Each inspection that you record appears here and in the report’s log.',
   },

@@ -10,6 +10,7 @@ import type { DueRow } from '../../domain/inspections/dueList';
 import { formatCompactDate } from '../../domain/time/dates';
 import { useLocalDay } from '../../hooks/useLocalDay';
 import { joinDetails } from '../../i18n/format';
+import { getKindTitle } from '../../i18n/inspectionText';
 
 function DueDate({ state, dueAt, daysUntilDue }: DatedInspection): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function DueInspectionRow({
   const navigation = useNavigation();
   const { today } = useLocalDay();
   const { kind } = inspection;
-  const title = joinDetails([craftLabel, t(`inspections.kinds.${kind}`)]);
+  const title = joinDetails([craftLabel, getKindTitle(kind, [craft])]);
 
   function openForm(): void {
     navigation.navigate('NewInspection', {

@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CraftStrip } from '../../components/craft/CraftStrip';
+import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import { isFutureDate } from '../../domain/inspections/dueInspections';
 import {
   buildInspectionFormSchema,
+  getMaximumDate,
   type InspectionInput,
 } from '../../domain/inspections/inspectionForm';
+import type { InspectionRecordData } from '../../domain/inspections/inspectionViews';
 import { formatDate } from '../../domain/time/dates';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useInspectionRecord, useUpdateInspection } from '../../hooks/useInspections';
 import { useLocalDay } from '../../hooks/useLocalDay';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { Craft } from '../../types/entities';
 import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { FormContent } from '../shared/FormContent';
+import { CheckResultsCard } from './CheckResultsCard';
 import { InspectionFields } from './InspectionFields';
 
 type EditableFields = Omit<InspectionInput, 'craftIds'>;
@@ -31,15 +34,11 @@ function pickEditableFields({
   return { inspectedAt, inspectionKinds, inspectorName, isSkipped, notes };
 }
 
-function EditInspectionForm({
-  craft,
-  record,
-}: {
-  craft: Craft;
-  record: InspectionLogEntry;
-}): ReactNode {
+function EditInspectionForm({ craft, record, isSettingDueDate }: InspectionRecordData): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(buildInspectionFormSchema(useLocalDay().today), {
+  const { today } = useLocalDay();
+  const maximumDate = getMaximumDate(record.inspectedAt, today);
+  const form = useSchemaForm(buildInspectionFormSchema(maximumDate), {
     ...pickEditableFields(record),
     craftIds: [craft.id],
   });
@@ -60,12 +59,25 @@ function EditInspectionForm({
     <>
       <CraftStrip craft={craft} />
       <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(saveCorrection)}>
-        <InspectionFields form={form} />
+        {isFutureDate(record.inspectedAt, today) && (
+          <Notice
+            tone="warning"
+            icon="calendar-alert"
+            title={t('inspections.futureDate')}
+            body={t('inspections.form.futureBody')}
+          />
+        )}
+        <InspectionFields form={form} craftList={[craft]} maximumDate={maximumDate}>
+          <CheckResultsCard record={record} />
+        </InspectionFields>
         <DeleteButton
           formScreen={formScreen}
           label={t('inspections.form.remove')}
           question={t('inspections.form.removeTitle')}
-          consequence={t('inspections.form.removeBody', { date: formatDate(record.inspectedAt) })}
+          consequence={t(
+            isSettingDueDate ? 'inspections.form.removeDueDateBody' : 'inspections.form.removeBody',
+            { date: formatDate(record.inspectedAt) },
+          )}
           confirmLabel={t('common.remove')}
           onDelete={voidRecord}
         />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/content/Badge';
 import { Button } from '../../components/controls/Button';
 import { CraftStrip } from '../../components/craft/CraftStrip';
 import { InlineEmptyState } from '../../components/feedback/EmptyState';
@@ -9,52 +8,35 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenContent';
 import { GroupedList } from '../../components/lists/GroupedList';
-import { LinkRow } from '../../components/lists/ListRow';
 import { getVesselKey } from '../../domain/craft/vessels';
-import type { InspectionLogEntry } from '../../domain/inspections/dueInspections';
+import type { InspectionHistoryData } from '../../domain/inspections/inspectionViews';
+import { joinSameDayRecords } from '../../domain/inspections/sameDayRecords';
 import { formatDate } from '../../domain/time/dates';
 import { useInspectionHistory } from '../../hooks/useInspections';
-import { joinDetails } from '../../i18n/format';
-import { describeInspectionKinds } from '../../i18n/inspectionText';
-import type { Craft } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import type { ScreenProps } from '../routes';
+import { HistoryRow } from './HistoryRow';
 
-function HistoryRow({ record }: { record: InspectionLogEntry }): ReactNode {
+function InspectionHistory({ craft, records, defects }: InspectionHistoryData): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <LinkRow
-      title={joinDetails([
-        formatDate(record.inspectedAt),
-        describeInspectionKinds(record.inspectionKinds),
-      ])}
-      subtitle={joinDetails([record.inspectorName, record.notes])}
-      trailing={
-        record.isSkipped ? <Badge tone="danger" label={t('inspections.notDone')} /> : undefined
-      }
-      onPress={() => navigation.navigate('EditInspection', { recordId: record.id })}
-    />
+  const entriesByMonth = groupBy(joinSameDayRecords(records), entry =>
+    formatDate(entry.inspectedAt, 'monthYear'),
   );
-}
-
-function InspectionHistory({
-  craft,
-  records,
-}: {
-  craft: Craft;
-  records: InspectionLogEntry[];
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const recordsByMonth = groupBy(records, record => formatDate(record.inspectedAt, 'monthYear'));
+  const defectsByDate = groupBy(defects, defect => defect.reportedAt);
   return (
     <>
       <CraftStrip craft={craft} />
       <GroupedList
-        sections={Array.from(recordsByMonth, ([title, rows]) => ({ title, rows }))}
-        getKey={record => record.id}
-        renderRow={record => <HistoryRow record={record} />}
+        sections={Array.from(entriesByMonth, ([title, rows]) => ({ title, rows }))}
+        getKey={entry => entry.id}
+        renderRow={entry => (
+          <HistoryRow
+            craft={craft}
+            entry={entry}
+            defects={defectsByDate.get(entry.inspectedAt) ?? []}
+          />
+        )}
         emptyState={
           <InlineEmptyState
             icon="history"

@@ -1,20 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { QueryView } from '../../components/feedback/QueryView';
+import { ListCard } from '../../components/layout/Card';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenContent';
 import { GroupedList } from '../../components/lists/GroupedList';
+import { LinkRow } from '../../components/lists/ListRow';
 import type { CraftOverview } from '../../domain/craft/craftOverview';
 import { buildDueList } from '../../domain/inspections/dueList';
 import { useVesselOverview } from '../../hooks/useCraft';
 import { getCraftLabels } from '../../i18n/format';
+import { ContinueRoundCard } from '../rounds/ContinueRoundCard';
 import type { ScreenProps } from '../routes';
 import { DueInspectionRow } from './DueInspectionRow';
 
-function DueList({ overviews }: { overviews: CraftOverview[] }): ReactNode {
+function DueList({
+  vesselKey,
+  overviews,
+}: {
+  vesselKey: string;
+  overviews: CraftOverview[];
+}): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const craftLabels = getCraftLabels(overviews.map(({ craft }) => craft));
   return (
     <GroupedList
@@ -22,6 +33,18 @@ function DueList({ overviews }: { overviews: CraftOverview[] }): ReactNode {
         title: t(`inspections.due.groups.${group}`),
         rows,
       }))}
+      header={
+        <>
+          <ContinueRoundCard vesselKey={vesselKey} />
+          <ListCard>
+            <LinkRow
+              icon="calendar-sync-outline"
+              title={t('inspections.schedules.title')}
+              onPress={() => navigation.navigate('Schedules', { vesselKey })}
+            />
+          </ListCard>
+        </>
+      }
       getKey={({ craft, inspection }) => craft.id + inspection.kind}
       renderRow={row => <DueInspectionRow {...row} craftLabel={craftLabels.get(row.craft.id)} />}
     />
@@ -37,20 +60,20 @@ export function InspectionsDueScreen({
   return (
     <Screen title={t('inspections.due.title')}>
       <QueryView query={useVesselOverview(vesselKey)}>
-        {overviews => <DueList overviews={overviews} />}
+        {overviews => <DueList vesselKey={vesselKey} overviews={overviews} />}
       </QueryView>
       <ScreenFooter>
-        <EqualColumns minColumnWidth={175}>
+        <EqualColumns minColumnWidth={165}>
           <Button
             variant="outlined"
-            icon="calendar-sync-outline"
-            label={t('inspections.schedules.title')}
-            onPress={() => navigation.navigate('Schedules', { vesselKey })}
-          />
-          <Button
             icon="check"
             label={t('inspections.done')}
             onPress={() => navigation.navigate('NewInspection', { vesselKey })}
+          />
+          <Button
+            icon="play"
+            label={t('inspections.round.new')}
+            onPress={() => navigation.navigate('NewRound', { vesselKey })}
           />
         </EqualColumns>
       </ScreenFooter>

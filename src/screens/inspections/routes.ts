@@ -6,4 +6,8 @@ export type InspectionRoutes = {
   InspectionHistory: { craftId: string };
   InspectionsDue: { vesselKey: string };
   Schedules: { vesselKey: string };
+  CheckItems: { kind: InspectionKind } | undefined;
+  CheckItemForm: { kind: InspectionKind; checkItemId?: string };
+  NewRound: { vesselKey: string; craftId?: string };
+  Round: { vesselKey: string };
 };
