@@ -54,6 +54,18 @@ export class PreviewApp {
     await chooser.setFiles(files);
   }
 
+  /** Drops a file on the page, which stands in for opening it from another app. */
+  openFromOtherApp(name: string, content: Uint8Array): Promise<void> {
+    return this.page.evaluate(
+      file => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([new Uint8Array(file.bytes)], file.name));
+        dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      { name, bytes: Array.from(content) },
+    );
+  }
+
   /** Returns the content of the file that the control passes to the share sheet. */
   async readSharedFile(controlName: string): Promise<Buffer> {
     const [download] = await Promise.all([

@@ -23,9 +23,12 @@ scene('first launch and craft @main @large-text', async ({ app, page, captureScr
 
 scene('craft form states', async ({ app, page, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^LB1/, 'Menu', 'Copy craft');
+  await app.pressControls(/^LB1/, 'Menu');
+  await captureScreen('craft-menu');
+  await app.pressControls('Copy craft');
+  await app.enterText('Number of copies', '4');
   await captureScreen('craft-form-copy');
-  await app.pressControls('Back', 'Edit craft', 'Delete');
+  await app.pressControls('Back', 'Discard', 'Edit craft', 'Delete');
   await captureScreen('craft-delete');
   await app.pressControls('Cancel');
   await app.enterText('Capacity (persons)', '40');
@@ -33,7 +36,9 @@ scene('craft form states', async ({ app, page, captureScreen }) => {
   await captureScreen('craft-form-discard');
   await app.pressControls('Keep editing', 'Save');
   await captureScreen('craft-form-capacity');
-  await app.pressControls('Update');
+  await app.pressControls('Keep as is', 'Edit craft');
+  await captureScreen('craft-form-capacity-notice');
+  await app.pressControls('Review', 'Update');
   await app.waitForText('LB1 saved');
   await page.reload();
   await app.pressControls('Add craft', 'Save');
@@ -44,6 +49,8 @@ scene('craft form states', async ({ app, page, captureScreen }) => {
   await captureScreen('home-vessel-picker');
   await app.pressControls('Cancel', 'Menu');
   await captureScreen('home-menu');
+  await app.pressControls('Rename vessel');
+  await captureScreen('vessel-rename');
 });
 
 scene('failures and loading', async ({ app, page, captureScreen }) => {
@@ -149,7 +156,7 @@ scene.describe('new device', () => {
 scene.describe('26 craft', () => {
   scene.use({ datasetName: 'cruise' });
 
-  scene('cruise ship', async ({ app, page, captureScreen }) => {
+  scene('cruise ship @main @large-text', async ({ app, page, captureScreen }) => {
     await app.openHome();
     await captureScreen('cruise-home');
     await app.pressControls(/^Inspections due/, 'Inspection done', 'All port');

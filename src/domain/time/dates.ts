@@ -32,7 +32,11 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 
 /** Adds calendar months and clamps the day: 31 January plus one month is the end of February. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return dayjs.utc(date).add(monthCount, 'month').format(CALENDAR_DATE_FORMAT);
+  // Home calls this for every schedule, which is too often for dayjs on Hermes.
+  const [year, month, day] = date.split('-').map(Number);
+  const sameDayMs = Date.UTC(year, month - 1 + monthCount, day);
+  const lastDayMs = Date.UTC(year, month + monthCount, 0);
+  return new Date(Math.min(sameDayMs, lastDayMs)).toISOString().slice(0, 10);
 }
 
 export function getEndOfMonth(date: CalendarDate): CalendarDate {
