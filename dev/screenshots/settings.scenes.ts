@@ -1,3 +1,4 @@
+import { renderChecklist } from '../datasets/checklists';
 import { scene } from './scene';
 
 scene('settings @main @large-text', async ({ app, captureScreen }) => {
@@ -46,4 +47,12 @@ scene('checklists', async ({ app, page, captureScreen }) => {
     buffer: Buffer.from('text'),
   });
   await captureScreen('checklist-not-pdf');
+  await app.restoreProcedures();
+  await app.pressControls('Close');
+  await app.openFromOtherApp(
+    'Launch drill.pdf',
+    await renderChecklist('Launch drill', [['Muster the crew']]),
+  );
+  await app.getControl('Import checklist').click({ trial: true });
+  await captureScreen('checklist-incoming');
 });

@@ -27,7 +27,7 @@ interface DefectDraftRow {
   fileNames: string[];
 }
 
-/** A round in progress. `id` is the key of its vessel. */
+/** A round in progress. It has no foreign keys, and is matched to a vessel by its craft. */
 interface RoundDraftRow {
   id: string;
   contentJson: string;

@@ -56,7 +56,7 @@ export async function updateCraft(
   await saveSchedules(context, { id: craftId, type: input.type }, schedules);
 }
 
-/** Renames every craft of the vessel. The default vessel and a round in progress follow. */
+/** Renames every craft of the vessel. The default vessel follows. */
 export async function renameVessel(
   context: WriteContext,
   vesselKey: string,
@@ -73,7 +73,4 @@ export async function renameVessel(
   if (defaultVessel !== '' && getVesselKey({ vesselName: defaultVessel }) === vesselKey) {
     await updateSettings(transaction, { defaultVessel: vesselName });
   }
-  await sql`UPDATE OR IGNORE roundDrafts SET id = ${newVesselKey} WHERE id = ${vesselKey}`.execute(
-    transaction,
-  );
 }

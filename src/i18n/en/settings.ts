@@ -11,6 +11,7 @@ export const settings = {
   daysBefore_other: '{{count}} days before',
   expiryWarnDays: 'Days before expiry',
   expiryWarnHint: 'From 1 to 180. Gear turns amber, and you get a reminder, this many days ahead.',
+  checksHint: 'What a round asks for each boat',
   onBoard: 'On board',
   defaultVessel: 'Default vessel',
   defaultVesselHint: 'Filled in when you add a craft. Existing craft keep their vessel.',

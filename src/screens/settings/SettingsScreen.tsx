@@ -50,6 +50,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                 subtitle={departmentNames}
                 onPress={() => navigation.navigate('Departments')}
               />
+              <LinkRow
+                icon="format-list-checks"
+                title={t('inspections.checks.title')}
+                subtitle={t('settings.checksHint')}
+                onPress={() => navigation.navigate('CheckItems')}
+              />
             </ListCard>
             <SectionHeading title={t('settings.app')} />
             <ListCard>

@@ -15,6 +15,11 @@ export function CraftMenu({ craft }: { craft: Craft }): ReactNode {
       label={t('home.menu')}
       items={[
         {
+          label: t('inspections.round.new'),
+          icon: 'play',
+          onPress: () => navigation.navigate('NewRound', { vesselKey, craftId }),
+        },
+        {
           label: t('inspections.history.title'),
           icon: 'history',
           onPress: () => navigation.navigate('InspectionHistory', { craftId }),

@@ -6,6 +6,7 @@ import { listOccupiedSides } from '../../../domain/craft/craftForm';
 import type { VesselOverview } from '../../../domain/craft/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
+import { ContinueRoundCard } from '../../rounds/ContinueRoundCard';
 import { CraftCard } from './CraftCard';
 import { CraftRow } from './CraftRow';
 import { ExportPrompt } from './ExportPrompt';
@@ -30,6 +31,7 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
     <>
       <DraftNotices craftList={craftList} />
       <SummaryTiles vessel={vessel} />
+      <ContinueRoundCard vesselKey={vessel.key} />
       <ExportPrompt />
       {sides.length > 1 && (
         <SideFilter
