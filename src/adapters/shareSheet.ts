@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { ShareSheet } from '../types/platform';
 import { toFileUri } from './fileUri';
@@ -9,12 +10,16 @@ export function createShareSheet(cacheDirectory: string): ShareSheet {
       if (!path.startsWith(`${cacheDirectory}/`)) {
         throw new Error(`path must be inside cacheDirectory: cacheDirectory=${cacheDirectory}`);
       }
-      const result = await Share.open({
+      const { success } = await Share.open({
         url: toFileUri(path),
         type: mimeType,
         failOnCancel: false,
       });
-      return result?.success ? 'SHARED' : 'UNKNOWN';
+      if (success) {
+        return 'SHARED';
+      }
+      // Android also reports a cancel after many successful shares.
+      return Platform.OS === 'ios' ? 'CANCELLED' : 'UNKNOWN';
     },
   };
 }

@@ -17,14 +17,17 @@ export function createFakePdfPrinter(temporaryDirectory) {
 /** Like Android's file provider, it serves only existing files inside the cache directory. */
 export function createFakeShareSheet(cacheDirectory) {
   const sharedFiles = [];
-  return {
+  const shareSheet = {
     sharedFiles,
+    /** What the user does in the sheet. */
+    result: 'SHARED',
     async shareFile(path, mimeType) {
       if (!path.startsWith(`${cacheDirectory}/`) || !existsSync(path)) {
         throw new Error(`File cannot be shared: path=${path}`);
       }
       sharedFiles.push({ path, mimeType });
-      return 'SHARED';
+      return shareSheet.result;
     },
   };
+  return shareSheet;
 }
