@@ -30,6 +30,7 @@ export function createArchiver(fileSystem: FileSystem): Archiver {
       }));
     },
 
+    // zip4j on Android and minizip on iOS check the CRC-32 of each entry, and `unzip` then rejects.
     async extractEntries(archivePath, entryNames, outputDirectory) {
       for (const entries of chunk(entryNames, EXTRACT_BATCH_SIZE)) {
         await unzip(archivePath, outputDirectory, { entries });
