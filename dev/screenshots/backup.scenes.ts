@@ -35,8 +35,6 @@ scene('export, restore and merge @main', async ({ app, page, captureScreen }) =>
   await app.chooseFiles(/^Merge/, toZipFile(laterBackup));
   await app.getControl('Apply merge').waitFor();
   await captureScreen('backup-merge-review');
-  await app.pressControls(/^Show all/);
-  await captureScreen('backup-merge-details');
 });
 
 scene('backup states', async ({ app, page, captureScreen }) => {

@@ -1,7 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getBackupState, updateBackupState } from '../database/backup/backupStateRepository';
-import type { ExportStatus } from '../domain/backup/exportStatus';
+import {
+  getBackupState,
+  saveFullExport,
+  updateBackupState,
+} from '../database/backup/backupStateRepository';
+import type { ExportStatus, FullExport } from '../domain/backup/exportStatus';
 import {
   getBackupOverview,
   getDeviceName,
@@ -48,8 +52,14 @@ export function useRenameDevice(): (deviceName: string) => Promise<void> {
 export function useExportBackup(): (
   options: ExportOptions,
   onProgress: ProgressListener,
-) => Promise<void> {
+) => Promise<FullExport | null> {
   return useServiceMutation(exportBackup, { affectsReminders: false });
+}
+
+export function useSaveFullExport(): (fullExport: FullExport) => Promise<void> {
+  return useServiceMutation(({ database }, fullExport) => saveFullExport(database, fullExport), {
+    affectsReminders: false,
+  });
 }
 
 export function useUndoImport(): () => Promise<void> {

@@ -1,52 +1,51 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { useStore } from 'zustand';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
 import type { StagedBackup } from '../domain/backup/backupFormat';
-import type { RestoreSummary } from '../domain/backup/planRestore';
 import type { ProgressListener } from '../services/backup/backupProgress';
-import { restoreBackup } from '../services/backup/importBackup';
-import { mergeBackup } from '../services/backup/mergeBackup';
-import { previewMerge, previewRestore, type MergePreview } from '../services/backup/previewImport';
-import { pickBackup } from '../services/backup/stageBackup';
-import type { DeletionDecision, ImportReview } from '../store/importReviewStore';
+import {
+  previewRestore,
+  restoreReviewedBackup,
+  restoreWithoutReview,
+  type RestorePreview,
+} from '../services/backup/restoreReview';
+import { pickBackup, stageBackup } from '../services/backup/stageBackup';
 import type { ImportOperation } from '../types/entities';
+import type { PickedDocument } from '../types/platform';
 import { useServiceMutation } from './useRecords';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
-interface DeletionDecisions extends Pick<ImportReview, 'decisions'> {
-  undeletedIds: string[];
-  setDecision(ids: readonly string[], decision: DeletionDecision): void;
-}
-
 /**
- * Returns a function that picks a file and stages it for the review screens, or resolves with false
- * on cancel. The staged files are deleted when the calling screen has focus again.
+ * Returns a function that stages `file`, or else a picked file, for the review screens. It resolves
+ * with null on cancel. The staged files are deleted when the calling screen regains focus or closes.
  */
-export function usePickBackup(): (
+export function useStageBackup(): (
   operation: ImportOperation,
   onProgress: ProgressListener,
-) => Promise<boolean> {
+  file?: PickedDocument,
+) => Promise<StagedBackup | null> {
   const services = useServices();
   const { importReview } = useStores();
 
-  useFocusEffect(
-    useCallback(() => {
-      const { backup } = importReview.getState();
-      if (backup) {
-        importReview.setState({ backup: null });
-        services.fileSystem
-          .deletePath(backup.directory)
-          .catch(error => services.logger.logError('deleteStagedBackup', error));
-      }
-    }, [services, importReview]),
-  );
+  const discardBackup = useCallback(() => {
+    const { backup } = importReview.getState();
+    if (backup) {
+      importReview.setState({ backup: null });
+      services.fileSystem
+        .deletePath(backup.directory)
+        .catch(error => services.logger.logError('deleteStagedBackup', error));
+    }
+  }, [services, importReview]);
+  useFocusEffect(discardBackup);
+  useEffect(() => discardBackup, [discardBackup]);
 
-  return async (operation, onProgress) => {
-    const backup = await pickBackup(services, operation, onProgress);
-    importReview.setState({ backup, decisions: {} });
-    return backup !== null;
+  return async (operation, onProgress, file) => {
+    const backup = await (file
+      ? stageBackup(services, file.path, operation, onProgress)
+      : pickBackup(services, operation, onProgress));
+    importReview.setState({ backup });
+    return backup;
   };
 }
 
@@ -60,33 +59,8 @@ export function useStagedBackup(): StagedBackup {
   return backup;
 }
 
-export function useDeletionDecisions(): DeletionDecisions {
-  const { importReview } = useStores();
-  const decisions = useStore(importReview, review => review.decisions);
-  return {
-    decisions,
-    undeletedIds: Object.keys(decisions).filter(id => decisions[id] === 'UNDELETE'),
-    setDecision: (ids, decision) =>
-      importReview.setState(review => ({
-        decisions: { ...review.decisions, ...Object.fromEntries(ids.map(id => [id, decision])) },
-      })),
-  };
-}
-
-// The previews are not record queries: the import itself would make those compare again.
-
-export function useMergePreview(): UseQueryResult<MergePreview> {
-  const services = useServices();
-  const backup = useStagedBackup();
-  const { undeletedIds } = useDeletionDecisions();
-  return useQuery({
-    queryKey: ['mergePreview', backup.directory, undeletedIds],
-    queryFn: () => previewMerge(services, backup, undeletedIds),
-    placeholderData: keepPreviousData,
-  });
-}
-
-export function useRestorePreview(): UseQueryResult<RestoreSummary> {
+/** Not a record query: the restore itself would make that compare again. */
+export function useRestorePreview(): UseQueryResult<RestorePreview> {
   const services = useServices();
   const backup = useStagedBackup();
   return useQuery({
@@ -95,15 +69,19 @@ export function useRestorePreview(): UseQueryResult<RestoreSummary> {
   });
 }
 
-export function useMergeBackup(): (onProgress: ProgressListener) => Promise<void> {
+export function useRestoreBackup(): (
+  correctsStamps: boolean,
+  onProgress: ProgressListener,
+) => Promise<void> {
   const backup = useStagedBackup();
-  const { undeletedIds } = useDeletionDecisions();
-  return useServiceMutation((services, onProgress) =>
-    mergeBackup(services, backup, undeletedIds, onProgress),
+  return useServiceMutation((services, correctsStamps, onProgress) =>
+    restoreReviewedBackup(services, backup, correctsStamps, onProgress),
   );
 }
 
-export function useRestoreBackup(): (onProgress: ProgressListener) => Promise<void> {
-  const backup = useStagedBackup();
-  return useServiceMutation((services, onProgress) => restoreBackup(services, backup, onProgress));
+export function useRestoreWithoutReview(): (
+  backup: StagedBackup,
+  onProgress: ProgressListener,
+) => Promise<boolean> {
+  return useServiceMutation(restoreWithoutReview);
 }

@@ -1,6 +1,5 @@
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DeviceNameFormScreen } from '../screens/backup/DeviceNameFormScreen';
-import { MergeDetailsScreen } from '../screens/backup/MergeDetailsScreen';
 import { MergeReviewScreen } from '../screens/backup/MergeReviewScreen';
 import { RestoreReviewScreen } from '../screens/backup/RestoreReviewScreen';
 import { Stack } from './stack';
@@ -10,7 +9,6 @@ export const BACKUP_SCREENS = (
     <Stack.Screen name="Backup" component={BackupScreen} />
     <Stack.Screen name="DeviceNameForm" component={DeviceNameFormScreen} />
     <Stack.Screen name="MergeReview" component={MergeReviewScreen} />
-    <Stack.Screen name="MergeDetails" component={MergeDetailsScreen} />
     <Stack.Screen name="RestoreReview" component={RestoreReviewScreen} />
   </>
 );

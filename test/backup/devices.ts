@@ -12,6 +12,7 @@ import { mergeBackup } from '../../src/services/backup/mergeBackup';
 import { previewMerge } from '../../src/services/backup/previewImport';
 import { pickBackup } from '../../src/services/backup/stageBackup';
 import { startAppServices } from '../../src/services/startAppServices';
+import { deleteOrphanedFiles } from '../../src/services/storage/orphanedFiles';
 import { createTestServices } from '../testServices';
 
 export function ignoreProgress() {}
@@ -21,10 +22,10 @@ export function createDevicePair(records) {
   return Promise.all([createTestServices(records), createTestServices(records)]);
 }
 
-/** Runs the next launch on the same storage, and waits until it has deleted orphaned files. */
+/** Runs the next launch on the same storage, with its deletion of orphaned files. */
 export async function restartServices(services) {
   const restartedServices = await startAppServices(services);
-  await restartedServices.storedFileMutex.waitForUnlock();
+  await deleteOrphanedFiles(restartedServices);
   return restartedServices;
 }
 
@@ -32,8 +33,9 @@ export function readSharedArchive(services) {
   return readFileSync(services.shareSheet.sharedFiles.at(-1).path);
 }
 
-export async function exportArchive(services, { craftIds = null, includesChecklists = true } = {}) {
-  await exportBackup(services, { craftIds, includesChecklists }, ignoreProgress);
+export async function exportArchive(services, options = {}) {
+  const defaults = { craftIds: null, fileScope: 'ALL', includesChecklists: true };
+  await exportBackup(services, { ...defaults, ...options }, ignoreProgress);
   return readSharedArchive(services);
 }
 
@@ -47,15 +49,15 @@ export function stageArchive(services, archive, operation = 'RESTORE') {
 }
 
 /** Merges `archive` and returns the preview that the user would have seen. */
-export async function mergeArchive(services, archive, undeletedIds = []) {
+export async function mergeArchive(services, archive, answers = {}) {
   const backup = await stageArchive(services, archive, 'MERGE');
-  const preview = await previewMerge(services, backup, undeletedIds);
-  await mergeBackup(services, backup, undeletedIds, ignoreProgress);
+  const preview = await previewMerge(services, backup, answers);
+  await mergeBackup(services, backup, answers, ignoreProgress);
   return preview;
 }
 
-export async function mergeDevice({ from, into, undeletedIds }) {
-  return mergeArchive(into, await exportArchive(from), undeletedIds);
+export async function mergeDevice({ from, into, ...answers }) {
+  return mergeArchive(into, await exportArchive(from), answers);
 }
 
 export async function restoreArchive(services, archive) {

@@ -4,7 +4,7 @@ import { queueArchive, readDeviceState } from '../backup/devices';
 import { buildFullRecords } from '../backup/vessel';
 import { buildCraft } from '../builders';
 import { enterText, pressControls, relaunchApp, renderApp } from '../renderApp';
-import { listRows } from '../testServices';
+import { listRows, NOW } from '../testServices';
 
 const LOCAL_RECORDS = buildFullRecords();
 const incomingCraft = buildCraft({ name: 'LB2' });
@@ -51,6 +51,39 @@ it('replaces the records after the typed confirmation', async () => {
   await confirmRestore();
 
   expect(await listRows(services, 'craft')).toEqual([incomingCraft]);
+});
+
+it('says how to get the older photos that a backup of recent files lacks', async () => {
+  await openReview({ ...buildFullRecords(), filesSince: '2027-03-11T00:00:00.000Z' });
+
+  expect(screen.getByText('1 older photo is still missing')).toBeOnTheScreen();
+  expect(screen.getByText(/Ask for an export with All photos/)).toBeOnTheScreen();
+});
+
+describe('a backup with a future stamp', () => {
+  const FUTURE_STAMP = '2037-03-10T12:00:00.000Z';
+  const craft = [{ ...incomingCraft, updatedAt: FUTURE_STAMP }];
+
+  it('is not restored until the date question is answered', async () => {
+    await openReview({ craft });
+
+    await enterText('Type RESTORE to confirm', 'RESTORE');
+    await pressControls('Replace all data');
+
+    expect(await screen.findByText('Say whether today’s date is right')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Yes, it is', NOW],
+    ['No, keep the times', FUTURE_STAMP],
+  ])('is restored after "%s" with the stamp %s', async (answer, updatedAt) => {
+    const services = await openReview({ craft });
+
+    await pressControls(answer);
+    await confirmRestore();
+
+    expect(await listRows(services, 'craft')).toMatchObject([{ updatedAt }]);
+  });
 });
 
 it('merges the same file instead on request', async () => {

@@ -1,63 +1,76 @@
+import { isEqual } from 'es-toolkit';
 import {
   diffRecordSets,
   type DeviceData,
   type RecordChanges,
   type RestorableSettings,
 } from '../../domain/records/recordSets';
-import { FILE_TABLE_NAMES } from '../../domain/records/tables';
-import type { DeletedId, ImportOperation, Instant } from '../../types/entities';
+import type { ImportOperation, Instant } from '../../types/entities';
+import { consumeChangeFlag } from '../records/changeFlag';
 import { insertRows } from '../records/records';
 import { markRecordsChanged, type WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
 import { getSettings, updateSettings } from '../settingsRepository';
 import { writeRecordChanges } from './backupRecords';
+import { getExportState, updateBackupState } from './backupStateRepository';
+import { insertUndoSnapshot, readUndoSnapshot } from './undoSnapshotRepository';
 
-/** The writes of an import or of its undo. */
-interface DataChanges {
-  recordChanges: RecordChanges;
-  deletedIds: DeletedId[];
-  settings: RestorableSettings;
-}
-
-/** The `contentJson` of an undo snapshot. */
-interface UndoContent extends DataChanges {
-  importedSettings: RestorableSettings;
-}
-
-function diffDeviceData(current: DeviceData, target: DeviceData): DataChanges {
-  const { records, deletedIds, settings } = target;
-  return { recordChanges: diffRecordSets(current.records, records), deletedIds, settings };
-}
-
-async function writeDataChanges(transaction: Database, changes: DataChanges): Promise<void> {
-  await writeRecordChanges(transaction, changes.recordChanges);
+async function writeDataChanges(
+  transaction: Database,
+  recordChanges: RecordChanges,
+  { deletedIds, settings }: Omit<DeviceData, 'records'>,
+): Promise<void> {
+  await writeRecordChanges(transaction, recordChanges);
   await transaction.deleteFrom('deletedIds').execute();
-  await insertRows(transaction, 'deletedIds', changes.deletedIds);
-  await updateSettings(transaction, changes.settings);
+  await insertRows(transaction, 'deletedIds', deletedIds);
+  await updateSettings(transaction, settings);
 }
 
 /**
- * Replaces `localData`, which was read in the same transaction, with `importedData`. The undo
- * snapshot needs only the rows that differ, because the next change to any record discards it.
+ * Replaces `localData`, the current content of the database, with `importedData`. The undo snapshot
+ * needs only the rows that differ, because the next change to any record discards it. An import
+ * that changes nothing keeps the earlier snapshot.
+ *
+ * `fullExportAt` is the time of a backup that holds all of `importedData` with its files.
  */
 export async function writeImport(
-  { transaction, now }: WriteContext,
+  context: WriteContext,
   operation: ImportOperation,
   localData: DeviceData,
   importedData: DeviceData,
+  fullExportAt: Instant | null = null,
 ): Promise<void> {
-  await writeDataChanges(transaction, diffDeviceData(localData, importedData));
+  const { transaction, now } = context;
+  const { deletedIds, settings } = localData;
+  const exportState = await getExportState(transaction);
+  const { forward, backward } = await diffRecordSets(localData.records, importedData.records);
+  await writeDataChanges(transaction, forward, importedData);
 
-  const content: UndoContent = {
-    ...diffDeviceData(importedData, localData),
-    importedSettings: importedData.settings,
-  };
-  const fileNames = FILE_TABLE_NAMES.flatMap(tableName =>
-    content.recordChanges.changedRows[tableName].map(row => row.fileName),
-  );
-  await insertRows(transaction, 'undoSnapshots', [
-    { operation, createdAt: now, fileNames, contentJson: JSON.stringify(content) },
-  ]);
+  // With the flag consumed, `runWrite` does not discard the new snapshot.
+  const hasChanges =
+    (await consumeChangeFlag(transaction)) ||
+    !isEqual(deletedIds, importedData.deletedIds) ||
+    !isEqual(settings, { ...settings, ...importedData.settings });
+  if (hasChanges) {
+    await markRecordsChanged(context);
+  }
+  if (fullExportAt) {
+    await updateBackupState(transaction, { lastFullExportAt: fullExportAt, lastChangeAt: null });
+  }
+  if (hasChanges) {
+    await insertUndoSnapshot(
+      transaction,
+      { operation, createdAt: now },
+      {
+        ...backward,
+        deletedIds,
+        settings,
+        exportState,
+        importedSettings: importedData.settings,
+        importedExportState: await getExportState(transaction),
+      },
+    );
+  }
 }
 
 /** Returns the `previous` settings, except those that the user has changed since the import. */
@@ -74,19 +87,28 @@ function revertSettings(
   return { reminderHour, reminderMinute, expiryWarnDays, defaultVessel };
 }
 
-/** Reverts the last merge or restore. */
+/** Reverts the last import. */
 export function revertImport(database: Database, now: Instant): Promise<void> {
-  // `runWrite` would discard the snapshot before it could be read.
+  // `runWrite` would overwrite the reverted export state.
   return database.transaction().execute(async transaction => {
-    const { contentJson } = await transaction
-      .selectFrom('undoSnapshots')
-      .select('contentJson')
-      .executeTakeFirstOrThrow();
-    const { importedSettings, ...changes }: UndoContent = JSON.parse(contentJson);
+    const snapshot = await readUndoSnapshot(transaction);
     const currentSettings = await getSettings(transaction);
-    const settings = revertSettings(changes.settings, importedSettings, currentSettings);
+    const settings = revertSettings(snapshot.settings, snapshot.importedSettings, currentSettings);
+    // An export since the import holds the imported records, not the reverted ones.
+    const isExportStateUnchanged = isEqual(
+      await getExportState(transaction),
+      snapshot.importedExportState,
+    );
 
     await markRecordsChanged({ transaction, now });
-    await writeDataChanges(transaction, { ...changes, settings });
+    await writeDataChanges(transaction, snapshot, { deletedIds: snapshot.deletedIds, settings });
+    // An undone merge asks its questions again.
+    await transaction
+      .deleteFrom('reviewedDeletions')
+      .where('reviewedAt', '>=', snapshot.createdAt)
+      .execute();
+    if (isExportStateUnchanged) {
+      await updateBackupState(transaction, snapshot.exportState);
+    }
   });
 }

@@ -10,7 +10,7 @@ const [firstEntry, secondEntry] = RECORDS.gearEntries;
 
 async function writeGearEntries(services, gearEntries) {
   const records = await readRecords(services);
-  const changes = diffRecordSets(records, { ...records, gearEntries });
+  const { forward: changes } = await diffRecordSets(records, { ...records, gearEntries });
   await services.database
     .transaction()
     .execute(transaction => writeRecordChanges(transaction, changes));

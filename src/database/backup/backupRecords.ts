@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import {
   buildRecordSet,
@@ -6,23 +5,59 @@ import {
   type RecordChanges,
 } from '../../domain/records/recordSets';
 import { RECORD_TABLE_NAMES, TABLES } from '../../domain/records/tables';
-import type { RecordTableName, Settings } from '../../types/entities';
+import type { DeletedId, RecordTableName, Settings } from '../../types/entities';
 import { listIds } from '../../utils/collections';
-import { MAX_STATEMENT_ROW_COUNT, toUntypedDatabase, upsertRows } from '../records/records';
+import { createYielder } from '../../utils/createYielder';
+import { mapBatches } from '../../utils/mapBatches';
+import { toUntypedDatabase, upsertRows } from '../records/records';
 import type { Database } from '../schema';
 import { getSettings } from '../settingsRepository';
+
+/** Bounds the time for which decoding one result blocks JavaScript. */
+const PAGE_ROW_COUNT = 500;
+
+async function readTable(
+  database: Database,
+  tableName: RecordTableName,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<object[]> {
+  const query = database
+    .selectFrom(tableName)
+    .selectAll()
+    .orderBy(sql`rowid`)
+    .limit(PAGE_ROW_COUNT);
+  const rows: object[] = [];
+  let page: object[];
+  do {
+    page = await query.offset(rows.length).execute();
+    rows.push(...page);
+    await yieldToEventLoop();
+  } while (page.length === PAGE_ROW_COUNT);
+  return rows;
+}
+
+/** Counts the rows that this connection has written, so an equal count means an unchanged database. */
+export async function countWrittenRows(database: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`SELECT total_changes() AS count`.execute(database);
+  return rows[0].count;
+}
+
+export function listDeletedIds(database: Database): Promise<DeletedId[]> {
+  return database.selectFrom('deletedIds').selectAll().execute();
+}
 
 export async function readDeviceData(
   database: Database,
 ): Promise<DeviceData & { settings: Settings }> {
+  const yieldToEventLoop = createYielder();
   const records = buildRecordSet(() => []);
   for (const tableName of RECORD_TABLE_NAMES) {
-    const rows = await database.selectFrom(tableName).selectAll().execute();
+    const rows = await readTable(database, tableName, yieldToEventLoop);
     Object.assign(records, { [tableName]: rows });
   }
   return {
     records,
-    deletedIds: await database.selectFrom('deletedIds').selectAll().execute(),
+    deletedIds: await listDeletedIds(database),
     settings: await getSettings(database),
   };
 }
@@ -32,9 +67,9 @@ async function deleteRows(
   tableName: RecordTableName,
   ids: readonly string[],
 ): Promise<void> {
-  for (const batch of chunk(ids, MAX_STATEMENT_ROW_COUNT)) {
-    await transaction.deleteFrom(tableName).where('id', 'in', batch).execute();
-  }
+  await mapBatches(ids, batch =>
+    transaction.deleteFrom(tableName).where('id', 'in', batch).execute(),
+  );
 }
 
 /**
@@ -48,13 +83,13 @@ async function releaseUniqueKeys(
   ids: readonly string[],
 ): Promise<void> {
   await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
-  for (const batch of chunk(ids, MAX_STATEMENT_ROW_COUNT)) {
-    await toUntypedDatabase(transaction)
+  await mapBatches(ids, batch =>
+    toUntypedDatabase(transaction)
       .updateTable<string>(tableName)
       .set({ [uniqueColumn]: sql`'released:' || id` })
       .where('id', 'in', batch)
-      .execute();
-  }
+      .execute(),
+  );
 }
 
 /** Writes rows as they are, without stamping them or recording deleted ids. */
@@ -72,7 +107,8 @@ export async function writeRecordChanges(
     await upsertRows(transaction, tableName, changedRows[tableName]);
   }
   // Deletes come last: by now no remaining row refers to a removed parent, so none cascades away.
-  for (const tableName of RECORD_TABLE_NAMES) {
+  // Children go before their parents, so that no single statement deletes a whole vessel.
+  for (const tableName of [...RECORD_TABLE_NAMES].reverse()) {
     await deleteRows(transaction, tableName, removedIds[tableName]);
   }
 }

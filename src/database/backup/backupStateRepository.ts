@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
-import type { ExportStatus, UndoableImport } from '../../domain/backup/exportStatus';
-import type { BackupState, Instant } from '../../types/entities';
+import type {
+  ExportState,
+  ExportStatus,
+  FullExport,
+  UndoableImport,
+} from '../../domain/backup/exportStatus';
+import type { BackupState } from '../../types/entities';
 import type { Database } from '../schema';
 
 export function getBackupState(database: Database): Promise<BackupState & ExportStatus> {
@@ -11,6 +16,13 @@ export function getBackupState(database: Database): Promise<BackupState & Export
     .executeTakeFirstOrThrow();
 }
 
+export function getExportState(database: Database): Promise<ExportState> {
+  return database
+    .selectFrom('backupState')
+    .select(['lastChangeAt', 'lastFullExportAt'])
+    .executeTakeFirstOrThrow();
+}
+
 export async function updateBackupState(
   database: Database,
   changes: Partial<BackupState>,
@@ -18,11 +30,10 @@ export async function updateBackupState(
   await database.updateTable('backupState').set(changes).execute();
 }
 
-/** `exportedChangeAt` is the `lastChangeAt` of the exported records. A later change stays marked. */
+/** A change that was made after the records were read stays marked. */
 export async function saveFullExport(
   database: Database,
-  exportedAt: Instant,
-  exportedChangeAt: Instant | null,
+  { exportedAt, exportedChangeAt }: FullExport,
 ): Promise<void> {
   await database
     .updateTable('backupState')
@@ -34,6 +45,6 @@ export async function saveFullExport(
 }
 
 export async function findUndoableImport(database: Database): Promise<UndoableImport | null> {
-  const query = database.selectFrom('undoSnapshots').select(['operation', 'createdAt']);
+  const query = database.selectFrom('undoSnapshots').select(['operation', 'createdAt']).limit(1);
   return (await query.executeTakeFirst()) ?? null;
 }

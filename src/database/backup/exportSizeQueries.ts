@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
+import type { Instant } from '../../types/entities';
 import type { Database } from '../schema';
 
 export function listCraftPhotoFiles(
   database: Database,
-): Promise<{ craftId: string; fileName: string }[]> {
+): Promise<{ craftId: string; fileName: string; createdAt: Instant }[]> {
   return database
     .selectFrom('photos')
     .innerJoin('defects', 'defects.id', 'photos.defectId')
-    .select(['craftId', 'fileName'])
+    .select(['craftId', 'fileName', 'photos.createdAt'])
     .execute();
 }
 

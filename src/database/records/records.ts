@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 import { AppError } from '../../domain/errors';
 import { listRowIds } from '../../domain/records/recordSets';
@@ -12,6 +11,7 @@ import type {
 } from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { createId } from '../../utils/ids';
+import { mapBatches } from '../../utils/mapBatches';
 import type { Database, Schema } from '../schema';
 import type { WriteContext } from './runWrite';
 
@@ -57,9 +57,9 @@ export async function insertRows<Table extends keyof Schema>(
   tableName: Table,
   rows: readonly Schema[Table][],
 ): Promise<void> {
-  for (const batch of chunk<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
-    await toUntypedDatabase(transaction).insertInto<string>(tableName).values(batch).execute();
-  }
+  await mapBatches(rows, (batch: object[]) =>
+    toUntypedDatabase(transaction).insertInto<string>(tableName).values(batch).execute(),
+  );
 }
 
 /** Updates existing rows in place, because `INSERT OR REPLACE` would delete their children. */
@@ -68,7 +68,7 @@ export async function upsertRows(
   tableName: RecordTableName,
   rows: readonly StampedRecord[],
 ): Promise<void> {
-  for (const batch of chunk<object>(rows, MAX_STATEMENT_ROW_COUNT)) {
+  await mapBatches(rows, async (batch: object[]) => {
     const assignments = Object.keys(batch[0])
       .filter(column => column !== 'id')
       .map(column => [column, sql.ref(`excluded.${column}`)]);
@@ -77,7 +77,7 @@ export async function upsertRows(
       .values(batch)
       .onConflict(conflict => conflict.column('id').doUpdateSet(Object.fromEntries(assignments)))
       .execute();
-  }
+  });
 }
 
 /** Creates records and returns their ids. `stampNewRow` describes `prefilledValues`. */

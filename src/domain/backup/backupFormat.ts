@@ -16,11 +16,13 @@ export interface BackupData extends DeviceData {
   /** '' if the file has no name for its device. */
   deviceName: string;
   isPartial: boolean;
+  /** Null unless the archive holds only the files that were added since this time. */
+  filesSince: Instant | null;
 }
 
 /** A validated backup whose files are extracted to a temporary directory. */
 export interface StagedBackup {
-  /** Lacks the checklist rows whose PDF is not in the archive. */
+  /** Lacks the checklist rows whose PDF is neither in the archive nor on this device. */
   data: BackupData;
   directory: string;
   /** For each table, the path of each extracted file by the id of its row. */
@@ -28,8 +30,9 @@ export interface StagedBackup {
   archiveSizeBytes: number;
   /** Counts the photos whose file is neither in the archive nor on this device. */
   missingPhotoCount: number;
-  /** Counts the files that this device's records lack and the backup supplies. */
+  /** Counts the files that are missing or truncated on this device and that the backup supplies. */
   recoveredFileCount: number;
+  /** Counts the checklists whose PDF is neither in the archive nor on this device. */
   skippedChecklistCount: number;
 }
 

@@ -1,6 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import type { RecordTableName, RecordTables } from '../../types/entities';
+import type { RecordSet, RecordTableName, RecordTables } from '../../types/entities';
+import { createYielder } from '../../utils/createYielder';
+import { mapBatches } from '../../utils/mapBatches';
 import type { FieldDefinition } from '../records/definitions';
 import { EPOCH } from '../records/stamps';
 import { getFields, mapTables, RECORD_TABLE_NAMES, TABLES } from '../records/tables';
@@ -55,13 +57,39 @@ export function parseValue<Value>(
 
 export type UnparsedTables = Record<RecordTableName, unknown[]>;
 
+type RowParser = (row: unknown, index: number) => unknown;
+
+/** Replaces each row of `tables` in place, so that the rows are never held twice. */
+export async function parseTables(
+  tables: UnparsedTables,
+  createRowParser: (tableName: RecordTableName) => RowParser,
+): Promise<RecordSet> {
+  const yieldToEventLoop = createYielder();
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const rows = tables[tableName];
+    const parseRow = createRowParser(tableName);
+    await mapBatches(
+      [...rows.keys()],
+      indexes => indexes.forEach(index => (rows[index] = parseRow(rows[index], index))),
+      yieldToEventLoop,
+    );
+  }
+  return mapTables(tableName => tables[tableName]) as RecordSet;
+}
+
 /** A file that holds only the tables of the specification is valid. */
-const OPTIONAL_TABLE_NAMES: RecordTableName[] = [
-  'inspectionSchedules',
-  'checkItems',
-  'defectUpdates',
+const REQUIRED_TABLE_NAMES: RecordTableName[] = [
+  'craft',
+  'departments',
+  'defects',
+  'photos',
+  'gearItems',
+  'gearEntries',
+  'inspectionRecords',
+  'checklistDocs',
 ];
-const unparsedRowsSchema = z.array(z.unknown());
+/** Unlike `z.array`, it does not copy the array. */
+const unparsedRowsSchema = z.custom<unknown[]>(Array.isArray);
 
 export const versionSchema = z.object({ schemaVersion: z.int().min(1) });
 
@@ -71,10 +99,11 @@ export const documentSchema = z.object({
   deviceId: z.string(),
   deviceName: addFallback(textSchema, ''),
   isPartial: addFallback(z.boolean(), false),
+  filesSince: instantSchema.nullable().default(null),
   ...mapTables(tableName =>
-    OPTIONAL_TABLE_NAMES.includes(tableName)
-      ? addFallback(unparsedRowsSchema, [])
-      : unparsedRowsSchema,
+    REQUIRED_TABLE_NAMES.includes(tableName)
+      ? unparsedRowsSchema
+      : unparsedRowsSchema.nullish().transform(rows => rows ?? []),
   ),
   deletedIds: addFallback(
     z.array(

@@ -1,5 +1,6 @@
 import type { RecordSet, RecordTableName } from '../../types/entities';
 import { listIds } from '../../utils/collections';
+import { createYielder } from '../../utils/createYielder';
 import { listRowIds, type DeviceData } from '../records/recordSets';
 import { listForeignKeys, RECORD_TABLE_NAMES, TABLES } from '../records/tables';
 import { createInvalidBackupError } from './backupFormat';
@@ -32,11 +33,14 @@ function assertParentsExist(records: RecordSet, tableName: RecordTableName): voi
   }
 }
 
-/** Throws BACKUP_INVALID unless the rows satisfy the database's unique and foreign keys. */
-export function assertIntegrity({ records, deletedIds }: DeviceData): void {
+/** Rejects with BACKUP_INVALID unless the rows satisfy the database's unique and foreign keys. */
+export async function assertIntegrity({ records, deletedIds }: DeviceData): Promise<void> {
+  const yieldToEventLoop = createYielder();
   for (const tableName of RECORD_TABLE_NAMES) {
     assertUniqueKeys(records, tableName);
+    await yieldToEventLoop();
     assertParentsExist(records, tableName);
+    await yieldToEventLoop();
   }
   assertUnique(
     deletedIds.map(({ tableName, id }) => `${tableName}/${id}`),

@@ -16,33 +16,36 @@ function parseDocument(fields) {
   return parseBackup(JSON.stringify(buildDocument({ craft: [craft], ...fields })));
 }
 
-it('fills in the optional fields that a row lacks', () => {
+it('fills in the optional fields that a row lacks', async () => {
   const row = { id: 'record', craftId: craft.id, inspectedAt: '2027-03-01', notes: null };
 
-  const { records } = parseDocument({ inspectionRecords: [row] });
+  const { records } = await parseDocument({ inspectionRecords: [row] });
 
   expect(records.inspectionRecords).toEqual([buildInspectionRecord({ ...row, notes: '' })]);
 });
 
-it('ignores unknown keys', () => {
-  const { records } = parseDocument({ fleet: 'North', craft: [{ ...craft, colour: 'orange' }] });
+it('ignores unknown keys', async () => {
+  const { records } = await parseDocument({
+    fleet: 'North',
+    craft: [{ ...craft, colour: 'orange' }],
+  });
 
   expect(records.craft).toEqual([craft]);
 });
 
 it.each(['2027-03-10T08:00:00Z', '2027-03-10T10:00:00+02:00', '2027-03-10T08:00:00.000123Z'])(
   'normalises the instant %s',
-  createdAt => {
-    const { records } = parseDocument({ craft: [{ ...craft, createdAt }] });
+  async createdAt => {
+    const { records } = await parseDocument({ craft: [{ ...craft, createdAt }] });
 
     expect(records.craft).toMatchObject([{ createdAt: '2027-03-10T08:00:00.000Z' }]);
   },
 );
 
-it('clears completedAt of an active defect', () => {
+it('clears completedAt of an active defect', async () => {
   const defect = buildDefect({ craftId: craft.id, status: 'ACTIVE', completedAt: NOW });
 
-  const { records } = parseDocument({ defects: [defect] });
+  const { records } = await parseDocument({ defects: [defect] });
 
   expect(records.defects).toMatchObject([{ completedAt: null }]);
 });
@@ -83,8 +86,8 @@ describe('a mutated data.json', () => {
   /** Rejects unless `text` can be merged, and restored with every row as it was parsed. */
   async function importWhole(services, text) {
     await restoreArchive(services, createZip({ 'data.json': text }));
-    const data = parseBackup(text.toWellFormed());
-    planMerge(parseBackup(TEXT), data, []);
+    const data = await parseBackup(text.toWellFormed());
+    await planMerge(await parseBackup(TEXT), data);
     // The checklist is skipped because it has no PDF, and a photo's file can get another name.
     const photos = data.records.photos.map(photo => ({ ...photo, fileName: expect.any(String) }));
     const expectedRecords = sortRecords({ ...data.records, photos, checklistDocs: [] });

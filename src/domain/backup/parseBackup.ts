@@ -1,9 +1,9 @@
 import type { RecordSet } from '../../types/entities';
-import { buildRecordSet } from '../records/recordSets';
 import { createInvalidBackupError, SCHEMA_VERSION, type BackupData } from './backupFormat';
 import {
   buildRowSchema,
   documentSchema,
+  parseTables,
   parseValue,
   versionSchema,
   type UnparsedTables,
@@ -19,24 +19,28 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseRecords(tables: UnparsedTables): RecordSet {
-  return buildRecordSet(tableName => {
+function parseRecords(tables: UnparsedTables): Promise<RecordSet> {
+  return parseTables(tables, tableName => {
     const rowSchema = buildRowSchema(tableName);
-    return tables[tableName].map((row, index) => parseValue(rowSchema, row, [tableName, index]));
+    return (row, index) => parseValue(rowSchema, row, [tableName, index]);
   });
 }
 
-/** Accepts the text of `data.json` whole, or throws BACKUP_INVALID with the first cause. */
-export function parseBackup(text: string): BackupData {
-  const json = parseJson(text);
+async function parseDocument(json: unknown): Promise<BackupData> {
   const { schemaVersion } = parseValue(versionSchema, json);
   if (schemaVersion > SCHEMA_VERSION) {
     throw createInvalidBackupError('NEWER_VERSION');
   }
   const document = parseValue(documentSchema, json);
-  const records = schemaVersion === 1 ? parseFormat1Records(document) : parseRecords(document);
+  const records = await (schemaVersion === 1 ? parseFormat1Records : parseRecords)(document);
 
-  const { exportedAt, deviceName, isPartial, deletedIds, settings } = document;
-  assertIntegrity({ records, deletedIds, settings });
-  return { exportedAt, deviceName, isPartial, records, deletedIds, settings };
+  const { exportedAt, deviceName, isPartial, filesSince, deletedIds, settings } = document;
+  await assertIntegrity({ records, deletedIds, settings });
+  return { exportedAt, deviceName, isPartial, filesSince, records, deletedIds, settings };
+}
+
+/** Accepts the text of `data.json` whole, or rejects with BACKUP_INVALID and the first cause. */
+export async function parseBackup(text: string): Promise<BackupData> {
+  // Not awaited, so that `text` is released while the rows are parsed.
+  return parseDocument(parseJson(text));
 }

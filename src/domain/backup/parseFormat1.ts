@@ -8,9 +8,9 @@ import {
   type FieldName,
 } from '../records/definitions';
 import { EPOCH, stampFields } from '../records/stamps';
-import { getFields, mapTables, TABLES } from '../records/tables';
+import { getFields, TABLES } from '../records/tables';
 import { countSchema } from '../records/valueSchemas';
-import { buildRowSchema, parseValue, type UnparsedTables } from './backupSchemas';
+import { buildRowSchema, parseTables, parseValue, type UnparsedTables } from './backupSchemas';
 import { upgradeFormat1, type Format1Tables } from './upgradeFormat1';
 
 type Fields = Record<string, FieldDefinition>;
@@ -60,15 +60,15 @@ function stampWholeRow(
 }
 
 /** Validates the rows of a format 1 backup and returns them in format 2. */
-export function parseFormat1Records(tables: UnparsedTables): RecordSet {
-  const records = mapTables(tableName => {
+export async function parseFormat1Records(tables: UnparsedTables): Promise<RecordSet> {
+  const records = (await parseTables(tables, tableName => {
     const fields = FORMAT_1_FIELDS[tableName] ?? getFields(tableName);
     const rowSchema = buildRowSchema(tableName, fields);
-    return tables[tableName].map((unparsedRow, index) => {
+    return (unparsedRow, index) => {
       const row = parseValue(rowSchema, unparsedRow, [tableName, index]);
       const hasStamps = (unparsedRow as Partial<StampedRecord>).fieldUpdatedAt;
       return hasStamps ? row : stampWholeRow(tableName, fields, row);
-    });
-  }) as RecordSet & Format1Tables;
+    };
+  })) as RecordSet & Format1Tables;
   return { ...records, ...upgradeFormat1(records) };
 }

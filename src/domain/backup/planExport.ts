@@ -1,16 +1,16 @@
-import type { Instant, RecordSet, Settings } from '../../types/entities';
+import type { Craft, Instant, RecordSet, Settings } from '../../types/entities';
 import { groupByCraftId, listIds } from '../../utils/collections';
-import { listVesselNames } from '../craft/vessels';
 import { getLastInspectionDate } from '../inspections/dueInspections';
 import type { DeviceData } from '../records/recordSets';
 import { listForeignKeys, RECORD_TABLE_NAMES } from '../records/tables';
-import { toFileNameSegment } from '../text/fileNames';
-import { toLocalDateTime } from '../time/localTime';
-import { SCHEMA_VERSION } from './backupFormat';
+import { getArchiveName } from './archiveName';
+import { SCHEMA_VERSION, type BackupData } from './backupFormat';
+import { getFilesSince, type FileScope } from './fileScope';
 
 interface ExportContext {
   /** Null exports every craft. */
   craftIds: readonly string[] | null;
+  fileScope: FileScope;
   deviceName: string;
   exportedAt: Instant;
   timeZone: string;
@@ -18,10 +18,9 @@ interface ExportContext {
 
 export interface ExportPlan {
   archiveName: string;
-  /** The text of `data.json`. */
-  dataJson: string;
+  /** The keys of `data.json` other than the tables. */
+  header: Omit<BackupData, 'records'> & { schemaVersion: number; deviceId: string };
   records: RecordSet;
-  isPartial: boolean;
 }
 
 /** Returns the craft in `craftIds` with their records and gear items, and all shared tables. */
@@ -40,7 +39,7 @@ function selectCraftRecords(records: RecordSet, craftIds: ReadonlySet<string>): 
 }
 
 /** The specification's format has `lastInspectionAt`. An import computes it and does not read it. */
-function addLastInspectionDates({ craft, inspectionRecords }: RecordSet): object[] {
+function addLastInspectionDates({ craft, inspectionRecords }: RecordSet): Craft[] {
   const recordsByCraftId = groupByCraftId(inspectionRecords);
   return craft.map(row => ({
     ...row,
@@ -50,28 +49,33 @@ function addLastInspectionDates({ craft, inspectionRecords }: RecordSet): object
 
 export function planExport(
   { records: allRecords, deletedIds, settings }: DeviceData & { settings: Settings },
-  { craftIds, deviceName, exportedAt, timeZone }: ExportContext,
+  { craftIds, fileScope, deviceName, exportedAt, timeZone }: ExportContext,
 ): ExportPlan {
   const selectedIds = new Set(craftIds ?? listIds(allRecords.craft));
-  const isPartial = allRecords.craft.some(craft => !selectedIds.has(craft.id));
+  const omittedCraft = allRecords.craft.filter(craft => !selectedIds.has(craft.id));
+  const isPartial = omittedCraft.length > 0;
   const records = isPartial ? selectCraftRecords(allRecords, selectedIds) : allRecords;
-
-  const vesselName = listVesselNames(records.craft).join(' ') || settings.defaultVessel;
-  const timestamp = toLocalDateTime(exportedAt, timeZone).replace(/[-:]/g, '').replace('T', '-');
+  const filesSince = getFilesSince(fileScope, exportedAt);
+  const { deviceId, defaultVessel } = settings;
   return {
-    archiveName: `lbreport-${toFileNameSegment(vesselName)}-${timestamp}.zip`,
-    dataJson: JSON.stringify({
+    archiveName: getArchiveName({
+      exportedCraft: records.craft,
+      omittedCraft,
+      defaultVessel,
+      filesSince,
+      exportedAt,
+      timeZone,
+    }),
+    header: {
       schemaVersion: SCHEMA_VERSION,
       exportedAt,
-      deviceId: settings.deviceId,
+      deviceId,
       deviceName,
       isPartial,
-      ...records,
-      craft: addLastInspectionDates(records),
+      filesSince,
       deletedIds,
       settings,
-    }),
-    records,
-    isPartial,
+    },
+    records: { ...records, craft: addLastInspectionDates(records) },
   };
 }

@@ -22,13 +22,19 @@ function countRecords({ records }: DeviceData): Record<RecordTableName, number> 
 
 export function planRestore(
   localData: DeviceData,
-  { data: incomingData, skippedChecklistCount }: StagedBackup,
+  { data: incomingData, filePaths, skippedChecklistCount }: StagedBackup,
 ): { result: DeviceData; summary: RestoreSummary } {
   const local = localData.records;
   const { records: incoming, deletedIds, settings } = incomingData;
 
-  const lacksChecklists = skippedChecklistCount > 0 || incoming.checklistDocs.length === 0;
-  const checklistDocs = lacksChecklists
+  const hasEveryPdf =
+    skippedChecklistCount === 0 &&
+    incoming.checklistDocs.length > 0 &&
+    incoming.checklistDocs.every(({ id }) => filePaths.checklistDocs.has(id));
+  // On a device without craft a restore needs no typed confirmation, so it must remove nothing.
+  const keepsLocalChecklists =
+    local.checklistDocs.length > 0 && (!hasEveryPdf || local.craft.length === 0);
+  const checklistDocs = keepsLocalChecklists
     ? matchRows('checklistDocs', local.checklistDocs, incoming.checklistDocs).map(({ row }) => row)
     : incoming.checklistDocs;
 
@@ -41,7 +47,7 @@ export function planRestore(
         .filter(match => match.incomingRows.length === 0)
         .flatMap(match => match.localRows),
       localCraft: local.craft,
-      keepsLocalChecklists: lacksChecklists && local.checklistDocs.length > 0,
+      keepsLocalChecklists,
     },
   };
 }

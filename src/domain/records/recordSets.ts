@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import type {
   AliasedRecord,
   DeletedId,
@@ -8,8 +7,10 @@ import type {
   Settings,
   StampedRecord,
 } from '../../types/entities';
-import { indexById, listIds } from '../../utils/collections';
-import { mapTables } from './tables';
+import { indexById } from '../../utils/collections';
+import { createYielder } from '../../utils/createYielder';
+import { mapBatches } from '../../utils/mapBatches';
+import { mapTables, RECORD_TABLE_NAMES } from './tables';
 
 /** The writes that turn one record set into another. */
 export interface RecordChanges {
@@ -29,17 +30,60 @@ export function listRowIds(row: StampedRecord | AliasedRecord): string[] {
   return 'aliasIds' in row ? [row.id, ...row.aliasIds] : [row.id];
 }
 
-export function diffRecordSets(current: RecordSet, target: RecordSet): RecordChanges {
-  return {
-    changedRows: buildRecordSet(tableName => {
-      const currentRowsById = indexById<StampedRecord>(current[tableName]);
-      return target[tableName].filter(row => !isEqual(row, currentRowsById.get(row.id)));
-    }),
-    removedIds: mapTables(tableName => {
-      const targetIds = new Set(listIds(target[tableName]));
-      return listIds(current[tableName]).filter(id => !targetIds.has(id));
-    }),
-  };
+/** Compares JSON values. es-toolkit's `isEqual` is several times slower without a JIT. */
+function isSameJson(first: unknown, second: unknown): boolean {
+  if (first === second) {
+    return true;
+  }
+  if (!first || !second || typeof first !== 'object' || typeof second !== 'object') {
+    return false;
+  }
+  const keys = Object.keys(first);
+  return (
+    keys.length === Object.keys(second).length &&
+    keys.every(key => isSameJson(Reflect.get(first, key), Reflect.get(second, key)))
+  );
+}
+
+function createEmptyChanges(): RecordChanges {
+  return { changedRows: buildRecordSet(() => []), removedIds: mapTables(() => []) };
+}
+
+/** Returns the writes that turn `current` into `target`, and those that turn it back. */
+export async function diffRecordSets(
+  current: RecordSet,
+  target: RecordSet,
+): Promise<{ forward: RecordChanges; backward: RecordChanges }> {
+  const yieldToEventLoop = createYielder();
+  const forward = createEmptyChanges();
+  const backward = createEmptyChanges();
+
+  function addChange(
+    changes: RecordChanges,
+    tableName: RecordTableName,
+    id: string,
+    row?: StampedRecord,
+  ): void {
+    if (row) {
+      (changes.changedRows[tableName] as StampedRecord[]).push(row);
+    } else {
+      changes.removedIds[tableName].push(id);
+    }
+  }
+
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const currentRows = indexById<StampedRecord>(current[tableName]);
+    const targetRows = indexById<StampedRecord>(target[tableName]);
+    const diffRow = (id: string): void => {
+      if (!isSameJson(currentRows.get(id), targetRows.get(id))) {
+        addChange(forward, tableName, id, targetRows.get(id));
+        addChange(backward, tableName, id, currentRows.get(id));
+      }
+    };
+    const ids = [...new Set([...currentRows.keys(), ...targetRows.keys()])];
+    await mapBatches(ids, batch => batch.forEach(diffRow), yieldToEventLoop);
+  }
+  return { forward, backward };
 }
 
 /** The settings that a restore replaces. */

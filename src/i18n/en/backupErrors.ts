@@ -17,6 +17,8 @@ export const backupErrors = {
   EXPORT_FAILED: {
     title: 'Backup could not be created',
     hint: 'Nothing was shared. Try again.',
+    hint_INVALID_RECORD:
+      'One record holds a value that could not be restored ({{location}}). Export the other craft with Choose craft.',
     hint_TOO_LARGE:
       'A backup holds up to 100,000 files and 100 MB of records. Export fewer craft at a time.',
   },

@@ -1,66 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { QueryView } from '../../components/feedback/QueryView';
-import { showSuccessToast } from '../../components/feedback/Toast';
 import { ListCard } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenContent } from '../../components/layout/ScreenContent';
 import { SectionHeading } from '../../components/layout/SectionHeading';
 import { LinkRow } from '../../components/lists/ListRow';
-import {
-  useBackupOverview,
-  useBackupProgress,
-  useExportBackup,
-  useUndoImport,
-} from '../../hooks/useBackup';
-import { usePickBackup } from '../../hooks/useBackupImport';
-import { useFormScreen } from '../../hooks/useFormScreen';
+import { useBackupOverview } from '../../hooks/useBackup';
 import type { BackupOverview } from '../../services/backup/backupOverview';
-import type { ProgressListener } from '../../services/backup/backupProgress';
-import type { ImportOperation } from '../../types/entities';
 import { BackupProgressView } from './components/BackupProgressView';
-import { BackupStatusCard } from './components/BackupStatusCard';
+import { DeviceNameCard, ExportStatusCard } from './components/BackupStatusCards';
 import { ExportFooter } from './components/ExportFooter';
 import { ExportOptionCards } from './components/ExportOptionCards';
 import { UndoNotice } from './components/UndoNotice';
 import { DEFAULT_EXPORT_SELECTION } from './exportSelection';
+import { useBackupActions } from './useBackupActions';
 
 function BackupContent({ overview }: { overview: BackupOverview }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const formScreen = useFormScreen(false);
-  const { progress, trackProgress } = useBackupProgress();
-  const exportBackup = useExportBackup();
-  const pickBackup = usePickBackup();
-  const undoImport = useUndoImport();
+  const { undoableImport, craftSizes, checklists } = overview;
   const [selection, setSelection] = useState(DEFAULT_EXPORT_SELECTION);
-  const { undoableImport, craftSizes, checklistCount } = overview;
-  const hasRecords = craftSizes.length + checklistCount > 0;
-
-  function startTask(task: (onProgress: ProgressListener) => Promise<void>): void {
-    void formScreen.runTask(() => trackProgress(task));
-  }
-
-  function startImport(operation: ImportOperation): void {
-    startTask(async onProgress => {
-      if (await pickBackup(operation, onProgress)) {
-        // The import can remove the selected craft.
-        setSelection(DEFAULT_EXPORT_SELECTION);
-        navigation.navigate(operation === 'MERGE' ? 'MergeReview' : 'RestoreReview');
-      }
-    });
-  }
-
-  function startUndo(operation: ImportOperation): void {
-    startTask(async onProgress => {
-      onProgress({ step: 'SAVING' });
-      await undoImport();
-      setSelection(DEFAULT_EXPORT_SELECTION);
-      showSuccessToast(t(`backup.undo.done.${operation}`));
-    });
-  }
+  const { error, progress, startExport, startImport, startUndo } = useBackupActions({
+    hasCraft: craftSizes.length > 0,
+    // An import or its undo can remove the selected craft.
+    onRecordsReplace: () => setSelection(DEFAULT_EXPORT_SELECTION),
+  });
+  const hasRecords = craftSizes.length + checklists.ALL.count > 0;
 
   if (progress) {
     return <BackupProgressView progress={progress} />;
@@ -69,19 +35,20 @@ function BackupContent({ overview }: { overview: BackupOverview }): ReactNode {
     <ScreenContent
       footer={
         hasRecords && (
-          <ExportFooter
-            overview={overview}
-            selection={selection}
-            onExport={options => startTask(onProgress => exportBackup(options, onProgress))}
-          />
+          <ExportFooter overview={overview} selection={selection} onExport={startExport} />
         )
       }
     >
-      <ErrorNotice error={formScreen.error} />
+      <ErrorNotice error={error} />
       {undoableImport && (
         <UndoNotice {...undoableImport} onUndo={() => startUndo(undoableImport.operation)} />
       )}
-      <BackupStatusCard overview={overview} />
+      {hasRecords && (
+        <>
+          <ExportStatusCard status={overview.status} />
+          <ExportOptionCards overview={overview} selection={selection} onChange={setSelection} />
+        </>
+      )}
       <SectionHeading title={t('backup.import.heading')} />
       <ListCard>
         <LinkRow
@@ -97,9 +64,7 @@ function BackupContent({ overview }: { overview: BackupOverview }): ReactNode {
           onPress={() => startImport('RESTORE')}
         />
       </ListCard>
-      {hasRecords && (
-        <ExportOptionCards overview={overview} selection={selection} onChange={setSelection} />
-      )}
+      <DeviceNameCard deviceName={overview.deviceName} />
     </ScreenContent>
   );
 }

@@ -1,21 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/forms/FormFields';
 import { Card, ListCard } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { LinkRow } from '../../components/lists/ListRow';
-import { restoreFormSchema } from '../../domain/backup/backupForms';
+import { buildRestoreFormSchema } from '../../domain/backup/backupForms';
 import type { RestoreSummary } from '../../domain/backup/planRestore';
 import { useRestoreBackup, useRestorePreview, useStagedBackup } from '../../hooks/useBackupImport';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { RestorePreview } from '../../services/backup/restoreReview';
 import { FormContent } from '../shared/FormContent';
 import { formatCraftNames } from './backupText';
 import { BackupProgressView, PreviewView } from './components/BackupProgressView';
 import { BackupSourceCard } from './components/BackupSourceCard';
 import { MissingFileNotices } from './components/MissingFileNotices';
 import { RestoreComparisonCard } from './components/RestoreComparisonCard';
+import { RestoreDateQuestion } from './components/RestoreDateQuestion';
 import { useImportScreen } from './useImportScreen';
 
 function LocalOnlyCraftNotice({ localOnlyCraft, localCraft }: RestoreSummary): ReactNode {
@@ -39,13 +42,21 @@ function LocalOnlyCraftNotice({ localOnlyCraft, localCraft }: RestoreSummary): R
   );
 }
 
-function RestoreForm({ summary }: { summary: RestoreSummary }): ReactNode {
+function RestoreForm({ preview }: { preview: RestorePreview }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useSchemaForm(restoreFormSchema, { confirmation: '' });
+  const { futureStamp } = preview;
+  const replacesCraft = preview.localCraft.length > 0;
+  const form = useSchemaForm(
+    buildRestoreFormSchema({ confirmation: replacesCraft, dateAnswer: futureStamp !== null }),
+    { confirmation: '', dateAnswer: null },
+  );
+  const dateAnswer = useController({ control: form.control, name: 'dateAnswer' });
+  const restoreBackup = useRestoreBackup();
   const { formScreen, progress, applyImport } = useImportScreen(
-    useRestoreBackup(),
+    onProgress => restoreBackup(dateAnswer.field.value === 'RIGHT', onProgress),
     t('backup.restore.done'),
+    replacesCraft ? StackActions.popTo('Backup') : StackActions.popToTop(),
   );
 
   if (progress) {
@@ -55,11 +66,19 @@ function RestoreForm({ summary }: { summary: RestoreSummary }): ReactNode {
     <FormContent
       formScreen={formScreen}
       onSubmit={form.handleSubmit(applyImport)}
-      submitLabel={t('backup.restore.apply')}
+      submitLabel={t(replacesCraft ? 'backup.restore.apply' : 'backup.restore.action')}
     >
       <BackupSourceCard />
-      <LocalOnlyCraftNotice {...summary} />
-      {summary.localCraft.length > 0 && (
+      {futureStamp && (
+        <RestoreDateQuestion
+          futureStamp={futureStamp}
+          answer={dateAnswer.field.value}
+          error={dateAnswer.fieldState.error?.message}
+          onChange={dateAnswer.field.onChange}
+        />
+      )}
+      <LocalOnlyCraftNotice {...preview} />
+      {replacesCraft && (
         <ListCard>
           <LinkRow
             icon="call-merge"
@@ -69,19 +88,21 @@ function RestoreForm({ summary }: { summary: RestoreSummary }): ReactNode {
           />
         </ListCard>
       )}
-      <RestoreComparisonCard summary={summary} />
+      <RestoreComparisonCard summary={preview} />
       <MissingFileNotices />
-      <Card>
-        <FormTextField
-          form={form}
-          name="confirmation"
-          label={t('backup.restore.wordLabel')}
-          hint={t('backup.undo.body')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      </Card>
+      {replacesCraft && (
+        <Card>
+          <FormTextField
+            form={form}
+            name="confirmation"
+            label={t('backup.restore.wordLabel')}
+            hint={t('backup.undo.body')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+      )}
     </FormContent>
   );
 }
@@ -91,7 +112,7 @@ export function RestoreReviewScreen(): ReactNode {
   return (
     <Screen title={t('backup.restore.title')} backIcon="close">
       <PreviewView query={useRestorePreview()}>
-        {summary => <RestoreForm summary={summary} />}
+        {preview => <RestoreForm preview={preview} />}
       </PreviewView>
     </Screen>
   );

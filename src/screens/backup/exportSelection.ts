@@ -1,3 +1,4 @@
+import type { FileScope } from '../../domain/backup/fileScope';
 import type { Craft, CraftSide } from '../../types/entities';
 
 export type ExportScope = 'ALL' | CraftSide | 'CHOSEN';
@@ -6,12 +7,14 @@ export interface ExportSelection {
   scope: ExportScope;
   /** Used while `scope` is CHOSEN. */
   chosenIds: string[];
+  fileScope: FileScope;
   includesChecklists: boolean;
 }
 
 export const DEFAULT_EXPORT_SELECTION: ExportSelection = {
   scope: 'ALL',
   chosenIds: [],
+  fileScope: 'ALL',
   includesChecklists: true,
 };
 

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useBackupProgress } from '../../hooks/useBackup';
 import { useFormScreen, type FormScreen } from '../../hooks/useFormScreen';
 import { useServices } from '../../hooks/useServices';
@@ -7,14 +7,18 @@ import type { BackupProgress, ProgressListener } from '../../services/backup/bac
 interface ImportScreen {
   formScreen: FormScreen;
   progress: BackupProgress | null;
-  /** Runs the import and returns to the Backup screen, where it can be undone. */
+  /** Runs the import and closes the review. */
   applyImport(): Promise<void>;
 }
 
-/** The behaviour that the merge review and the restore review share. */
+/**
+ * The behaviour that the merge review and the restore review share. `returnAction` defaults to the
+ * Backup screen, where the import can be undone.
+ */
 export function useImportScreen(
   importBackup: (onProgress: ProgressListener) => Promise<void>,
   successMessage: string,
+  returnAction: NavigationAction = StackActions.popTo('Backup'),
 ): ImportScreen {
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -24,7 +28,7 @@ export function useImportScreen(
   async function applyImport(): Promise<void> {
     await trackProgress(importBackup);
     haptics.triggerFeedback('success');
-    formScreen.closeScreen(successMessage, () => navigation.dispatch(StackActions.popTo('Backup')));
+    formScreen.closeScreen(successMessage, () => navigation.dispatch(returnAction));
   }
 
   return { formScreen, progress, applyImport };

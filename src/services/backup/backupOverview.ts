@@ -4,7 +4,8 @@ import { countRowsByCraft, listCraftPhotoFiles } from '../../database/backup/exp
 import { listChecklists } from '../../database/checklists/checklistRepository';
 import { listCraft } from '../../database/craft/craftRepository';
 import type { ExportStatus, UndoableImport } from '../../domain/backup/exportStatus';
-import type { Craft } from '../../types/entities';
+import { getFilesSince, isFileInScope, type FileScope } from '../../domain/backup/fileScope';
+import type { ChecklistDoc, Craft, Instant, Photo } from '../../types/entities';
 import { groupByCraftId } from '../../utils/collections';
 import type { AppServices } from '../appServices';
 import { getStoredFileSizes } from './storedFiles';
@@ -13,11 +14,14 @@ import { getStoredFileSizes } from './storedFiles';
 const COMPRESSED_ROW_BYTES = 90;
 const ENTRY_HEADER_BYTES = 180;
 
+/** The files that an export holds in each scope. */
+type FileTotals = Record<FileScope, { count: number; sizeBytes: number }>;
+
 /** What one craft adds to an export. */
 interface CraftExportSize {
   craft: Craft;
-  photoCount: number;
-  sizeBytes: number;
+  recordSizeBytes: number;
+  photos: FileTotals;
 }
 
 export interface BackupOverview {
@@ -25,8 +29,7 @@ export interface BackupOverview {
   deviceName: string;
   undoableImport: UndoableImport | null;
   craftSizes: CraftExportSize[];
-  checklistCount: number;
-  checklistSizeBytes: number;
+  checklists: FileTotals;
 }
 
 /** Returns the name that the user gave this device, or else the device's own name. */
@@ -34,7 +37,24 @@ export async function getDeviceName({ database, deviceInfo }: AppServices): Prom
   return (await getBackupState(database)).deviceName ?? deviceInfo.getDeviceName();
 }
 
+function sumFiles<Row extends Pick<Photo, 'createdAt'> | ChecklistDoc>(
+  rows: readonly Row[],
+  now: Instant,
+  getSizeBytes: (row: Row) => number,
+): FileTotals {
+  function sumScope(fileScope: FileScope): FileTotals[FileScope] {
+    const filesSince = getFilesSince(fileScope, now);
+    const scopeRows = rows.filter(row => isFileInScope(row, filesSince));
+    return {
+      count: scopeRows.length,
+      sizeBytes: sumBy(scopeRows, row => ENTRY_HEADER_BYTES + getSizeBytes(row)),
+    };
+  }
+  return { ALL: sumScope('ALL'), RECENT: sumScope('RECENT') };
+}
+
 async function estimateCraftSizes({
+  clock,
   database,
   fileSystem,
 }: AppServices): Promise<CraftExportSize[]> {
@@ -44,27 +64,22 @@ async function estimateCraftSizes({
   return (await listCraft(database)).map(craft => {
     const photos = photosByCraftId.get(craft.id) ?? [];
     const rowCount = 1 + photos.length + (rowCounts.get(craft.id) ?? 0);
-    const photoBytes = sumBy(
-      photos,
-      ({ fileName }) => ENTRY_HEADER_BYTES + (fileSizes.get(fileName) ?? 0),
-    );
     return {
       craft,
-      photoCount: photos.length,
-      sizeBytes: photoBytes + rowCount * COMPRESSED_ROW_BYTES,
+      recordSizeBytes: rowCount * COMPRESSED_ROW_BYTES,
+      photos: sumFiles(photos, clock.getNow(), ({ fileName }) => fileSizes.get(fileName) ?? 0),
     };
   });
 }
 
 export async function getBackupOverview(services: AppServices): Promise<BackupOverview> {
-  const { database } = services;
+  const { clock, database } = services;
   const checklists = await listChecklists(database);
   return {
     status: await getBackupState(database),
     deviceName: await getDeviceName(services),
     undoableImport: await findUndoableImport(database),
     craftSizes: await estimateCraftSizes(services),
-    checklistCount: checklists.length,
-    checklistSizeBytes: sumBy(checklists, checklist => checklist.sizeBytes),
+    checklists: sumFiles(checklists, clock.getNow(), checklist => checklist.sizeBytes),
   };
 }

@@ -52,6 +52,26 @@ it.each([
   expect(basename(services.shareSheet.sharedFiles[0].path)).toBe(expectedName);
 });
 
+it.each([
+  [{ craftIds: ['LB1', 'LB3'] }, 'lbreport-MV-Aurora-Port-20270310-1200.zip'],
+  [{ craftIds: ['LB2'] }, 'lbreport-MV-Aurora-Starboard-20270310-1200.zip'],
+  [{ craftIds: ['LB3'] }, 'lbreport-MV-Aurora-LB3-20270310-1200.zip'],
+  [{ craftIds: ['LB2', 'LB1'] }, 'lbreport-MV-Aurora-LB1-LB2-20270310-1200.zip'],
+  [{ fileScope: 'RECENT' }, 'lbreport-MV-Aurora-recent-20270310-1200.zip'],
+])('names an export with %j %s', async (options, expectedName) => {
+  const services = await createTestServices({
+    craft: [
+      buildCraft({ id: 'LB1', name: 'LB1', side: 'PORT' }),
+      buildCraft({ id: 'LB2', name: 'LB2', side: 'STBD' }),
+      buildCraft({ id: 'LB3', name: 'LB3', side: 'PORT' }),
+    ],
+  });
+
+  await exportArchive(services, options);
+
+  expect(basename(services.shareSheet.sharedFiles[0].path)).toBe(expectedName);
+});
+
 it('marks an export of chosen craft as partial and leaves out the others’ records', async () => {
   const services = await createTestServices(RECORDS);
 
@@ -142,6 +162,25 @@ it('keeps the archive and deletes the staging copy', async () => {
   await exportArchive(services);
 
   expect(listTemporaryFiles(services)).toEqual([expect.stringMatching(/\.zip$/)]);
+});
+
+it('keeps only the latest archive', async () => {
+  const services = await createTestServices(RECORDS);
+  await exportArchive(services);
+  advanceClock(services, 1);
+
+  await exportArchive(services);
+
+  expect(listTemporaryFiles(services)).toEqual([expect.stringMatching(/-1300\.zip$/)]);
+});
+
+it('shares nothing that an import would refuse', async () => {
+  const services = await createTestServices({ craft: [buildCraft({ inspectionIntervalDays: 0 })] });
+
+  const { hint } = await exportArchive(services).catch(getErrorMessage);
+
+  expect(hint).toContain('craft.0.inspectionIntervalDays');
+  expect(services.shareSheet.sharedFiles).toEqual([]);
 });
 
 it('reads no file into JavaScript', async () => {

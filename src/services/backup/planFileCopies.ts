@@ -2,9 +2,10 @@ import { listRowIds } from '../../domain/records/recordSets';
 import type { FileTableName } from '../../domain/records/tables';
 import type { ChecklistDoc, Photo } from '../../types/entities';
 import type { FileSystem } from '../../types/platform';
-import { indexById } from '../../utils/collections';
+import { getRequiredValue, indexById } from '../../utils/collections';
 import { createId } from '../../utils/ids';
 import { getStorageDirectory } from '../storage/directories';
+import { processFiles, type ProgressListener } from './backupProgress';
 import { getStoredFileSizes } from './storedFiles';
 
 const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklistDocs: 'pdf' };
@@ -23,8 +24,16 @@ interface FileRows<Row> {
   importedRows: readonly Row[];
   /** The path of each staged file by the id of its row in the backup. */
   stagedPaths: ReadonlyMap<string, string>;
-  /** True if a record whose file is on this device keeps it even when the staged file differs. */
+  /** True if a stored file stays unless it is truncated, that is, shorter than the staged file. */
   keepsLocalFiles: boolean;
+  onProgress: ProgressListener;
+}
+
+interface FilePlan<Row> {
+  rows: Row[];
+  copies: FileCopy[];
+  /** True if a row keeps a stored file that the archive did not supply. */
+  hasLocalOnlyFile: boolean;
 }
 
 async function hasSameContent(
@@ -43,14 +52,15 @@ async function hasSameContent(
 export async function planFileCopies<Row extends Photo | ChecklistDoc>(
   fileSystem: FileSystem,
   tableName: FileTableName,
-  { localRows, importedRows, stagedPaths, keepsLocalFiles }: FileRows<Row>,
-): Promise<{ rows: Row[]; copies: FileCopy[] }> {
+  { localRows, importedRows, stagedPaths, keepsLocalFiles, onProgress }: FileRows<Row>,
+): Promise<FilePlan<Row>> {
   const directory = getStorageDirectory(fileSystem, tableName);
   const storedSizes = await getStoredFileSizes(fileSystem, tableName);
   const localRowsById = indexById(localRows);
   const usedNames = new Set([...storedSizes.keys(), ...localRows.map(row => row.fileName)]);
   // Keyed by file name, because several rows can share one file.
   const copies = new Map<string, FileCopy>();
+  let hasLocalOnlyFile = false;
 
   function reserveFileName(preferredName: string): string {
     const isAvailable = SAFE_FILE_NAME_PATTERN.test(preferredName) && !usedNames.has(preferredName);
@@ -64,8 +74,13 @@ export async function planFileCopies<Row extends Photo | ChecklistDoc>(
     const [stagedPath] = ids.flatMap(id => stagedPaths.get(id) ?? []);
     const localNames = ids.flatMap(id => localRowsById.get(id)?.fileName ?? []);
     const storedName = localNames.find(name => storedSizes.has(name));
+    const sizeBytes = stagedPath ? await fileSystem.getFileSize(stagedPath) : 0;
 
-    if (storedName && (keepsLocalFiles || !stagedPath)) {
+    if (storedName && (!stagedPath || stagedPath === `${directory}/${storedName}`)) {
+      hasLocalOnlyFile = true;
+      return storedName;
+    }
+    if (storedName && keepsLocalFiles && getRequiredValue(storedSizes, storedName) >= sizeBytes) {
       return storedName;
     }
     const isNameStored = storedSizes.has(row.fileName);
@@ -76,16 +91,15 @@ export async function planFileCopies<Row extends Photo | ChecklistDoc>(
     const isOwnMissingFile = !isNameStored && localNames.includes(row.fileName);
     const fileName = isOwnMissingFile ? row.fileName : reserveFileName(row.fileName);
     if (stagedPath) {
-      const sizeBytes = await fileSystem.getFileSize(stagedPath);
       copies.set(fileName, { stagedPath, targetPath: `${directory}/${fileName}`, sizeBytes });
     }
     return fileName;
   }
 
   const rows: Row[] = [];
-  for (const row of importedRows) {
+  await processFiles('COMPARING', importedRows, onProgress, async row => {
     const fileName = await planFile(row);
     rows.push(fileName === row.fileName ? row : { ...row, fileName });
-  }
-  return { rows, copies: [...copies.values()] };
+  });
+  return { rows, copies: [...copies.values()], hasLocalOnlyFile };
 }

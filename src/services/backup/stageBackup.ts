@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 import { getArchiveLayout, type ArchiveLayout } from '../../domain/backup/archiveLayout';
 import {
   createInvalidBackupError,
@@ -6,7 +6,6 @@ import {
   type StagedBackup,
 } from '../../domain/backup/backupFormat';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import type { FileTableName } from '../../domain/records/tables';
 import type { ImportOperation } from '../../types/entities';
 import type { ArchiveEntry } from '../../types/platform';
 import { countWhere, getRequiredValue } from '../../utils/collections';
@@ -14,7 +13,10 @@ import type { AppServices } from '../appServices';
 import { createTemporaryDirectory } from '../storage/directories';
 import { runWithFreeStorage } from '../storage/freeStorage';
 import type { ProgressListener } from './backupProgress';
-import { getFilePresence } from './storedFiles';
+import { compareFiles, isSupplied, isUnavailable, type FileComparison } from './compareFiles';
+
+/** Progress is reported after each batch. */
+const EXTRACT_BATCH_SIZE = 100;
 
 interface OpenArchive extends ArchiveLayout {
   path: string;
@@ -27,9 +29,6 @@ async function extractEntries(
   archive: OpenArchive,
   entries: readonly ArchiveEntry[],
 ): Promise<Map<string, string>> {
-  if (entries.length === 0) {
-    return new Map();
-  }
   const names = entries.map(entry => entry.name);
   const requiredBytes = sumBy(entries, entry => entry.sizeBytes);
   return runWithFreeStorage(deviceInfo, requiredBytes, async () => {
@@ -48,26 +47,37 @@ async function extractEntries(
 
 async function readBackupData(services: AppServices, archive: OpenArchive): Promise<BackupData> {
   const paths = await extractEntries(services, archive, [archive.dataEntry]);
-  const text = await services.fileSystem
+  return services.fileSystem
     .readFile(getRequiredValue(paths, archive.dataEntry.name), 'utf8')
-    .catch(cause => Promise.reject(createInvalidBackupError('CORRUPT_JSON', { cause })));
-  return parseBackup(text);
+    .then(parseBackup, cause =>
+      Promise.reject(createInvalidBackupError('CORRUPT_JSON', { cause })),
+    );
 }
 
 /** Returns the path of each row's file by the row's id. It lacks rows without an archive entry. */
 async function extractRowFiles(
   services: AppServices,
   archive: OpenArchive,
-  tableName: FileTableName,
-  rows: readonly { id: string; fileName: string }[],
+  files: readonly FileComparison[],
+  onProgress: ProgressListener,
 ): Promise<Map<string, string>> {
-  const files = rows.flatMap(({ id, fileName }) => {
-    const entry = archive.findFileEntry(tableName, fileName);
-    return entry ? [{ id, entry }] : [];
+  const entries = [...new Set(files.flatMap(file => file.entry ?? []))];
+  const paths = new Map<string, string>();
+  const requiredBytes = sumBy(entries, entry => entry.sizeBytes);
+  await runWithFreeStorage(services.deviceInfo, requiredBytes, async () => {
+    for (const batch of chunk(entries, EXTRACT_BATCH_SIZE)) {
+      onProgress({
+        step: 'EXTRACTING',
+        files: { doneCount: paths.size, totalCount: entries.length },
+      });
+      (await extractEntries(services, archive, batch)).forEach((path, name) =>
+        paths.set(name, path),
+      );
+    }
   });
-  const entries = [...new Set(files.map(file => file.entry))];
-  const paths = await extractEntries(services, archive, entries);
-  return new Map(files.map(({ id, entry }) => [id, getRequiredValue(paths, entry.name)]));
+  return new Map(
+    files.flatMap(({ id, entry }) => (entry ? [[id, getRequiredValue(paths, entry.name)]] : [])),
+  );
 }
 
 async function stageArchive(
@@ -78,30 +88,34 @@ async function stageArchive(
 ): Promise<StagedBackup> {
   onProgress({ step: 'VALIDATING' });
   const data = await readBackupData(services, archive);
-  const { photos, checklistDocs } = data.records;
 
   onProgress({ step: 'EXTRACTING' });
-  const photoPresence = await getFilePresence(services, 'photos');
-  const checklistPresence = await getFilePresence(services, 'checklistDocs');
-  const absentPhotos = photos.filter(photo => !photoPresence.get(photo.id));
-  // A merge never replaces a stored photo, so a weekly exchange extracts only that week's photos.
-  const neededPhotos = operation === 'MERGE' ? absentPhotos : photos;
+  const { photos, checklistDocs } = await compareFiles(services, archive, data.records);
+  const isMerge = operation === 'MERGE';
+  // A merge keeps intact photos, so a weekly exchange extracts only that week's photos.
+  const neededPhotos = isMerge ? photos.filter(isSupplied) : photos;
   const filePaths = {
-    photos: await extractRowFiles(services, archive, 'photos', neededPhotos),
-    checklistDocs: await extractRowFiles(services, archive, 'checklistDocs', checklistDocs),
+    photos: await extractRowFiles(services, archive, neededPhotos, onProgress),
+    checklistDocs: await extractRowFiles(services, archive, checklistDocs, onProgress),
   };
 
-  const includedChecklists = checklistDocs.filter(({ id }) => filePaths.checklistDocs.has(id));
+  // A merge leaves out what was deleted on this device, so its file is not missed.
+  const isMissed = (file: FileComparison): boolean =>
+    isUnavailable(file) && !(isMerge && file.isDeletedLocally);
+  const availableChecklists = data.records.checklistDocs.filter(
+    (_row, index) => !isUnavailable(checklistDocs[index]),
+  );
   return {
-    data: { ...data, records: { ...data.records, checklistDocs: includedChecklists } },
+    data: { ...data, records: { ...data.records, checklistDocs: availableChecklists } },
     directory: archive.outputDirectory,
     filePaths,
     archiveSizeBytes: await services.fileSystem.getFileSize(archive.path),
-    missingPhotoCount: countWhere(absentPhotos, ({ id }) => !filePaths.photos.has(id)),
-    recoveredFileCount:
-      countWhere([...filePaths.photos.keys()], id => photoPresence.get(id) === false) +
-      countWhere(includedChecklists, ({ id }) => checklistPresence.get(id) === false),
-    skippedChecklistCount: checklistDocs.length - includedChecklists.length,
+    missingPhotoCount: countWhere(photos, isMissed),
+    recoveredFileCount: countWhere(
+      [...photos, ...checklistDocs],
+      file => file.hasLocalRow && isSupplied(file),
+    ),
+    skippedChecklistCount: countWhere(checklistDocs, isMissed),
   };
 }
 
@@ -117,6 +131,7 @@ export async function stageBackup(
   onProgress: ProgressListener,
 ): Promise<StagedBackup> {
   const { archiver, fileSystem } = services;
+  onProgress({ step: 'OPENING' });
   const outputDirectory = await createTemporaryDirectory(fileSystem);
   try {
     const entries = await archiver

@@ -12,9 +12,12 @@ import { formatInstant } from '../backupText';
 export function BackupSourceCard(): ReactNode {
   const { t } = useTranslation();
   const { data, archiveSizeBytes } = useStagedBackup();
-  const { deviceName, exportedAt, records } = data;
+  const { deviceName, exportedAt, filesSince, records } = data;
   const time = formatInstant(exportedAt, useLocalDay());
-  const vesselNames = formatList(listVesselNames(records.craft));
+  const contentDetails = joinDetails([
+    formatList(listVesselNames(records.craft)),
+    filesSince && t('backup.import.recentPhotos'),
+  ]);
   const fileDetails = joinDetails([
     t('backup.import.exportedAt', { time }),
     formatFileSize(archiveSizeBytes),
@@ -26,7 +29,7 @@ export function BackupSourceCard(): ReactNode {
         title={
           deviceName ? t('backup.import.from', { deviceName }) : t('backup.import.fromUnnamed')
         }
-        subtitle={vesselNames ? `${vesselNames}\n${fileDetails}` : fileDetails}
+        subtitle={contentDetails ? `${contentDetails}\n${fileDetails}` : fileDetails}
       />
     </ListCard>
   );

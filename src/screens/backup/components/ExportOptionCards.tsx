@@ -4,8 +4,10 @@ import { Caption } from '../../../components/content/Text';
 import { ChoiceChips } from '../../../components/controls/ChoiceChips';
 import { SwitchRow } from '../../../components/controls/ToggleRows';
 import { CraftSelector } from '../../../components/craft/CraftSelector';
+import { Field } from '../../../components/forms/Field';
 import { Card, ListCard } from '../../../components/layout/Card';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { FILE_SCOPES } from '../../../domain/backup/fileScope';
 import { listOccupiedSides } from '../../../domain/craft/craftForm';
 import { formatFileSize, joinDetails } from '../../../i18n/format';
 import type { BackupOverview } from '../../../services/backup/backupOverview';
@@ -18,7 +20,7 @@ interface ExportOptionCardsProps {
 }
 
 export function ExportOptionCards({
-  overview: { craftSizes, checklistCount, checklistSizeBytes },
+  overview: { craftSizes, checklists },
   selection,
   onChange,
 }: ExportOptionCardsProps): ReactNode {
@@ -26,18 +28,31 @@ export function ExportOptionCards({
   const craftList = craftSizes.map(({ craft }) => craft);
   const sides = listOccupiedSides(craftList);
   const scopes: ExportScope[] = ['ALL', ...(sides.length > 1 ? sides : []), 'CHOSEN'];
+  const { count: checklistCount, sizeBytes: checklistSizeBytes } = checklists[selection.fileScope];
 
   return (
     <>
       <SectionHeading title={t('backup.export.heading')} />
       <Card>
-        <ChoiceChips
-          options={craftList.length > 1 ? scopes : ['ALL']}
-          value={selection.scope}
-          getLabel={scope => t(`backup.export.scopes.${scope}`)}
-          onChange={scope => onChange({ ...selection, scope })}
-        />
-        <Caption>{t('backup.export.hint')}</Caption>
+        {craftList.length > 1 && (
+          <Field label={t('backup.export.craft')}>
+            <ChoiceChips
+              options={scopes}
+              value={selection.scope}
+              getLabel={scope => t(`backup.export.scopes.${scope}`)}
+              onChange={scope => onChange({ ...selection, scope })}
+            />
+          </Field>
+        )}
+        <Field label={t('backup.export.photos')}>
+          <ChoiceChips
+            options={FILE_SCOPES}
+            value={selection.fileScope}
+            getLabel={fileScope => t(`backup.export.fileScopes.${fileScope}`)}
+            onChange={fileScope => onChange({ ...selection, fileScope })}
+          />
+        </Field>
+        <Caption>{t(`backup.export.hints.${selection.fileScope}`)}</Caption>
       </Card>
       {selection.scope === 'CHOSEN' && (
         <Card>

@@ -5,21 +5,24 @@ import { useStagedBackup } from '../../../hooks/useBackupImport';
 
 export function MissingFileNotices(): ReactNode {
   const { t } = useTranslation();
-  const { missingPhotoCount, skippedChecklistCount } = useStagedBackup();
+  const { data, missingPhotoCount, skippedChecklistCount } = useStagedBackup();
+  const fileScope = data.filesSince ? 'RECENT' : 'ALL';
   return (
     <>
       {missingPhotoCount > 0 && (
         <Notice
           icon="image-off-outline"
-          title={t('backup.import.missingPhotos', { count: missingPhotoCount })}
-          body={t('backup.import.missingPhotosBody')}
+          title={t(`backup.import.missingPhotos.${fileScope}`, { count: missingPhotoCount })}
+          body={t(`backup.import.missingPhotosBody.${fileScope}`)}
         />
       )}
       {skippedChecklistCount > 0 && (
         <Notice
           icon="file-document-remove-outline"
           title={t('backup.import.skippedChecklists', { count: skippedChecklistCount })}
-          body={t('backup.import.skippedChecklistsBody', { count: skippedChecklistCount })}
+          body={t(`backup.import.skippedChecklistsBody.${fileScope}`, {
+            count: skippedChecklistCount,
+          })}
         />
       )}
     </>

@@ -16,9 +16,10 @@ const CRAFT_TABLE_NAMES: RecordTableName[] = [
   'inspectionRecords',
 ];
 
-/** Shows the record counts of this device beside those of the file. */
+/** Shows the record counts of the file, beside those of this device if it has craft. */
 export function RestoreComparisonCard({ summary }: { summary: RestoreSummary }): ReactNode {
   const { t } = useTranslation();
+  const replacesCraft = summary.localCraft.length > 0;
 
   function renderRow(tableName: RecordTableName): ReactNode {
     const name = t(`backup.tables.${tableName}`);
@@ -28,12 +29,17 @@ export function RestoreComparisonCard({ summary }: { summary: RestoreSummary }):
       <Row
         key={tableName}
         accessible
-        aria-label={t('backup.restore.comparisonRow', { name, localCount, incomingCount })}
+        aria-label={t(
+          replacesCraft ? 'backup.restore.comparisonRow' : 'backup.restore.contentRow',
+          { name, localCount, incomingCount },
+        )}
       >
         <Text style={styles.nameCell}>{name}</Text>
-        <Text color="secondaryText" style={styles.countCell}>
-          {localCount}
-        </Text>
+        {replacesCraft && (
+          <Text color="secondaryText" style={styles.countCell}>
+            {localCount}
+          </Text>
+        )}
         <Text variant="label" style={styles.countCell}>
           {incomingCount}
         </Text>
@@ -42,13 +48,17 @@ export function RestoreComparisonCard({ summary }: { summary: RestoreSummary }):
   }
 
   return (
-    <Card title={t('backup.restore.comparisonTitle')}>
+    <Card
+      title={t(replacesCraft ? 'backup.restore.comparisonTitle' : 'backup.restore.contentTitle')}
+    >
       <Column gap="sm">
-        <Row aria-hidden>
-          <Column style={styles.nameCell} />
-          <Caption style={styles.countCell}>{t('backup.restore.localColumn')}</Caption>
-          <Caption style={styles.countCell}>{t('backup.restore.incomingColumn')}</Caption>
-        </Row>
+        {replacesCraft && (
+          <Row aria-hidden>
+            <Column style={styles.nameCell} />
+            <Caption style={styles.countCell}>{t('backup.restore.localColumn')}</Caption>
+            <Caption style={styles.countCell}>{t('backup.restore.incomingColumn')}</Caption>
+          </Row>
+        )}
         <Divider bold />
         {CRAFT_TABLE_NAMES.map(renderRow)}
         {!summary.keepsLocalChecklists && renderRow('checklistDocs')}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../components/content/Text';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { FieldFrame } from '../../../components/forms/Field';
+import { Card } from '../../../components/layout/Card';
+import { DATE_ANSWERS, type DateAnswer } from '../../../domain/backup/backupForms';
+import { formatDate } from '../../../domain/time/dates';
+import { toLocalDate } from '../../../domain/time/localTime';
+import { useLocalDay } from '../../../hooks/useLocalDay';
+import type { Instant } from '../../../types/entities';
+
+interface RestoreDateQuestionProps {
+  futureStamp: Instant;
+  answer: DateAnswer | null;
+  error?: string;
+  onChange(answer: DateAnswer): void;
+}
+
+/** Asks which clock is wrong when a backup holds changes that are dated in the future. */
+export function RestoreDateQuestion({
+  futureStamp,
+  answer,
+  error,
+  onChange,
+}: RestoreDateQuestionProps): ReactNode {
+  const { t } = useTranslation();
+  const { today, timeZone } = useLocalDay();
+  return (
+    <Card title={t('backup.restore.date.title', { date: formatDate(today) })}>
+      <Text color="secondaryText">
+        {t('backup.restore.date.body', { date: formatDate(toLocalDate(futureStamp, timeZone)) })}
+      </Text>
+      <FieldFrame error={error}>
+        <ChoiceChips
+          options={DATE_ANSWERS}
+          value={answer}
+          getLabel={option => t(`backup.restore.date.answers.${option}`)}
+          onChange={onChange}
+        />
+      </FieldFrame>
+    </Card>
+  );
+}
