@@ -2,16 +2,20 @@ import { scene, scrollScreen } from './scene';
 
 scene('gear @main @large-text', async ({ app, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^Gear to check/, /^Needs attention/);
+  await app.pressControls(/^Gear to check/);
   await captureScreen('gear-matrix');
-  await app.pressControls(/^First-aid kit, LB1/);
+  await app.pressControls(/^Bailer, LB1/);
   await captureScreen('gear-entry');
   await app.pressControls('Month and year');
   await captureScreen('gear-entry-month');
-  await app.pressControls('Cancel', 'Back', 'Order list');
-  await captureScreen('gear-order-list');
-  await app.pressControls('Back', 'Count LB1', 'Bailer is full');
+  await app.pressControls('Cancel', 'Back', 'Count LB1', /^Confirm Fire extinguisher/);
   await captureScreen('gear-count');
+  await app.pressControls('Back', /^Needs attention/);
+  await captureScreen('gear-attention');
+  await app.pressControls(/^Parachute rockets.*2 dates/);
+  await captureScreen('gear-entry-lots');
+  await app.pressControls('Back', 'Order list');
+  await captureScreen('gear-order-list');
   await app.pressControls('Back', 'Back', /^LB1/, 'Small gear');
   await captureScreen('gear-tab');
 });
@@ -20,15 +24,30 @@ scene('gear states', async ({ app, page, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Gear to check/, 'Add item', 'Save');
   await captureScreen('gear-item-invalid');
-  await app.pressControls('Back', 'Edit Bellows or pump');
+  await app.pressControls('Back', 'Edit Fire extinguisher', 'Has an expiry date');
+  await app.enterText('Required quantity', '2');
   await captureScreen('gear-item-edit');
-  await app.pressControls('Back', 'Count a boat');
-  await captureScreen('gear-count-choice');
-  await app.pressControls('LB1', 'Mark the rest as full');
-  await captureScreen('gear-count-rest');
-  await app.pressControls('Cancel', 'Back', /^Bailer, LB1/, 'Apply to other craft', 'LB2');
-  await scrollScreen(page, 0, 1000);
+  await app.pressControls('Back', 'Discard');
+  await app.enterText('Search items', 'rockets');
+  await captureScreen('gear-search');
+  await app.pressControls(/^Parachute rockets, LB1/, 'Apply to other craft', 'LB2');
+  await scrollScreen(page, 0, 300);
   await captureScreen('gear-entry-delivery');
+  await app.pressControls('Back', 'Discard');
+  await app.enterText('Search items', 'radio');
+  await captureScreen('gear-search-empty');
+});
+
+scene('gear count states', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Gear to check/, 'Count a boat');
+  await captureScreen('gear-count-choice');
+  await app.pressControls('LB2', 'Decrease Parachute rockets');
+  await captureScreen('gear-count-lot');
+  await app.pressControls('Cancel', 'Mark the rest as full');
+  await captureScreen('gear-count-rest');
+  await app.pressControls('Mark as full');
+  await captureScreen('gear-count-done');
 });
 
 scene('inspections @main @large-text', async ({ app, captureScreen }) => {
@@ -47,7 +66,7 @@ scene('inspection states', async ({ app, captureScreen }) => {
   await captureScreen('inspections-no-record');
   await app.pressControls('Schedules');
   await captureScreen('inspection-schedules');
-  await app.pressControls('Back', 'Back', /^LB1/, 'Inspection history');
+  await app.pressControls('Back', 'Back', /^LB1/, 'Menu', 'Inspection history');
   await captureScreen('inspection-history');
   await app.pressControls(/Not done/);
   await captureScreen('inspection-edit');

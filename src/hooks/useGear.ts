@@ -1,7 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { applyStarterGear } from '../database/craft/craftSetup';
-import { saveGearCounts, saveGearEntry } from '../database/gear/gearEntryRepository';
-import { addGearItem, deleteGearItem, updateGearItem } from '../database/gear/gearItemRepository';
+import {
+  markRestAsFull,
+  saveGearCounts,
+  saveGearEntry,
+} from '../database/gear/gearEntryRepository';
+import { addGearItem, deleteGearItem } from '../database/gear/gearItemRepository';
+import { updateGearItem } from '../database/gear/gearItemUpdate';
 import {
   loadGearCountData,
   loadGearEntryFormData,
@@ -66,4 +71,7 @@ export function useRemoveGearEntry(): (entryId: string) => Promise<void> {
 }
 
 export const useSaveGearCounts = createWriteHook(saveGearCounts, { affectsReminders: false });
+/** A count of stock with lots can empty a lot, and with it a reminder. */
+export const useSaveLotCounts = createWriteHook(saveGearCounts);
+export const useMarkRestAsFull = createWriteHook(markRestAsFull);
 export const useApplyStarterGear = createWriteHook(applyStarterGear);

@@ -1,5 +1,7 @@
 import type { GearStatus } from '../domain/gear/gearStatus';
+import { isDatedLot, sumLotQuantities } from '../domain/gear/lots';
 import type { OrderItem } from '../domain/gear/orderList';
+import { formatDate } from '../domain/time/dates';
 import { groupBy } from '../utils/collections';
 import { joinDetails } from './format';
 import { t } from './i18n';
@@ -74,4 +76,37 @@ export function describeCraftOrders(
         }),
     ),
   );
+}
+
+/** Returns text such as "Not counted: LB1, LB3 · No date: all craft", or '' if nothing is unknown. */
+export function describeUncertainty(
+  { notCountedCraftIds, undatedCraftIds }: OrderItem,
+  craftLabels: ReadonlyMap<string, string>,
+): string {
+  function listCraft(craftIds: readonly string[]): string {
+    return craftIds.length > 1 && craftIds.length === craftLabels.size
+      ? t('gear.order.allCraft')
+      : craftIds.map(craftId => craftLabels.get(craftId)).join(', ');
+  }
+
+  return joinDetails([
+    notCountedCraftIds.length > 0 &&
+      t('gear.order.notCounted', { craft: listCraft(notCountedCraftIds) }),
+    undatedCraftIds.length > 0 && t('gear.order.undated', { craft: listCraft(undatedCraftIds) }),
+  ]);
+}
+
+/** Returns text such as "4 of 6", or "6 required" for an entry that is not counted. */
+export function describeQuantity({ isCounted, lots, requiredQty }: GearStatus): string {
+  return isCounted
+    ? t('gear.quantityOfRequired', { quantity: sumLotQuantities(lots), requiredQty })
+    : t('gear.required', { quantity: requiredQty });
+}
+
+/** Returns the date of stock with one date, and otherwise text such as "2 dates". */
+export function describeDates({ lots, expiresAt }: GearStatus): string | null {
+  const dateCount = lots.filter(isDatedLot).length;
+  return dateCount > 1
+    ? t('gear.dateCount', { count: dateCount })
+    : expiresAt && formatDate(expiresAt);
 }

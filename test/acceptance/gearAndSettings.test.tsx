@@ -26,8 +26,8 @@ it('5. Gear on several craft: adding Flares to two of three craft fills two cell
   await enterText('Required quantity', '6');
   await pressControls('LB1', 'LB2', 'Save');
 
-  expect(await findControl(/^Flares, LB1: 0 of 6/)).toBeOnTheScreen();
-  expect(await findControl(/^Flares, LB2: 0 of 6/)).toBeOnTheScreen();
+  expect(await findControl(/^Flares, LB1: 6 required, Not counted/)).toBeOnTheScreen();
+  expect(await findControl(/^Flares, LB2: 6 required, Not counted/)).toBeOnTheScreen();
   expect(await findControl('Add Flares to LB3')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { listEntriesWithItems } from '../../src/database/gear/gearEntryQueries';
 import { saveGearEntry } from '../../src/database/gear/gearEntryRepository';
-import { updateGearItem } from '../../src/database/gear/gearItemRepository';
+import { updateGearItem } from '../../src/database/gear/gearItemUpdate';
 import { runWrite } from '../../src/database/records/runWrite';
+import { listStockLots } from '../../src/domain/gear/lots';
 import { pickChangedFields } from '../../src/domain/records/stamps';
 import { listIds } from '../../src/utils/collections';
 import { buildCraftWithFlares } from '../scenarios';
-import { createTestServices } from '../testServices';
+import { createTestServices, TODAY } from '../testServices';
 import { advanceClock, mergeDevice } from './devices';
 
 const RECORDS = buildCraftWithFlares([{}, {}]);
@@ -37,7 +38,12 @@ const OPERATIONS = {
       entryId: entry.id,
     };
     await runWrite(device, context =>
-      saveGearEntry(context, target, { ...entry, requiredQty, deliveryEntryIds: [] }),
+      saveGearEntry(
+        context,
+        target,
+        { lots: listStockLots(entry), requiredQty, deliveryEntryIds: [] },
+        TODAY,
+      ),
     );
   },
   merge: (device, { sourceIndex }, devices) =>

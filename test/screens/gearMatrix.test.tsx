@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '../../src/domain/time/dates';
-import { findControl, pressControls, renderApp } from '../renderApp';
+import { buildCraft } from '../builders';
+import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { getPrintedText } from '../reports';
 import { buildCraftWithFlares } from '../scenarios';
 import { TODAY } from '../testServices';
@@ -34,7 +35,7 @@ describe.each([
   it(`is "${expectedStatus}" in the PDF`, async () => {
     const services = await renderApp(records);
 
-    await pressControls('LB1', 'Small gear', 'Generate report', 'Create PDF');
+    await pressControls('LB1', 'Generate report', 'Create PDF');
 
     await findControl('Share');
     expect(getPrintedText(services)).toContain(`2027 ${expectedStatus}`);
@@ -81,4 +82,37 @@ it('adds the item to a craft through its empty cell', async () => {
   await pressControls('Gear to check', 'Add Hand flares to LB2', 'Increase Quantity', 'Save');
 
   expect(await findControl(/^Hand flares, LB2: 1 of 6/)).toBeOnTheScreen();
+});
+
+it('prefills an empty cell from the capacity of its own craft', async () => {
+  const water = { name: 'Fresh water', unit: 'litres', requiredQty: 135 };
+  const records = buildCraftWithFlares([{}], water);
+  await renderApp({
+    ...records,
+    craft: [...records.craft, buildCraft({ name: 'LB2', personCapacity: 20 })],
+  });
+
+  await pressControls('Gear to check', 'Add Fresh water to LB2');
+
+  expect(await screen.findByLabelText('Required quantity')).toHaveDisplayValue('60');
+});
+
+it('opens an entry from "Needs attention"', async () => {
+  await renderApp(buildCraftWithFlares([{}, { quantity: 4 }]));
+
+  await pressControls('Gear to check', 'Needs attention · 1', /^LB2 · 4 of 6/);
+
+  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('4');
+});
+
+it.each([
+  ['FLARES hand', 'Hand flares'],
+  ['bailer', 'No item matches'],
+])('shows for the search %j the text %j', async (searchText, expectedText) => {
+  await renderApp(buildCraftWithFlares([{}]));
+  await pressControls('Gear to check');
+
+  await enterText('Search items', searchText);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

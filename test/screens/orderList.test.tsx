@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressControls, renderApp } from '../renderApp';
 import { buildCraftWithFlares } from '../scenarios';
 
@@ -13,4 +13,12 @@ it.each([
   await waitFor(() =>
     expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: expectedMimeType }]),
   );
+});
+
+it('names an entry without a date in place of saying that nothing expires', async () => {
+  await renderApp(buildCraftWithFlares([{}], { hasExpiry: true }));
+
+  await pressControls('Gear to check', 'Order list');
+
+  expect(await screen.findByText('No date: LB1')).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ it('offers the quantities for a capacity that the starter list changes', async (
   const services = await renderApp(
     buildCraftWithFlares([{}], { name: 'Fresh water', unit: 'litres' }),
   );
-  await pressControls('Gear to check', 'Starter list');
+  await pressControls('Gear to check', 'Menu', 'Starter list');
 
   await enterText('LB1 capacity', '60');
   await pressControls('Add to craft', 'Update');
@@ -63,4 +63,42 @@ it('offers the quantities for a capacity that the starter list changes', async (
   expect(await listRows(services, 'gearEntries')).toContainEqual(
     expect.objectContaining({ requiredQty: 180 }),
   );
+});
+
+it('asks for a craft when none is selected', async () => {
+  await openListWithCapacity('32');
+
+  await pressControls('Select none');
+
+  expect(await screen.findByText('Choose a craft to see its items')).toBeOnTheScreen();
+});
+
+describe('a dated starter item that another craft carries without an expiry', () => {
+  function renderCraft() {
+    const records = buildCraftWithFlares([{}]);
+    const craft = [
+      { ...records.craft[0], personCapacity: 32 },
+      buildCraft({ name: 'LB2', personCapacity: 32 }),
+    ];
+    return renderApp({ ...records, craft });
+  }
+
+  it('is announced', async () => {
+    await renderCraft();
+
+    await pressControls('Gear to check', 'Menu', 'Starter list');
+
+    expect(await screen.findByText('Hand flares will ask for an expiry date')).toBeOnTheScreen();
+  });
+
+  it('becomes dated', async () => {
+    const services = await renderCraft();
+
+    await pressControls('Gear to check', 'Menu', 'Starter list', 'Add to craft');
+
+    await screen.findByText(/gear entries added/);
+    expect(await listRows(services, 'gearItems')).toContainEqual(
+      expect.objectContaining({ name: 'Hand flares', hasExpiry: true }),
+    );
+  });
 });

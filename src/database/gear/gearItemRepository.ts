@@ -1,4 +1,4 @@
-import { getVesselRequiredQty, type GearItemInput } from '../../domain/gear/gearForms';
+import type { GearItemInput } from '../../domain/gear/gearForms';
 import {
   findItemByName,
   type GearAddition,
@@ -10,7 +10,7 @@ import { listIds } from '../../utils/collections';
 import { createRecords, deleteRecord, updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
-import { createBlankEntries, saveRequiredQtyChanges } from './gearEntryRepository';
+import { createBlankEntries } from './gearEntryRepository';
 
 // Items are shared by all vessels on the device. `vesselEntries` are one item's entries on one vessel.
 
@@ -64,6 +64,22 @@ async function createItem(
   return { ...item, id };
 }
 
+/** A reused item gains the expiry switch, the unit and the starter key that it lacks. */
+export async function completeItem(
+  context: WriteContext,
+  item: GearItemSummary,
+  fields: Pick<GearAddition, 'unit' | 'hasExpiry'>,
+): Promise<GearItemSummary> {
+  const unit = item.unit || fields.unit;
+  const changes = {
+    unit,
+    hasExpiry: item.hasExpiry || fields.hasExpiry,
+    starterKey: item.starterKey ?? findStarterKey({ name: item.name, unit }),
+  };
+  await updateRecord(context, 'gearItems', item.id, changes);
+  return { ...item, ...changes };
+}
+
 /** Reuses items by name and changes no existing entry. Returns the number of new entries. */
 export async function addGear(
   context: WriteContext,
@@ -73,7 +89,10 @@ export async function addGear(
   const items = await listGearItems(context.transaction);
   let entryCount = 0;
   for (const addition of additions) {
-    const item = findItemByName(items, addition.name) ?? (await createItem(context, addition));
+    const namesake = findItemByName(items, addition.name);
+    const item = await (namesake
+      ? completeItem(context, namesake, addition)
+      : createItem(context, addition));
     const entries = await listItemEntries(context.transaction, item.id);
     const targets = addition.targets.filter(
       target => !entries.some(entry => entry.craftId === target.craftId),
@@ -84,49 +103,13 @@ export async function addGear(
   return entryCount;
 }
 
-/** An existing item of that name gains `hasExpiry`, and is otherwise unchanged. */
-export async function addGearItem(
+export function addGearItem(
   context: WriteContext,
   { craftIds, requiredQty, ...fields }: GearItemInput,
 ): Promise<number> {
-  const existingItem = findItemByName(await listGearItems(context.transaction), fields.name);
-  if (existingItem && fields.hasExpiry) {
-    await updateRecord(context, 'gearItems', existingItem.id, { hasExpiry: true });
-  }
   return addGear(context, [
     { ...fields, targets: craftIds.map(craftId => ({ craftId, requiredQty })) },
   ]);
-}
-
-/** Other vessels, and craft with a different required quantity, keep theirs. */
-async function changeVesselRequiredQty(
-  context: WriteContext,
-  vesselEntries: readonly GearEntryWithItem[],
-  requiredQty: number,
-): Promise<void> {
-  const previousQty = getVesselRequiredQty(vesselEntries);
-  if (requiredQty === previousQty) {
-    return;
-  }
-  if (!(await isOnOtherVessels(context.transaction, vesselEntries))) {
-    await updateRecord(context, 'gearItems', vesselEntries[0].gearItemId, { requiredQty });
-  }
-  const editedEntries = vesselEntries.filter(entry => entry.requiredQty === previousQty);
-  await saveRequiredQtyChanges(
-    context,
-    editedEntries.map(entry => ({ entry, requiredQty })),
-  );
-}
-
-export async function updateGearItem(
-  context: WriteContext,
-  vesselEntries: readonly GearEntryWithItem[],
-  input: GearItemInput,
-): Promise<void> {
-  const { name, unit, hasExpiry, requiredQty } = input;
-  await updateRecord(context, 'gearItems', vesselEntries[0].gearItemId, { name, unit, hasExpiry });
-  await changeVesselRequiredQty(context, vesselEntries, requiredQty);
-  await addGearItem(context, input);
 }
 
 /** The item itself stays while another vessel carries it. */

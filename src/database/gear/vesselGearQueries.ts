@@ -1,4 +1,5 @@
 import { getVesselKey } from '../../domain/craft/vessels';
+import { isCountedSince } from '../../domain/gear/gearCount';
 import { buildGearMatrix, listGearCells } from '../../domain/gear/gearMatrix';
 import type {
   GearCountData,
@@ -16,7 +17,7 @@ import { getRecord } from '../records/records';
 import type { Database } from '../schema';
 import { getSettings } from '../settingsRepository';
 import { listEntriesWithItems } from './gearEntryQueries';
-import { isOnOtherVessels, listGearItems } from './gearItemRepository';
+import { listGearItems } from './gearItemRepository';
 
 export async function loadVesselGear(database: Database, vesselKey: string): Promise<VesselGear> {
   const craftList = await listVesselCraft(database, vesselKey);
@@ -38,6 +39,21 @@ export async function loadGearMatrix(
   return { craftList, expiryWarnDays, ...buildGearMatrix(entries, today, expiryWarnDays) };
 }
 
+/** Returns the items that are carried by a craft inside or outside `craftIds`. */
+async function listItemIds(
+  database: Database,
+  operator: 'in' | 'not in',
+  craftIds: readonly string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('gearEntries')
+    .select('gearItemId')
+    .distinct()
+    .where('craftId', operator, craftIds)
+    .execute();
+  return rows.map(row => row.gearItemId);
+}
+
 export async function loadGearItemFormData(
   database: Database,
   vesselKey: string,
@@ -51,7 +67,8 @@ export async function loadGearItemFormData(
     craftList,
     entries,
     items: await listGearItems(database),
-    isSharedWithOtherVessels: entries.length > 0 && (await isOnOtherVessels(database, entries)),
+    vesselItemIds: await listItemIds(database, 'in', listIds(craftList)),
+    otherVesselItemIds: await listItemIds(database, 'not in', listIds(craftList)),
   };
 }
 
@@ -64,7 +81,8 @@ export async function loadGearEntryFormData(
   const item = await getRecord(database, 'gearItems', gearItemId);
   const craftList = await listVesselCraft(database, getVesselKey(craft));
   const entries = await listEntriesWithItems(database, listIds(craftList), gearItemId);
-  return { craft, item, craftList, entries };
+  const { expiryWarnDays } = await getSettings(database);
+  return { craft, item, craftList, entries, expiryWarnDays };
 }
 
 export async function loadGearCountData(
@@ -78,8 +96,6 @@ export async function loadGearCountData(
   return {
     craft: await getRecord(database, 'craft', craftId),
     cells: listGearCells(entries, today, expiryWarnDays),
-    countedIds: listIds(
-      entries.filter(({ countedAt }) => countedAt !== null && countedAt >= startOfDay),
-    ),
+    countedIds: listIds(entries.filter(entry => isCountedSince(entry, startOfDay))),
   };
 }

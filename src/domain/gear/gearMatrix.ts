@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import { sortByName } from '../text/names';
+import { normalizeName, sortByName } from '../text/names';
 import {
   countGearStatuses,
   getGearStatus,
@@ -18,7 +18,6 @@ export interface GearRow {
   gearItemId: string;
   name: string;
   unit: string;
-  needsAttention: boolean;
   cellByCraftId: Partial<Record<string, GearCell>>;
 }
 
@@ -48,9 +47,14 @@ export function buildGearMatrix(
       gearItemId,
       name: itemCells[0].entry.name,
       unit: itemCells[0].entry.unit,
-      needsAttention: itemCells.some(({ status }) => status.level !== 'OK'),
       cellByCraftId: Object.fromEntries(itemCells.map(cell => [cell.entry.craftId, cell])),
     }),
   );
   return { rows: sortByName(rows), counts: countGearStatuses(cells.map(({ status }) => status)) };
+}
+
+/** Each word of `searchText` must occur in the item's name. */
+export function searchGearRows(rows: readonly GearRow[], searchText: string): GearRow[] {
+  const searchTerms = normalizeName(searchText).split(' ');
+  return rows.filter(row => searchTerms.every(term => normalizeName(row.name).includes(term)));
 }

@@ -1,6 +1,6 @@
 import { buildCraft } from '../../../test/builders';
 import { buildEntryWithItem } from '../../../test/scenarios';
-import { planCapacityChange, planStarterGear } from './gearPlans';
+import { planCapacityChange, planNewCraftGear, planStarterGear } from './gearPlans';
 
 const NO_GEAR = { entries: [], items: [] };
 
@@ -53,4 +53,29 @@ it('leaves an item in another unit out of a capacity change', () => {
   const entry = buildEntryWithItem({ name: 'Fresh water', unit: 'sachets', starterKey: null });
 
   expect(planCapacityChange(buildCraft({ personCapacity: 40 }), [entry])).toEqual([]);
+});
+
+const RENAMED_WATER = { name: 'Drinking water', unit: 'L', starterKey: 'Fresh water' };
+
+it('applies the capacity rule to a renamed starter item', () => {
+  const entry = buildEntryWithItem(RENAMED_WATER);
+
+  expect(planCapacityChange(buildCraft({ personCapacity: 40 }), [entry])).toEqual([
+    { entry, requiredQty: 120 },
+  ]);
+});
+
+it('offers no duplicate of a renamed starter item', () => {
+  const craft = buildCraft({ personCapacity: 32 });
+  const entry = buildEntryWithItem({ ...RENAMED_WATER, craftId: craft.id });
+
+  const additions = planStarterGear([craft], { entries: [entry], items: [entry] });
+
+  expect(additions.filter(({ name }) => name.includes('water'))).toEqual([]);
+});
+
+it('gives a new craft a starter item under its new name', () => {
+  const additions = planNewCraftGear(buildCraft({ personCapacity: 32 }), [RENAMED_WATER]);
+
+  expect(additions).toContainEqual(expect.objectContaining({ name: 'Drinking water', unit: 'L' }));
 });

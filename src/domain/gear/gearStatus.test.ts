@@ -23,3 +23,29 @@ it('counts an entry that is expired and short once for attention', () => {
     attentionCount: 1,
   });
 });
+
+it('calls a blank entry not counted, and not short', () => {
+  expect(countGearStatuses([getStatus({ quantity: 0, countedAt: null })])).toMatchObject({
+    notCountedCount: 1,
+    shortCount: 0,
+    attentionCount: 1,
+  });
+});
+
+it('asks for no date when nothing is on board', () => {
+  expect(getStatus({ quantity: 0, hasExpiry: true }).isDateMissing).toBe(false);
+});
+
+it('divides split stock into expired, due and in-date quantities', () => {
+  const lots = [
+    { quantity: 1, expiresAt: '2027-03-09' },
+    { quantity: 2, expiresAt: '2027-04-09' },
+    { quantity: 3, expiresAt: '2027-04-10' },
+  ];
+
+  expect(getStatus({ expiresAt: '2027-03-09', lots })).toMatchObject({
+    expiredQty: 1,
+    dueQty: 2,
+    inDateQty: 5,
+  });
+});

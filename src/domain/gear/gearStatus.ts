@@ -1,7 +1,7 @@
 import type { CalendarDate, GearEntry, GearItem } from '../../types/entities';
 import { countWhere } from '../../utils/collections';
 import { countDaysBetween } from '../time/dates';
-import { listStockLots, type StockLot } from './lots';
+import { listStockLots, sumLotQuantities, type StockLot, type StoredStock } from './lots';
 
 /** A gear entry joined with its item: one cell of the matrix. `id` is the entry's id. */
 export type GearEntryWithItem = Pick<
@@ -9,6 +9,10 @@ export type GearEntryWithItem = Pick<
   'id' | 'gearItemId' | 'craftId' | 'quantity' | 'countedAt' | 'requiredQty' | 'expiresAt' | 'lots'
 > &
   Pick<GearItem, 'name' | 'unit' | 'hasExpiry' | 'starterKey'>;
+
+/** The fields that an entry's status depends on. */
+type StatusFields = StoredStock &
+  Pick<GearEntryWithItem, 'requiredQty' | 'hasExpiry' | 'countedAt'>;
 
 /** In order of precedence. Every level except OK needs attention. */
 export const GEAR_LEVELS = ['EXPIRED', 'DUE', 'SHORT', 'NOT_COUNTED', 'NO_DATE', 'OK'] as const;
@@ -52,6 +56,21 @@ export function isEntryCounted(entry: Pick<GearEntry, 'quantity' | 'countedAt'>)
   return entry.countedAt !== null || entry.quantity > 0;
 }
 
+/** An entry that is not counted is never short. */
+export function getShortQty(entry: StatusFields): number {
+  return isEntryCounted(entry) ? Math.max(0, entry.requiredQty - entry.quantity) : 0;
+}
+
+/** Returns the part of the required quantity that is missing, expired or due. */
+export function getUncoveredQty({ requiredQty, lots, expiredQty, dueQty }: GearStatus): number {
+  return Math.max(0, requiredQty - (sumLotQuantities(lots) - expiredQty - dueQty));
+}
+
+/** A stored date counts even if the item's `hasExpiry` is off. */
+export function tracksExpiry(entry: StatusFields): boolean {
+  return entry.hasExpiry || entry.expiresAt !== null;
+}
+
 function getGearLevel(status: Omit<GearStatus, 'level'>, expiryWarnDays: number): GearLevel {
   if (status.daysUntilExpiry !== null && status.daysUntilExpiry <= expiryWarnDays) {
     return status.daysUntilExpiry < 0 ? 'EXPIRED' : 'DUE';
@@ -84,7 +103,7 @@ function sumLotsByExpiry(
 
 /** The only source of gear status, for the craft cards, the matrix, the order list and the PDF. */
 export function getGearStatus(
-  entry: GearEntryWithItem,
+  entry: StatusFields,
   today: CalendarDate,
   expiryWarnDays: number,
 ): GearStatus {
@@ -92,12 +111,12 @@ export function getGearStatus(
   const isCounted = isEntryCounted(entry);
   const lots = listStockLots(entry);
   const expiresAt = lots.at(0)?.expiresAt ?? null;
-  const needsDate = (entry.hasExpiry || expiresAt !== null) && (entry.quantity > 0 || !isCounted);
+  const needsDate = tracksExpiry(entry) && (entry.quantity > 0 || !isCounted);
   const { expiredQty, dueQty, inDateQty } = sumLotsByExpiry(lots, today, expiryWarnDays);
   const status = {
     requiredQty,
     isCounted,
-    shortQty: isCounted ? Math.max(0, requiredQty - entry.quantity) : 0,
+    shortQty: getShortQty(entry),
     lots,
     expiredQty,
     dueQty,

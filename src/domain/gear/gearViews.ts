@@ -2,6 +2,7 @@ import type { Craft, GearEntry, GearItem } from '../../types/entities';
 import type { GearCell, GearMatrix } from './gearMatrix';
 import type { GearItemSummary } from './gearPlans';
 import type { GearEntryWithItem } from './gearStatus';
+import type { StockLot } from './lots';
 
 // The data that the gear screens load and save.
 
@@ -19,12 +20,14 @@ export interface VesselGearMatrix extends GearMatrix {
 
 /** `entries` holds only the entries of the edited item, and is empty for a new item. */
 export interface GearItemFormData extends VesselGear {
-  isSharedWithOtherVessels: boolean;
+  vesselItemIds: string[];
+  otherVesselItemIds: string[];
 }
 
 /** `entries` holds only the entries of `item`. */
 export interface GearEntryFormData extends Omit<VesselGear, 'items'> {
   item: GearItem;
+  expiryWarnDays: number;
   craft: Craft;
 }
 
@@ -35,4 +38,7 @@ export interface GearCountData {
   countedIds: string[];
 }
 
-export type GearCount = Pick<GearEntry, 'id' | 'quantity'>;
+export interface GearCount extends Pick<GearEntry, 'id' | 'quantity'> {
+  /** The lot that a lower quantity is taken from. Without it, the latest lots are lowered. */
+  loweredLot?: StockLot;
+}

@@ -1,4 +1,4 @@
-import { listStockLots } from './lots';
+import { listStockLots, toStoredStock } from './lots';
 
 const OLD_LOT = { quantity: 2, expiresAt: '2027-02-28' };
 const NEW_LOT = { quantity: 4, expiresAt: '2030-01-31' };
@@ -12,4 +12,30 @@ it.each([
   const entry = { quantity, expiresAt: OLD_LOT.expiresAt, lots: [OLD_LOT, NEW_LOT] };
 
   expect(listStockLots(entry)).toEqual(expectedLots);
+});
+
+it.each([
+  [
+    'two dates in date order',
+    [NEW_LOT, OLD_LOT],
+    { quantity: 6, expiresAt: OLD_LOT.expiresAt, lots: [OLD_LOT, NEW_LOT] },
+  ],
+  [
+    'equal dates as one date',
+    [NEW_LOT, NEW_LOT],
+    { quantity: 8, expiresAt: NEW_LOT.expiresAt, lots: [] },
+  ],
+  ['no empty lot', [{ ...OLD_LOT, quantity: 0 }, NEW_LOT], { ...NEW_LOT, lots: [] }],
+  [
+    'stock without a date as a surplus',
+    [OLD_LOT, { quantity: 1, expiresAt: null }],
+    { quantity: 3, expiresAt: OLD_LOT.expiresAt, lots: [OLD_LOT] },
+  ],
+  [
+    'a date without a quantity',
+    [{ ...OLD_LOT, quantity: 0 }],
+    { ...OLD_LOT, quantity: 0, lots: [] },
+  ],
+])('stores %s', (_description, lots, expectedStock) => {
+  expect(toStoredStock(lots)).toEqual(expectedStock);
 });

@@ -3,6 +3,8 @@ import type { CalendarDate, GearEntry, GearLot } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { compareStrings } from '../text/names';
 
+export const MAX_QUANTITY = 9999;
+
 /** A part of an entry's stock. `expiresAt` is null for stock without a date. */
 export interface StockLot {
   quantity: number;

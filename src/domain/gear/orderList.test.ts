@@ -15,6 +15,12 @@ it.each([
   ['stock that expires on the last day in full', { expiresAt: '2027-06-10' }, [6]],
   ['the shortfall of stock that expires later', { quantity: 4, expiresAt: '2027-06-11' }, [2]],
   ['up to the craft’s own required quantity', { requiredQty: 9 }, [3]],
+  ['nothing for an entry that is not counted', { quantity: 0, countedAt: null }, []],
+  [
+    'expired stock of an unknown quantity in full',
+    { quantity: 0, countedAt: null, expiresAt: '2027-01-01' },
+    [6],
+  ],
   ['nothing for full stock', {}, []],
 ])('orders %s', (_description, fields, expectedQuantities) => {
   expect(listOrderQuantities([fields])).toEqual(expectedQuantities);

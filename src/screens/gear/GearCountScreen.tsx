@@ -1,89 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { Caption } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { CraftStrip } from '../../components/craft/CraftStrip';
-import { useConfirmation } from '../../components/feedback/ConfirmProvider';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenFooter } from '../../components/layout/ScreenContent';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { getVesselKey } from '../../domain/craft/vessels';
-import { quantitySchema } from '../../domain/gear/gearForms';
+import { tracksExpiry } from '../../domain/gear/gearStatus';
 import type { GearCountData } from '../../domain/gear/gearViews';
 import { useGearCountData } from '../../hooks/useGear';
-import { formatList } from '../../i18n/format';
+import { useLocalDay } from '../../hooks/useLocalDay';
+import type { Craft } from '../../types/entities';
 import type { ScreenProps } from '../routes';
+import { CountFooter, CountProgress } from './components/CountBars';
+import { LotDialog } from './components/CountDialogs';
 import { CountRow } from './components/CountRow';
-import { useGearCounter, type GearCounter } from './useGearCounter';
+import { useGearCounter } from './useGearCounter';
 
-function CountFooter({
-  cells,
-  countedIds,
-  counter,
-}: GearCountData & { counter: GearCounter }): ReactNode {
+function EmptyCount({ craft }: { craft: Craft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const texts = useStore(counter.textStore);
-  const uncountedCells = cells.filter(
-    ({ entry }) =>
-      !countedIds.includes(entry.id) && !quantitySchema.safeParse(texts[entry.id]).success,
-  );
-  // A quantity of 0 usually means that the entry has never been counted.
-  const shortNames = uncountedCells
-    .filter(({ entry, status }) => status.shortQty > 0 && entry.quantity > 0)
-    .map(({ entry }) => entry.name);
-
-  async function markRestAsFull(): Promise<void> {
-    counter.saveTypedCounts();
-    const isConfirmed = await requestConfirmation({
-      title: t('gear.count.markRestQuestion', { count: uncountedCells.length }),
-      body: t('gear.count.markRestBody', {
-        count: shortNames.length,
-        names: formatList(shortNames),
-      }),
-      confirmLabel: t('gear.count.markRestConfirm'),
-    });
-    if (isConfirmed) {
-      await counter.saveCounts(
-        uncountedCells.map(({ entry, status }) => ({
-          id: entry.id,
-          quantity: Math.max(entry.quantity, status.requiredQty),
-        })),
-      );
-    }
-  }
-
   return (
-    <ScreenFooter>
-      <Caption align="center">
-        {t('gear.count.progress', {
-          countedCount: cells.length - uncountedCells.length,
-          itemCount: cells.length,
-        })}
-      </Caption>
-      {uncountedCells.length > 0 ? (
-        <Button icon="check-all" label={t('gear.count.markRest')} onPress={markRestAsFull} />
-      ) : (
-        <Button label={t('common.done')} onPress={navigation.goBack} />
-      )}
-    </ScreenFooter>
-  );
-}
-
-function CountList(data: GearCountData): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const counter = useGearCounter();
-  const [focusedIndex, setFocusedIndex] = useState<number>();
-  const { craft, cells, countedIds } = data;
-
-  if (cells.length === 0) {
-    return (
+    <>
+      <CraftStrip craft={craft} />
       <EmptyState
         icon="lifebuoy"
         title={t('gear.count.emptyTitle')}
@@ -94,35 +36,61 @@ function CountList(data: GearCountData): ReactNode {
           onPress={() => navigation.navigate('StarterList', { vesselKey: getVesselKey(craft) })}
         />
       </EmptyState>
-    );
-  }
+    </>
+  );
+}
+
+function CountList({ data }: { data: GearCountData }): ReactNode {
+  const { t } = useTranslation();
+  const counter = useGearCounter(data.cells);
+  const [focusedIndex, setFocusedIndex] = useState<number>();
+  const [datedCells, otherCells] = partition(data.cells, ({ entry }) => tracksExpiry(entry));
+
   return (
     <>
+      <CountProgress data={data} counter={counter} />
       <GroupedList
-        sections={[{ rows: cells }]}
+        sections={[
+          { title: t('gear.count.datedTitle'), rows: datedCells },
+          {
+            title: datedCells.length > 0 ? t('gear.count.otherTitle') : undefined,
+            rows: otherCells,
+          },
+        ]}
         getKey={({ entry }) => entry.id}
         renderRow={cell => (
           <CountRow
             cell={cell}
-            isCounted={countedIds.includes(cell.entry.id)}
+            isCountedToday={data.countedIds.includes(cell.entry.id)}
             counter={counter}
-            onFocus={() => setFocusedIndex(cells.indexOf(cell))}
+            onFocus={() => setFocusedIndex([...datedCells, ...otherCells].indexOf(cell))}
           />
         )}
         focusedIndex={focusedIndex}
       />
-      <CountFooter {...data} counter={counter} />
+      <CountFooter data={data} counter={counter} />
+      {counter.lotQuestion && (
+        <LotDialog question={counter.lotQuestion} onAnswer={counter.answerLotQuestion} />
+      )}
     </>
   );
 }
 
 export function GearCountScreen({ route: { params } }: ScreenProps<'GearCount'>): ReactNode {
   const { t } = useTranslation();
-  const query = useGearCountData(params.craftId);
+  const { today } = useLocalDay();
   return (
     <Screen title={t('gear.count.title')}>
-      {query.data && <CraftStrip craft={query.data.craft} />}
-      <QueryView query={query}>{data => <CountList {...data} />}</QueryView>
+      <QueryView query={useGearCountData(params.craftId)}>
+        {data =>
+          // The key saves and discards the previous day's input at midnight.
+          data.cells.length > 0 ? (
+            <CountList key={today} data={data} />
+          ) : (
+            <EmptyCount craft={data.craft} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

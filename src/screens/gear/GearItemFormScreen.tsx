@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '../../components/content/Text';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import {
@@ -13,15 +12,13 @@ import { Card, ListCard } from '../../components/layout/Card';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
 import {
-  buildEditGearItemSchema,
-  buildNewGearItemSchema,
-  getVesselRequiredQty,
+  buildGearItemSchema,
   type GearItemFormValues,
   type GearItemInput,
 } from '../../domain/gear/gearForms';
-import type { GearEntryWithItem } from '../../domain/gear/gearStatus';
+import { tracksExpiry, type GearEntryWithItem } from '../../domain/gear/gearStatus';
 import type { GearItemFormData } from '../../domain/gear/gearViews';
-import { listOtherNames } from '../../domain/text/names';
+import { getVesselRequiredQty } from '../../domain/gear/requiredQty';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import {
   useAddGearItem,
@@ -33,6 +30,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../routes';
 import { DeleteButton } from '../shared/DeleteButton';
 import { FormContent } from '../shared/FormContent';
+import { NamesakeNotice, RemovedDatesNotice, RequiredQtyHint } from './components/ItemNotices';
 
 function getInitialValues(
   entries: GearEntryWithItem[],
@@ -48,29 +46,24 @@ function getInitialValues(
       craftIds: craftId ? [craftId] : [],
     };
   }
-  const [{ name, unit, hasExpiry }] = entries;
+  const [{ name, unit }] = entries;
   return {
     name,
     unit,
     requiredQty: String(getVesselRequiredQty(entries)),
-    hasExpiry,
+    hasExpiry: entries.some(tracksExpiry),
     craftIds: [],
   };
 }
 
-function GearItemForm({
-  data: { craftList, entries, items, isSharedWithOtherVessels },
-  craftId,
-}: {
-  data: GearItemFormData;
-  craftId?: string;
-}): ReactNode {
+function GearItemForm({ data, craftId }: { data: GearItemFormData; craftId?: string }): ReactNode {
   const { t } = useTranslation();
+  const { craftList, entries } = data;
   const isNew = entries.length === 0;
+  const isSharedWithOtherVessels =
+    !isNew && data.otherVesselItemIds.includes(entries[0].gearItemId);
   const form = useSchemaForm(
-    isNew
-      ? buildNewGearItemSchema(items)
-      : buildEditGearItemSchema(listOtherNames(items, entries[0].gearItemId)),
+    buildGearItemSchema(data),
     getInitialValues(entries, craftId, t('gear.itemForm.defaultUnit')),
   );
   const formScreen = useFormScreen(form.formState.isDirty);
@@ -131,7 +124,7 @@ function GearItemForm({
             selectTextOnFocus
           />
         </EqualColumns>
-        {!isNew && <Caption>{t('gear.itemForm.overrideHint')}</Caption>}
+        {!isNew && <RequiredQtyHint form={form} data={data} />}
       </Card>
       <ListCard>
         <FormSwitchRow
@@ -142,6 +135,8 @@ function GearItemForm({
           subtitle={t('gear.itemForm.hasExpiryHint')}
         />
       </ListCard>
+      <NamesakeNotice form={form} data={data} />
+      <RemovedDatesNotice form={form} data={data} />
       {unequippedCraft.length > 0 && (
         <Card>
           <FormCraftSelector

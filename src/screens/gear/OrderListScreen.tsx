@@ -24,8 +24,8 @@ import { useAction } from '../../hooks/useAction';
 import { useVesselGear } from '../../hooks/useGear';
 import { useLocalDay } from '../../hooks/useLocalDay';
 import { useServices } from '../../hooks/useServices';
-import { formatList, getCraftLabels } from '../../i18n/format';
-import { describeCraftOrders } from '../../i18n/gearText';
+import { getCraftLabels } from '../../i18n/format';
+import { describeCraftOrders, describeUncertainty, formatUnit } from '../../i18n/gearText';
 import { shareOrderCsv, shareOrderPdf } from '../../services/gear/orderListExport';
 import type { ScreenProps } from '../routes';
 
@@ -63,7 +63,7 @@ function OrderQuantity({ totalQty, unit }: OrderItem): ReactNode {
   return (
     <Column align="flex-end">
       <Text variant="title">{totalQty}</Text>
-      <Caption>{unit}</Caption>
+      <Caption>{formatUnit(totalQty, unit)}</Caption>
     </Column>
   );
 }
@@ -72,7 +72,7 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
   const { t } = useTranslation();
   const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
   const orderList = buildOrderList(gear, useLocalDay().today, monthCount);
-  const { items, endDate, dateMissingCount, undatedItemNames } = orderList;
+  const { items, endDate, uncertainItems } = orderList;
   const craftLabels = getCraftLabels(gear.craftList);
 
   const header = (
@@ -86,11 +86,11 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
         onChange={setMonthCount}
       />
       <Text color="secondaryText">{t('gear.order.horizon', { date: formatDate(endDate) })}</Text>
-      {dateMissingCount > 0 && (
+      {uncertainItems.length > 0 && (
         <Notice
           icon="help-circle-outline"
-          title={t('gear.order.dateMissing', { count: dateMissingCount })}
-          body={t('gear.order.dateMissingBody', { names: formatList(undatedItemNames) })}
+          title={t('gear.order.uncertainCount', { count: uncertainItems.length })}
+          body={t('gear.order.uncertainBody')}
         />
       )}
     </>
@@ -99,15 +99,25 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
   return (
     <>
       <GroupedList
-        sections={[{ rows: items }]}
-        getKey={item => item.gearItemId}
-        renderRow={item => (
-          <ListRow
-            title={item.name}
-            subtitle={describeCraftOrders(item, craftLabels)}
-            trailing={<OrderQuantity {...item} />}
-          />
-        )}
+        sections={[
+          { rows: items.map(item => ({ item, isOrdered: true })) },
+          {
+            title: t('gear.order.uncertainTitle'),
+            rows: uncertainItems.map(item => ({ item, isOrdered: false })),
+          },
+        ]}
+        getKey={({ item, isOrdered }) => `${item.gearItemId}/${isOrdered}`}
+        renderRow={({ item, isOrdered }) =>
+          isOrdered ? (
+            <ListRow
+              title={item.name}
+              subtitle={describeCraftOrders(item, craftLabels)}
+              trailing={<OrderQuantity {...item} />}
+            />
+          ) : (
+            <ListRow title={item.name} subtitle={describeUncertainty(item, craftLabels)} />
+          )
+        }
         header={header}
         emptyState={
           <InlineEmptyState
@@ -117,7 +127,7 @@ function OrderListContent({ gear }: { gear: VesselGear }): ReactNode {
           />
         }
       />
-      {items.length > 0 && <ShareButtons orderList={orderList} />}
+      {items.length + uncertainItems.length > 0 && <ShareButtons orderList={orderList} />}
     </>
   );
 }

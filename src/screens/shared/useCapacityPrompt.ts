@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/feedback/ConfirmProvider';
 import type { RequiredQtyChange } from '../../domain/gear/gearPlans';
+import { formatUnit } from '../../i18n/gearText';
 
 /** Returns a function that offers the gear changes of a new capacity, and returns all or none. */
 export function useCapacityPrompt(): (
@@ -12,7 +13,7 @@ export function useCapacityPrompt(): (
   function describeChange({ entry, requiredQty }: RequiredQtyChange): string {
     return t('craft.capacityChange.line', {
       name: entry.name,
-      unit: entry.unit,
+      unit: formatUnit(requiredQty, entry.unit),
       previousQty: entry.requiredQty,
       requiredQty,
     });

@@ -1,12 +1,20 @@
+import { union } from 'es-toolkit';
 import Papa from 'papaparse';
-import type { OrderList } from '../../domain/gear/orderList';
+import type { OrderItem, OrderList } from '../../domain/gear/orderList';
 import { toFileNameSegment } from '../../domain/text/fileNames';
 import { formatDate } from '../../domain/time/dates';
 import { getCraftLabels } from '../../i18n/format';
-import { describeCraftOrders } from '../../i18n/gearText';
+import { describeCraftOrders, describeUncertainty, formatUnit } from '../../i18n/gearText';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
-import { renderDocument, renderHeader, renderTable } from '../pdf/blocks';
+import {
+  renderBlocks,
+  renderDocument,
+  renderHeader,
+  renderHeading,
+  renderTable,
+  type TableColumn,
+} from '../pdf/blocks';
 import { safeHtml } from '../pdf/html';
 import { PDF_MIME_TYPE, printDocument, writePdfFile } from '../pdf/pdfFile';
 import { writeShareableFile } from '../storage/shareableFile';
@@ -17,55 +25,59 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's default pattern misses text with a line break or leading white space. */
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 
-function getBaseName({ craftList, today }: OrderList): string {
-  return `Order-list-${toFileNameSegment(craftList[0].vesselName)}-${today}`;
+function getBaseName({ craftList, today, endDate }: OrderList): string {
+  return `Order-list-${toFileNameSegment(craftList[0].vesselName)}-${today}-to-${endDate}`;
 }
 
-/** One row for each item and one column for each craft. */
-function renderOrderCsv({ craftList, items }: OrderList): string {
+/** One row for each item and one column for each craft. A last column names what is unknown. */
+function renderOrderCsv({ craftList, items, uncertainItems }: OrderList): string {
+  const craftLabels = getCraftLabels(craftList);
   const fields = [
     t('gear.item'),
     t('gear.unit'),
     t('gear.order.quantity'),
-    ...getCraftLabels(craftList).values(),
+    ...craftLabels.values(),
+    ...(uncertainItems.length > 0 ? [t('gear.order.unknown')] : []),
   ];
-  const data = items.map(({ name, unit, totalQty, craftOrders }) => [
-    name,
-    unit,
-    totalQty,
-    ...craftList.map(craft => craftOrders.find(order => order.craftId === craft.id)?.quantity),
+  const data = union(items, uncertainItems).map(item => [
+    item.name,
+    item.unit,
+    item.totalQty > 0 ? item.totalQty : undefined,
+    ...craftList.map(craft => item.craftOrders.find(order => order.craftId === craft.id)?.quantity),
+    ...(uncertainItems.length > 0 ? [describeUncertainty(item, craftLabels)] : []),
   ]);
   return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN });
 }
 
-function renderOrderHtml({
-  craftList,
-  today,
-  endDate,
-  items,
-  dateMissingCount,
-}: OrderList): string {
+function renderOrderHtml({ craftList, today, endDate, items, uncertainItems }: OrderList): string {
   const craftLabels = getCraftLabels(craftList);
-  const dateWarning =
-    dateMissingCount > 0 ? t('gear.order.dateMissing', { count: dateMissingCount }) : '';
+  const title = t('gear.order.horizon', { date: formatDate(endDate) });
+  const nameColumn: TableColumn<OrderItem> = {
+    title: t('gear.item'),
+    widthPercent: 32,
+    renderCell: item => item.name,
+  };
+  const orderColumns: TableColumn<OrderItem>[] = [
+    nameColumn,
+    {
+      title: t('gear.order.quantity'),
+      widthPercent: 16,
+      renderCell: ({ totalQty, unit }) =>
+        safeHtml`<b>${totalQty}</b> ${formatUnit(totalQty, unit)}`,
+    },
+    { title: t('gear.order.forCraft'), renderCell: item => describeCraftOrders(item, craftLabels) },
+  ];
+  const uncertaintyColumns: TableColumn<OrderItem>[] = [
+    nameColumn,
+    { title: t('gear.order.unknown'), renderCell: item => describeUncertainty(item, craftLabels) },
+  ];
   return renderDocument([
-    renderHeader(t('gear.order.title'), craftList[0].vesselName, [formatDate(today), dateWarning]),
-    renderTable(
-      t('gear.order.horizon', { date: formatDate(endDate) }),
-      [
-        { title: t('gear.item'), widthPercent: 32, renderCell: item => item.name },
-        {
-          title: t('gear.order.quantity'),
-          widthPercent: 16,
-          renderCell: item => safeHtml`<b>${item.totalQty}</b> ${item.unit}`,
-        },
-        {
-          title: t('gear.order.forCraft'),
-          renderCell: item => describeCraftOrders(item, craftLabels),
-        },
-      ],
-      items,
-    ),
+    renderHeader(t('gear.order.title'), craftList[0].vesselName, [formatDate(today)]),
+    items.length > 0
+      ? renderTable(title, orderColumns, items)
+      : renderBlocks(renderHeading(title), [t('gear.order.noneKnown')]),
+    uncertainItems.length > 0 &&
+      renderTable(t('gear.order.uncertainTitle'), uncertaintyColumns, uncertainItems),
   ]);
 }
 

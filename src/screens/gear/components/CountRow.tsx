@@ -1,57 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../../../components/content/Badge';
 import { Icon } from '../../../components/content/Icon';
 import { Caption, Text } from '../../../components/content/Text';
-import { Button } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { FieldError } from '../../../components/forms/Field';
 import { Stepper } from '../../../components/forms/Stepper';
-import { EqualColumns } from '../../../components/layout/EqualColumns';
 import { Column, Row } from '../../../components/layout/Layout';
-import { MAX_QUANTITY, quantitySchema } from '../../../domain/gear/gearForms';
+import { quantitySchema } from '../../../domain/gear/gearForms';
 import type { GearCell } from '../../../domain/gear/gearMatrix';
-import { formatDate } from '../../../domain/time/dates';
-import { joinDetails } from '../../../i18n/format';
-import { SPACING } from '../../../theme/tokens';
+import type { GearStatus } from '../../../domain/gear/gearStatus';
+import { MAX_QUANTITY } from '../../../domain/gear/lots';
+import { describeDates, describeGearStatus } from '../../../i18n/gearText';
+import { SIZE, SPACING } from '../../../theme/tokens';
 import { GEAR_APPEARANCE } from '../gearAppearance';
 import type { GearCounter } from '../useGearCounter';
+
+/** Below this width for the name, the stepper moves to a line of its own. */
+const MIN_NAME_WIDTH = 80;
 
 interface CountRowProps {
   cell: GearCell;
   counter: GearCounter;
-  isCounted: boolean;
+  isCountedToday: boolean;
   onFocus(): void;
 }
 
-export function CountRow({
-  cell: { entry, status },
-  counter,
-  isCounted,
-  onFocus,
-}: CountRowProps): ReactNode {
+/** The required quantity, then what needs attention or else the expiry date. */
+function CountCaption({ status }: { status: GearStatus }): ReactNode {
+  const { t } = useTranslation();
+  const { level, requiredQty } = status;
+  const dates = describeDates(status);
+  return (
+    <Caption>
+      {t('gear.required', { quantity: requiredQty })}
+      {level === 'OK' && dates && ` · ${dates}`}
+      {level === 'NOT_COUNTED' && ` · ${t('gear.count.notCounted')}`}
+      {level !== 'OK' && level !== 'NOT_COUNTED' && (
+        <>
+          {' · '}
+          <Caption variant="captionStrong" tone={GEAR_APPEARANCE[level].tone}>
+            {describeGearStatus(status)}
+          </Caption>
+        </>
+      )}
+    </Caption>
+  );
+}
+
+export function CountRow({ cell, counter, isCountedToday, onFocus }: CountRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, gearItemId, craftId, name, unit, expiresAt } = entry;
-  const text = useStore(counter.textStore, texts => texts[id]) ?? String(entry.quantity);
-  const isInvalid = !quantitySchema.safeParse(text).success;
-  const expiryText = expiresAt ? formatDate(expiresAt) : t('gear.statuses.NO_DATE');
-  const expiryAppearance = GEAR_APPEARANCE[status.level === 'SHORT' ? 'OK' : status.level];
-
-  function changeFocus(isFocused: boolean): void {
-    if (isFocused) {
-      onFocus();
-    } else {
-      counter.saveTypedCounts();
-    }
-  }
-
-  function saveQuantity(quantity: number): void {
-    void counter.saveCounts([{ id, quantity }]);
-  }
+  const { fontScale } = useWindowDimensions();
+  const { entry, status } = cell;
+  const { id, gearItemId, craftId, name } = entry;
+  const storedText = status.isCounted ? String(entry.quantity) : '';
+  const typedText = useStore(counter.textStore, texts => texts[id]);
+  const text = typedText ?? storedText;
+  const shownQuantity = quantitySchema.safeParse(text).data;
+  const isInvalid = text !== '' && shownQuantity === undefined;
+  const isConfirmed = isCountedToday || (typedText !== undefined && shownQuantity !== undefined);
+  // A dash is no number to confirm, so the circle then stands for the required quantity.
+  const confirmedQuantity = shownQuantity ?? status.requiredQty;
 
   function openEntryForm(): void {
     // The form can also change the quantity.
@@ -61,62 +73,53 @@ export function CountRow({
   }
 
   return (
-    <Column gap="xs" style={styles.row}>
-      <EqualColumns minColumnWidth={250} align="center">
-        <Row>
-          {isCounted ? (
-            <Icon name="check-circle" tone="success" />
-          ) : (
-            <Icon name="circle-outline" color="outline" />
-          )}
-          <Column isFlexible>
-            <Text variant="label">{name}</Text>
-            <Caption>
-              {joinDetails([
-                t('gear.required', { quantity: status.requiredQty }),
-                unit,
-                status.shortQty > 0 && t('gear.statuses.SHORT', { count: status.shortQty }),
-              ])}
-            </Caption>
-          </Column>
+    <Column gap="xs" style={styles.container}>
+      <Row isWrapping justify="flex-end" style={styles.row}>
+        <Row style={[styles.item, { flexBasis: SIZE.touchTarget + MIN_NAME_WIDTH * fontScale }]}>
           <Touchable
-            aria-label={t('gear.count.setExpiry', { name })}
-            aria-valuetext={expiryText}
-            onPress={openEntryForm}
-            style={styles.expiry}
+            role="checkbox"
+            aria-checked={isConfirmed}
+            aria-label={t('gear.count.confirm', { name, quantity: confirmedQuantity })}
+            disabled={isInvalid}
+            onPress={() => counter.submitCount(cell, confirmedQuantity)}
+            style={styles.circle}
           >
-            {expiresAt || entry.hasExpiry ? (
-              <Badge icon="calendar-outline" {...expiryAppearance} label={expiryText} />
+            {isConfirmed ? (
+              <Icon name="check-circle" size="lg" tone="success" />
             ) : (
-              <Icon name="calendar-plus-outline" size="sm" color="secondaryText" />
+              <Icon name="circle-outline" size="lg" color="outline" />
             )}
           </Touchable>
+          <Touchable
+            accessibilityHint={t('gear.count.openHint')}
+            onPress={openEntryForm}
+            style={styles.name}
+          >
+            <Text variant="label">{name}</Text>
+            <CountCaption status={status} />
+          </Touchable>
         </Row>
-        <Row>
-          {/* The key stops a recycled row from keeping the focus of another item's field. */}
-          <Stepper
-            key={id}
-            label={name}
-            value={text}
-            hasError={isInvalid}
-            onFocusChange={changeFocus}
-            onChange={value => counter.changeText(id, value)}
-            onStep={saveQuantity}
-          />
-          <Button
-            variant="outlined"
-            label={t('gear.full')}
-            accessibleName={t('gear.count.fullItem', { name })}
-            onPress={() => saveQuantity(status.requiredQty)}
-          />
-        </Row>
-      </EqualColumns>
+        {/* The key stops a recycled row from keeping the focus of another item's field. */}
+        <Stepper
+          key={id}
+          label={name}
+          value={text}
+          hasError={isInvalid}
+          isUnconfirmed={!isConfirmed}
+          onFocusChange={isFocused => (isFocused ? onFocus() : counter.submitText(cell))}
+          onChange={value => counter.changeText(id, value)}
+          onStep={quantity => counter.submitCount(cell, quantity)}
+        />
+      </Row>
       {isInvalid && <FieldError error={t('validation.integer', { min: 0, max: MAX_QUANTITY })} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  expiry: { alignItems: 'flex-end' },
+  container: { paddingVertical: SPACING.xs },
+  row: { gap: SPACING.xs, marginLeft: -SPACING.lg, marginRight: -SPACING.sm },
+  item: { flexGrow: 1, flexShrink: 1, gap: 0 },
+  circle: { alignItems: 'center' },
+  name: { flex: 1 },
 });

@@ -1,64 +1,115 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '../../../components/content/Text';
-import { CheckboxRow, SwitchRow } from '../../../components/controls/ToggleRows';
+import { CheckboxRow, RadioRow, SwitchRow } from '../../../components/controls/ToggleRows';
 import { CraftShortcuts } from '../../../components/craft/CraftSelector';
-import { FormSwitchRow, type Form } from '../../../components/forms/FormFields';
+import { FormSwitchRow } from '../../../components/forms/FormFields';
 import { Card, DividedRows, ListCard } from '../../../components/layout/Card';
-import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/gearForms';
-import type { GearEntryWithItem } from '../../../domain/gear/gearStatus';
+import { DELIVERY_MODES, planDelivery } from '../../../domain/gear/delivery';
+import { getDelivery, parseLotValues } from '../../../domain/gear/entryForm';
+import {
+  getGearStatus,
+  type GearEntryWithItem,
+  type GearStatus,
+} from '../../../domain/gear/gearStatus';
 import type { GearEntryFormData } from '../../../domain/gear/gearViews';
-import { formatDate } from '../../../domain/time/dates';
+import { toStoredStock } from '../../../domain/gear/lots';
+import { useLocalDay } from '../../../hooks/useLocalDay';
 import { getCraftLabels, joinDetails } from '../../../i18n/format';
+import { describeDates, describeGearStatus, describeQuantity } from '../../../i18n/gearText';
 import { listIds, toggleItem } from '../../../utils/collections';
+import type { GearEntryForm } from './LotRow';
 
-interface DeliveryCardsProps {
-  form: Form<GearEntryFormValues, GearEntryInput>;
+interface DeliveryProps {
+  form: GearEntryForm;
   data: GearEntryFormData;
 }
 
-/** Applies the entry's date, and optionally its quantity, to other craft that carry the item. */
-export function DeliveryCards({
-  form,
-  data: { craft, craftList, entries },
-}: DeliveryCardsProps): ReactNode {
+function describeStock(status: GearStatus): string {
+  return joinDetails([
+    describeQuantity(status),
+    describeDates(status),
+    status.level !== 'OK' && describeGearStatus(status),
+  ]);
+}
+
+function listOtherEntries({ craft, craftList, entries }: GearEntryFormData): GearEntryWithItem[] {
+  return craftList
+    .filter(({ id }) => id !== craft.id)
+    .flatMap(({ id }) => entries.filter(entry => entry.craftId === id));
+}
+
+/** Each selected craft shows the stock that it will have. */
+function DeliveryCraftCard({ form, data }: DeliveryProps): ReactNode {
   const { t } = useTranslation();
+  const { today } = useLocalDay();
   const { field } = useController({ control: form.control, name: 'deliveryEntryIds' });
-  const [isEnabled, setIsEnabled] = useState(false);
-  const craftLabels = getCraftLabels(craftList);
-  const otherCraft = craftList.filter(
-    ({ id }) => id !== craft.id && entries.some(entry => entry.craftId === id),
-  );
-  const otherEntries = otherCraft.flatMap(({ id }) =>
-    entries.filter(entry => entry.craftId === id),
-  );
-  const selectedCraftIds = otherEntries
-    .filter(entry => field.value.includes(entry.id))
-    .map(entry => entry.craftId);
-  if (otherEntries.length === 0) {
-    return null;
-  }
+  const [lots, deliveryMode, isDeliveryFilled] = useWatch({
+    control: form.control,
+    name: ['lots', 'deliveryMode', 'isDeliveryFilled'],
+  });
+  const delivery = getDelivery({ lots: parseLotValues(lots), deliveryMode, isDeliveryFilled });
+  const craftLabels = getCraftLabels(data.craftList);
+  const otherEntries = listOtherEntries(data);
+  const selectedEntries = otherEntries.filter(entry => field.value.includes(entry.id));
 
   function selectCraft(craftIds: string[]): void {
     field.onChange(listIds(otherEntries.filter(entry => craftIds.includes(entry.craftId))));
   }
 
-  function changeEnabled(value: boolean): void {
-    setIsEnabled(value);
-    selectCraft([]);
+  function describeEntry(entry: GearEntryWithItem): string {
+    const status = getGearStatus(entry, today, data.expiryWarnDays);
+    if (!field.value.includes(entry.id)) {
+      return t('gear.delivery.stockNow', { stock: describeStock(status) });
+    }
+    const newLots = planDelivery(status, delivery);
+    if (!newLots) {
+      return t('gear.delivery.countFirst');
+    }
+    const newEntry = { ...entry, ...toStoredStock(newLots) };
+    const newStatus = getGearStatus(newEntry, today, data.expiryWarnDays);
+    return t('gear.delivery.stockAfter', { stock: describeStock(newStatus) });
   }
 
-  function describeStock(entry: GearEntryWithItem): string {
-    return joinDetails([
-      t('gear.delivery.currentStock', {
-        quantity: entry.quantity,
-        requiredQty: entry.requiredQty,
-      }),
-      entry.expiresAt
-        ? t('gear.matrix.expires', { date: formatDate(entry.expiresAt) })
-        : t('gear.statuses.NO_DATE'),
-    ]);
+  return (
+    <Card>
+      <CraftShortcuts
+        title={t('gear.delivery.craftTitle')}
+        craftList={data.craftList.filter(({ id }) =>
+          otherEntries.some(entry => entry.craftId === id),
+        )}
+        selectedIds={selectedEntries.map(entry => entry.craftId)}
+        onChange={selectCraft}
+      />
+      <DividedRows>
+        {otherEntries.map(entry => (
+          <CheckboxRow
+            key={entry.id}
+            title={craftLabels.get(entry.craftId) ?? ''}
+            subtitle={describeEntry(entry)}
+            value={field.value.includes(entry.id)}
+            onChange={() => field.onChange(toggleItem(field.value, entry.id))}
+          />
+        ))}
+      </DividedRows>
+    </Card>
+  );
+}
+
+/** Gives the entry's newest stock to other craft that carry the item. */
+export function DeliveryCards({ form, data }: DeliveryProps): ReactNode {
+  const { t } = useTranslation();
+  const { field: modeField } = useController({ control: form.control, name: 'deliveryMode' });
+  const [isEnabled, setIsEnabled] = useState(false);
+  if (listOtherEntries(data).length === 0) {
+    return null;
+  }
+
+  function changeEnabled(value: boolean): void {
+    setIsEnabled(value);
+    form.setValue('deliveryEntryIds', [], { shouldDirty: true });
+    // A craft that kept its old stock suggests that the others did too.
+    form.setValue('deliveryMode', value && form.getValues('lots').length > 1 ? 'ADD' : 'REPLACE');
   }
 
   return (
@@ -71,37 +122,20 @@ export function DeliveryCards({
           value={isEnabled}
           onChange={changeEnabled}
         />
+        {isEnabled &&
+          DELIVERY_MODES.map(mode => (
+            <RadioRow
+              key={mode}
+              title={t(`gear.delivery.modes.${mode}`)}
+              value={modeField.value === mode}
+              onChange={() => modeField.onChange(mode)}
+            />
+          ))}
         {isEnabled && (
-          <FormSwitchRow
-            form={form}
-            name="isQuantityDelivered"
-            icon="counter"
-            title={t('gear.delivery.includesQuantity')}
-          />
+          <FormSwitchRow form={form} name="isDeliveryFilled" title={t('gear.delivery.fill')} />
         )}
       </ListCard>
-      {isEnabled && (
-        <Card>
-          <CraftShortcuts
-            title={t('gear.delivery.question')}
-            craftList={otherCraft}
-            selectedIds={selectedCraftIds}
-            onChange={selectCraft}
-          />
-          <Caption>{t('gear.delivery.questionHint')}</Caption>
-          <DividedRows>
-            {otherEntries.map(entry => (
-              <CheckboxRow
-                key={entry.id}
-                title={craftLabels.get(entry.craftId) ?? ''}
-                subtitle={describeStock(entry)}
-                value={selectedCraftIds.includes(entry.craftId)}
-                onChange={() => selectCraft(toggleItem(selectedCraftIds, entry.craftId))}
-              />
-            ))}
-          </DividedRows>
-        </Card>
-      )}
+      {isEnabled && <DeliveryCraftCard form={form} data={data} />}
     </>
   );
 }

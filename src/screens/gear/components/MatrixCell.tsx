@@ -7,7 +7,12 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { Column, Row } from '../../../components/layout/Layout';
 import type { GearCell } from '../../../domain/gear/gearMatrix';
 import { formatDate } from '../../../domain/time/dates';
-import { describeGearStatus } from '../../../i18n/gearText';
+import {
+  describeExpiry,
+  describeGearStatus,
+  describeMissingDate,
+  describeQuantity,
+} from '../../../i18n/gearText';
 import { t } from '../../../i18n/i18n';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
@@ -27,9 +32,9 @@ function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellPro
   if (!cell) {
     return t('gear.matrix.addToCraft', { item, craft });
   }
-  const { quantity, expiresAt } = cell.entry;
+  const { expiresAt } = cell.status;
   return [
-    t('gear.matrix.cell', { item, craft, quantity, requiredQty: cell.status.requiredQty }),
+    t('gear.matrix.cell', { item, craft, quantity: describeQuantity(cell.status) }),
     expiresAt && t('gear.matrix.expires', { date: formatDate(expiresAt) }),
     describeGearStatus(cell.status),
   ]
@@ -40,6 +45,15 @@ function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellPro
 function CellContent({ entry, status }: GearCell): ReactNode {
   const colors = useColors();
   const { tone, icon } = GEAR_APPEARANCE[status.level];
+  const dateText = status.expiresAt && formatDate(status.expiresAt, 'shortYear');
+  // The tint and the icon already name the level, except for how much of split stock it concerns.
+  const remarks = [
+    status.lots.length > 1 && describeExpiry(status),
+    status.shortQty > 0 &&
+      status.level !== 'SHORT' &&
+      t('gear.statuses.SHORT', { count: status.shortQty }),
+    status.isCounted ? describeMissingDate(status) : t('gear.statuses.NOT_COUNTED'),
+  ].filter(remark => typeof remark === 'string');
   return (
     <Column
       align="center"
@@ -48,17 +62,17 @@ function CellContent({ entry, status }: GearCell): ReactNode {
     >
       <Row justify="center" isWrapping style={styles.quantity}>
         {icon && <Icon name={icon} size="xs" tone={tone} />}
-        <Text variant="label" tone={tone}>{`${entry.quantity}/${status.requiredQty}`}</Text>
+        <Text
+          variant="label"
+          tone={tone}
+        >{`${status.isCounted ? entry.quantity : '–'}/${status.requiredQty}`}</Text>
       </Row>
-      {entry.expiresAt !== null && (
-        <Caption tone={tone}>{formatDate(entry.expiresAt, 'shortYear')}</Caption>
-      )}
-      {status.isDateMissing && <Caption tone={tone}>{t('gear.statuses.NO_DATE')}</Caption>}
-      {status.shortQty > 0 && status.level !== 'SHORT' && (
-        <Caption variant="captionStrong" align="center" tone={tone}>
-          {t('gear.statuses.SHORT', { count: status.shortQty })}
+      {dateText && <Caption tone={tone}>{dateText}</Caption>}
+      {remarks.map(remark => (
+        <Caption key={remark} variant="captionStrong" align="center" tone={tone}>
+          {remark}
         </Caption>
-      )}
+      ))}
     </Column>
   );
 }

@@ -96,7 +96,7 @@ export const MatrixRow = memo(function MatrixRow({
 
 const styles = StyleSheet.create({
   headerRow: { flexDirection: 'row', overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
-  row: { flexDirection: 'row', minHeight: 68, borderBottomWidth: 1 },
+  row: { flexDirection: 'row', minHeight: 60, borderBottomWidth: 1 },
   nameColumn: { zIndex: 1, justifyContent: 'center', borderRightWidth: 1 },
   name: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
   cells: { flexDirection: 'row' },

@@ -8,14 +8,20 @@ import { Notice } from '../../../components/feedback/Notice';
 import { FormNumberField, type Form } from '../../../components/forms/FormFields';
 import { Card, ListCard } from '../../../components/layout/Card';
 import { EqualColumns } from '../../../components/layout/EqualColumns';
-import { planStarterGear, type GearAddition } from '../../../domain/gear/gearPlans';
+import { findItemByName, planStarterGear, type GearAddition } from '../../../domain/gear/gearPlans';
 import type { VesselGear } from '../../../domain/gear/gearViews';
 import {
   fillEmptyCapacities,
   getSelectedCraft,
   type StarterFormValues,
 } from '../../../domain/gear/starterForm';
-import { getCraftLabels, joinDetails, summarizeCraftLabels } from '../../../i18n/format';
+import {
+  formatList,
+  getCraftLabels,
+  joinDetails,
+  summarizeCraftLabels,
+} from '../../../i18n/format';
+import { formatQuantity } from '../../../i18n/gearText';
 import { groupBy, toggleItem } from '../../../utils/collections';
 
 interface StarterCardProps {
@@ -53,6 +59,9 @@ export function CapacityCard({ form, gear }: StarterCardProps): ReactNode {
     name: `capacities.${index}.text` as const,
   })).filter(({ craftId }) => craftIds.includes(craftId));
 
+  if (fields.length === 0) {
+    return null;
+  }
   return (
     <Card title={t('gear.starter.capacityTitle')}>
       <EqualColumns minColumnWidth={120}>
@@ -84,6 +93,12 @@ export function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
     gear,
   );
   const craftLabels = getCraftLabels(gear.craftList);
+  const newlyDatedNames = additions
+    .filter(
+      ({ name, hasExpiry }) => hasExpiry && findItemByName(gear.items, name)?.hasExpiry === false,
+    )
+    .map(({ name }) => name)
+    .filter(name => !field.value.includes(name));
 
   /** Returns text such as "4 pcs: LB1 and LB2 · 2 pcs: FRC 1". */
   function describeAddition({ targets, unit }: GearAddition): string {
@@ -92,11 +107,14 @@ export function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
       Array.from(
         targetsByQty,
         ([requiredQty, group]) =>
-          `${requiredQty} ${unit}: ${summarizeCraftLabels(group.map(({ craftId }) => craftLabels.get(craftId) ?? ''))}`,
+          `${formatQuantity(requiredQty, unit)}: ${summarizeCraftLabels(group.map(({ craftId }) => craftLabels.get(craftId) ?? ''))}`,
       ),
     );
   }
 
+  if (craftIds.length === 0) {
+    return <Notice icon="information-outline" title={t('gear.starter.chooseCraft')} />;
+  }
   if (additions.length === 0) {
     return (
       <Notice
@@ -107,16 +125,29 @@ export function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
     );
   }
   return (
-    <ListCard>
-      {additions.map(addition => (
-        <CheckboxRow
-          key={addition.name}
-          title={addition.name}
-          subtitle={describeAddition(addition)}
-          value={!field.value.includes(addition.name)}
-          onChange={() => field.onChange(toggleItem(field.value, addition.name))}
+    <>
+      {newlyDatedNames.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="calendar-clock-outline"
+          title={t('gear.starter.gainsExpiry', {
+            names: formatList(newlyDatedNames),
+            count: newlyDatedNames.length,
+          })}
+          body={t('gear.starter.gainsExpiryBody')}
         />
-      ))}
-    </ListCard>
+      )}
+      <ListCard>
+        {additions.map(addition => (
+          <CheckboxRow
+            key={addition.name}
+            title={addition.name}
+            subtitle={describeAddition(addition)}
+            value={!field.value.includes(addition.name)}
+            onChange={() => field.onChange(toggleItem(field.value, addition.name))}
+          />
+        ))}
+      </ListCard>
+    </>
   );
 }
