@@ -3,7 +3,7 @@ import type { CraftInspectionData } from '../../domain/inspections/dueInspection
 import type { LocalDay } from '../../domain/time/localTime';
 import type { CalendarDate, Craft } from '../../types/entities';
 import { groupByCraftId, indexById, listIds } from '../../utils/collections';
-import { listEntriesWithItems } from '../gear/gearEntryQueries';
+import { listWatchedEntries } from '../gear/gearEntryQueries';
 import { listLatestOutcomes } from '../inspections/inspectionRepository';
 import { listSchedules } from '../inspections/scheduleRepository';
 import type { Database } from '../schema';
@@ -60,7 +60,7 @@ export async function listCraftOverviews(
 ): Promise<CraftOverview[]> {
   const craftIds = listIds(craftList);
   const { expiryWarnDays } = await getSettings(database);
-  const gearEntriesByCraftId = groupByCraftId(await listEntriesWithItems(database, craftIds));
+  const gearEntriesByCraftId = groupByCraftId(await listWatchedEntries(database, craftIds));
   const defectCountsByCraftId = indexById(
     await countActiveDefects(database, craftIds, localDay.today),
   );

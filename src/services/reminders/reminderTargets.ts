@@ -1,6 +1,6 @@
 import { listCraftInspectionData } from '../../database/craft/craftOverviewQueries';
 import { listCraft } from '../../database/craft/craftRepository';
-import { listEntriesWithItems } from '../../database/gear/gearEntryQueries';
+import { listWatchedEntries } from '../../database/gear/gearEntryQueries';
 import { listDatedDefects } from '../../database/reminders/reminderRepository';
 import type { Database } from '../../database/schema';
 import { getNoticeDayCount } from '../../domain/craft/craftStates';
@@ -62,7 +62,7 @@ export async function listReminderTargets(
         ),
       ),
   );
-  const gearTargets = (await listEntriesWithItems(database, listIds(craftList))).flatMap(entry =>
+  const gearTargets = (await listWatchedEntries(database, listIds(craftList))).flatMap(entry =>
     listDatedLots(entry).map(({ expiresAt }) =>
       buildTarget(
         {
