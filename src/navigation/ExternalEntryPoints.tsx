@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   StackActions,
   type NavigationAction,
   type NavigationContainerRef,
@@ -14,7 +15,6 @@ import { getFileKind } from '../services/incomingFiles';
 import type { IncomingFile } from '../types/platform';
 
 const FILE_ROUTES = {
-  BACKUP: 'Backup',
   CHECKLIST: 'ChecklistImport',
   SPREADSHEET: 'SpreadsheetImport',
 } as const;
@@ -65,7 +65,12 @@ export function ExternalEntryPoints({
     try {
       const incomingFile = await file.copyToCache();
       const kind = await getFileKind(services, incomingFile);
-      navigation.dispatch(pushRoute(FILE_ROUTES[kind], { incomingFile }));
+      // One import is reviewed at a time, so an open Backup screen is reused.
+      navigation.dispatch(
+        kind === 'BACKUP'
+          ? CommonActions.navigate('Backup', { incomingFile }, { pop: true })
+          : pushRoute(FILE_ROUTES[kind], { incomingFile }),
+      );
     } catch (error) {
       logUnexpectedError(services.logger, 'openIncomingFile', error);
       showErrorToast(error);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
 import { Fab } from '../../components/controls/Fab';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -8,6 +7,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { ScreenFrame } from '../../components/layout/Screen';
 import { useVesselOverviews } from '../../hooks/useCraft';
 import { usePreference } from '../../hooks/useStores';
+import { RestoreFileButton } from '../backup/components/RestoreFileButton';
 import type { ScreenProps } from '../routes';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeMenu } from './components/HomeMenu';
@@ -39,12 +39,7 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
             <VesselCraftList key={vessel.key} vessel={vessel} />
           ) : (
             <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')}>
-              <Button
-                variant="outlined"
-                icon="backup-restore"
-                label={t('backup.haveFile')}
-                onPress={() => navigation.navigate('Backup')}
-              />
+              <RestoreFileButton />
             </EmptyState>
           )
         }
