@@ -1,13 +1,8 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { AppError } from '../domain/errors';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import type { Logger } from '../types/platform';
 
-/** An `AppError` is expected and is shown to the user, so it is not logged. */
-export function logUnexpectedError(logger: Logger, operation: string, error: unknown): void {
-  if (!(error instanceof AppError)) {
-    logger.logError(operation, error);
-  }
-}
+export { logUnexpectedError };
 
 /**
  * Data changes only through this app's mutations, so a result stays fresh until one invalidates it.

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../components/feedback/Toast';
-import { logUnexpectedError } from './queryClient';
+import { logUnexpectedError } from '../services/logUnexpectedError';
+import type { Logger } from '../types/platform';
 import { useServices } from './useServices';
 
 export interface Action {
@@ -11,7 +12,11 @@ export interface Action {
 
 /** Runs the asynchronous work behind a control. A failure goes to `onError`, by default a toast. */
 export function useAction(onError: (error: unknown) => void = showErrorToast): Action {
-  const { logger } = useServices();
+  return useLoggedAction(useServices().logger, onError);
+}
+
+/** `useAction` for a screen that is shown without the database. */
+export function useLoggedAction(logger: Logger, onError: (error: unknown) => void): Action {
   const [isPending, setIsPending] = useState(false);
   // The second tap of a double tap can arrive before `isPending` has rendered.
   const isPendingRef = useRef(false);
