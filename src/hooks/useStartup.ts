@@ -9,13 +9,16 @@ export interface StartupResult {
   stores: Stores;
 }
 
-/** Loads everything that the first screen needs. */
-export function useStartup(platform: PlatformServices): UseQueryResult<StartupResult> {
+/** Loads everything that the first screen needs. Any later query can call `onDatabaseDamaged`. */
+export function useStartup(
+  platform: PlatformServices,
+  onDatabaseDamaged: () => void,
+): UseQueryResult<StartupResult> {
   return useQuery({
     queryKey: ['startup'],
     queryFn: async () => {
       const [services, stores] = await Promise.all([
-        startAppServices(platform),
+        startAppServices(platform, onDatabaseDamaged),
         loadStores(platform),
       ]);
       return { services, stores };

@@ -1,4 +1,4 @@
-import type { Mutex } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import type { Database } from '../database/schema';
 import type { PlatformServices } from '../types/platform';
 
@@ -11,4 +11,8 @@ export interface AppServices extends PlatformServices {
    */
   storedFileMutex: Mutex;
   reminderMutex: Mutex;
+}
+
+export function createAppServices(platform: PlatformServices, database: Database): AppServices {
+  return { ...platform, database, storedFileMutex: new Mutex(), reminderMutex: new Mutex() };
 }

@@ -7,6 +7,13 @@ import { decodeRows, encodeParameter } from './codec';
 // nitro-sqlite reports no result codes, only SQLite's messages.
 const DISK_FULL_MESSAGE = 'database or disk is full';
 const NO_TRANSACTION_MESSAGE = 'no transaction is active';
+const DAMAGE_MESSAGES = [
+  'database disk image is malformed',
+  'file is not a database',
+  'malformed database schema',
+  'malformed JSON',
+  'unsupported file format',
+];
 
 /** SQLite's default of 2 MB is smaller than one year of a cruise ship's rows. */
 const PAGE_CACHE_KB = 32_768;
@@ -15,7 +22,14 @@ function hasMessage(error: unknown, message: string): boolean {
   return error instanceof Error && error.message.includes(message);
 }
 
-function createConnection(sqlConnection: SqlConnection): DatabaseConnection {
+function isDamageError(error: unknown): boolean {
+  // A `SyntaxError` comes from `decodeRows`, for a JSON column whose bytes have changed.
+  return (
+    error instanceof SyntaxError || DAMAGE_MESSAGES.some(message => hasMessage(error, message))
+  );
+}
+
+function createConnection(sqlConnection: SqlConnection, onDamaged: () => void): DatabaseConnection {
   return {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
       try {
@@ -24,6 +38,10 @@ function createConnection(sqlConnection: SqlConnection): DatabaseConnection {
       } catch (error) {
         if (hasMessage(error, DISK_FULL_MESSAGE)) {
           throw new AppError('STORAGE_FULL', 'SQL write failed: SQLITE_FULL', { cause: error });
+        }
+        if (isDamageError(error)) {
+          onDamaged();
+          throw new AppError('DATABASE_DAMAGED', 'SQL failed: SQLITE_CORRUPT', { cause: error });
         }
         throw error;
       }
@@ -37,9 +55,10 @@ function createConnection(sqlConnection: SqlConnection): DatabaseConnection {
 /**
  * A Kysely driver over a single connection. The mutex keeps other statements out of an open
  * transaction, so code inside a transaction must use that transaction: the outer handle deadlocks.
+ * `onDamaged` is called for each statement that rejects with DATABASE_DAMAGED.
  */
-export function createDriver(sqlConnection: SqlConnection): Driver {
-  const connection = createConnection(sqlConnection);
+export function createDriver(sqlConnection: SqlConnection, onDamaged: () => void): Driver {
+  const connection = createConnection(sqlConnection, onDamaged);
   const mutex = new Mutex();
 
   async function executeStatement(sql: string): Promise<void> {
@@ -72,7 +91,7 @@ export function createDriver(sqlConnection: SqlConnection): Driver {
         }
       }
     },
-    // The connection stays open for the lifetime of the process.
+    // `closeSqlConnection` closes the connection.
     async destroy() {},
   };
 }

@@ -20,13 +20,18 @@ async function assertForeignKeys(transaction: Database): Promise<void> {
   }
 }
 
+/** Returns 0 for a new or empty file. */
+export async function getStoredVersion(database: Database): Promise<number> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
+  return rows[0].user_version;
+}
+
 /** Runs the pending `migrations` in one transaction. */
 export async function migrateDatabase(
   database: Database,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
-  const storedVersion = rows[0].user_version;
+  const storedVersion = await getStoredVersion(database);
   const supportedVersion = migrations.length;
   if (storedVersion > supportedVersion) {
     throw new AppError(

@@ -2,6 +2,7 @@ import { listReferencedFileNames } from '../../database/records/fileReferenceQue
 import { FILE_TABLE_NAMES } from '../../domain/records/tables';
 import type { FileSystem } from '../../types/platform';
 import type { AppServices } from '../appServices';
+import { logUnexpectedError } from '../logUnexpectedError';
 import { getStorageDirectory, getThumbnailDirectory } from './directories';
 
 async function deleteUnreferencedEntries(
@@ -20,9 +21,9 @@ async function deleteUnreferencedEntries(
 }
 
 /**
- * The only code that deletes stored files. It skips those that a record, a draft or the undo
- * snapshot refers to. It acquires `storedFileMutex`, so the caller must not hold it. A failure is
- * logged and not thrown, because the next launch repeats the work.
+ * The only code that deletes stored files. It skips those that `listReferencedFileNames`
+ * returns. It acquires `storedFileMutex`, so the caller must not hold it. A failure is logged and
+ * not thrown, because the next launch repeats the work.
  */
 export async function deleteOrphanedFiles({
   database,
@@ -39,6 +40,6 @@ export async function deleteOrphanedFiles({
       }
     });
   } catch (error) {
-    logger.logError('deleteOrphanedFiles', error);
+    logUnexpectedError(logger, 'deleteOrphanedFiles', error);
   }
 }
