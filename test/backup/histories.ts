@@ -153,11 +153,12 @@ const RECORD_ACTIONS = {
   DELETE(device, { tableName, rowIndex }) {
     const row = selectRow(device, tableName, rowIndex);
     const ids = row ? listRowIds(row) : [];
+    const naturalKey = (row && TABLES[tableName].getNaturalKey?.(row)) ?? null;
     const { records, deletedIds } = device.data;
     device.data = {
       ...device.data,
       records: deleteRows(records, ids),
-      deletedIds: [...deletedIds, ...ids.map(id => ({ id, tableName, naturalKey: null }))],
+      deletedIds: [...deletedIds, ...ids.map(id => ({ id, tableName, naturalKey }))],
     };
   },
 };

@@ -1,7 +1,8 @@
-import { chunk, difference } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { Instant } from '../../types/entities';
 import { listIds } from '../../utils/collections';
-import { insertRows, MAX_STATEMENT_ROW_COUNT } from '../records/records';
+import { mapBatches } from '../../utils/mapBatches';
+import { insertRows } from '../records/records';
 import type { Database } from '../schema';
 
 /** Lists the deleted records, of either device, that a merge review has already asked about. */
@@ -22,8 +23,8 @@ export function saveReviewedDeletions(
       'reviewedDeletions',
       newIds.map(id => ({ id, reviewedAt })),
     );
-    for (const batch of chunk(undeletedIds, MAX_STATEMENT_ROW_COUNT)) {
-      await transaction.deleteFrom('reviewedDeletions').where('id', 'in', batch).execute();
-    }
+    await mapBatches(undeletedIds, ids =>
+      transaction.deleteFrom('reviewedDeletions').where('id', 'in', ids).execute(),
+    );
   });
 }

@@ -1,18 +1,10 @@
-import { chunk } from 'es-toolkit';
+import { mapBatches } from '../../utils/mapBatches';
 
-const BATCH_SIZE = 200;
-
-/** Like `flatMap`, but awaits `yieldIfDue`, a result of `createYielder`, before each batch. */
+/** Like `flatMap`, but awaits `yieldIfDue`, a result of `createYielder`, between batches. */
 export async function flatMapInBatches<Item, Result>(
   items: readonly Item[],
   yieldIfDue: () => Promise<void>,
   mapItem: (item: Item) => Result | Result[],
 ): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const batch of chunk(items, BATCH_SIZE)) {
-    await yieldIfDue();
-    results.push(...batch.flatMap(mapItem));
-  }
-  await yieldIfDue();
-  return results;
+  return (await mapBatches(items, batch => batch.flatMap(mapItem), yieldIfDue)).flat();
 }

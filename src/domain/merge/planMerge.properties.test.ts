@@ -97,6 +97,18 @@ it('holds every incoming record when all deleted records are undeleted', () =>
     expect(listAllIds(result.records)).toEqual(expect.arrayContaining(incomingIds));
   }));
 
+it('converges after a device has kept all its own values', () =>
+  checkHistories({ hasDeletes: false }, async ({ devices }) => {
+    const [first, second] = devices;
+    const { summary } = await planMerge(first.data, second.data);
+    const keptValueKeys = summary.replacedValues.map(({ key }) => key);
+    first.data = (await planMerge(first.data, second.data, { keptValueKeys })).result;
+
+    await exchangeBackups(devices);
+
+    expect(getRecords(second)).toEqual(getRecords(first));
+  }));
+
 describe('in the database', () => {
   const OPTIONS = { hasDeletes: true, historyCount: 30 };
 

@@ -14,7 +14,8 @@ import {
 import { buildCraft } from '../../../test/builders';
 import { createTestServices } from '../../../test/testServices';
 import { listEntriesWithItems } from '../../database/gear/gearEntryQueries';
-import { addGearItem, updateGearItem } from '../../database/gear/gearItemRepository';
+import { addGearItem } from '../../database/gear/gearItemRepository';
+import { updateGearItem } from '../../database/gear/gearItemUpdate';
 import { runWrite } from '../../database/records/runWrite';
 
 const LB1 = buildCraft({ id: 'lb1', name: 'LB1' });

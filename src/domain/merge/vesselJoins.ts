@@ -78,14 +78,14 @@ export function joinVessels(
       continue;
     }
     const isRenamed = incomingMatches.some(match => match.localRows.length > 0);
-    const [keptMatches, renamedMatches] =
-      localKey === '' || (isRenamed && incomingKey !== '')
-        ? [incomingMatches, localMatches]
-        : [localMatches, incomingMatches];
-    const { vesselName } = keptMatches[0].row;
+    const keepsIncomingName = localKey === '' || (isRenamed && incomingKey !== '');
+    const { vesselName } = (keepsIncomingName ? incomingMatches : localMatches)[0].row;
+    // The craft that keep their name are stamped too. If both devices answer, each for its own
+    // spelling, the later answer then names the whole ship.
+    const shipMatches = new Set([...incomingMatches, ...localMatches]);
     matches = matches.map(match => {
       const stamps = stampFields('craft', match.row, ['vesselName'], now);
-      return renamedMatches.includes(match)
+      return shipMatches.has(match)
         ? { ...match, row: { ...match.row, vesselName, ...stamps } }
         : match;
     });

@@ -20,7 +20,7 @@ export function markDeletionsReviewed(
 export async function mergeBackup(
   services: AppServices,
   backup: StagedBackup,
-  answers: Partial<BackupAnswers> | readonly string[],
+  answers: Partial<BackupAnswers>,
   onProgress: ProgressListener,
 ): Promise<void> {
   let summary: DeletionSummary | undefined;
@@ -36,10 +36,8 @@ export async function mergeBackup(
   });
   if (summary) {
     // The merge has committed. If this write fails, the next review only asks again.
-    await markDeletionsReviewed(
-      services,
-      summary,
-      'undeletedIds' in answers ? (answers.undeletedIds ?? []) : [],
-    ).catch(error => services.logger.logError('markDeletionsReviewed', error));
+    await markDeletionsReviewed(services, summary, answers.undeletedIds ?? []).catch(error =>
+      services.logger.logError('markDeletionsReviewed', error),
+    );
   }
 }

@@ -1,16 +1,14 @@
 import { partition } from 'es-toolkit';
-import { readDeviceData } from '../../database/backup/backupRecords';
 import { listReviewedDeletionIds } from '../../database/merge/reviewedDeletionRepository';
 import type { StagedBackup } from '../../domain/backup/backupFormat';
-import { planRestore, type RestoreSummary } from '../../domain/backup/planRestore';
 import type { RecordLabel } from '../../domain/merge/recordLabels';
 import type { DeletionSummary } from '../../domain/merge/summarizeDeletions';
 import type { MergeSummary } from '../../domain/merge/summarizeMerge';
-import { getLatestValidStamp } from '../../domain/records/futureStamps';
+import { findFutureStamp, getLatestValidStamp } from '../../domain/records/futureStamps';
 import type { Instant } from '../../types/entities';
 import type { AppServices } from '../appServices';
 import { planBackupMerge, type BackupAnswers } from '../merge/planBackupMerge';
-import { searchFutureStamp } from '../merge/searchFutureStamp';
+import { readLocalData } from './localData';
 
 /** Its lists of deletions hold only those that no earlier review has asked about. */
 export interface MergePreview extends MergeSummary {
@@ -43,18 +41,19 @@ function separateReviewedDeletions(
 }
 
 export async function previewMerge(
-  { database, clock }: AppServices,
+  services: AppServices,
   backup: StagedBackup,
-  answers: Partial<BackupAnswers> | readonly string[],
+  answers: Partial<BackupAnswers>,
 ): Promise<MergePreview> {
+  const { database, clock } = services;
   const now = clock.getNow();
   const { records, exportedAt } = backup.data;
-  const localData = await readDeviceData(database);
+  const localData = await readLocalData(services, backup);
   const { summary } = await planBackupMerge(clock, localData, backup, answers);
   const reviewedIds = new Set(await listReviewedDeletionIds(database));
-  const localFutureStamp = await searchFutureStamp(localData.records, now);
+  const localFutureStamp = await findFutureStamp(localData.records, now);
   const incomingFutureStamp =
-    exportedAt > getLatestValidStamp(now) ? exportedAt : await searchFutureStamp(records, now);
+    exportedAt > getLatestValidStamp(now) ? exportedAt : await findFutureStamp(records, now);
   return {
     ...summary,
     ...separateReviewedDeletions(summary, reviewedIds),
@@ -65,11 +64,4 @@ export async function previewMerge(
       backup.recoveredFileCount > 0 ||
       localFutureStamp !== null,
   };
-}
-
-export async function previewRestore(
-  { database }: AppServices,
-  backup: StagedBackup,
-): Promise<RestoreSummary> {
-  return planRestore(await readDeviceData(database), backup).summary;
 }

@@ -32,8 +32,8 @@ async function createPlan(
     return planMerge(localData, backup.data, options);
   }
   // A local stamp that stayed ahead would win against every corrected stamp of the file.
-  const records = correctFutureStamps(localData.records, now);
-  return planMerge({ ...localData, records }, correctBackupStamps(backup.data, now), options);
+  const records = await correctFutureStamps(localData.records, now);
+  return planMerge({ ...localData, records }, await correctBackupStamps(backup.data, now), options);
 }
 
 /** Plans again only if `localData` is another object or an answer differs. */
@@ -41,13 +41,9 @@ export function planBackupMerge(
   clock: Clock,
   localData: DeviceData,
   backup: StagedBackup,
-  givenAnswers: Partial<BackupAnswers> | readonly string[],
+  givenAnswers: Partial<BackupAnswers>,
 ): Promise<MergePlan> {
-  const answers = {
-    ...NO_ANSWERS,
-    isDateConfirmed: false,
-    ...(Array.isArray(givenAnswers) ? { undeletedIds: givenAnswers } : givenAnswers),
-  };
+  const answers = { ...NO_ANSWERS, isDateConfirmed: false, ...givenAnswers };
   const cached = cachedPlans.get(backup);
   if (cached?.localData === localData && isEqual(cached.answers, answers)) {
     return cached.plan;

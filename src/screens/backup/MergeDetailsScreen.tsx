@@ -1,1 +1,0 @@
-export { MergeReviewScreen as MergeDetailsScreen } from './MergeReviewScreen';
