@@ -53,7 +53,7 @@ export async function findStoredFutureStamp(
 /** Call it only after the user has confirmed that `now` is correct. */
 export async function correctStoredStamps({ transaction, now }: WriteContext): Promise<void> {
   const { records } = await readDeviceData(transaction);
-  const correctedRecords = correctFutureStamps(records, now);
+  const correctedRecords = await correctFutureStamps(records, now);
   for (const tableName of RECORD_TABLE_NAMES) {
     const changedRows = correctedRecords[tableName].filter(
       (row, index) => row !== records[tableName][index],

@@ -18,13 +18,13 @@ function countEntry(entry, quantity, countedAt) {
   return { ...entry, ...stamps, quantity, countedAt };
 }
 
-function correctEntry(entry, now) {
-  return correctFutureStamps(buildRecords({ gearEntries: [entry] }), now).gearEntries[0];
+async function correctEntry(entry, now) {
+  return (await correctFutureStamps(buildRecords({ gearEntries: [entry] }), now)).gearEntries[0];
 }
 
-function correctExportedEntry(entry, exportedAt, now) {
+async function correctExportedEntry(entry, exportedAt, now) {
   const records = buildRecords({ gearEntries: [entry] });
-  return correctBackupStamps({ records, exportedAt }, now).records.gearEntries[0];
+  return (await correctBackupStamps({ records, exportedAt }, now)).records.gearEntries[0];
 }
 
 const futureEntry = countEntry(buildGearEntry({ updatedAt: MARCH }), 5, FUTURE);
@@ -36,25 +36,27 @@ describe('findFutureStamp', () => {
     { createdAt: FUTURE },
     { completedAt: FUTURE },
     { notesAncestorStamps: [MARCH, FUTURE] },
-  ])('finds the instant in %j', fields => {
-    expect(findFutureStamp(buildRecords({ defects: [buildDefect(fields)] }), NOW)).toBe(FUTURE);
+  ])('finds the instant in %j', async fields => {
+    expect(await findFutureStamp(buildRecords({ defects: [buildDefect(fields)] }), NOW)).toBe(
+      FUTURE,
+    );
   });
 
-  it('accepts a stamp that is one day ahead', () => {
+  it('accepts a stamp that is one day ahead', async () => {
     const craft = buildCraft({ updatedAt: '2027-10-02T12:00:00.000Z' });
 
-    expect(findFutureStamp(buildRecords({ craft: [craft] }), NOW)).toBeNull();
+    expect(await findFutureStamp(buildRecords({ craft: [craft] }), NOW)).toBeNull();
   });
 
-  it('ignores text that has the form of an instant', () => {
+  it('ignores text that has the form of an instant', async () => {
     const defect = buildDefect({ notes: FUTURE });
 
-    expect(findFutureStamp(buildRecords({ defects: [defect] }), NOW)).toBeNull();
+    expect(await findFutureStamp(buildRecords({ defects: [defect] }), NOW)).toBeNull();
   });
 });
 
 describe('correctFutureStamps', () => {
-  it('moves future stamps to the present in their order', () => {
+  it('moves future stamps to the present in their order', async () => {
     const defect = buildDefect({
       createdAt: MARCH,
       notesAncestorStamps: [FUTURE],
@@ -62,7 +64,7 @@ describe('correctFutureStamps', () => {
       updatedAt: LATER_FUTURE,
     });
 
-    expect(correctFutureStamps(buildRecords({ defects: [defect] }), NOW).defects).toEqual([
+    expect((await correctFutureStamps(buildRecords({ defects: [defect] }), NOW)).defects).toEqual([
       {
         ...defect,
         notesAncestorStamps: ['2027-10-01T11:59:59.999Z'],
@@ -72,24 +74,24 @@ describe('correctFutureStamps', () => {
     ]);
   });
 
-  it('lets the later count win when the counts follow the correction', () => {
-    const juneEntry = countEntry(correctEntry(futureEntry, MARCH), 6, JUNE);
-    const septemberEntry = countEntry(correctEntry(futureEntry, MARCH), 0, SEPTEMBER);
+  it('lets the later count win when the counts follow the correction', async () => {
+    const juneEntry = countEntry(await correctEntry(futureEntry, MARCH), 6, JUNE);
+    const septemberEntry = countEntry(await correctEntry(futureEntry, MARCH), 0, SEPTEMBER);
 
     expect(mergeRows('gearEntries', juneEntry, septemberEntry).quantity).toBe(0);
   });
 
-  it('lets the later count win when the counts precede the correction', () => {
-    const juneEntry = correctEntry(countEntry(futureEntry, 6, JUNE), NOW);
-    const septemberEntry = correctEntry(countEntry(futureEntry, 0, SEPTEMBER), SEPTEMBER);
+  it('lets the later count win when the counts precede the correction', async () => {
+    const juneEntry = await correctEntry(countEntry(futureEntry, 6, JUNE), NOW);
+    const septemberEntry = await correctEntry(countEntry(futureEntry, 0, SEPTEMBER), SEPTEMBER);
 
     expect(mergeRows('gearEntries', juneEntry, septemberEntry).quantity).toBe(0);
   });
 });
 
 describe('correctBackupStamps', () => {
-  it('moves future stamps to the export time', () => {
-    expect(correctExportedEntry(futureEntry, JUNE, NOW)).toMatchObject({
+  it('moves future stamps to the export time', async () => {
+    expect(await correctExportedEntry(futureEntry, JUNE, NOW)).toMatchObject({
       countedAt: JUNE,
       fieldUpdatedAt: { quantity: JUNE },
     });
@@ -97,16 +99,18 @@ describe('correctBackupStamps', () => {
 
   it.each([JUNE, LATER_FUTURE])(
     'gives the same stamps on a later day: exportedAt=%s',
-    exportedAt => {
+    async exportedAt => {
       const entry = { ...futureEntry, fieldUpdatedAt: { requiredQty: MARCH, quantity: FUTURE } };
 
-      expect(correctExportedEntry(entry, exportedAt, NOW)).toEqual(
-        correctExportedEntry(entry, exportedAt, SEPTEMBER),
+      expect(await correctExportedEntry(entry, exportedAt, NOW)).toEqual(
+        await correctExportedEntry(entry, exportedAt, SEPTEMBER),
       );
     },
   );
 
-  it('uses the present for a file that holds no valid stamp', () => {
-    expect(correctExportedEntry(futureEntry, LATER_FUTURE, NOW).countedAt).toBe(NOW);
+  it('uses the present for a file that holds no valid stamp', async () => {
+    expect(await correctExportedEntry(futureEntry, LATER_FUTURE, NOW)).toMatchObject({
+      countedAt: NOW,
+    });
   });
 });

@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { Instant, RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
+import { createYielder } from '../../utils/createYielder';
+import { mapBatches } from '../../utils/mapBatches';
 import { DAY_MS } from '../time/dates';
-import { buildRecordSet } from './recordSets';
 import { EPOCH } from './stamps';
 import { getFields, mapTables, RECORD_TABLE_NAMES } from './tables';
 import { instantSchema } from './valueSchemas';
@@ -43,21 +44,31 @@ function listRowInstants(tableName: RecordTableName, row: StampedRecord): Instan
 }
 
 /** Returns the distinct instants of `records` that satisfy `predicate`, earliest first. */
-function listInstants(records: RecordSet, predicate: (instant: Instant) => boolean): Instant[] {
-  const instants = RECORD_TABLE_NAMES.flatMap(tableName =>
-    records[tableName].flatMap(row => listRowInstants(tableName, row).filter(predicate)),
-  );
-  return [...new Set(instants)].sort();
+async function listInstants(
+  records: RecordSet,
+  predicate: (instant: Instant) => boolean,
+): Promise<Instant[]> {
+  const yieldToEventLoop = createYielder();
+  const instants = new Set<Instant>();
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const batches = await mapBatches<StampedRecord, Instant[]>(
+      records[tableName],
+      rows => rows.flatMap(row => listRowInstants(tableName, row).filter(predicate)),
+      yieldToEventLoop,
+    );
+    batches.flat().forEach(instant => instants.add(instant));
+  }
+  return [...instants].sort();
 }
 
-function listFutureStamps(records: RecordSet, now: Instant): Instant[] {
+function listFutureStamps(records: RecordSet, now: Instant): Promise<Instant[]> {
   const latestValidStamp = getLatestValidStamp(now);
   return listInstants(records, instant => instant > latestValidStamp);
 }
 
 /** Returns the latest instant in `records` if it is over a day after `now`, and otherwise null. */
-export function findFutureStamp(records: RecordSet, now: Instant): Instant | null {
-  return listFutureStamps(records, now).at(-1) ?? null;
+export async function findFutureStamp(records: RecordSet, now: Instant): Promise<Instant | null> {
+  return (await listFutureStamps(records, now)).at(-1) ?? null;
 }
 
 function correctRow<Row extends StampedRecord>(
@@ -93,23 +104,33 @@ function correctRow<Row extends StampedRecord>(
  * Moves the instants that are over a day after `now` to consecutive milliseconds that end at
  * `limit`, which keeps their order. Calendar dates stay, and an unaffected row keeps its identity.
  */
-export function correctFutureStamps(records: RecordSet, now: Instant, limit = now): RecordSet {
+export async function correctFutureStamps(
+  records: RecordSet,
+  now: Instant,
+  limit = now,
+): Promise<RecordSet> {
+  const latestFirst = (await listFutureStamps(records, now)).reverse();
   const corrections = new Map(
-    listFutureStamps(records, now)
-      .reverse()
-      .map((stamp, index) => [stamp, addMilliseconds(limit, -index)]),
+    latestFirst.map((stamp, index) => [stamp, addMilliseconds(limit, -index)]),
   );
-  return buildRecordSet(tableName =>
-    records[tableName].map(row => correctRow(tableName, row, corrections)),
-  );
+  const yieldToEventLoop = createYielder();
+  const correctedRecords = { ...records };
+  for (const tableName of RECORD_TABLE_NAMES) {
+    const batches = await mapBatches<StampedRecord, StampedRecord[]>(
+      records[tableName],
+      rows => rows.map(row => correctRow(tableName, row, corrections)),
+      yieldToEventLoop,
+    );
+    Object.assign(correctedRecords, { [tableName]: batches.flat() });
+  }
+  return correctedRecords;
 }
 
 /** A file that was exported under the wrong clock dates from just after its last valid stamp. */
-function estimateExportTime(records: RecordSet, now: Instant): Instant {
-  const lastStamp = listInstants(records, instant => instant > EPOCH && instant < now).at(-1);
-  const estimate = lastStamp
-    ? addMilliseconds(lastStamp, listFutureStamps(records, now).length)
-    : now;
+async function estimateExportTime(records: RecordSet, now: Instant): Promise<Instant> {
+  const pastStamps = await listInstants(records, instant => instant > EPOCH && instant < now);
+  const futureStamps = await listFutureStamps(records, now);
+  const estimate = addMilliseconds(pastStamps.at(-1) ?? now, futureStamps.length);
   return estimate < now ? estimate : now;
 }
 
@@ -117,14 +138,13 @@ function estimateExportTime(records: RecordSet, now: Instant): Instant {
  * Corrects the stamps of a backup to no later than its export. The limit comes from the file and
  * not from `now`, so a second merge of that file cannot replace an edit made since the first.
  */
-export function correctBackupStamps<Backup extends { records: RecordSet; exportedAt: Instant }>(
-  backup: Backup,
-  now: Instant,
-): Backup {
+export async function correctBackupStamps<
+  Backup extends { records: RecordSet; exportedAt: Instant },
+>(backup: Backup, now: Instant): Promise<Backup> {
   const { records } = backup;
   const exportedAt =
     backup.exportedAt > getLatestValidStamp(now)
-      ? estimateExportTime(records, now)
+      ? await estimateExportTime(records, now)
       : backup.exportedAt;
-  return { ...backup, exportedAt, records: correctFutureStamps(records, now, exportedAt) };
+  return { ...backup, exportedAt, records: await correctFutureStamps(records, now, exportedAt) };
 }
