@@ -1,11 +1,14 @@
+import { writeDrawing } from '../datasets/drawings';
 import { scene, scrollScreen } from './scene';
 
-scene('defects and photos @main @large-text', async ({ app, captureScreen }) => {
+scene('defects and photos @main @large-text', async ({ app, page, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Active defects/);
   await captureScreen('defects-all');
   await app.pressControls(/Aft hook/);
   await captureScreen('defect-form');
+  await scrollScreen(page, 0, 2000);
+  await captureScreen('defect-form-end');
   await app.pressControls('Photo 1');
   await captureScreen('photo-viewer');
   await app.pressControls('Mark up');
@@ -18,7 +21,7 @@ scene('defect list states', async ({ app, page, captureScreen }) => {
   await captureScreen('defects-completed');
   await app.enterText('Search defects', 'propeller');
   await captureScreen('defects-no-match');
-  await app.pressControls('Show all', /^Reflective tape/, 'Delete');
+  await app.pressControls('Show all', /^Reflective tape/, 'Menu', 'Delete');
   await captureScreen('defect-delete');
   await app.pressControls('Cancel');
   await captureScreen('defect-form-completed');
@@ -50,10 +53,41 @@ scene('defect form states', async ({ app, page, captureScreen }) => {
     await captureScreen('photo-adding');
   });
   await captureScreen('photo-unreadable');
-  await app.pressControls('Also on other craft', 'LB2');
-  await scrollScreen(page, 0, 1000);
+  await app.pressControls('Also on other craft');
   await captureScreen('defect-form-other-craft');
+  await app.pressControls('LB2');
   await app.failProcedure('executeSql', 'database or disk is full', 'insert');
   await app.pressControls('Save');
   await captureScreen('defect-form-storage-full');
+});
+
+scene('defect updates and close-out @main @large-text', async ({ app, page, captureScreen }) => {
+  const photoPath = scene.info().outputPath('hook.jpg');
+  await writeDrawing('hook', [photoPath]);
+  await app.openHome();
+  await app.pressControls(/^Active defects/, /Aft hook/, 'Add update', 'Temporary repair');
+  await app.enterText('Update', 'Cleaned and greased. Check weekly.');
+  await app.enterText('Name', 'Bosun');
+  await app.chooseFiles('Camera', photoPath);
+  await captureScreen('defect-update-form');
+  await app.pressControls('Save');
+  await app.getControl(/^Photo of the update/).waitFor();
+  await scrollScreen(page, 0, 2000);
+  await captureScreen('defect-timeline');
+  await app.pressControls('Mark completed');
+  await captureScreen('defect-completed-toast');
+  await app.pressControls('Add close-out');
+  await captureScreen('defect-close-out');
+});
+
+scene('defect dialogs', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Active defects/, 'Add defect');
+  await captureScreen('defect-choose-craft');
+  await app.pressControls('Cancel', /Aft hook/, /^Remove update/);
+  await captureScreen('defect-update-remove');
+  await app.pressControls('Cancel', 'Menu');
+  await captureScreen('defect-menu');
+  await app.pressControls('Move to craft');
+  await captureScreen('defect-move');
 });

@@ -1,18 +1,33 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { listRecoverableDrafts, loadDefectFormData } from '../database/defects/defectFormQueries';
+import {
+  listRecoverableDrafts,
+  loadDefectFormData,
+  loadUpdateFormData,
+} from '../database/defects/defectFormQueries';
 import { listDefectItems, listDefectTitles } from '../database/defects/defectQueries';
+import { revertStatusChange } from '../database/defects/defectRepository';
+import { voidUpdate } from '../database/defects/updateRepository';
 import type {
   DefectFormData,
   DefectFormParams,
   DefectListItem,
   RecoverableDraft,
+  UpdateFormData,
 } from '../domain/defects/defectViews';
-import { discardDraft, saveDefect, type DefectSubmission } from '../services/defects/saveDefect';
-import { deleteRecordWithFiles } from '../services/storage/deleteRecordWithFiles';
+import { deleteDefect, undeleteDefect, type DeletedDefect } from '../services/defects/deleteDefect';
+import {
+  discardDraft,
+  saveDefect,
+  saveUpdate,
+  type DefectSubmission,
+  type SavedDefect,
+  type UpdateSubmission,
+} from '../services/defects/saveDefect';
 import type { DefectStatus } from '../types/entities';
+import { countWhere } from '../utils/collections';
 import { useLocalDay } from './useLocalDay';
-import { useRecordQuery, useServiceMutation } from './useRecords';
+import { createWriteHook, useRecordQuery, useServiceMutation } from './useRecords';
 
 export function useDefects(
   craftIds: string[],
@@ -35,19 +50,44 @@ export function useDefectFormData(params: DefectFormParams): UseQueryResult<Defe
   );
 }
 
+export function useUpdateFormData(
+  defectId: string,
+  draftId: string,
+): UseQueryResult<UpdateFormData> {
+  return useRecordQuery(['updateForm', defectId, draftId], database =>
+    loadUpdateFormData(database, defectId, draftId),
+  );
+}
+
 export function useRecoverableDrafts(): UseQueryResult<RecoverableDraft[]> {
   return useRecordQuery(['recoverableDrafts'], listRecoverableDrafts);
 }
 
-export function useSaveDefect(): (submission: DefectSubmission) => Promise<void> {
+/** Counts the drafts of new defects, edits and updates on the craft `craftId`. */
+export function useCraftDraftCount(craftId: string): number {
+  const { data: drafts = [] } = useRecoverableDrafts();
+  return countWhere(drafts, ({ craft }) => craft?.id === craftId);
+}
+
+export function useSaveDefect(): (submission: DefectSubmission) => Promise<SavedDefect> {
   return useServiceMutation(saveDefect);
 }
 
-export function useDeleteDefect(): (defectId: string) => Promise<void> {
-  return useServiceMutation((services, defectId) =>
-    deleteRecordWithFiles(services, 'defects', defectId),
-  );
+export const useRevertStatusChange = createWriteHook(revertStatusChange);
+
+export function useDeleteDefect(): (defectId: string) => Promise<DeletedDefect> {
+  return useServiceMutation(deleteDefect);
 }
+
+export function useUndeleteDefect(): (deletedDefect: DeletedDefect) => Promise<void> {
+  return useServiceMutation(undeleteDefect);
+}
+
+export function useSaveUpdate(): (submission: UpdateSubmission) => Promise<void> {
+  return useServiceMutation(saveUpdate);
+}
+
+export const useVoidUpdate = createWriteHook(voidUpdate, { affectsReminders: false });
 
 export function useDiscardDraft(): (draftId: string) => Promise<void> {
   return useServiceMutation(discardDraft, { affectsReminders: false });

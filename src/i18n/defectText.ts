@@ -1,8 +1,10 @@
+import { getDefectAgeDays } from '../domain/defects/defectAge';
 import type { DefectFilter } from '../domain/defects/defectFilter';
 import type { UpdateLine } from '../domain/defects/defectUpdates';
 import type { DueStatus } from '../domain/defects/dueStatus';
 import { formatDate } from '../domain/time/dates';
-import type { Department } from '../types/entities';
+import type { LocalDay } from '../domain/time/localTime';
+import type { Defect, Department } from '../types/entities';
 import { t } from './i18n';
 
 // Wording that the screens and the PDFs share.
@@ -22,6 +24,15 @@ export function describeDefectFilter(
     searchText && t('pdf.searchText', { searchText }),
   ].filter(Boolean);
   return criteria.length > 0 ? t('pdf.filter', { criteria: criteria.join(', ') }) : '';
+}
+
+/** Returns text such as "49 days open" or "was open 3 days". */
+export function describeDefectAge(
+  defect: Pick<Defect, 'reportedAt' | 'completedAt'>,
+  localDay: LocalDay,
+): string {
+  const count = getDefectAgeDays(defect, localDay);
+  return t(defect.completedAt ? 'defects.wasOpen' : 'defects.daysOpen', { count });
 }
 
 /** Returns text such as "Fix by 31 Jan 2027", "Fix within 3 days" or "Fix overdue 2 days". */

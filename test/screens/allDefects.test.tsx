@@ -12,6 +12,7 @@ async function openAllDefects() {
       title: 'Fault in gearbox',
       departmentId: DEPARTMENT_IDS.Engine,
       workOrderNo: 'WO-1',
+      dueAt: '2027-03-08',
     }),
     buildDefect({
       craftId: craft[1].id,
@@ -33,6 +34,7 @@ it.each([
   ['Engine', 'Fault in gearbox'],
   ['Port', 'Fault in hook'],
   ['Critical', 'Fault in hook'],
+  ['With Fix by date', 'Fault in gearbox'],
   ['No work order', 'Fault in hook'],
 ])('the filter %s leaves "%s"', async (filterName, expectedTitle) => {
   await openAllDefects();
@@ -67,4 +69,39 @@ it('carries the filter over to the report', async () => {
 
   await findControl('Share');
   expect(getPrintedText(services).match(/Fault in \w+/g)).toEqual(['Fault in gearbox']);
+});
+
+it('counts only the filtered defects on the tab', async () => {
+  await openAllDefects();
+
+  await pressFilter('Engine');
+
+  expect(await screen.findByRole('tab', { name: /^Active defects/ })).toHaveTextContent(/1$/);
+});
+
+it('shows the Fix by status on the card', async () => {
+  await openAllDefects();
+
+  expect(await screen.findByText('Fix overdue 2 days')).toBeOnTheScreen();
+});
+
+it('shows an added defect that the filter would hide', async () => {
+  await openAllDefects();
+  await pressFilter('Engine');
+
+  await pressControls('Add defect', 'LB2');
+  await enterText('Title', 'Rudder stiff');
+  await pressControls('Save');
+
+  expect(await findControl('Rudder stiff')).toHaveTextContent(/LB2/);
+});
+
+it('shows a defect that is added as completed', async () => {
+  await openAllDefects();
+
+  await pressControls('Add defect', 'LB2');
+  await enterText('Title', 'Rudder stiff');
+  await pressControls('Completed', 'Save');
+
+  expect(await findControl('Rudder stiff')).toBeOnTheScreen();
 });

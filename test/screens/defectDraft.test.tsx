@@ -1,9 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { insertRows } from '../../src/database/records/records';
 import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildCraft } from '../builders';
 import { createJpeg } from '../files';
-import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';
+import {
+  changeAppState,
+  enterText,
+  findControl,
+  launchApp,
+  pressControls,
+  relaunchApp,
+  renderApp,
+} from '../renderApp';
+import { createReleasedPlatform } from '../releasedData';
 import { buildCraftWithDefect } from '../scenarios';
 import { listRows } from '../testServices';
 
@@ -126,4 +136,71 @@ it('is continued when its defect is opened from the list', async () => {
   await pressControls('LB1', 'Release cable stiff');
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Greased');
+});
+
+it('is written while the user keeps typing', async () => {
+  const services = await editNotesWithoutSaving();
+  const notesInput = screen.getByLabelText('Notes');
+
+  // Each attempt types one more character, so the input never pauses.
+  await waitFor(async () => {
+    fireEvent.changeText(notesInput, `${notesInput.props.value}!`);
+    expect(await listRows(services, 'defectDrafts')).toMatchObject([
+      { contentJson: expect.stringContaining('Greased!!') },
+    ]);
+  });
+});
+
+it('is written when the app goes to the background', async () => {
+  const services = await editNotesWithoutSaving();
+  await enterText('Notes', 'Greased and tested');
+
+  await changeAppState('background');
+
+  expect(await listRows(services, 'defectDrafts')).toMatchObject([
+    { contentJson: expect.stringContaining('Greased and tested') },
+  ]);
+});
+
+it('shows both texts when the notes changed after it was written', async () => {
+  const services = await editNotesWithoutSaving();
+  await services.database.updateTable('defects').set({ notes: 'Spare delayed' }).execute();
+  await relaunchApp(services);
+
+  await pressControls('Continue');
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue(/Greased\s+Spare delayed/);
+});
+
+it('names its craft and vessel while another vessel is shown', async () => {
+  const services = await editNotesWithoutSaving();
+  await insertRows(services.database, 'craft', [
+    buildCraft({ name: 'FRC', vesselName: 'MV Alba' }),
+  ]);
+  await relaunchApp(services);
+
+  expect(await screen.findByText('LB1 · MV Aurora · Release cable stiff')).toBeOnTheScreen();
+});
+
+it('follows its craft to the id that a merge gave it', async () => {
+  const services = await interruptNewDefect();
+  const [craft] = await listRows(services, 'craft');
+  await services.database
+    .updateTable('craft')
+    .set({ id: 'joined', aliasIds: [craft.id] })
+    .execute();
+  await relaunchApp(services);
+
+  await pressControls('Continue', 'Save');
+
+  await screen.findByText('Defect saved');
+  expect(await listRows(services, 'defects')).toMatchObject([{ craftId: 'joined' }]);
+});
+
+it('opens when the released app wrote it', async () => {
+  await launchApp(createReleasedPlatform());
+
+  await pressControls('Continue');
+
+  expect(await findControl('Photo 1')).toBeOnTheScreen();
 });

@@ -89,6 +89,30 @@ describe('new defect', () => {
       { craftId: craft[2].id },
     ]);
   });
+
+  it('requires a craft when "Also on other craft" is on', async () => {
+    await startNewDefect({ craft: buildCraftList(2) });
+
+    await pressControls('Also on other craft', 'Save');
+
+    expect(await screen.findByText('Choose at least one craft')).toBeOnTheScreen();
+  });
+
+  it('counts the craft when it is saved as completed on several', async () => {
+    await startNewDefect({ craft: buildCraftList(4) });
+
+    await pressControls('Also on other craft', 'Select all', 'Completed', 'Save');
+
+    expect(await screen.findByText('Defect saved on 4 craft')).toBeOnTheScreen();
+  });
+
+  it('stores the Fix by date', async () => {
+    const services = await startNewDefect();
+
+    await pickValue('Fix by', '2027-04-01');
+
+    expect(await saveAndListDefects(services)).toMatchObject([{ dueAt: '2027-04-01' }]);
+  });
 });
 
 describe('full disk', () => {
@@ -162,10 +186,29 @@ describe('existing defect', () => {
     expect(await saveAndListDefects(services)).toMatchObject([{ departmentId: null }]);
   });
 
+  it('clears the Fix by date', async () => {
+    const services = await openDefect({ dueAt: '2027-04-01' });
+
+    await pressControls('Clear Fix by');
+
+    expect(await saveAndListDefects(services)).toMatchObject([{ dueAt: null }]);
+  });
+
+  it('records the replaced version of the notes', async () => {
+    const previousStamp = '2027-03-01T08:00:00.000Z';
+    const services = await openDefect({ notes: 'Stiff', fieldUpdatedAt: { notes: previousStamp } });
+
+    await enterText('Notes', 'Seized');
+
+    expect(await saveAndListDefects(services)).toMatchObject([
+      { notesAncestorStamps: [previousStamp] },
+    ]);
+  });
+
   it('is deleted after confirmation', async () => {
     await openDefect();
 
-    await pressControls('Delete', 'Delete');
+    await pressControls('Menu', 'Delete', 'Delete');
 
     expect(await screen.findByText('No active defects')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { AppError } from '../../src/domain/errors';
 import { getStorageDirectory } from '../../src/services/storage/directories';
 import { createJpeg } from '../files';
-import { enterText, findControl, pressControls, renderApp } from '../renderApp';
+import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';
 import { buildCraftWithDefect } from '../scenarios';
 import { captureLoggedErrors, listRows } from '../testServices';
 
@@ -58,8 +58,8 @@ describe('adding photos', () => {
 });
 
 describe('photo viewer', () => {
-  async function openPhoto(photoName) {
-    const services = await renderApp(buildCraftWithDefect({ photoCount: 3 }));
+  async function openPhoto(photoName, photoCount = 3) {
+    const services = await renderApp(buildCraftWithDefect({ photoCount }));
     await pressControls('LB1', 'Release cable stiff', photoName);
     return services;
   }
@@ -95,6 +95,33 @@ describe('photo viewer', () => {
     ]);
   });
 
+  it('prints the two photos that were chosen last', async () => {
+    const services = await openPhoto('Photo 3', 5);
+
+    await pressControls('In report', 'Back', 'Photo 5', 'In report', 'Back');
+
+    const photos = await saveAndListPhotos(services);
+    expect(photos.map(photo => photo.isInReport)).toEqual([false, false, true, false, true]);
+  });
+
+  it('marks the printed photos on the form', async () => {
+    await openPhoto('Photo 1', 5);
+
+    await pressControls('Back');
+
+    expect(screen.getAllByLabelText('Shown in the report')).toHaveLength(2);
+  });
+
+  it('restores two deleted photos with the report choice', async () => {
+    const services = await openPhoto('Photo 3');
+    await pressControls('In report', 'Delete', 'Photo 1', 'Delete');
+
+    await pressControls('Undo', 'Undo');
+
+    const photos = await saveAndListPhotos(services);
+    expect(photos.map(photo => photo.isInReport)).toEqual([true, false, true]);
+  });
+
   it('deletes the file of a deleted photo after Save', async () => {
     const services = await openPhoto('Photo 1');
 
@@ -120,5 +147,54 @@ describe('photo viewer', () => {
 
     await findControl('Add defect');
     expect(await listRows(services, 'photos')).toHaveLength(3);
+  });
+});
+
+describe('mark-up', () => {
+  function buildTouchEvent(offset) {
+    return { nativeEvent: { pageX: offset, pageY: offset, locationX: offset, locationY: offset } };
+  }
+
+  async function drawCircle() {
+    const services = await renderApp(buildCraftWithDefect({ photoCount: 3 }));
+    await pressControls('LB1', 'Release cable stiff', 'Photo 3', 'Mark up');
+    const canvas = screen.getByLabelText('Drawing area');
+    fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 400, height: 400 } } });
+    fireEvent(canvas, 'responderGrant', buildTouchEvent(50));
+    fireEvent(canvas, 'responderRelease', buildTouchEvent(150));
+    return services;
+  }
+
+  async function saveAndGetPhoto(services) {
+    await pressControls('Save');
+    await screen.findByText('Defect saved');
+    return (await listRows(services, 'photos'))[2];
+  }
+
+  it('keeps a mark that was drawn before a restart', async () => {
+    const services = await drawCircle();
+    await relaunchApp(services);
+
+    await pressControls('Continue');
+
+    expect(await saveAndGetPhoto(services)).toMatchObject({ markup: [{ kind: 'CIRCLE' }] });
+  });
+
+  it('drops the marks when they are discarded', async () => {
+    const services = await drawCircle();
+
+    await pressControls('Back', 'Discard', 'Back');
+
+    expect(await saveAndGetPhoto(services)).toMatchObject({ markup: [] });
+  });
+
+  it('ignores a press on In report directly after Done', async () => {
+    const services = await drawCircle();
+
+    fireEvent.press(await findControl('Done'));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'In report' }));
+
+    await pressControls('Back');
+    expect(await saveAndGetPhoto(services)).toMatchObject({ isInReport: false });
   });
 });

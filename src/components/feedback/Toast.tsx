@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -7,13 +7,21 @@ import { useColors } from '../../theme/ThemeProvider';
 import { RADIUS, SHADOW, SIZE, SPACING } from '../../theme/tokens';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Layout';
 
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
+const ACTION_DURATION_MS = 10_000;
 
-export function showSuccessToast(title: string): void {
-  Toast.show({ type: 'success', text1: title, visibilityTime: SUCCESS_DURATION_MS });
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export function showSuccessToast(title: string, actions: ToastAction[] = []): void {
+  const visibilityTime = actions.length > 0 ? ACTION_DURATION_MS : SUCCESS_DURATION_MS;
+  Toast.show({ type: 'success', text1: title, props: { actions }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(title);
 }
 
@@ -23,60 +31,95 @@ export function showErrorToast(error: unknown): void {
   AccessibilityInfo.announceForAccessibility(title);
 }
 
-function ToastCard({
-  isError,
-  title,
-  hint,
-}: {
+function ToastButton({ label, onPress }: ToastAction): ReactNode {
+  function handlePress(): void {
+    Toast.hide();
+    onPress();
+  }
+
+  return (
+    <Touchable onPress={handlePress} style={styles.button}>
+      <Text variant="label" color="card" style={styles.buttonLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ToastCardProps {
   isError: boolean;
   title?: string;
   hint?: string;
-}): ReactNode {
+  actions?: ToastAction[];
+}
+
+function ToastCard({ isError, title, hint, actions = [] }: ToastCardProps): ReactNode {
   const colors = useColors();
   const backgroundColor = isError ? colors.status.danger.text : colors.text;
   return (
-    <Row gap="md" style={[styles.card, { backgroundColor }]}>
-      <Icon name={isError ? 'alert-circle' : 'check-circle'} color="card" />
-      <Column style={styles.text}>
-        <Text variant="label" color="card">
-          {title}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color="card">
-            {hint}
+    <Row isWrapping justify="flex-end" style={[styles.card, { backgroundColor }]}>
+      <Row gap="md" style={styles.message}>
+        <Icon name={isError ? 'alert-circle' : 'check-circle'} color="card" />
+        <Column style={styles.text}>
+          <Text variant="label" color="card">
+            {title}
           </Text>
-        ) : null}
-      </Column>
+          {hint ? (
+            <Text variant="caption" color="card">
+              {hint}
+            </Text>
+          ) : null}
+        </Column>
+      </Row>
+      {actions.length > 0 && (
+        <Row gap="md">
+          {actions.map(action => (
+            <ToastButton key={action.label} {...action} />
+          ))}
+        </Row>
+      )}
     </Row>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ isVisible, text1 }) => isVisible && <ToastCard isError={false} title={text1} />,
+  success: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard isError={false} title={text1} actions={props.actions} />,
   error: ({ isVisible, text1, text2 }) =>
     isVisible && <ToastCard isError title={text1} hint={text2} />,
 };
 
-/** Shows toasts above the FAB and the footer, so that they never cover the main action. */
+/** Shows toasts above the keyboard, the FAB and the footer, so that they never cover the main action. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works on iOS only.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + SIZE.fabClearance - SPACING.md}
-    />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <View style={[styles.area, styles.passThrough]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={insets.bottom + SIZE.fabClearance - SPACING.md}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  area: { flex: 1 },
   card: {
     maxWidth: SIZE.dialogMaxWidth,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    rowGap: 0,
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.floating,
   },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   text: { flexShrink: 1 },
+  button: { alignItems: 'center' },
+  buttonLabel: { textDecorationLine: 'underline' },
 });

@@ -3,6 +3,7 @@ import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -78,16 +79,22 @@ interface ScrollingListProps<Item> extends FlashListProps<Item> {
   header?: ReactNode;
   /** The index of the item to keep above the keyboard. */
   focusedIndex?: number;
+  /** The index of an item to scroll to. `onRevealed` is called when the scrolling has started. */
+  revealedIndex?: number;
+  onRevealed?(): void;
 }
 
 /** The app's virtualised list. Inside a `CollapsingHeader`, scrolling it collapses the header. */
 export function ScrollingList<Item>({
   header,
   focusedIndex,
+  revealedIndex,
+  onRevealed,
   ...props
 }: ScrollingListProps<Item>): ReactNode {
   const { scrollOffset, totalHeight } = use(HeaderContext);
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   const isTyping = useIsTyping();
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset?.set(event.contentOffset.y));
 
@@ -106,6 +113,16 @@ export function ScrollingList<Item>({
     }
   }, [isTyping, focusedIndex]);
 
+  const revealItem = useEffectEvent((index: number) => {
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    onRevealed?.();
+  });
+  useEffect(() => {
+    if (isLoaded && revealedIndex !== undefined) {
+      revealItem(revealedIndex);
+    }
+  }, [isLoaded, revealedIndex]);
+
   return (
     <AnimatedFlashList
       ref={listRef}
@@ -114,6 +131,7 @@ export function ScrollingList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}
+      onLoad={() => setIsLoaded(true)}
       {...props}
     />
   );

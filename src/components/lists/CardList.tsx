@@ -14,6 +14,9 @@ interface CardListProps<Item> {
   /** Scrolls with the cards, inside the same margins. */
   header?: ReactNode;
   emptyState?: ReactElement;
+  /** The key of a card to scroll to as soon as it is among `items`. */
+  revealedKey?: string;
+  onRevealed?(): void;
 }
 
 /** A virtualised list of cards, in two columns on a wide screen, with bottom padding for the FAB. */
@@ -23,11 +26,14 @@ export function CardList<Item>({
   renderCard,
   header,
   emptyState,
+  revealedKey,
+  onRevealed,
 }: CardListProps<Item>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sidePadding = useSidePadding();
   const columnCount = width >= SIZE.twoColumnMinWidth * fontScale ? 2 : 1;
+  const revealedIndex = items.findIndex(item => getKey(item) === revealedKey);
 
   function renderRow({ item: rowItems }: { item: Item[] }): ReactElement {
     return (
@@ -51,6 +57,8 @@ export function CardList<Item>({
           {header}
         </Column>
       }
+      revealedIndex={revealedIndex === -1 ? undefined : Math.floor(revealedIndex / columnCount)}
+      onRevealed={onRevealed}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingBottom: insets.bottom + SIZE.fabClearance }}
     />

@@ -3,34 +3,52 @@ import { applyDefectChanges, type DefectDraft } from '../../domain/defects/defec
 import {
   getBlankDefectValues,
   getStoredDefectValues,
+  toFormPhoto,
   type DefectFormValues,
 } from '../../domain/defects/defectForm';
 import type {
   DefectFormData,
   DefectFormParams,
   RecoverableDraft,
+  UpdateFormData,
 } from '../../domain/defects/defectViews';
-import type { CalendarDate } from '../../types/entities';
+import { listRowIds } from '../../domain/records/recordSets';
+import type { AliasedRecord, CalendarDate, Craft } from '../../types/entities';
 import { listIds } from '../../utils/collections';
-import { listVesselCraft } from '../craft/craftRepository';
+import { listCraft, listVesselCraft } from '../craft/craftRepository';
 import { listPhotos } from '../photos/photoRepository';
 import { getRecord } from '../records/records';
 import type { Database } from '../schema';
 import { listDepartments } from './departmentRepository';
-import { listDrafts } from './draftRepository';
+import { findDraft, listDrafts } from './draftRepository';
+import { listDefectUpdates } from './updateQueries';
+
+/** An id in a draft becomes an alias when a merge joins its row with another. */
+function findByIdOrAlias<Row extends AliasedRecord>(
+  rows: readonly Row[],
+  id: string | null,
+): Row | undefined {
+  return rows.find(row => listRowIds(row).some(rowId => rowId === id));
+}
 
 /** Drops the draft's references to rows that have been deleted since it was written. */
 function getDraftValues(
   draft: DefectDraft,
   data: Omit<DefectFormData, 'initialValues' | 'restoredDraftId'>,
 ): DefectFormValues {
-  const { title, reportedAt, changes } = draft;
-  const startValues = data.defect ? data.baseValues : { ...data.baseValues, title, reportedAt };
+  const { title, reportedAt, update, changes } = draft;
+  const startValues = data.defect
+    ? data.baseValues
+    : { ...data.baseValues, title, reportedAt, notes: update?.text ?? '' };
   const values = applyDefectChanges(startValues, changes);
+  const otherCraft = data.otherCraft.filter(craft =>
+    listRowIds(craft).some(id => values.otherCraftIds.includes(id)),
+  );
   return {
     ...values,
-    departmentId: listIds(data.departments).find(id => id === values.departmentId) ?? null,
-    otherCraftIds: listIds(data.otherCraft).filter(id => values.otherCraftIds.includes(id)),
+    departmentId: findByIdOrAlias(data.departments, values.departmentId)?.id ?? null,
+    isOnOtherCraft: otherCraft.length > 0,
+    otherCraftIds: listIds(otherCraft),
   };
 }
 
@@ -42,8 +60,8 @@ async function findCheckItemId(
   if (!checkItemId) {
     return null;
   }
-  const checkItems = await database.selectFrom('checkItems').select(['id', 'aliasIds']).execute();
-  return checkItems.find(({ id, aliasIds }) => [id, ...aliasIds].includes(checkItemId))?.id ?? null;
+  const checkItems = await database.selectFrom('checkItems').selectAll().execute();
+  return findByIdOrAlias(checkItems, checkItemId)?.id ?? null;
 }
 
 export async function loadDefectFormData(
@@ -51,15 +69,16 @@ export async function loadDefectFormData(
   { craftId, defectId, draftId, title = '', checkItemId }: DefectFormParams,
   today: CalendarDate,
 ): Promise<DefectFormData> {
-  const craft = await getRecord(database, 'craft', craftId);
-  const vesselCraft = await listVesselCraft(database, getVesselKey(craft));
   const defect = defectId ? await getRecord(database, 'defects', defectId) : null;
-  const draft = (await listDrafts(database)).find(({ id }) => id === (draftId ?? defectId));
+  const craft = await getRecord(database, 'craft', defect?.craftId ?? craftId);
+  const vesselCraft = await listVesselCraft(database, getVesselKey(craft));
+  const draft = await findDraft(database, draftId ?? defectId);
   const data = {
     craft,
-    otherCraft: vesselCraft.filter(({ id }) => id !== craftId),
+    otherCraft: vesselCraft.filter(({ id }) => id !== craft.id),
     departments: await listDepartments(database),
     defect,
+    updates: defect ? await listDefectUpdates(database, defect.id) : [],
     baseValues: defect
       ? getStoredDefectValues(defect, await listPhotos(database, defect.id))
       : { ...getBlankDefectValues(today), title },
@@ -72,27 +91,43 @@ export async function loadDefectFormData(
   };
 }
 
-async function buildRecoverableDraft(
+export async function loadUpdateFormData(
   database: Database,
-  draft: DefectDraft,
-): Promise<RecoverableDraft> {
-  // A merge can move a defect to another id of the same craft.
-  const target = draft.defectId
-    ? await database
-        .selectFrom('defects')
-        .select('craftId')
-        .where('id', '=', draft.defectId)
-        .executeTakeFirst()
-    : await database
-        .selectFrom('craft')
-        .select('id as craftId')
-        .where('id', '=', draft.craftId)
-        .executeTakeFirst();
-  return { draft: { ...draft, ...target }, isTargetMissing: target === undefined };
+  defectId: string,
+  draftId: string,
+): Promise<UpdateFormData> {
+  const defect = await getRecord(database, 'defects', defectId);
+  return {
+    defect,
+    craft: await getRecord(database, 'craft', defect.craftId),
+    updates: await listDefectUpdates(database, defectId),
+    photos: (await listPhotos(database, defectId)).map(toFormPhoto),
+    draftValues: (await findDraft(database, draftId))?.update,
+  };
+}
+
+async function findDraftCraft(
+  database: Database,
+  { craftId, defectId }: DefectDraft,
+): Promise<Craft | undefined> {
+  const craftList = await listCraft(database);
+  if (defectId === null) {
+    return findByIdOrAlias(craftList, craftId);
+  }
+  // The defect can have moved to another craft.
+  const defect = await database
+    .selectFrom('defects')
+    .select('craftId')
+    .where('id', '=', defectId)
+    .executeTakeFirst();
+  return craftList.find(({ id }) => id === defect?.craftId);
 }
 
 export async function listRecoverableDrafts(database: Database): Promise<RecoverableDraft[]> {
   return Promise.all(
-    (await listDrafts(database)).map(draft => buildRecoverableDraft(database, draft)),
+    (await listDrafts(database)).map(async draft => ({
+      draft,
+      craft: (await findDraftCraft(database, draft)) ?? null,
+    })),
   );
 }

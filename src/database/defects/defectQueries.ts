@@ -14,6 +14,14 @@ const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
   FROM photos WHERE defectId = defects.id ORDER BY photos.createdAt, photos.id LIMIT 1
 )`;
 
+// The card has a badge for the completion, so that line is shown only if it has a text.
+const LATEST_UPDATE = sql<DefectListItem['latestUpdate']>`(
+  SELECT json_object('kind', kind, 'text', text, 'authorName', authorName, 'writtenAt', writtenAt)
+  FROM defectUpdates
+  WHERE defectId = defects.id AND NOT isVoided AND (kind <> 'COMPLETED' OR text <> '')
+  ORDER BY writtenAt DESC, defectUpdates.createdAt DESC, defectUpdates.id DESC LIMIT 1
+)`;
+
 // The two kinds that a user chooses are named like their labels, so a search finds them too.
 const ATTACHED_TEXT = sql<string | null>`(
   SELECT group_concat(line, char(10)) FROM (
@@ -74,7 +82,7 @@ export function listDefectItems(
   status: DefectStatus,
 ): Promise<DefectListItem[]> {
   return selectDefectRows(database, craftIds, status)
-    .select(FIRST_PHOTO.as('firstPhoto'))
+    .select([FIRST_PHOTO.as('firstPhoto'), LATEST_UPDATE.as('latestUpdate')])
     .orderBy('completedAt', 'desc')
     .$call(orderByReportedAt)
     .execute();

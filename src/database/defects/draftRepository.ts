@@ -14,6 +14,13 @@ export async function listDrafts(database: Database): Promise<DefectDraft[]> {
   return rows.map(row => JSON.parse(row.contentJson));
 }
 
+export async function findDraft(
+  database: Database,
+  draftId: string | undefined,
+): Promise<DefectDraft | undefined> {
+  return (await listDrafts(database)).find(({ id }) => id === draftId);
+}
+
 export async function saveDraft(
   database: Database,
   draft: DefectDraft,

@@ -1,6 +1,7 @@
 import type { DefectChanges } from '../../domain/defects/defectChanges';
 import type { FormPhoto } from '../../domain/photos/formPhotos';
 import type { Photo } from '../../types/entities';
+import { getNextCreationMs } from '../defects/creationOrder';
 import { createRecords, deleteRecord, updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
@@ -21,12 +22,7 @@ export async function addPhotos(
   defectId: string,
   photos: readonly FormPhoto[],
 ): Promise<void> {
-  // `createdAt` defines the order, so it must increase even if another device's clock was ahead.
-  const storedPhotos = await listPhotos(context.transaction, defectId);
-  const firstCreatedMs = Math.max(
-    Date.parse(context.now),
-    ...storedPhotos.map(photo => Date.parse(photo.createdAt) + 1),
-  );
+  const firstCreatedMs = await getNextCreationMs(context, 'photos', defectId);
   const rows = photos.map((photo, index) => ({
     ...photo,
     defectId,

@@ -1,8 +1,10 @@
-import type { CalendarDate } from '../../types/entities';
+import { unionBy } from 'es-toolkit';
+import type { CalendarDate, Defect } from '../../types/entities';
 import { indexById, listIds } from '../../utils/collections';
 import type { FormPhoto, PhotoEdits } from '../photos/formPhotos';
 import { pickChangedFields } from '../records/stamps';
 import type { DefectFields, DefectFormValues } from './defectForm';
+import type { UpdateFormValues } from './updateForm';
 
 /** What the user changed in a defect form. Applied later, it cannot undo a merge of other fields. */
 export interface DefectChanges {
@@ -10,6 +12,8 @@ export interface DefectChanges {
   addedPhotos: FormPhoto[];
   removedPhotoIds: string[];
   editsByPhotoId: Record<string, Partial<PhotoEdits>>;
+  /** The text that `fields.notes` replaces. A draft of format 1 lacks it. */
+  baseNotes?: string;
 }
 
 /** Unsaved input, kept because Android can kill the app while the camera is open. */
@@ -23,6 +27,8 @@ export interface DefectDraft {
   reportedAt: CalendarDate;
   checkItemId?: string | null;
   changes: DefectChanges;
+  /** Present in the draft of an update, whose `changes` hold only its photo. */
+  update?: UpdateFormValues;
 }
 
 export function getDefectChanges(
@@ -41,13 +47,27 @@ export function getDefectChanges(
     addedPhotos: photos.filter(photo => !basePhotosById.has(photo.id)),
     removedPhotoIds: listIds(baseValues.photos).filter(id => !listIds(photos).includes(id)),
     editsByPhotoId: Object.fromEntries(photoEdits),
+    baseNotes: fields.notes === baseValues.notes ? undefined : baseValues.notes,
   };
 }
 
 export function hasDefectChanges(changes: DefectChanges): boolean {
-  return Object.values(changes).some(collection => Object.keys(collection).length > 0);
+  const { fields, addedPhotos, removedPhotoIds, editsByPhotoId } = changes;
+  return [fields, addedPhotos, removedPhotoIds, editsByPhotoId].some(
+    collection => Object.keys(collection).length > 0,
+  );
 }
 
+/** Keeps both texts if `storedNotes` changed after the edit began, as the user has not seen them. */
+function applyNotesChange(storedNotes: string, { fields, baseNotes }: DefectChanges): string {
+  const { notes = storedNotes } = fields;
+  const hasStoredNotesChanged = baseNotes !== undefined && baseNotes !== storedNotes;
+  return hasStoredNotesChanged && !notes.includes(storedNotes)
+    ? `${notes}\n\n${storedNotes}`
+    : notes;
+}
+
+/** `baseValues` can be newer than the values that `changes` were measured against. */
 export function applyDefectChanges(
   baseValues: DefectFormValues,
   changes: DefectChanges,
@@ -55,5 +75,20 @@ export function applyDefectChanges(
   const keptPhotos = baseValues.photos
     .filter(photo => !changes.removedPhotoIds.includes(photo.id))
     .map(photo => ({ ...photo, ...changes.editsByPhotoId[photo.id] }));
-  return { ...baseValues, ...changes.fields, photos: [...keptPhotos, ...changes.addedPhotos] };
+  return {
+    ...baseValues,
+    ...changes.fields,
+    notes: applyNotesChange(baseValues.notes, changes),
+    photos: unionBy(keptPhotos, changes.addedPhotos, photo => photo.id),
+  };
+}
+
+/** Returns the draft of an update to `defect`, without its id. */
+export function buildUpdateDraft(
+  { id: defectId, craftId, title, reportedAt }: Defect,
+  update: UpdateFormValues,
+): Omit<DefectDraft, 'id'> {
+  const addedPhotos = update.photo ? [update.photo] : [];
+  const changes = { fields: {}, addedPhotos, removedPhotoIds: [], editsByPhotoId: {} };
+  return { craftId, defectId, title, reportedAt, changes, update };
 }

@@ -4,7 +4,8 @@ import { createDefectPredicate, EMPTY_DEFECT_FILTER } from './defectFilter';
 const defect = {
   ...buildDefect({ title: 'Løs hook', notes: 'Worn by 50%', workOrderNo: '26/001234' }),
   departmentName: 'Deck',
-  craftName: 'LB1',
+  craftName: 'LB 13',
+  attachedText: 'Señal lamp on WO-555',
 };
 
 it.each([
@@ -13,6 +14,13 @@ it.each([
   ['deck', true],
   ['26/0012', true],
   [' worn  hook ', true],
+  ['LB13', true],
+  ['lb 13', true],
+  ['LB1', false],
+  ['WO555', true],
+  ['senal', true],
+  ['los', true],
+  ['hook 555', true],
   ['h_ok', false],
   ['h%k', false],
   ['hook engine', false],

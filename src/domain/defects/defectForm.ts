@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { DEFECT_STATUSES, type CalendarDate, type Defect, type Photo } from '../../types/entities';
 import type { FormPhoto } from '../photos/formPhotos';
-import { buildPastDateSchema, buildRequiredTextSchema, buildTextSchema } from '../text/validation';
+import {
+  attachMessage,
+  buildPastDateSchema,
+  buildRequiredTextSchema,
+  buildTextSchema,
+} from '../text/validation';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 4000;
-const MAX_WORK_ORDER_LENGTH = 60;
+export const MAX_WORK_ORDER_LENGTH = 60;
 
 export interface DefectFields extends Pick<
   Defect,
-  'title' | 'notes' | 'departmentId' | 'isCritical' | 'status' | 'reportedAt'
+  'title' | 'notes' | 'departmentId' | 'isCritical' | 'status' | 'reportedAt' | 'dueAt'
 > {
   workOrderNo: string;
+  isOnOtherCraft: boolean;
   /** Further craft that each get their own copy of a new defect, without its photos. */
   otherCraftIds: string[];
 }
@@ -24,17 +30,24 @@ export interface DefectFormValues extends DefectFields {
 export function buildDefectFormSchema(
   latestReportedAt: CalendarDate,
 ): z.ZodType<DefectFormValues, DefectFormValues> {
-  return z.object({
-    title: buildRequiredTextSchema(MAX_TITLE_LENGTH, 'defects.form.titleRequired'),
-    notes: buildTextSchema(MAX_NOTES_LENGTH),
-    departmentId: z.string().nullable(),
-    workOrderNo: buildTextSchema(MAX_WORK_ORDER_LENGTH),
-    isCritical: z.boolean(),
-    status: z.enum(DEFECT_STATUSES),
-    reportedAt: buildPastDateSchema(latestReportedAt),
-    otherCraftIds: z.array(z.string()),
-    photos: z.custom<FormPhoto[]>(),
-  });
+  return z
+    .object({
+      title: buildRequiredTextSchema(MAX_TITLE_LENGTH, 'defects.form.titleRequired'),
+      notes: buildTextSchema(MAX_NOTES_LENGTH),
+      departmentId: z.string().nullable(),
+      workOrderNo: buildTextSchema(MAX_WORK_ORDER_LENGTH),
+      isCritical: z.boolean(),
+      status: z.enum(DEFECT_STATUSES),
+      reportedAt: buildPastDateSchema(latestReportedAt),
+      dueAt: z.string().nullable(),
+      isOnOtherCraft: z.boolean(),
+      otherCraftIds: z.array(z.string()),
+      photos: z.custom<FormPhoto[]>(),
+    })
+    .refine(values => !values.isOnOtherCraft || values.otherCraftIds.length > 0, {
+      path: ['otherCraftIds'],
+      ...attachMessage('validation.craftRequired'),
+    });
 }
 
 export function getBlankDefectValues(reportedAt: CalendarDate): DefectFormValues {
@@ -46,12 +59,14 @@ export function getBlankDefectValues(reportedAt: CalendarDate): DefectFormValues
     isCritical: false,
     status: 'ACTIVE',
     reportedAt,
+    dueAt: null,
+    isOnOtherCraft: false,
     otherCraftIds: [],
     photos: [],
   };
 }
 
-function toFormPhoto({
+export function toFormPhoto({
   id,
   fileName,
   width,
@@ -64,7 +79,7 @@ function toFormPhoto({
 }
 
 export function getStoredDefectValues(defect: Defect, photos: readonly Photo[]): DefectFormValues {
-  const { title, notes, departmentId, isCritical, status, reportedAt } = defect;
+  const { title, notes, departmentId, isCritical, status, reportedAt, dueAt } = defect;
   return {
     title,
     notes,
@@ -73,6 +88,8 @@ export function getStoredDefectValues(defect: Defect, photos: readonly Photo[]):
     isCritical,
     status,
     reportedAt,
+    dueAt,
+    isOnOtherCraft: false,
     otherCraftIds: [],
     photos: photos.map(toFormPhoto),
   };

@@ -20,13 +20,19 @@ import {
   makeOptional,
   type TableDefinition,
 } from '../records/definitions';
-import { dateSchema, instantSchema, nameSchema, textSchema } from '../records/valueSchemas';
+import {
+  dateSchema,
+  instantSchema,
+  integerSchema,
+  nameSchema,
+  textSchema,
+} from '../records/valueSchemas';
 import { normalizeName } from '../text/names';
 
 export const DEPARTMENT_TABLE: TableDefinition<Department> = {
   fields: {
     name: defineField(nameSchema, 'backup.fields.name'),
-    sortOrder: defineField(z.int32(), null),
+    sortOrder: defineField(integerSchema, null),
   },
   nameFieldName: 'name',
   getNaturalKey: ({ name }) => normalizeName(name),

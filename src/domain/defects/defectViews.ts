@@ -1,8 +1,10 @@
 import type { Craft, Defect, Department } from '../../types/entities';
-import type { PhotoImage } from '../photos/formPhotos';
+import type { FormPhoto, PhotoImage } from '../photos/formPhotos';
 import type { DefectDraft } from './defectChanges';
 import type { DefectRow } from './defectFilter';
 import type { DefectFormValues } from './defectForm';
+import type { UpdateLine, UpdateRow } from './defectUpdates';
+import type { UpdateFormValues } from './updateForm';
 
 // The data that the defect and department screens load.
 
@@ -24,6 +26,8 @@ export interface DefectFormData {
   otherCraft: Craft[];
   departments: Department[];
   defect: Defect | null;
+  /** Oldest first. */
+  updates: UpdateRow[];
   /** The check that a new defect is linked to. */
   checkItemId: string | null;
   /** The values that changes are measured against: the stored defect, or a blank form. */
@@ -33,14 +37,24 @@ export interface DefectFormData {
   restoredDraftId: string | undefined;
 }
 
+export interface UpdateFormData {
+  craft: Craft;
+  defect: Defect;
+  /** Oldest first. */
+  updates: UpdateRow[];
+  photos: FormPhoto[];
+  draftValues: UpdateFormValues | undefined;
+}
+
 export interface RecoverableDraft {
   draft: DefectDraft;
-  /** True if the draft's craft or defect has been deleted. */
-  isTargetMissing: boolean;
+  /** Null if the draft's craft or defect has been deleted. */
+  craft: Craft | null;
 }
 
 export interface DefectListItem extends DefectRow {
   firstPhoto: (PhotoImage & { photoCount: number }) | null;
+  latestUpdate: UpdateLine | null;
 }
 
 export type DepartmentUsage = Department & { defectCount: number };

@@ -1,10 +1,11 @@
+import { without } from 'es-toolkit';
 import type { DefectStatus, Photo } from '../../types/entities';
 import type { Size } from '../../types/geometry';
 import { listIds } from '../../utils/collections';
 
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 200;
-const MAX_REPORT_PHOTO_COUNT = 2;
+export const MAX_REPORT_PHOTO_COUNT = 2;
 
 /** The fields that the photo viewer edits. */
 export type PhotoEdits = Pick<Photo, 'caption' | 'markup' | 'isInReport'>;
@@ -33,16 +34,42 @@ export function selectReportPhotos<Row extends Pick<Photo, 'isInReport'>>(
     : photos.slice(0, MAX_REPORT_PHOTO_COUNT);
 }
 
-/**
- * Deselects the photo `photoId` for the report, or selects it. In a full selection it replaces the
- * later photo, so that a "before" photo stays when an "after" photo is chosen.
- */
-export function toggleReportPhoto(photos: readonly FormPhoto[], photoId: string): FormPhoto[] {
-  const printedIds = listIds(selectReportPhotos(photos));
-  const chosenIds = printedIds.includes(photoId)
-    ? printedIds.filter(id => id !== photoId)
-    : [...printedIds.slice(0, MAX_REPORT_PHOTO_COUNT - 1), photoId];
+function chooseReportPhotos(
+  photos: readonly FormPhoto[],
+  chosenIds: readonly string[],
+): FormPhoto[] {
   return photos.map(photo => ({ ...photo, isInReport: chosenIds.includes(photo.id) }));
+}
+
+/**
+ * Deselects the photo `photoId` for the report, or selects it. Of a full selection, the photo
+ * `lastToggledId` then stays, or else the first one, which is the "before" photo.
+ */
+export function toggleReportPhoto(
+  photos: readonly FormPhoto[],
+  status: DefectStatus,
+  photoId: string,
+  lastToggledId: string | null,
+): FormPhoto[] {
+  const printedIds = listIds(selectReportPhotos(photos, status));
+  if (printedIds.includes(photoId)) {
+    return chooseReportPhotos(photos, without(printedIds, photoId));
+  }
+  const keptId = printedIds.find(id => id === lastToggledId) ?? printedIds[0];
+  return chooseReportPhotos(photos, [keptId, photoId]);
+}
+
+/** Puts the photo `photoId` of `earlierPhotos` back into `photos`, with the earlier report choice. */
+export function restorePhoto(
+  photos: readonly FormPhoto[],
+  earlierPhotos: readonly FormPhoto[],
+  photoId: string,
+): FormPhoto[] {
+  const index = earlierPhotos.findIndex(({ id }) => id === photoId);
+  return chooseReportPhotos(
+    [...photos.slice(0, index), earlierPhotos[index], ...photos.slice(index)],
+    listIds(earlierPhotos.filter(photo => photo.isInReport)),
+  );
 }
 
 /** Returns the largest size with the aspect ratio of `image` that fits inside `bounds`. */

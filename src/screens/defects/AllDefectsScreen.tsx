@@ -1,23 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fab } from '../../components/controls/Fab';
+import { Button } from '../../components/controls/Button';
 import { TabBar } from '../../components/controls/TabBar';
+import { CraftChoiceDialog } from '../../components/craft/CraftChoiceDialog';
 import { QueryView } from '../../components/feedback/QueryView';
+import { EqualColumns } from '../../components/layout/EqualColumns';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenContent';
 import { listOccupiedSides } from '../../domain/craft/craftForm';
-import { getVesselTotals } from '../../domain/craft/craftOverview';
-import { useVesselOverview } from '../../hooks/useCraft';
-import { createDefectFilterStore } from '../../store/defectFilterStore';
-import type { DefectStatus } from '../../types/entities';
+import { useVesselCraft } from '../../hooks/useCraft';
+import { useDefectTabs } from '../../hooks/useDefectTabs';
+import type { Craft, DefectStatus } from '../../types/entities';
 import type { ScreenProps } from '../routes';
 import { DefectFilterChips } from './components/DefectFilterChips';
 import { DefectList } from './components/DefectList';
 
-export function AllDefectsScreen({ navigation, route }: ScreenProps<'AllDefects'>): ReactNode {
+interface VesselDefectsProps {
+  vesselKey: string;
+  craftList: Craft[];
+}
+
+function VesselDefects({ vesselKey, craftList }: VesselDefectsProps): ReactNode {
   const { t } = useTranslation();
-  const { vesselKey } = route.params;
+  const navigation = useNavigation();
   const [status, setStatus] = useState<DefectStatus>('ACTIVE');
-  const [filterStore] = useState(createDefectFilterStore);
+  const [isChoosingCraft, setIsChoosingCraft] = useState(false);
+  const { filterStore, segments } = useDefectTabs(craftList, setStatus);
 
   function openReportOptions(): void {
     navigation.navigate('ReportOptions', {
@@ -26,38 +35,51 @@ export function AllDefectsScreen({ navigation, route }: ScreenProps<'AllDefects'
     });
   }
 
+  function openDefectForm(craftId: string): void {
+    setIsChoosingCraft(false);
+    navigation.navigate('DefectForm', { craftId });
+  }
+
+  function addDefect(): void {
+    if (craftList.length === 1) {
+      openDefectForm(craftList[0].id);
+    } else {
+      setIsChoosingCraft(true);
+    }
+  }
+
+  return (
+    <>
+      <TabBar<DefectStatus> value={status} onChange={setStatus} segments={segments} />
+      <DefectList key={status} craftList={craftList} status={status} filterStore={filterStore}>
+        <DefectFilterChips filterStore={filterStore} sides={listOccupiedSides(craftList)} />
+      </DefectList>
+      <ScreenFooter>
+        <EqualColumns>
+          <Button variant="outlined" icon="plus" label={t('defects.add')} onPress={addDefect} />
+          <Button label={t('reports.generate')} onPress={openReportOptions} />
+        </EqualColumns>
+      </ScreenFooter>
+      {isChoosingCraft && (
+        <CraftChoiceDialog
+          title={t('defects.chooseCraft')}
+          craftList={craftList}
+          onChoose={openDefectForm}
+          onCancel={() => setIsChoosingCraft(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function AllDefectsScreen({ route }: ScreenProps<'AllDefects'>): ReactNode {
+  const { t } = useTranslation();
+  const { vesselKey } = route.params;
   return (
     <Screen title={t('defects.allTitle')}>
-      <QueryView query={useVesselOverview(vesselKey)}>
-        {overviews => {
-          const craftList = overviews.map(({ craft }) => craft);
-          return (
-            <>
-              <TabBar<DefectStatus>
-                value={status}
-                onChange={setStatus}
-                segments={[
-                  {
-                    value: 'ACTIVE',
-                    label: t('defects.tabs.ACTIVE'),
-                    count: getVesselTotals(overviews).activeDefectCount,
-                  },
-                  { value: 'COMPLETED', label: t('defects.tabs.COMPLETED') },
-                ]}
-              />
-              <DefectList
-                key={status}
-                craftList={craftList}
-                status={status}
-                filterStore={filterStore}
-              >
-                <DefectFilterChips filterStore={filterStore} sides={listOccupiedSides(craftList)} />
-              </DefectList>
-            </>
-          );
-        }}
+      <QueryView query={useVesselCraft(vesselKey)}>
+        {craftList => <VesselDefects vesselKey={vesselKey} craftList={craftList} />}
       </QueryView>
-      <Fab icon="file-document-outline" label={t('reports.generate')} onPress={openReportOptions} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos/formPhotos';
+import type { FormPhoto } from '../../domain/photos/formPhotos';
 import { useAction } from '../../hooks/useAction';
-import type { DefectForm } from '../../hooks/useDefectDraft';
-import type { FormScreen } from '../../hooks/useFormScreen';
+import type { DraftFormScreen } from '../../hooks/useDefectDraft';
 import { useServices } from '../../hooks/useServices';
 import { importPhotos, type SkippedPhotoCounts } from '../../services/photos/photoImport';
 
@@ -12,9 +11,10 @@ type PhotoSource = 'camera' | 'library';
 const NOTHING_SKIPPED = { unreadableCount: 0, excessCount: 0 };
 
 export interface AddPhotosOptions {
-  form: DefectForm;
-  formScreen: FormScreen;
-  writeDraft(): Promise<void>;
+  formScreen: DraftFormScreen;
+  /** How many more photos the form accepts. */
+  remainingCount: number;
+  onAdd(photo: FormPhoto): void;
 }
 
 interface AddPhotosState {
@@ -24,16 +24,20 @@ interface AddPhotosState {
   skippedCounts: SkippedPhotoCounts;
 }
 
-/** Adds picked photos to `form`. It runs as a task of the form, so Save is disabled meanwhile. */
-export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions): AddPhotosState {
+/** Passes picked photos to `onAdd`. It runs as a task of `formScreen`, so Save is disabled meanwhile. */
+export function useAddPhotos({
+  formScreen,
+  remainingCount,
+  onAdd,
+}: AddPhotosOptions): AddPhotosState {
   const services = useServices();
   const [error, setError] = useState<unknown>(null);
   const [skippedCounts, setSkippedCounts] = useState(NOTHING_SKIPPED);
   const { runTask, isPending } = useAction(setError);
 
   async function appendPhoto(photo: FormPhoto): Promise<void> {
-    form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
-    await writeDraft();
+    onAdd(photo);
+    await formScreen.writeDraft();
   }
 
   async function pickAndImport(source: PhotoSource): Promise<void> {
@@ -41,13 +45,12 @@ export function useAddPhotos({ form, formScreen, writeDraft }: AddPhotosOptions)
     setSkippedCounts(NOTHING_SKIPPED);
     Keyboard.dismiss();
     // Android can kill the app while the picker is open.
-    await writeDraft();
+    await formScreen.writeDraft();
     const { photoPicker } = services;
-    const remainingPhotoCount = MAX_PHOTO_COUNT - form.getValues('photos').length;
     const paths = await (source === 'camera'
       ? photoPicker.capturePhoto()
-      : photoPicker.pickPhotos(remainingPhotoCount));
-    setSkippedCounts(await importPhotos(services, paths, remainingPhotoCount, appendPhoto));
+      : photoPicker.pickPhotos(remainingCount));
+    setSkippedCounts(await importPhotos(services, paths, remainingCount, appendPhoto));
   }
 
   function addPhotos(source: PhotoSource): void {

@@ -1,51 +1,86 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { MAX_PHOTO_COUNT, type FormPhoto } from '../../domain/photos/formPhotos';
+import { useRef, useState } from 'react';
+import {
+  MAX_PHOTO_COUNT,
+  restorePhoto,
+  toggleReportPhoto,
+  type FormPhoto,
+  type PhotoEdits,
+} from '../../domain/photos/formPhotos';
 import type { DefectForm } from '../../hooks/useDefectDraft';
 import { useStores } from '../../hooks/useStores';
 
-interface FormPhotos {
-  photos: FormPhoto[];
-  openViewer(photoId: string): void;
-  /** Reinserts the last removed photo. Null if there is none, or the photo limit is reached. */
-  undoRemoval: (() => void) | null;
-}
-
 interface Removal {
-  photo: FormPhoto;
-  index: number;
-  maxCount: number;
+  photoId: string;
+  /** The form's photos before the removal. */
+  earlierPhotos: FormPhoto[];
 }
 
-export function useFormPhotos(form: DefectForm): FormPhotos {
+export interface FormPhotoActions {
+  appendPhoto(photo: FormPhoto): void;
+  openViewer(photoId: string): void;
+  removedCount: number;
+  /** False if nothing was removed, or `photoCount` has reached the photo limit since. */
+  canUndoRemoval(photoCount: number): boolean;
+  /** Reinserts the last of the removed photos. */
+  undoRemoval(): void;
+}
+
+export function useFormPhotos(form: DefectForm): FormPhotoActions {
   const navigation = useNavigation();
   const { photoViewer } = useStores();
-  const photos = useWatch({ control: form.control, name: 'photos' });
-  const [removal, setRemoval] = useState<Removal | null>(null);
+  const [removals, setRemovals] = useState<Removal[]>([]);
+  const lastToggledIdRef = useRef<string | null>(null);
+  const lastRemoval = removals.at(-1);
 
-  function setPhotos(nextPhotos: FormPhoto[]): void {
-    form.setValue('photos', nextPhotos, { shouldDirty: true });
+  function changePhotos(getNextPhotos: (photos: FormPhoto[]) => FormPhoto[]): void {
+    form.setValue('photos', getNextPhotos(form.getValues('photos')), { shouldDirty: true });
   }
 
-  function removePhoto(index: number): void {
-    const currentPhotos = form.getValues('photos');
+  function editPhoto(photoId: string, edits: Partial<PhotoEdits>): void {
+    changePhotos(photos =>
+      photos.map(photo => (photo.id === photoId ? { ...photo, ...edits } : photo)),
+    );
+  }
+
+  function toggleInReport(photoId: string): void {
+    const status = form.getValues('status');
+    changePhotos(photos => toggleReportPhoto(photos, status, photoId, lastToggledIdRef.current));
+    lastToggledIdRef.current = photoId;
+  }
+
+  function removePhoto(photoId: string): void {
+    const removal = { photoId, earlierPhotos: form.getValues('photos') };
+    setRemovals(earlierRemovals => [...earlierRemovals, removal]);
+    changePhotos(photos => photos.filter(({ id }) => id !== photoId));
+  }
+
+  function undoRemoval(): void {
+    if (lastRemoval) {
+      changePhotos(photos => restorePhoto(photos, lastRemoval.earlierPhotos, lastRemoval.photoId));
+      setRemovals(removals.slice(0, -1));
+    }
+  }
+
+  function canUndoRemoval(photoCount: number): boolean {
     // A merge can give a defect more than MAX_PHOTO_COUNT photos.
-    const maxCount = Math.max(MAX_PHOTO_COUNT, currentPhotos.length);
-    setRemoval({ photo: currentPhotos[index], index, maxCount });
-    setPhotos(currentPhotos.filter((_photo, photoIndex) => photoIndex !== index));
+    return (
+      lastRemoval !== undefined &&
+      photoCount < Math.max(MAX_PHOTO_COUNT, lastRemoval.earlierPhotos.length)
+    );
   }
 
   function openViewer(photoId: string): void {
-    photoViewer.setState({ editor: { control: form.control, setPhotos, removePhoto } });
+    const editor = { control: form.control, editPhoto, toggleInReport, removePhoto };
+    photoViewer.setState({ editor });
     navigation.navigate('PhotoViewer', { photoId });
   }
 
-  function insertPhoto({ photo, index }: Removal): void {
-    setPhotos([...photos.slice(0, index), photo, ...photos.slice(index)]);
-    setRemoval(null);
-  }
-
-  const canUndo = removal !== null && photos.length < removal.maxCount;
-  return { photos, openViewer, undoRemoval: canUndo ? () => insertPhoto(removal) : null };
+  return {
+    appendPhoto: photo => changePhotos(photos => [...photos, photo]),
+    openViewer,
+    removedCount: removals.length,
+    canUndoRemoval,
+    undoRemoval,
+  };
 }

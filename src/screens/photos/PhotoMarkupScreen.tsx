@@ -17,15 +17,21 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>): ReactN
   const { photos, editPhoto } = usePhotoEditor();
   const [photo] = photos.filter(({ id }) => id === route.params.photoId);
   const [tool, setTool] = useState<MarkupTool>({ kind: 'CIRCLE', color: 'YELLOW' });
-  // Each entry is the whole mark-up after one edit, so Undo also reverts Clear.
+  // Each entry is the whole mark-up before one edit, so Undo also reverts Clear.
   const [history, setHistory] = useState<MarkupShape[][]>([]);
-  const markup = history.at(-1) ?? photo.markup;
-  const formScreen = useFormScreen(history.length > 0);
+  const { markup } = photo;
+  const formScreen = useFormScreen(history.length > 0, async () => revertEdits(0));
   const isFull = markup.length >= MAX_SHAPE_COUNT;
 
-  function applyMarkup(): void {
-    editPhoto(photo.id, { markup });
-    formScreen.closeScreen();
+  /** Each edit goes straight to the defect form, whose draft survives a restart. */
+  function editMarkup(nextMarkup: MarkupShape[]): void {
+    setHistory([...history, markup]);
+    editPhoto(photo.id, { markup: nextMarkup });
+  }
+
+  function revertEdits(keptEditCount: number): void {
+    setHistory(history.slice(0, keptEditCount));
+    editPhoto(photo.id, { markup: history[keptEditCount] });
   }
 
   const actions = (
@@ -34,13 +40,13 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>): ReactN
         icon="undo"
         label={t('common.undo')}
         isDisabled={history.length === 0}
-        onPress={() => setHistory(history.slice(0, -1))}
+        onPress={() => revertEdits(history.length - 1)}
       />
       <IconButton
         icon="eraser"
         label={t('photos.markup.clear')}
         isDisabled={markup.length === 0}
-        onPress={() => setHistory([...history, []])}
+        onPress={() => editMarkup([])}
       />
     </>
   );
@@ -50,17 +56,17 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>): ReactN
         {isFull ? t('photos.markup.limitReached') : t(`photos.markup.hints.${tool.kind}`)}
       </Caption>
       <MarkupToolbar tool={tool} onChange={setTool} />
-      <Button label={t('common.done')} onPress={applyMarkup} />
+      <Button label={t('common.done')} onPress={() => formScreen.closeScreen()} />
     </>
   );
 
   return (
     <PhotoScreen title={t('photos.markup.title')} actions={actions} controls={controls}>
       <MarkupCanvas
-        photo={{ ...photo, markup }}
+        photo={photo}
         tool={tool}
         isDisabled={isFull}
-        onAddShape={shape => setHistory([...history, [...markup, shape]])}
+        onAddShape={shape => editMarkup([...markup, shape])}
       />
     </PhotoScreen>
   );

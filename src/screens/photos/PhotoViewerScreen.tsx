@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { OutlinedInput } from '../../components/forms/TextField';
 import { EqualColumns } from '../../components/layout/EqualColumns';
-import {
-  MAX_CAPTION_LENGTH,
-  selectReportPhotos,
-  toggleReportPhoto,
-} from '../../domain/photos/formPhotos';
+import { MAX_CAPTION_LENGTH, MAX_REPORT_PHOTO_COUNT } from '../../domain/photos/formPhotos';
 import { useIsPhotoMissing } from '../../hooks/usePhotoUris';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../routes';
@@ -21,7 +18,7 @@ import { usePhotoEditor } from './usePhotoEditor';
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { photos, editPhoto, removePhoto, setPhotos } = usePhotoEditor();
+  const { photos, reportPhotos, editPhoto, removePhoto, toggleInReport } = usePhotoEditor();
   const [photoId, setPhotoId] = useState(route.params.photoId);
   const index = photos.findIndex(({ id }) => id === photoId);
   const isFileMissing = useIsPhotoMissing(photos[index]?.fileName ?? '');
@@ -29,7 +26,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   if (index === -1) {
     return null;
   }
-  const reportPhotos = selectReportPhotos(photos);
   const isInReport = reportPhotos.includes(photos[index]);
 
   function showPhoto(photoIndex: number): void {
@@ -40,15 +36,27 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   function deletePhoto(): void {
     haptics.triggerFeedback('warning');
     navigation.goBack();
-    removePhoto(index);
+    removePhoto(photoId);
   }
 
   const controls = (
     <>
       {photos.length > 1 && (
-        <PhotoStrip photos={photos} selectedIndex={index} onSelect={showPhoto} />
+        <PhotoStrip
+          photos={photos}
+          reportPhotos={reportPhotos}
+          selectedIndex={index}
+          onSelect={showPhoto}
+        />
+      )}
+      {photos.length > MAX_REPORT_PHOTO_COUNT && (
+        <Caption align="center">
+          {t('photos.reportLimit', { maxCount: MAX_REPORT_PHOTO_COUNT })}
+        </Caption>
       )}
       <OutlinedInput
+        multiline
+        submitBehavior="blurAndSubmit"
         aria-label={t('photos.caption')}
         placeholder={t('photos.captionPlaceholder')}
         maxLength={MAX_CAPTION_LENGTH}
@@ -71,7 +79,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
           isChecked={isInReport}
           // A defect with photos always prints at least one.
           isDisabled={isInReport && reportPhotos.length === 1}
-          onPress={() => setPhotos(toggleReportPhoto(photos, photoId))}
+          onPress={() => toggleInReport(photoId)}
         />
       </EqualColumns>
     </>

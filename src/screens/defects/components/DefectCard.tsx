@@ -7,14 +7,17 @@ import { Icon } from '../../../components/content/Icon';
 import { Caption, Text } from '../../../components/content/Text';
 import { TouchableCard } from '../../../components/layout/Card';
 import { Column, Row } from '../../../components/layout/Layout';
-import { getCompletedDate, getDefectAgeDays } from '../../../domain/defects/defectAge';
+import { getCompletedDate } from '../../../domain/defects/defectAge';
 import type { DefectListItem } from '../../../domain/defects/defectViews';
 import { formatDate } from '../../../domain/time/dates';
 import { useLocalDay } from '../../../hooks/useLocalDay';
+import { describeDefectAge } from '../../../i18n/defectText';
 import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
 import { useColors, ViewerTheme } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from '../../photos/components/PhotoThumbnail';
+import { DueBadge } from './DueBadge';
+import { LatestUpdate } from './UpdateText';
 
 function PhotoCount({ photoCount }: { photoCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -71,16 +74,13 @@ export const DefectCard = memo(function DefectCard({
             {defect.isCritical && (
               <Badge tone="danger" icon="alert" label={t('defects.critical')} />
             )}
+            <DueBadge defect={defect} />
             {defect.departmentName !== null && <Badge label={defect.departmentName} />}
             <Caption>{defect.workOrderNo || t('defects.noWorkOrder')}</Caption>
           </Row>
           <Caption>
             {formatDate(defect.reportedAt)} ·{' '}
-            <Caption variant="captionStrong">
-              {t(completedDate ? 'defects.wasOpen' : 'defects.daysOpen', {
-                count: getDefectAgeDays(defect, localDay),
-              })}
-            </Caption>
+            <Caption variant="captionStrong">{describeDefectAge(defect, localDay)}</Caption>
           </Caption>
           {completedDate ? (
             <Row>
@@ -99,6 +99,7 @@ export const DefectCard = memo(function DefectCard({
           </View>
         )}
       </Row>
+      {defect.latestUpdate && <LatestUpdate update={defect.latestUpdate} />}
     </TouchableCard>
   );
 });
@@ -107,6 +108,7 @@ const styles = StyleSheet.create({
   card: {
     paddingVertical: SPACING.md,
     paddingRight: SPACING.md,
+    gap: SPACING.sm,
     overflow: 'hidden',
     justifyContent: 'center',
   },

@@ -51,6 +51,12 @@ export function DefectFilterChips({
           filterKey="isCriticalOnly"
           value
         />
+        <FilterChip
+          filterStore={filterStore}
+          label={t('defects.hasDueDate')}
+          filterKey="isWithDueDateOnly"
+          value
+        />
         {departments.map(({ id, name }) => (
           <FilterChip
             key={id}

@@ -8,6 +8,7 @@ import { SearchField } from '../../../components/forms/SearchField';
 import { CardList } from '../../../components/lists/CardList';
 import { createDefectPredicate, EMPTY_DEFECT_FILTER } from '../../../domain/defects/defectFilter';
 import { useDefects } from '../../../hooks/useDefects';
+import { useStores } from '../../../hooks/useStores';
 import { getCraftLabels } from '../../../i18n/format';
 import type { DefectFilterStore } from '../../../store/defectFilterStore';
 import type { Craft, DefectStatus } from '../../../types/entities';
@@ -44,6 +45,8 @@ export function DefectList({
   const { t } = useTranslation();
   const query = useDefects(listIds(craftList), status);
   const matchesFilter = createDefectPredicate(useDeferredValue(useStore(filterStore)));
+  const { savedDefect } = useStores();
+  const savedDefectId = useStore(savedDefect, ({ defect }) => defect?.id);
   const craftLabels = craftList.length > 1 ? getCraftLabels(craftList) : undefined;
 
   const noDefects = (
@@ -82,6 +85,8 @@ export function DefectList({
           renderCard={defect => (
             <DefectCard defect={defect} craftLabel={craftLabels?.get(defect.craftId)} />
           )}
+          revealedKey={savedDefectId}
+          onRevealed={() => savedDefect.setState({ defect: null })}
           header={defects.length > 0 && filterControls}
           emptyState={defects.length > 0 ? noMatches : noDefects}
         />

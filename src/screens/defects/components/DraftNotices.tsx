@@ -12,7 +12,7 @@ import type { Craft } from '../../../types/entities';
 
 function DraftNotice({
   draft,
-  isTargetMissing,
+  craft,
   craftList,
 }: RecoverableDraft & { craftList: Craft[] }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,6 @@ function DraftNotice({
   const discardDraft = useDiscardDraft();
   const { runTask } = useAction();
   const [isChoosingCraft, setIsChoosingCraft] = useState(false);
-  const craftLabels = getCraftLabels(craftList);
   const photoCount = draft.changes.addedPhotos.length;
 
   function openForm(craftId: string, defectId?: string): void {
@@ -30,10 +29,13 @@ function DraftNotice({
   }
 
   function continueDraft(): void {
-    if (isTargetMissing) {
+    if (!craft) {
       setIsChoosingCraft(true);
+    } else if (draft.update && draft.defectId) {
+      const routeName = draft.update.kind === 'COMPLETED' ? 'CloseOutForm' : 'DefectUpdateForm';
+      navigation.navigate(routeName, { defectId: draft.defectId });
     } else {
-      openForm(draft.craftId, draft.defectId ?? undefined);
+      openForm(craft.id, draft.defectId ?? undefined);
     }
   }
 
@@ -54,9 +56,10 @@ function DraftNotice({
       <Notice
         tone="warning"
         icon="pencil-outline"
-        title={t('defects.draft.title')}
+        title={t(draft.update ? 'defects.draft.updateTitle' : 'defects.draft.title')}
         body={joinDetails([
-          craftLabels.get(draft.craftId),
+          craft && (getCraftLabels(craftList).get(craft.id) ?? craft.name),
+          craft?.vesselName,
           draft.title,
           photoCount > 0 && t('common.photoCount', { count: photoCount }),
         ])}
@@ -67,7 +70,7 @@ function DraftNotice({
       />
       {isChoosingCraft && (
         <CraftChoiceDialog
-          title={t('defects.draft.chooseCraftTitle')}
+          title={t('defects.chooseCraft')}
           body={t('defects.draft.chooseCraftBody')}
           craftList={craftList}
           onChoose={openForm}

@@ -1,13 +1,12 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/content/Icon';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
-import { selectReportPhotos, type FormPhoto } from '../../../domain/photos/formPhotos';
-import { PHOTO_OVERLAY_COLOR } from '../../../theme/colors';
+import type { FormPhoto } from '../../../domain/photos/formPhotos';
 import { useColors } from '../../../theme/ThemeProvider';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { PhotoThumbnail } from './PhotoThumbnail';
+import { ReportMark } from './ReportMark';
 
 const BORDER_WIDTH = 2;
 const TILE_WIDTH = SIZE.touchTarget + 2 * BORDER_WIDTH;
@@ -15,14 +14,19 @@ const LEADING_TILE_COUNT = 2;
 
 interface PhotoStripProps {
   photos: FormPhoto[];
+  reportPhotos: FormPhoto[];
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
-export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps): ReactNode {
+export function PhotoStrip({
+  photos,
+  reportPhotos,
+  selectedIndex,
+  onSelect,
+}: PhotoStripProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const reportPhotos = selectReportPhotos(photos);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -51,11 +55,7 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
           ]}
         >
           <PhotoThumbnail photo={photo}>
-            {reportPhotos.includes(photo) && (
-              <View style={styles.reportMark}>
-                <Icon name="check-circle" size="xs" />
-              </View>
-            )}
+            {reportPhotos.includes(photo) && <ReportMark />}
           </PhotoThumbnail>
         </Touchable>
       ))}
@@ -64,14 +64,6 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
 }
 
 const styles = StyleSheet.create({
-  reportMark: {
-    position: 'absolute',
-    right: 2,
-    bottom: 2,
-    padding: 1,
-    borderRadius: RADIUS.pill,
-    backgroundColor: PHOTO_OVERLAY_COLOR,
-  },
   strip: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   tile: {
