@@ -1,8 +1,7 @@
-import { EMPTY_DEFECT_FILTER } from '../src/domain/defects/defectFilter';
 import { DEFAULT_REPORT_OPTIONS } from '../src/domain/reports/reportOptions';
 import { createReport } from '../src/services/reports/createReport';
 import { listIds } from '../src/utils/collections';
-import { listRows, TODAY } from './testServices';
+import { createTestServices, listRows, TODAY } from './testServices';
 
 /** Creates a report of all craft and all dates, unless `requestFields` say otherwise. */
 export async function createTestReport(services, requestFields = {}, control = {}) {
@@ -11,7 +10,9 @@ export async function createTestReport(services, requestFields = {}, control = {
     craftIds: listIds(await listRows(services, 'craft')),
     inspectorName: '',
     period: { startDate: null, endDate: TODAY },
-    defectFilter: EMPTY_DEFECT_FILTER,
+    isRecordsOnly: false,
+    workList: null,
+    signatures: {},
     ...requestFields,
   };
   return createReport(services, request, control);
@@ -24,10 +25,22 @@ export function getPrintedHtml(services) {
 
 export function getPrintedText(services) {
   return getPrintedHtml(services)
+    .replace(/<\/?(b|span)\b[^>]*>/g, '')
     .replace(/<head>.*<\/head>|<[^>]+>/gs, ' ')
     .replace(/\s+/g, ' ');
 }
 
+/** Returns the text of a report of `records`. */
+export async function printText(records, requestFields) {
+  const services = await createTestServices(records);
+  await createTestReport(services, requestFields);
+  return getPrintedText(services);
+}
+
+export function countImages(html) {
+  return html.split('<img ').length - 1;
+}
+
 export function countPrintedImages(services) {
-  return getPrintedHtml(services).split('<img ').length - 1;
+  return countImages(getPrintedHtml(services));
 }

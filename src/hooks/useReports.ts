@@ -3,9 +3,16 @@ import { useState } from 'react';
 import { listVesselCraft } from '../database/craft/craftRepository';
 import { loadReportData } from '../database/reports/reportQueries';
 import type { ReportData, ReportRequest } from '../domain/reports/reportModel';
-import type { PdfFile } from '../services/pdf/pdfFile';
-import { createReport, type ReportProgress } from '../services/reports/createReport';
-import { estimateReportSize, type ReportOutline } from '../services/reports/estimateReportSize';
+import {
+  createReport,
+  type ReportFile,
+  type ReportProgress,
+} from '../services/reports/createReport';
+import {
+  estimateReportSize,
+  type ReportOutline,
+  type SizeRange,
+} from '../services/reports/estimateReportSize';
 import { useLocalDay } from './useLocalDay';
 import { useRecordQuery } from './useRecords';
 import { useServices } from './useServices';
@@ -17,7 +24,7 @@ export function useReportData(vesselKey: string): UseQueryResult<ReportData> {
   );
 }
 
-export function useReportSizeEstimate(outline: ReportOutline): UseQueryResult<number> {
+export function useReportSizeEstimate(outline: ReportOutline): UseQueryResult<SizeRange> {
   const services = useServices();
   return useQuery({
     queryKey: ['reportSize', outline],
@@ -27,15 +34,11 @@ export function useReportSizeEstimate(outline: ReportOutline): UseQueryResult<nu
 
 /** Creates the PDF once. Unmounting cancels the work. */
 export function useReportFile(request: ReportRequest): {
-  query: UseQueryResult<PdfFile>;
+  query: UseQueryResult<ReportFile>;
   progress: ReportProgress;
 } {
   const services = useServices();
-  const [progress, setProgress] = useState<ReportProgress>({
-    step: 'PAGES',
-    preparedPhotoCount: 0,
-    photoCount: 0,
-  });
+  const [progress, setProgress] = useState<ReportProgress>({ step: 'PAGES', fraction: 0 });
   const query = useQuery({
     queryKey: ['reportFile', request],
     queryFn: ({ signal }) => createReport(services, request, { signal, onProgress: setProgress }),

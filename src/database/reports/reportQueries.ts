@@ -1,10 +1,13 @@
+import { getVesselKey } from '../../domain/craft/vessels';
 import type { ReportData, ReportPhoto } from '../../domain/reports/reportModel';
 import type { LocalDay } from '../../domain/time/localTime';
 import type { Craft } from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { listCraftOverviews } from '../craft/craftOverviewQueries';
+import { listVesselCraft } from '../craft/craftRepository';
 import { listDefectRows } from '../defects/defectQueries';
 import { listDepartments } from '../defects/departmentRepository';
+import { listCraftUpdates } from '../defects/updateQueries';
 import { listEntriesWithItems } from '../gear/gearEntryQueries';
 import { listLogEntries } from '../inspections/inspectionRepository';
 import type { Database } from '../schema';
@@ -21,6 +24,7 @@ function listReportPhotos(database: Database, craftIds: string[]): Promise<Repor
     .execute();
 }
 
+/** `craftList` holds at least one craft, and only craft of one vessel. */
 export async function loadReportData(
   database: Database,
   craftList: readonly Craft[],
@@ -31,9 +35,11 @@ export async function loadReportData(
     localDay,
     expiryWarnDays: (await getSettings(database)).expiryWarnDays,
     departments: await listDepartments(database),
+    vesselCraft: await listVesselCraft(database, getVesselKey(craftList[0])),
     overviews: await listCraftOverviews(database, craftList, localDay),
     activeDefects: await listDefectRows(database, craftIds, 'ACTIVE'),
     completedDefects: await listDefectRows(database, craftIds, 'COMPLETED'),
+    updates: await listCraftUpdates(database, craftIds),
     photos: await listReportPhotos(database, craftIds),
     gearEntries: await listEntriesWithItems(database, craftIds),
     logEntries: await listLogEntries(database, craftIds),

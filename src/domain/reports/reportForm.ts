@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../../types/entities';
-import type { DefectFilter } from '../defects/defectFilter';
 import { inspectorNameSchema } from '../inspections/inspectionForm';
 import { attachMessage, craftIdsSchema } from '../text/validation';
 import type { ReportRequest } from './reportModel';
-import { getPresetPeriod, type Period, type ReportOptions } from './reportOptions';
+import { getPresetPeriod, type Period, type ReportOptions, type WorkList } from './reportOptions';
+import type { Signatures } from './signatures';
 
 function isPeriodInOrder(period: Period | null): boolean {
   return !period?.startDate || period.startDate <= period.endDate;
@@ -19,7 +19,8 @@ export const reportFormSchema = z.object({
     customPeriod: z
       .custom<Period | null>()
       .refine(isPeriodInOrder, attachMessage('reports.periodReversed')),
-    defectFilter: z.custom<DefectFilter>(),
+    isRecordsOnly: z.boolean(),
+    workList: z.custom<WorkList | null>(),
   }),
 });
 
@@ -28,14 +29,17 @@ export type ReportFormValues = z.infer<typeof reportFormSchema>;
 export function toReportRequest(
   { inspectorName, content }: ReportFormValues,
   today: CalendarDate,
+  signatures: Signatures = {},
 ): ReportRequest {
-  const { craftIds, customPeriod, defectFilter } = content;
+  const { craftIds, customPeriod, isRecordsOnly, workList } = content;
   const { periodPreset, ...switches } = content.options;
   return {
     ...switches,
     craftIds,
     inspectorName,
-    defectFilter,
+    isRecordsOnly,
+    workList,
+    signatures,
     period: customPeriod ?? getPresetPeriod(periodPreset, today),
   };
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate, DefectStatus, Instant } from '../../types/entities';
 import type { DefectFilter } from '../defects/defectFilter';
 import { addDays, addMonths } from '../time/dates';
-import { toInstant } from '../time/localTime';
+import { toInstant, type LocalDay } from '../time/localTime';
 
 export const PERIOD_PRESETS = ['WEEK', 'MONTH', 'THREE_MONTHS', 'ALL'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
@@ -40,7 +40,7 @@ export interface Period {
 
 export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Period {
   const startDates: Record<PeriodPreset, CalendarDate | null> = {
-    WEEK: addDays(today, -7),
+    WEEK: addDays(today, -6),
     MONTH: addMonths(today, -1),
     THREE_MONTHS: addMonths(today, -3),
     ALL: null,
@@ -48,16 +48,23 @@ export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Peri
   return { startDate: startDates[preset], endDate: today };
 }
 
-export function isInPeriod(date: CalendarDate, { startDate, endDate }: Period): boolean {
-  return (startDate === null || date >= startDate) && date <= endDate;
+/** A period that reaches `today` has no end, so that it keeps records whose date lies ahead. */
+export function isInPeriod(
+  date: CalendarDate,
+  { startDate, endDate }: Period,
+  today: CalendarDate,
+): boolean {
+  return (startDate === null || date >= startDate) && (endDate >= today || date <= endDate);
 }
 
-/** Converts the limits of `period` once, because a time zone conversion of each instant is slow. */
+/** `isInPeriod` for instants. It converts the limits once, because each conversion is slow. */
 export function createPeriodPredicate(
   { startDate, endDate }: Period,
-  timeZone: string,
+  { today, timeZone }: LocalDay,
 ): (instant: Instant) => boolean {
   const startInstant = startDate && toInstant(startDate, '00:00', timeZone);
   const endInstant = toInstant(addDays(endDate, 1), '00:00', timeZone);
-  return instant => (startInstant === null || instant >= startInstant) && instant < endInstant;
+  return instant =>
+    (startInstant === null || instant >= startInstant) &&
+    (endDate >= today || instant < endInstant);
 }

@@ -20,13 +20,17 @@ const ASCII_BY_LETTER: Partial<Record<string, string>> = {
 };
 
 /**
- * Reduces `vesselName` to ASCII letters, digits and hyphens, which every share target and mail
- * gateway accepts in a file name. A name without such characters becomes "vessel".
+ * Reduces `text` to letters, digits and hyphens. Latin letters become ASCII, which every mail gateway
+ * accepts; other scripts have no such form and are kept. Text without letters becomes "vessel".
  */
-export function toFileNameSegment(vesselName: string): string {
-  const asciiName = vesselName
+export function toFileNameSegment(text: string, maxLength = MAX_SEGMENT_LENGTH): string {
+  const words = text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^A-Za-z0-9]/g, character => ASCII_BY_LETTER[character] ?? ' ');
-  return asciiName.trim().slice(0, MAX_SEGMENT_LENGTH).trim().replace(/ +/g, '-') || 'vessel';
+    .replace(/([A-Za-z])[\u0300-\u036f]+/g, '$1')
+    .normalize('NFC')
+    .replace(/[^A-Za-z0-9]/g, character => ASCII_BY_LETTER[character] ?? character)
+    .trim()
+    .slice(0, maxLength)
+    .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu);
+  return words?.join('-') ?? 'vessel';
 }

@@ -1,76 +1,89 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/feedback/QueryView';
 import { FormCraftSelector, FormTextField } from '../../components/forms/FormFields';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
-import { EMPTY_DEFECT_FILTER } from '../../domain/defects/defectFilter';
 import {
   reportFormSchema,
   toReportRequest,
   type ReportFormValues,
 } from '../../domain/reports/reportForm';
-import type { ReportData } from '../../domain/reports/reportModel';
+import type { WorkList } from '../../domain/reports/reportOptions';
+import { useVesselCraft } from '../../hooks/useCraft';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { useLocalDay } from '../../hooks/useLocalDay';
 import { useReportData } from '../../hooks/useReports';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { usePreference, useStores } from '../../hooks/useStores';
-import type { Craft, CraftSide } from '../../types/entities';
+import type { Craft } from '../../types/entities';
 import { listIds } from '../../utils/collections';
-import type { RouteParams, ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
-import { FilterNotice } from './components/FilterNotice';
 import { PeriodCard } from './components/PeriodCard';
 import { ReportEstimate } from './components/ReportEstimate';
+import { ReportKindControl } from './components/ReportKindControl';
 import { ReportSwitchesCard } from './components/ReportSwitchesCard';
+import { SignaturesCard } from './components/SignaturesCard';
+import { WorkListNotice } from './components/WorkListNotice';
+import type { ReportOptionsParams } from './routes';
 
 /** A craft of another side is not offered, because the filter would hide all of its defects. */
-function listSelectableCraft({ overviews }: ReportData, side: CraftSide | null): Craft[] {
-  return overviews.map(({ craft }) => craft).filter(craft => side === null || craft.side === side);
+function listSelectableCraft(craftList: Craft[], workList: WorkList | null | undefined): Craft[] {
+  const side = workList?.filter.side;
+  return side ? craftList.filter(craft => craft.side === side) : craftList;
+}
+
+function getInitialCraftIds(craftList: Craft[], params: ReportOptionsParams): string[] {
+  if (params.craftId) {
+    return [params.craftId];
+  }
+  return params.craftIds ?? listIds(listSelectableCraft(craftList, params.workList));
 }
 
 function ReportOptionsForm({
-  data,
+  craftList,
   params,
 }: {
-  data: ReportData;
-  params: RouteParams['ReportOptions'];
+  craftList: Craft[];
+  params: ReportOptionsParams;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useLocalDay();
   const { preferences } = useStores();
-  const { craftId, defectFilter = params.workList?.filter ?? EMPTY_DEFECT_FILTER } = params;
-  const options = usePreference('reportOptions');
+  // Only the counts and the estimate wait for this.
+  const { data } = useReportData(params.vesselKey);
   const form = useSchemaForm(reportFormSchema, {
     inspectorName: usePreference('inspectorName'),
     content: {
-      craftIds:
-        params.craftIds ??
-        (craftId ? [craftId] : listIds(listSelectableCraft(data, defectFilter.side))),
-      options: {
-        ...options,
-        includesCompleted: params.includesCompleted || options.includesCompleted,
-      },
+      craftIds: getInitialCraftIds(craftList, params),
+      options: usePreference('reportOptions'),
       customPeriod: params.period ?? null,
-      defectFilter,
+      isRecordsOnly: false,
+      workList: params.workList ?? null,
     },
   });
-  const { side } = useWatch({ control: form.control, name: 'content.defectFilter' });
+  const { control } = form;
+  const workList = useWatch({ control, name: 'content.workList' });
+  const isRecordsOnly = useWatch({ control, name: 'content.isRecordsOnly' });
+  const { submitCount } = useFormState({ control });
   const formScreen = useFormScreen(false);
 
+  function removeWorkList(): void {
+    form.setValue('content.workList', null);
+    form.setValue('content.craftIds', listIds(craftList));
+  }
+
   function openPreview(values: ReportFormValues): void {
-    // The list of completed defects turns that switch on for this report only.
-    const { includesCompleted } = params.includesCompleted ? options : values.content.options;
-    // Craft, custom dates and filters are not remembered, so they cannot drop records next time.
+    // The kind, craft and custom dates are not remembered, so they cannot drop records next time.
     preferences.setState({
       inspectorName: values.inspectorName,
-      reportOptions: { ...values.content.options, includesCompleted },
+      reportOptions: values.content.options,
     });
-    navigation.navigate('ReportPreview', toReportRequest(values, today));
+    navigation.navigate('ReportPreview', toReportRequest(values, today, params.signatures));
   }
 
   return (
@@ -80,13 +93,23 @@ function ReportOptionsForm({
       onSubmit={form.handleSubmit(openPreview)}
       footerAccessory={<ReportEstimate form={form} data={data} />}
     >
-      <FilterNotice form={form} data={data} />
+      {workList ? (
+        <WorkListNotice
+          workList={workList}
+          departments={data?.departments ?? []}
+          onRemove={removeWorkList}
+        />
+      ) : (
+        <ReportKindControl form={form} />
+      )}
       <Card>
         <FormCraftSelector
+          // A field scrolls to its error when it mounts, so each submit shows the error again.
+          key={submitCount}
           form={form}
           name="content.craftIds"
           title={t('craft.title')}
-          craftList={listSelectableCraft(data, side)}
+          craftList={listSelectableCraft(craftList, workList)}
         />
         <FormTextField
           form={form}
@@ -97,8 +120,9 @@ function ReportOptionsForm({
           returnKeyType="done"
         />
       </Card>
-      <ReportSwitchesCard form={form} data={data} />
-      <PeriodCard form={form} />
+      {!isRecordsOnly && <ReportSwitchesCard form={form} data={data} />}
+      {!workList && <PeriodCard form={form} />}
+      <SignaturesCard params={params} />
     </FormContent>
   );
 }
@@ -109,8 +133,8 @@ export function ReportOptionsScreen({
   const { t } = useTranslation();
   return (
     <Screen title={t('reports.title')}>
-      <QueryView query={useReportData(params.vesselKey)}>
-        {data => <ReportOptionsForm data={data} params={params} />}
+      <QueryView query={useVesselCraft(params.vesselKey)}>
+        {craftList => <ReportOptionsForm craftList={craftList} params={params} />}
       </QueryView>
     </Screen>
   );

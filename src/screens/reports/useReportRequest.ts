@@ -8,7 +8,8 @@ export type ReportForm = Form<ReportFormValues, ReportFormValues>;
 
 export interface ReportFormProps {
   form: ReportForm;
-  data: ReportData;
+  /** Undefined while it loads. The form works without it. */
+  data: ReportData | undefined;
 }
 
 /** The request that `form` describes now. It omits the inspector, so typing there renders nothing. */

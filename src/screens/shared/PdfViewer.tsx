@@ -15,9 +15,11 @@ interface PdfViewerProps {
   sizeBytes: number;
   /** Shown beside the page number. */
   action?: ReactNode;
+  /** Replaces the message for a file that does not open. */
+  errorView?: ReactNode;
 }
 
-export function PdfViewer({ path, sizeBytes, action }: PdfViewerProps): ReactNode {
+export function PdfViewer({ path, sizeBytes, action, errorView }: PdfViewerProps): ReactNode {
   const { t } = useTranslation();
   const { PdfView } = useServices();
   const colors = useColors();
@@ -26,7 +28,7 @@ export function PdfViewer({ path, sizeBytes, action }: PdfViewerProps): ReactNod
   const [error, setError] = useState<AppError | null>(null);
 
   if (error) {
-    return <ErrorState error={error}>{action}</ErrorState>;
+    return errorView ?? <ErrorState error={error}>{action}</ErrorState>;
   }
   return (
     <>

@@ -1,11 +1,10 @@
-import { chunk } from 'es-toolkit';
 import { CRAFT_MARK_SIZE, CRAFT_MARKS } from '../../assets/craftMarks';
-import { t } from '../../i18n/i18n';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { safeHtml, type Html, type HtmlContent } from './html';
 import { STYLESHEET } from './stylesheet';
 
-const MAX_TABLE_CHUNK_ROW_COUNT = 14;
+/** A longer table may break across pages, because moving it whole would leave a large gap. */
+const MAX_UNBROKEN_ROW_COUNT = 14;
 
 /** Each mark has its own shape, so that it reads in black and white. */
 const STATUS_MARKS = {
@@ -19,6 +18,7 @@ const STATUS_MARKS = {
       'M6 0a6 6 0 0 0 0 12A6 6 0 0 0 6 0zm0 1.3a4.7 4.7 0 0 1 0 9.4a4.7 4.7 0 0 1 0-9.4zM5.3 3v3.6L8 8.2l.6-1-2.1-1.3V3z',
   },
   arrow: { tone: 'neutral', pathData: 'M4 1h4v5h3l-5 5.5L1 6h3z' },
+  check: { tone: 'neutral', pathData: 'M1 6.5l1-1 2.5 2.5L10 2.5l1 1L4.5 10z' },
   square: { tone: 'neutral', pathData: 'M1 1h10v10H1zm1.5 3v5.5h7V4z' },
 };
 
@@ -26,8 +26,10 @@ export type StatusMark = keyof typeof STATUS_MARKS;
 
 export interface TableColumn<Row> {
   title: string;
-  /** One column of a table leaves it out and takes the remaining width. */
+  /** Without it, the column is as wide as its content needs. */
   widthPercent?: number;
+  /** By default, a cell wraps between words. `prose` suits a column of long text. */
+  layout?: 'prose' | 'nowrap';
   renderCell(row: Row): HtmlContent;
 }
 
@@ -54,54 +56,79 @@ function renderLogo(): Html {
 /** `details` are the lines at the right, of which the first is bold. */
 export function renderHeader(
   title: string,
-  subtitle: string,
-  [firstDetail, ...otherDetails]: string[],
+  subtitle: HtmlContent,
+  [firstDetail, ...otherDetails]: HtmlContent[],
 ): Html {
   const otherLines = otherDetails.map(detail => safeHtml`<p>${detail}</p>`);
   return safeHtml`<table class="header"><tr>
     <td style="width: 64pt">${renderLogo()}</td>
-    <td><h1>${title}</h1><p>${subtitle}</p></td>
-    <td class="end" style="width: 165pt"><p><b>${firstDetail}</b></p>${otherLines}</td>
+    <td><h1>${title}</h1><p class="subtitle">${subtitle}</p></td>
+    <td class="end" style="width: 175pt"><p><b>${firstDetail}</b></p>${otherLines}</td>
   </tr></table>`;
 }
 
-export function renderStatus(mark: StatusMark, label: string): Html {
+export function renderStatus(mark: StatusMark, label: HtmlContent): Html {
   const { tone, pathData } = STATUS_MARKS[mark];
-  const icon = safeHtml`<svg class="icon" viewBox="0 0 12 12">
-    <path d="${pathData}" fill="currentColor" fill-rule="evenodd"/></svg>`;
+  const icon = safeHtml`<svg class="icon" viewBox="0 0 12 12"><path d="${pathData}"/></svg>`;
   return safeHtml`<b class="${tone}">${icon}${label}</b>`;
 }
 
-export function renderHeading(title: string): Html {
+export function renderHeading(title: HtmlContent): Html {
   return safeHtml`<h3>${title}</h3>`;
 }
 
-/** Keeps each block on one page. `heading` is inside the first, or WebKit can break after it. */
-export function renderBlocks(heading: HtmlContent, blocks: readonly HtmlContent[]): Html[] {
-  return blocks.map(
-    (block, index) => safeHtml`<div class="unbroken">${index === 0 && heading}${block}</div>`,
-  );
+/** The grey bar that starts a section. */
+export function renderBand(title: HtmlContent, detail: HtmlContent): Html {
+  return safeHtml`<div class="band"><table><tr>
+    <td><h2>${title}</h2></td><td class="end">${detail}</td>
+  </tr></table></div>`;
 }
 
-/** WebKit does not repeat `<thead>` on a new page, so each chunk of rows has its own titles. */
+/** Keeps `content` on one page. A heading belongs inside, or WebKit can break the page after it. */
+export function renderUnbroken(content: HtmlContent): Html {
+  return safeHtml`<div class="unbroken">${content}</div>`;
+}
+
+/** A heading with one sentence in place of the rows that a table would have. */
+export function renderEmptyTable(title: HtmlContent, sentence: string): Html {
+  return renderUnbroken([renderHeading(title), safeHtml`<p>${sentence}</p>`]);
+}
+
+interface TableOptions {
+  /** Kept on the page of the table's first rows. */
+  before?: HtmlContent;
+  after?: HtmlContent;
+  isCompact?: boolean;
+}
+
+/**
+ * Chromium repeats `<thead>`, with `title`, on each page and WebKit does not, so a row must read
+ * without it. Columns whose titles are all empty get no title row.
+ */
 export function renderTable<Row>(
-  title: string,
+  title: HtmlContent,
   columns: readonly TableColumn<Row>[],
   rows: readonly Row[],
-): Html[] {
+  { before = null, after = null, isCompact = false }: TableOptions = {},
+): Html {
   const titleCells = columns.map(column => {
     const width = column.widthPercent ? `${column.widthPercent}%` : 'auto';
     return safeHtml`<th style="width: ${width}">${column.title}</th>`;
   });
+  const titleRow = columns.some(column => column.title) && safeHtml`<tr>${titleCells}</tr>`;
+  const cellTags = columns.map(({ layout }) =>
+    layout ? safeHtml`<td class="${layout}">` : safeHtml`<td>`,
+  );
   const renderRow = (row: Row): Html =>
-    safeHtml`<tr>${columns.map(column => safeHtml`<td>${column.renderCell(row)}</td>`)}</tr>`;
-  const chunkCount = Math.ceil(rows.length / MAX_TABLE_CHUNK_ROW_COUNT);
-  const tables = chunk(rows, Math.ceil(rows.length / chunkCount)).map(
-    chunk => safeHtml`<table class="data"><tr>${titleCells}</tr>${chunk.map(renderRow)}</table>`,
-  );
-  const caption = safeHtml`<p class="continued secondary">${t('pdf.continued', { title })}</p>`;
-  return renderBlocks(
-    renderHeading(title),
-    tables.map((table, index) => [index > 0 && caption, table]),
-  );
+    safeHtml`<tr>${columns.map(
+      (column, index) => safeHtml`${cellTags[index]}${column.renderCell(row)}</td>`,
+    )}</tr>`;
+  const table = safeHtml`${before}<table class="data ${isCompact && 'compact'}"><thead>
+    <tr><td class="title" colspan="${columns.length}">${renderHeading(title)}</td></tr>${titleRow}
+  </thead>${rows.map(renderRow)}</table>${after}`;
+  return rows.length <= MAX_UNBROKEN_ROW_COUNT ? renderUnbroken(table) : table;
+}
+
+export function renderBlocks(heading: HtmlContent, blocks: readonly HtmlContent[]): Html {
+  return renderUnbroken([heading, blocks]);
 }

@@ -3,12 +3,16 @@ import { PDF_PAGE } from '../../constants/pdfPage';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
 import { decodeBase64, encodeBase64 } from '../../utils/base64';
+import { createYielder } from '../../utils/createYielder';
 import { runWithFreeStorage } from '../storage/freeStorage';
 import { writeShareableFile } from '../storage/shareableFile';
 
 const FOOTER_FONT_SIZE_PT = 7.5;
 const FOOTER_BASELINE_PT = 25;
 const FOOTER_GRAY_LEVEL = 0.35;
+
+/** Encoding a whole file at once would block the screen and more than double the memory in use. */
+const WRITE_CHUNK_BYTE_COUNT = 512 * 1024;
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
@@ -25,10 +29,11 @@ export async function printDocument(
   const printedPath = await runWithFreeStorage(deviceInfo, html.length, () =>
     pdfPrinter.printHtml(html),
   );
-  const base64 = await fileSystem.readFile(printedPath, 'base64');
+  const bytes = decodeBase64(await fileSystem.readFile(printedPath, 'base64'));
   await fileSystem.deletePath(printedPath);
-  const document = await PDFDocument.load(decodeBase64(base64), {
-    parseSpeed: ParseSpeeds.Fast,
+  const document = await PDFDocument.load(bytes, {
+    // Lets the event loop run after every 100 objects.
+    parseSpeed: ParseSpeeds.Slow,
     updateMetadata: false,
   });
   if (document.getPageCount() === 0) {
@@ -42,40 +47,48 @@ export async function printDocument(
  * The standard font covers Latin text only, so the footer must never hold user text.
  */
 async function stampFooter(document: PDFDocument): Promise<void> {
+  const yieldToEventLoop = createYielder();
   const font = await document.embedFont(StandardFonts.Helvetica);
   const style = {
-    font,
     size: FOOTER_FONT_SIZE_PT,
     y: FOOTER_BASELINE_PT,
     color: grayscale(FOOTER_GRAY_LEVEL),
   };
   const pages = document.getPages();
-  pages.forEach((page, index) => {
+  for (const [index, page] of pages.entries()) {
     const pageLabel = t('common.pageNumber', { pageNumber: index + 1, pageCount: pages.length });
     const labelWidth = font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE_PT);
+    page.setFont(font);
     page.drawText(t('pdf.notice'), { ...style, x: PDF_PAGE.marginPt });
     page.drawText(pageLabel, { ...style, x: page.getWidth() - PDF_PAGE.marginPt - labelWidth });
-  });
+    await yieldToEventLoop();
+  }
 }
 
-/** Joins printed documents, stamps the footer and writes the result where it can be shared. */
-export async function writePdfFile(
+/** Stamps the footer and writes `document` where it can be shared. */
+export async function savePdfFile(
   services: PlatformServices,
-  [document, ...laterDocuments]: PDFDocument[],
+  document: PDFDocument,
   baseName: string,
 ): Promise<PdfFile> {
-  for (const laterDocument of laterDocuments) {
-    const pages = await document.copyPages(laterDocument, laterDocument.getPageIndices());
-    pages.forEach(page => document.addPage(page));
-  }
   await stampFooter(document);
   document.setTitle(baseName);
   document.setCreator(t('common.appName'));
-  const path = await writeShareableFile(
-    services,
-    `${baseName}.pdf`,
-    encodeBase64(await document.save()),
-    'base64',
-  );
-  return { path, sizeBytes: await services.fileSystem.getFileSize(path) };
+  const bytes = await document.save();
+  const path = await writeShareableFile(services, `${baseName}.pdf`, '', 'base64');
+  await runWithFreeStorage(services.deviceInfo, bytes.length, async () => {
+    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTE_COUNT) {
+      const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTE_COUNT);
+      await services.fileSystem.appendFile(path, encodeBase64(chunk));
+    }
+  });
+  return { path, sizeBytes: bytes.length };
+}
+
+export function writePdfFile(
+  services: PlatformServices,
+  [document]: PDFDocument[],
+  baseName: string,
+): Promise<PdfFile> {
+  return savePdfFile(services, document, baseName);
 }

@@ -3,7 +3,7 @@ import { writeTemporaryFile } from '../../../test/fakes/pickers';
 import { buildCraftWithDefect } from '../../../test/scenarios';
 import { createTestServices } from '../../../test/testServices';
 import { getThumbnailDirectory } from '../storage/directories';
-import { ensureThumbnail } from './thumbnails';
+import { ensureThumbnail, ensureThumbnails } from './thumbnails';
 
 async function createPhoto() {
   const records = buildCraftWithDefect({ photoCount: 1 });
@@ -23,7 +23,9 @@ it.each([
     };
   };
 
-  expect(statSync(await ensureThumbnail(services, fileName, size)).size).toBe(expectedBytes);
+  const [{ value: path }] = await ensureThumbnails(services, [fileName], size);
+
+  expect(statSync(path).size).toBe(expectedBytes);
 });
 
 it('encodes once for concurrent callers', async () => {

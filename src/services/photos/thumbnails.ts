@@ -1,4 +1,10 @@
-import type { PlatformServices, ResizedImage, ResizeOptions } from '../../types/platform';
+import { limitAsync } from 'es-toolkit';
+import type {
+  FileSystem,
+  PlatformServices,
+  ResizedImage,
+  ResizeOptions,
+} from '../../types/platform';
 import type { AppServices } from '../appServices';
 import { getPhotoPath, getThumbnailDirectory } from '../storage/directories';
 import { runWithFreeStorage } from '../storage/freeStorage';
@@ -11,9 +17,12 @@ interface ThumbnailProfile {
   attempts: ResizeOptions[];
 }
 
+/** A stored photo takes at most 10 MB when it is decoded. */
+const MAX_CONCURRENT_ENCODE_COUNT = 4;
+
 const THUMBNAIL_PROFILES: Record<ThumbnailSize, ThumbnailProfile> = {
   STANDARD: {
-    maxSizeBytes: 16_000,
+    maxSizeBytes: 15_500,
     attempts: [
       { maxEdgePx: 480, quality: 60 },
       { maxEdgePx: 480, quality: 50 },
@@ -51,6 +60,35 @@ async function encodeThumbnail(
   return image;
 }
 
+function getThumbnailPath(fileSystem: FileSystem, fileName: string, size: ThumbnailSize): string {
+  const { maxSizeBytes } = THUMBNAIL_PROFILES[size];
+  return `${getThumbnailDirectory(fileSystem)}/${fileName}/${maxSizeBytes}.jpg`;
+}
+
+/** The caller holds `storedFileMutex`. Returns null if the photo file is missing. */
+async function writeThumbnail(
+  services: PlatformServices,
+  fileName: string,
+  size: ThumbnailSize,
+): Promise<string | null> {
+  const { fileSystem, deviceInfo } = services;
+  const profile = THUMBNAIL_PROFILES[size];
+  const photoPath = getPhotoPath(fileSystem, fileName);
+  const thumbnailPath = getThumbnailPath(fileSystem, fileName, size);
+  if (!(await fileSystem.exists(photoPath))) {
+    return null;
+  }
+  // Another caller may have written the file while this one waited for the mutex.
+  if (!(await fileSystem.exists(thumbnailPath))) {
+    await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
+      const image = await encodeThumbnail(services, photoPath, profile);
+      await fileSystem.createDirectory(`${getThumbnailDirectory(fileSystem)}/${fileName}`);
+      await fileSystem.moveFile(image.path, thumbnailPath);
+    });
+  }
+  return thumbnailPath;
+}
+
 /**
  * Returns the path of the cached thumbnail of the stored photo `fileName`, and encodes it first if
  * the cache lacks it. Returns null if the photo file is missing.
@@ -58,30 +96,21 @@ async function encodeThumbnail(
 export async function ensureThumbnail(
   services: AppServices,
   fileName: string,
-  size: ThumbnailSize = 'STANDARD',
 ): Promise<string | null> {
-  const { fileSystem, deviceInfo, storedFileMutex } = services;
-  const profile = THUMBNAIL_PROFILES[size];
-  const photoPath = getPhotoPath(fileSystem, fileName);
-  const directory = `${getThumbnailDirectory(fileSystem)}/${fileName}`;
-  const thumbnailPath = `${directory}/${profile.maxSizeBytes}.jpg`;
+  const thumbnailPath = getThumbnailPath(services.fileSystem, fileName, 'STANDARD');
+  return (await services.fileSystem.exists(thumbnailPath))
+    ? thumbnailPath
+    : services.storedFileMutex.runExclusive(() => writeThumbnail(services, fileName, 'STANDARD'));
+}
 
-  if (await fileSystem.exists(thumbnailPath)) {
-    return thumbnailPath;
-  }
-  // The mutex also decodes one photo at a time, which limits memory use.
-  return storedFileMutex.runExclusive(async () => {
-    if (!(await fileSystem.exists(photoPath))) {
-      return null;
-    }
-    // Another caller may have written the file while this one waited for the mutex.
-    if (!(await fileSystem.exists(thumbnailPath))) {
-      await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
-        const image = await encodeThumbnail(services, photoPath, profile);
-        await fileSystem.createDirectory(directory);
-        await fileSystem.moveFile(image.path, thumbnailPath);
-      });
-    }
-    return thumbnailPath;
-  });
+/** `ensureThumbnail` for several distinct photos, of which each can fail by itself. */
+export function ensureThumbnails(
+  services: AppServices,
+  fileNames: readonly string[],
+  size: ThumbnailSize,
+): Promise<PromiseSettledResult<string | null>[]> {
+  const writeWithLimit = limitAsync(writeThumbnail, MAX_CONCURRENT_ENCODE_COUNT);
+  return services.storedFileMutex.runExclusive(() =>
+    Promise.allSettled(fileNames.map(fileName => writeWithLimit(services, fileName, size))),
+  );
 }

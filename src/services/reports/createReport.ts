@@ -1,29 +1,33 @@
-import type { PDFDocument } from 'pdf-lib';
 import { listCraft } from '../../database/craft/craftRepository';
 import { loadReportData } from '../../database/reports/reportQueries';
 import { AppError } from '../../domain/errors';
 import {
   buildReportModel,
-  isWorkList,
-  listSectionPhotos,
-  type CraftSection,
+  listPrintedPhotos,
+  MAX_REPORT_PHOTO_COUNT,
   type ReportModel,
   type ReportRequest,
 } from '../../domain/reports/reportModel';
-import { toFileNameSegment } from '../../domain/text/fileNames';
 import { getLocalDay } from '../../domain/time/localTime';
+import { countWhere } from '../../utils/collections';
 import type { AppServices } from '../appServices';
-import { printDocument, writePdfFile, type PdfFile } from '../pdf/pdfFile';
-import { renderReportHtml } from './renderReportHtml';
-import { findReportThumbnail } from './reportThumbnails';
-
-/** A larger report is printed in parts, which bounds the memory and the time of one conversion. */
-const MAX_PART_PHOTO_COUNT = 100;
+import { savePdfFile, type PdfFile } from '../pdf/pdfFile';
+import { printInParts } from '../pdf/printInParts';
+import { listReportBlocks } from './reportBlocks';
+import { getReportFileName } from './reportFileName';
+import { prepareThumbnails } from './reportThumbnails';
 
 export interface ReportProgress {
   step: 'PHOTOS' | 'PAGES' | 'FOOTER';
-  preparedPhotoCount: number;
-  photoCount: number;
+  /** The part of `step` that is done. */
+  fraction: number;
+}
+
+export interface ReportFile extends PdfFile {
+  /** Counts the photos that were to be printed, but whose file is not on this device. */
+  missingPhotoCount: number;
+  /** Counts the photos that were to be printed, but could not be resized. */
+  failedPhotoCount: number;
 }
 
 interface ReportControl {
@@ -31,81 +35,62 @@ interface ReportControl {
   signal?: AbortSignal;
 }
 
-/** Never splits one craft's section. */
-function splitIntoParts(sections: readonly CraftSection[]): CraftSection[][] {
-  const parts: CraftSection[][] = [];
-  let partPhotoCount = 0;
-  for (const section of sections) {
-    const photoCount = listSectionPhotos(section).length;
-    if (parts.length === 0 || partPhotoCount + photoCount > MAX_PART_PHOTO_COUNT) {
-      parts.push([]);
-      partPhotoCount = 0;
-    }
-    parts[parts.length - 1].push(section);
-    partPhotoCount += photoCount;
-  }
-  return parts;
-}
-
-function getBaseName({ request, sections, localDay }: ReportModel): string {
-  const { name, vesselName } = sections[0].overview.craft;
-  const subject = toFileNameSegment(sections.length === 1 ? `${vesselName} ${name}` : vesselName);
-  return `${isWorkList(request) ? 'Work-list' : 'Lifeboat-report'}-${subject}-${localDay.today}`;
-}
-
 async function printReport(
   services: AppServices,
   model: ReportModel,
   { onProgress, signal }: ReportControl,
-): Promise<PdfFile> {
-  const photoCount = model.sections.flatMap(listSectionPhotos).length;
-  let preparedPhotoCount = 0;
-
-  function beginStep(step: ReportProgress['step']): void {
+): Promise<ReportFile> {
+  function reportProgress(step: ReportProgress['step'], fraction: number): void {
     if (signal?.aborted) {
       throw new AppError('REPORT_FAILED', `Report was cancelled: step=${step}`);
     }
-    onProgress?.({ step, preparedPhotoCount, photoCount });
+    onProgress?.({ step, fraction });
   }
 
-  const documents: PDFDocument[] = [];
-  for (const sections of splitIntoParts(model.sections)) {
-    const thumbnails = new Map<string, string>();
-    for (const { fileName } of sections.flatMap(listSectionPhotos)) {
-      beginStep('PHOTOS');
-      const path = await findReportThumbnail(services, fileName, model.request);
-      if (path !== null) {
-        thumbnails.set(fileName, await services.fileSystem.readFile(path, 'base64'));
-      }
-      preparedPhotoCount += 1;
-    }
-    beginStep('PAGES');
-    documents.push(await printDocument(services, renderReportHtml(model, sections, thumbnails)));
-  }
-  beginStep('FOOTER');
-  return writePdfFile(services, documents, getBaseName(model));
+  const thumbnails = await prepareThumbnails(services, model, fraction =>
+    reportProgress('PHOTOS', fraction),
+  );
+  const document = await printInParts(services, listReportBlocks(model, thumbnails), fraction =>
+    reportProgress('PAGES', fraction),
+  );
+  reportProgress('FOOTER', 0);
+  const baseName = getReportFileName(model, services.clock.getNow());
+  const problems = Array.from(thumbnails.problems.values());
+  return {
+    ...(await savePdfFile(services, document, baseName)),
+    missingPhotoCount: countWhere(problems, problem => problem === 'MISSING'),
+    failedPhotoCount: countWhere(problems, problem => problem === 'FAILED'),
+  };
 }
 
-/** Rejects with STORAGE_FULL, or with REPORT_FAILED for any other cause. */
+/** Rejects with STORAGE_FULL or REPORT_FAILED if the PDF cannot be made. */
 export async function createReport(
   services: AppServices,
   request: ReportRequest,
   control: ReportControl = {},
-): Promise<PdfFile> {
+): Promise<ReportFile> {
   const { database, clock, logger } = services;
+  const craftList = (await listCraft(database)).filter(({ id }) => request.craftIds.includes(id));
+  const data = await loadReportData(database, craftList, getLocalDay(clock));
+  const model = buildReportModel(data, request);
+  const photoCount = listPrintedPhotos(model).length;
+  if (photoCount > MAX_REPORT_PHOTO_COUNT) {
+    throw new AppError('REPORT_FAILED', `Too many photos: photoCount=${photoCount}`, {
+      reason: 'TOO_MANY_PHOTOS',
+      values: { photoCount, maxCount: MAX_REPORT_PHOTO_COUNT },
+    });
+  }
+
   try {
-    const craftList = (await listCraft(database)).filter(craft =>
-      request.craftIds.includes(craft.id),
-    );
-    const data = await loadReportData(database, craftList, getLocalDay(clock));
-    return await printReport(services, buildReportModel(data, request), control);
+    return await printReport(services, model, control);
   } catch (error) {
     if (error instanceof AppError) {
       throw error;
     }
     logger.logError('createReport', error);
-    throw new AppError('REPORT_FAILED', `Report failed: craftCount=${request.craftIds.length}`, {
+    throw new AppError('REPORT_FAILED', `Report failed: photoCount=${photoCount}`, {
       cause: error,
+      reason: photoCount === 0 ? 'NO_PHOTOS' : undefined,
     });
   }
 }

@@ -1,45 +1,86 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import {
+  listPrintedPhotos,
   listSectionDefects,
-  listSectionPhotos,
   type ReportModel,
 } from '../../domain/reports/reportModel';
 import type { AppServices } from '../appServices';
-import { findReportThumbnail } from './reportThumbnails';
+import { addThumbnails, createEmptyThumbnails } from './reportThumbnails';
 
 // Fitted to PDFs that Chromium prints. `npm run benchmark` reports the error of the estimate.
 const DOCUMENT_BYTES = 17_500;
-const SECTION_BYTES = 3_000;
+const SECTION_BYTES = 1_500;
 const DEFECT_BYTES = 250;
-const TABLE_ROW_BYTES = 90;
+const DEFECT_ROW_BYTES = 90;
+const LOG_ENTRY_BYTES = 60;
+const CHARACTER_BYTES = 0.5;
 const IMAGE_OBJECT_BYTES = 250;
+
+/** Another script makes the printer embed a further font, whose size depends on the device. */
+const OTHER_SCRIPT_PATTERN = /[^\s -\u052f\u1e00-\u206f]/gu;
+const MAX_FONT_BYTES = 100_000;
+const MIN_GLYPH_BYTES = 50;
+const MAX_GLYPH_BYTES = 2_000;
 
 const MAX_SAMPLE_COUNT = 24;
 
 /** The properties of a report that decide its size. */
 export interface ReportOutline {
-  sectionCount: number;
   defectCount: number;
-  tableRowCount: number;
   photoCount: number;
+  /** The size without photos and further fonts. */
+  textBytes: number;
+  /** Counts the distinct characters that need a further font. */
+  glyphCount: number;
   sampleFileNames: string[];
   isSmallestFile: boolean;
 }
 
-export function getReportOutline({ sections, request }: ReportModel): ReportOutline {
-  const fileNames = sections.flatMap(listSectionPhotos).map(photo => photo.fileName);
+/** Both are equal unless the text needs a further font. */
+export interface SizeRange {
+  minBytes: number;
+  maxBytes: number;
+}
+
+/** Returns most of the user's text that the report prints. */
+function collectText({ kind, sections, log }: ReportModel): string {
+  const defectTexts = sections
+    .flatMap(listSectionDefects)
+    .flatMap(({ defect, updates }) =>
+      kind === 'RECORDS_ONLY'
+        ? defect.title
+        : [defect.title, defect.notes, ...updates.map(update => update.text)],
+    );
+  const gearCells = kind === 'WORK_LIST' ? [] : sections.flatMap(section => section.gearCells);
+  return [
+    ...sections.flatMap(({ overview: { craft } }) => [craft.name, craft.vesselName]),
+    ...defectTexts,
+    ...uniq(gearCells.map(({ entry }) => entry.name)),
+    ...uniq((log ?? []).map(inspection => inspection.notes)),
+  ].join('');
+}
+
+export function getReportOutline(model: ReportModel): ReportOutline {
+  const { kind, sections, log, request } = model;
+  const fileNames = listPrintedPhotos(model).map(photo => photo.fileName);
   const sampleCount = Math.min(MAX_SAMPLE_COUNT, fileNames.length);
+  const defectCount = sumBy(sections, section => listSectionDefects(section).length);
+  const text = collectText(model);
   return {
-    sectionCount: sections.length,
-    defectCount: sections.flatMap(listSectionDefects).length,
-    tableRowCount: sumBy(
-      sections,
-      ({ gearRows, logEntries }) => (gearRows?.length ?? 0) + (logEntries?.length ?? 0),
-    ),
+    defectCount,
     photoCount: fileNames.length,
-    sampleFileNames: Array.from(
-      { length: sampleCount },
-      (_, index) => fileNames[Math.floor((index * fileNames.length) / sampleCount)],
+    textBytes:
+      DOCUMENT_BYTES +
+      (kind === 'FULL' ? sections.length * SECTION_BYTES : 0) +
+      defectCount * (kind === 'RECORDS_ONLY' ? DEFECT_ROW_BYTES : DEFECT_BYTES) +
+      (log?.length ?? 0) * LOG_ENTRY_BYTES +
+      text.length * CHARACTER_BYTES,
+    glyphCount: new Set(text.match(OTHER_SCRIPT_PATTERN)).size,
+    sampleFileNames: uniq(
+      Array.from(
+        { length: sampleCount },
+        (_, index) => fileNames[Math.floor((index * fileNames.length) / sampleCount)],
+      ),
     ),
     isSmallestFile: request.isSmallestFile,
   };
@@ -49,18 +90,18 @@ export function getReportOutline({ sections, request }: ReportModel): ReportOutl
 export async function estimateReportSize(
   services: AppServices,
   outline: ReportOutline,
-): Promise<number> {
+): Promise<SizeRange> {
+  const { textBytes, photoCount, glyphCount, sampleFileNames } = outline;
+  const thumbnails = createEmptyThumbnails();
+  await addThumbnails(services, thumbnails, sampleFileNames, outline);
   let meanPhotoBytes = 0;
-  for (const fileName of outline.sampleFileNames) {
-    const path = await findReportThumbnail(services, fileName, outline);
-    const sizeBytes = path === null ? 0 : await services.fileSystem.getFileSize(path);
-    meanPhotoBytes += sizeBytes / outline.sampleFileNames.length;
+  for (const path of thumbnails.paths.values()) {
+    meanPhotoBytes += (await services.fileSystem.getFileSize(path)) / sampleFileNames.length;
   }
-  return (
-    DOCUMENT_BYTES +
-    outline.sectionCount * SECTION_BYTES +
-    outline.defectCount * DEFECT_BYTES +
-    outline.tableRowCount * TABLE_ROW_BYTES +
-    outline.photoCount * (IMAGE_OBJECT_BYTES + meanPhotoBytes)
-  );
+  const sizeBytes = textBytes + photoCount * (IMAGE_OBJECT_BYTES + meanPhotoBytes);
+  return {
+    minBytes: sizeBytes + glyphCount * MIN_GLYPH_BYTES,
+    maxBytes:
+      glyphCount > 0 ? sizeBytes + MAX_FONT_BYTES + glyphCount * MAX_GLYPH_BYTES : sizeBytes,
+  };
 }

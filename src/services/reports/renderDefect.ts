@@ -1,24 +1,28 @@
 import { getCompletedDate, getDefectAgeDays } from '../../domain/defects/defectAge';
+import type { DefectRow } from '../../domain/defects/defectFilter';
+import type { UpdateLine } from '../../domain/defects/defectUpdates';
+import { getDueStatus } from '../../domain/defects/dueStatus';
 import { fitInside } from '../../domain/photos/formPhotos';
 import { buildMarkupStrokes } from '../../domain/photos/markupGeometry';
-import type { ReportDefect, ReportPhoto } from '../../domain/reports/reportModel';
-import { formatDate } from '../../domain/time/dates';
-import type { LocalDay } from '../../domain/time/localTime';
-import { joinDetails } from '../../i18n/format';
+import {
+  listSectionDefects,
+  selectPrintedPhotos,
+  type ReportDefect,
+  type ReportPhoto,
+} from '../../domain/reports/reportModel';
+import { formatCompactDate, formatDate } from '../../domain/time/dates';
+import { getUpdateLabel, getUpdateText } from '../../i18n/defectText';
 import { t } from '../../i18n/i18n';
-import { renderStatus } from '../pdf/blocks';
-import { safeHtml, type Html } from '../pdf/html';
+import type { CalendarDate } from '../../types/entities';
+import { countWhere, getRequiredValue } from '../../utils/collections';
+import { renderEmptyTable, renderStatus, renderTable } from '../pdf/blocks';
+import { isolateText, joinContent, safeHtml, type Html, type HtmlContent } from '../pdf/html';
+import type { PrintBlock } from '../pdf/printInParts';
+import type { ReportContext } from './reportContext';
+import type { ReportThumbnails } from './reportThumbnails';
 
-const PHOTO_BOUNDS_MM = { width: 52, height: 39 };
-
-/** Base64 JPEG data by photo file name. A photo whose file is missing has no entry. */
-export type ThumbnailData = ReadonlyMap<string, string>;
-
-interface DefectContext {
-  craftName: string;
-  defectNumber: number;
-  localDay: LocalDay;
-}
+/** Seven defects with photos of this height fit on a page. */
+const PHOTO_BOUNDS_MM = { width: 45, height: 33.75 };
 
 function renderMarkup(photo: ReportPhoto): Html {
   const paths = buildMarkupStrokes(photo).map(
@@ -30,59 +34,133 @@ function renderMarkup(photo: ReportPhoto): Html {
 }
 
 /** The image is inlined, because iOS can drop `file://` images from the PDF. */
-function renderPhoto(photo: ReportPhoto, thumbnails: ThumbnailData): Html {
-  const base64 = thumbnails.get(photo.fileName);
-  if (base64 === undefined) {
-    return safeHtml`<div class="photo missing secondary">${t('photos.missing')}</div>`;
-  }
+function renderPhoto(photo: ReportPhoto, base64: string): Html {
   const { width, height } = fitInside(photo, PHOTO_BOUNDS_MM);
+  // Base64 needs no escaping, and scanning it would take longer than all other rendering.
   return safeHtml`<div class="photo" style="width: ${width.toFixed(2)}mm; height: ${height.toFixed(2)}mm">
-    <img src="data:image/jpeg;base64,${base64}">${photo.markup.length > 0 && renderMarkup(photo)}
+    <img src="data:image/jpeg;base64,${{ source: base64 }}">${photo.markup.length > 0 && renderMarkup(photo)}
   </div>`;
 }
 
-function describePhotos({ printedPhotos, photoCount }: ReportDefect): string {
-  const printedCount = printedPhotos.length;
+function describePhotoCount(printedCount: number, count: number): string | null {
+  if (printedCount === count) {
+    return null;
+  }
+  return printedCount === 0
+    ? t('pdf.omittedPhotoCount', { count })
+    : t('pdf.printedPhotoCount', { printedCount, count });
+}
+
+function renderPhotoNotes(
+  photos: readonly ReportPhoto[],
+  printedPhotos: readonly ReportPhoto[],
+  { problems }: ReportThumbnails,
+): HtmlContent {
   const captionKeys =
-    printedCount === 1
+    printedPhotos.length === 1
       ? (['pdf.singleCaption'] as const)
       : (['pdf.leftCaption', 'pdf.rightCaption'] as const);
-  return joinDetails([
-    printedCount > 0 &&
-      printedCount < photoCount &&
-      t('pdf.printedPhotoCount', { printedCount, count: photoCount }),
-    ...printedPhotos.map(({ caption }, index) => caption && t(captionKeys[index], { caption })),
+  const unavailableCount = countWhere(photos, photo => problems.has(photo.fileName));
+  return joinContent([
+    describePhotoCount(printedPhotos.length, photos.length),
+    unavailableCount > 0 && t('pdf.unavailablePhotoCount', { count: unavailableCount }),
+    ...printedPhotos.map(
+      ({ caption }, index) => caption && t(captionKeys[index], { caption: isolateText(caption) }),
+    ),
   ]);
 }
 
-export function renderDefect(
-  reportDefect: ReportDefect,
-  { craftName, defectNumber, localDay }: DefectContext,
-  thumbnails: ThumbnailData,
-): Html {
-  const { defect, printedPhotos } = reportDefect;
-  const ageDays = getDefectAgeDays(defect, localDay);
+function renderFlags(defect: DefectRow, today: CalendarDate): HtmlContent[] {
+  const dueStatus = getDueStatus(defect, today);
+  const date = dueStatus && formatDate(dueStatus.dueAt);
+  return joinContent([
+    defect.isCritical && renderStatus('alert', t('defects.critical')),
+    dueStatus?.kind === 'OVERDUE'
+      ? renderStatus('alert', t('pdf.fixOverdue', { date }))
+      : date && safeHtml`<b>${t('pdf.fixBy', { date })}</b>`,
+  ]);
+}
+
+export function describeWorkOrder({ workOrderNo }: DefectRow): string {
+  return workOrderNo || t('defects.noWorkOrder');
+}
+
+function renderFacts(defect: DefectRow, { localDay, getCraftLabel }: ReportContext): HtmlContent {
   const completedDate = getCompletedDate(defect, localDay.timeZone);
-  const origin = joinDetails([
-    craftName,
+  const count = getDefectAgeDays(defect, localDay);
+  return joinContent([
+    getCraftLabel(defect.craftId),
     t('defects.reportedOn', { date: formatDate(defect.reportedAt) }),
     completedDate && t('defects.completedOn', { date: formatDate(completedDate) }),
-  ]);
-  const age = t(completedDate ? 'defects.wasOpen' : 'common.dayCount', { count: ageDays });
-  const assignment = joinDetails([
+    safeHtml`<b>${t(completedDate ? 'defects.wasOpen' : 'common.dayCount', { count })}</b>`,
     defect.departmentName,
-    defect.workOrderNo
-      ? t('pdf.workOrder', { workOrderNo: defect.workOrderNo })
-      : t('defects.noWorkOrder'),
+    safeHtml`<span class="phrase">${describeWorkOrder(defect)}</span>`,
   ]);
-  const criticalMark = defect.isCritical && renderStatus('alert', t('defects.critical'));
+}
 
-  return safeHtml`<div class="defect">
-    <div class="photos">${printedPhotos.map(photo => renderPhoto(photo, thumbnails))}</div>
-    <h4>${defectNumber}. <bdi>${defect.title}</bdi></h4>
-    <p>${criticalMark}</p>
-    <p class="secondary">${origin} · <b>${age}</b> · <span class="phrase">${assignment}</span></p>
-    <p class="multiline" dir="auto">${defect.notes}</p>
-    <p class="secondary">${describePhotos(reportDefect)}</p>
-  </div>`;
+function renderUpdate(update: UpdateLine, today: CalendarDate): Html {
+  const text = getUpdateText(update);
+  const label = joinContent(
+    [formatCompactDate(update.writtenAt, today), update.authorName, getUpdateLabel(update)],
+    ', ',
+  );
+  return safeHtml`<p class="multiline"><b>${label}${text && ':'}</b> ${text}</p>`;
+}
+
+export function buildDefectBlock(
+  reportDefect: ReportDefect,
+  defectNumber: number,
+  context: ReportContext,
+  thumbnails: ReportThumbnails,
+): PrintBlock {
+  const { defect, updates, photos } = reportDefect;
+  const { today } = context.localDay;
+  const printedPhotos = context.includesPhotos
+    ? selectPrintedPhotos(reportDefect, photo => !thumbnails.problems.has(photo.fileName))
+    : [];
+  return {
+    imagePaths: printedPhotos.map(photo => getRequiredValue(thumbnails.paths, photo.fileName)),
+    // The captions come before the notes, which can run on to the next page.
+    render: images => safeHtml`<div class="defect unbroken">
+      <div class="photos">${printedPhotos.map((photo, index) => renderPhoto(photo, images[index]))}</div>
+      <h4>${defectNumber}. ${defect.title}</h4>
+      <p>${renderFlags(defect, today)}</p>
+      <p class="secondary">${renderFacts(defect, context)}</p>
+      <p class="secondary">${renderPhotoNotes(photos, printedPhotos, thumbnails)}</p>
+      <p class="multiline" dir="auto">${defect.notes}</p>
+      ${updates.map(update => renderUpdate(update, today))}
+    </div>`,
+  };
+}
+
+/** One line for each defect of the report. */
+export function renderDefectTable(title: string, context: ReportContext): Html {
+  const { sections, localDay, getCraftLabel } = context;
+  const defects = sections.flatMap(listSectionDefects).map(({ defect }) => defect);
+  if (defects.length === 0) {
+    return renderEmptyTable(title, t('pdf.none'));
+  }
+  return renderTable<DefectRow>(
+    title,
+    [
+      {
+        title: t('pdf.columns.craft'),
+        renderCell: ({ craftId }) => safeHtml`<b>${getCraftLabel(craftId)}</b>`,
+      },
+      {
+        title: t('pdf.columns.defect'),
+        layout: 'prose',
+        renderCell: defect => [defect.title, ' ', renderFlags(defect, localDay.today)],
+      },
+      {
+        title: t('pdf.columns.reported'),
+        layout: 'nowrap',
+        renderCell: defect => formatDate(defect.reportedAt),
+      },
+      { title: t('pdf.columns.department'), renderCell: defect => defect.departmentName },
+      { title: t('pdf.columns.workOrder'), renderCell: describeWorkOrder },
+    ],
+    defects,
+    { isCompact: true },
+  );
 }

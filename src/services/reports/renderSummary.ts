@@ -1,89 +1,123 @@
+import { minBy, sumBy } from 'es-toolkit';
+import { listInspections, type CraftOverview } from '../../domain/craft/craftOverview';
 import { getDefectAgeDays } from '../../domain/defects/defectAge';
-import type { GearStatusCounts } from '../../domain/gear/gearStatus';
-import { isWorkList, type CraftSection, type ReportModel } from '../../domain/reports/reportModel';
+import type { CraftSection } from '../../domain/reports/reportModel';
+import { formatCompactDate } from '../../domain/time/dates';
 import { t } from '../../i18n/i18n';
-import { describeScheduleState } from '../../i18n/inspectionText';
+import { getKindLabel } from '../../i18n/inspectionText';
+import type { StatusTone } from '../../theme/colors';
+import type { CalendarDate } from '../../types/entities';
 import { countWhere } from '../../utils/collections';
-import { renderStatus, renderTable, type TableColumn } from '../pdf/blocks';
-import { safeHtml, type Html, type HtmlContent } from '../pdf/html';
-import { renderDueDate, renderLastDate } from './renderTables';
+import { renderStatus, renderTable } from '../pdf/blocks';
+import { joinContent, safeHtml, type Html, type HtmlContent } from '../pdf/html';
+import { describeSide } from './renderFrame';
+import { describeCountDates } from './renderGear';
+import type { ReportContext } from './reportContext';
 
-const SCHEDULE_MARKS = { OVERDUE: 'alert', DUE_TODAY: 'clock', NO_RECORD: 'square' } as const;
+interface Figure {
+  key: 'active' | 'critical' | 'overdue' | 'expired' | 'short';
+  /** Applies to a count above 0. */
+  tone: StatusTone | null;
+  getCount(overview: CraftOverview): number;
+}
 
-/** The routine due date, then each other schedule that needs attention, as on the craft's card. */
-function renderNextInspection({ overview }: CraftSection): HtmlContent {
-  const warnings = overview.scheduledInspections.map(({ kind, state }) => {
-    if (state === 'UPCOMING') {
-      return null;
-    }
-    const label = describeScheduleState(kind, state);
-    return safeHtml`<p>${renderStatus(SCHEDULE_MARKS[state], label)}</p>`;
+const FIGURES: Figure[] = [
+  { key: 'active', tone: null, getCount: overview => overview.activeDefectCount },
+  { key: 'critical', tone: 'danger', getCount: overview => overview.criticalDefectCount },
+  {
+    key: 'overdue',
+    tone: 'danger',
+    getCount: overview => countWhere(listInspections(overview), ({ state }) => state === 'OVERDUE'),
+  },
+  { key: 'expired', tone: 'danger', getCount: overview => overview.gearCounts.expiredCount },
+  { key: 'short', tone: 'neutral', getCount: overview => overview.gearCounts.shortCount },
+];
+
+export function renderFigures({ sections }: ReportContext): Html {
+  const figures = FIGURES.map(({ key, tone, getCount }) => {
+    const count = sumBy(sections, ({ overview }) => getCount(overview));
+    const label = t(`pdf.figures.${key}`, { count });
+    return safeHtml`<div><b class="${count > 0 && tone}">${count}</b>${label}</div>`;
   });
-  return [renderDueDate(overview.routineInspection), warnings];
+  return safeHtml`<div class="figures">${figures}</div>`;
 }
 
-/** A craft without gear gets a dash, because 0 would read as "in order". */
-function buildGearColumn(
-  title: string,
-  widthPercent: number,
-  countKey: keyof GearStatusCounts,
-): TableColumn<CraftSection> {
-  return {
-    title,
-    widthPercent,
-    renderCell: ({ overview, gearRows }) =>
-      gearRows?.length ? overview.gearCounts[countKey] : '–',
-  };
+/** The inspection of any kind that is due first. */
+function renderNextInspection(overview: CraftOverview, today: CalendarDate): HtmlContent {
+  const datedInspections = listInspections(overview).filter(
+    inspection => inspection.state !== 'NO_RECORD',
+  );
+  const { kind, state, dueAt } =
+    minBy(datedInspections, inspection => inspection.daysUntilDue) ?? overview.routineInspection;
+  const label = `${getKindLabel(kind, [overview.craft])}, ${formatCompactDate(dueAt, today)}`;
+  return state === 'UPCOMING'
+    ? label
+    : renderStatus(state === 'OVERDUE' ? 'alert' : 'clock', label);
 }
 
-function renderActiveCount({ activeDefects }: CraftSection): HtmlContent {
-  const count = countWhere(activeDefects, ({ defect }) => defect.isCritical);
+function renderDefectCounts({ overview }: CraftSection): HtmlContent {
+  const count = overview.criticalDefectCount;
   return [
-    activeDefects.length,
-    count > 0 && safeHtml` <b class="danger">(${t('pdf.criticalCount', { count })})</b>`,
+    overview.activeDefectCount,
+    count > 0 && safeHtml`, <b class="danger">${t('pdf.criticalCount', { count })}</b>`,
   ];
 }
 
-export function renderSummary({ sections, request, localDay }: ReportModel): Html[] {
-  const hasOnlyDefects = isWorkList(request);
-  const craftColumn: TableColumn<CraftSection> = {
-    title: t('craft.title'),
-    renderCell: ({ overview: { craft } }) =>
-      safeHtml`<b>${craft.name}</b> ${t(`craft.sides.${craft.side}`)}`,
-  };
-  const inspectionColumns: TableColumn<CraftSection>[] = [
-    {
-      title: t('pdf.columns.lastInspection'),
-      widthPercent: 13,
-      renderCell: ({ overview }) => renderLastDate(overview.routineInspection),
-    },
-    {
-      title: t('home.nextInspection'),
-      widthPercent: 24,
-      renderCell: renderNextInspection,
-    },
-  ];
-  const defectColumns: TableColumn<CraftSection>[] = [
-    {
-      title: t(hasOnlyDefects ? 'pdf.columns.matchingDefects' : 'home.activeDefects'),
-      widthPercent: 12,
-      renderCell: renderActiveCount,
-    },
-    {
-      title: t('pdf.columns.oldest'),
-      widthPercent: 9,
-      renderCell: ({ activeDefects: [oldest] }) =>
-        oldest ? t('common.dayCount', { count: getDefectAgeDays(oldest.defect, localDay) }) : '',
-    },
-  ];
-  const gearColumns = [
-    buildGearColumn(t('pdf.columns.expired'), 7, 'expiredCount'),
-    buildGearColumn(t('pdf.columns.due'), 5, 'dueCount'),
-    buildGearColumn(t('pdf.columns.short'), 6, 'shortCount'),
-    buildGearColumn(t('gear.statuses.NO_DATE'), 7.5, 'dateMissingCount'),
-  ];
-  const columns = hasOnlyDefects
-    ? defectColumns
-    : [...inspectionColumns, ...defectColumns, ...gearColumns];
-  return renderTable(t('pdf.summary'), [craftColumn, ...columns], sections);
+function describeGear({ overview: { gearCounts }, gearCells }: CraftSection): string {
+  if (gearCells.length === 0) {
+    return t('pdf.noRecord');
+  }
+  const countKeys = [
+    'expiredCount',
+    'dueCount',
+    'shortCount',
+    'notCountedCount',
+    'dateMissingCount',
+  ] as const;
+  const problems = countKeys
+    .filter(key => gearCounts[key] > 0)
+    .map(key => t(`pdf.gearCounts.${key}`, { count: gearCounts[key] }));
+  return problems.join(', ') || t('pdf.gearComplete');
+}
+
+export function renderCraftTable({ sections, localDay }: ReportContext): Html {
+  const { today } = localDay;
+  return renderTable(
+    t('pdf.columns.craft'),
+    [
+      {
+        title: t('pdf.columns.craft'),
+        renderCell: ({ overview: { craft } }) =>
+          joinContent([safeHtml`<b>${craft.name}</b>`, describeSide(craft)], ' '),
+      },
+      {
+        title: t('pdf.columns.lastInspection'),
+        layout: 'nowrap',
+        renderCell: ({ overview: { routineInspection } }) =>
+          routineInspection.lastInspectedAt
+            ? formatCompactDate(routineInspection.lastInspectedAt, today)
+            : t('pdf.noRecord'),
+      },
+      {
+        title: t('pdf.columns.nextInspection'),
+        layout: 'nowrap',
+        renderCell: ({ overview }) => renderNextInspection(overview, today),
+      },
+      { title: t('pdf.columns.activeDefects'), layout: 'nowrap', renderCell: renderDefectCounts },
+      {
+        title: t('pdf.columns.oldest'),
+        layout: 'nowrap',
+        renderCell: ({ activeDefects }) =>
+          activeDefects?.[0]
+            ? t('common.dayCount', { count: getDefectAgeDays(activeDefects[0].defect, localDay) })
+            : null,
+      },
+      { title: t('pdf.columns.gear'), renderCell: describeGear },
+      {
+        title: t('pdf.columns.gearCounted'),
+        renderCell: ({ gearCells }) => describeCountDates(gearCells, localDay.timeZone),
+      },
+    ],
+    sections,
+  );
 }

@@ -22,7 +22,11 @@ export function PeriodCard({ form }: { form: ReportForm }): ReactNode {
     control: form.control,
     name: 'content.options.periodPreset',
   });
-  const { field: customField, fieldState } = useController({
+  const {
+    field: customField,
+    fieldState,
+    formState,
+  } = useController({
     control: form.control,
     name: 'content.customPeriod',
   });
@@ -47,6 +51,8 @@ export function PeriodCard({ form }: { form: ReportForm }): ReactNode {
       />
       <EqualColumns minColumnWidth={150}>
         <DateField
+          // A field scrolls to its error when it mounts, so each submit shows the error again.
+          key={formState.submitCount}
           label={t('reports.from')}
           value={period.startDate}
           placeholder={t('reports.noStartDate')}

@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSwitchRow } from '../../../components/forms/FormFields';
 import { ListCard } from '../../../components/layout/Card';
-import {
-  isWorkList,
-  selectCompletedDefects,
-  selectLogEntries,
-} from '../../../domain/reports/reportModel';
+import { selectCompletedDefects, selectLogEntries } from '../../../domain/reports/reportModel';
 import { useReportRequest, type ReportFormProps } from '../useReportRequest';
 
 export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const request = useReportRequest(form);
   // The counts say what each switch adds, also while it is off.
-  const completedCount = selectCompletedDefects(data, request).length;
-  const logCount = selectLogEntries(data, request).length;
+  const completedText = data
+    ? t('reports.completedCount', { count: selectCompletedDefects(data, request).length })
+    : t('reports.counting');
+  const logText = data
+    ? t('reports.logCount', { count: selectLogEntries(data, request).length })
+    : t('reports.counting');
 
   return (
     <ListCard>
@@ -34,20 +34,22 @@ export function ReportSwitchesCard({ form, data }: ReportFormProps): ReactNode {
           subtitle={t('reports.smallestFileHint')}
         />
       )}
-      <FormSwitchRow
-        form={form}
-        name="content.options.includesCompleted"
-        icon="check-circle-outline"
-        title={t('reports.includeCompleted')}
-        subtitle={t('reports.completedCount', { count: completedCount })}
-      />
-      {!isWorkList(request) && (
+      {!request.workList && (
+        <FormSwitchRow
+          form={form}
+          name="content.options.includesCompleted"
+          icon="check-circle-outline"
+          title={t('reports.includeCompleted')}
+          subtitle={completedText}
+        />
+      )}
+      {!request.workList && (
         <FormSwitchRow
           form={form}
           name="content.options.includesInspectionLog"
           icon="history"
           title={t('reports.includeLog')}
-          subtitle={t('reports.logCount', { count: logCount })}
+          subtitle={logText}
         />
       )}
     </ListCard>
