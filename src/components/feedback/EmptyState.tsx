@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { CraftMark } from '../craft/CraftMark';
 import { Column } from '../layout/Layout';
+import { ContentColumn } from '../layout/ScreenContent';
 
 interface EmptyStateProps {
   title: string;
@@ -55,16 +56,28 @@ export function InlineEmptyState({
 }
 
 /** Centres an `InlineEmptyState` in the free space, and scrolls when it does not fit. */
-export function EmptyState(props: PropsWithChildren<EmptyStateProps>): ReactNode {
+export function EmptyState({
+  header,
+  ...props
+}: PropsWithChildren<EmptyStateProps & { header?: ReactNode }>): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.container}>
-      <InlineEmptyState {...props} />
+      {header && (
+        <View style={styles.header}>
+          <ContentColumn>{header}</ContentColumn>
+        </View>
+      )}
+      <View style={styles.center}>
+        <InlineEmptyState {...props} />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: SIZE.fabClearance },
+  container: { flexGrow: 1, paddingBottom: SIZE.fabClearance },
+  header: { paddingTop: SPACING.lg },
+  center: { flexGrow: 1, justifyContent: 'center' },
   content: { width: '100%', maxWidth: 360, alignSelf: 'center', padding: SPACING.xl },
   picture: {
     aspectRatio: 1,

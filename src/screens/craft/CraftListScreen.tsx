@@ -8,6 +8,7 @@ import { ScreenFrame } from '../../components/layout/Screen';
 import { useVesselOverviews } from '../../hooks/useCraft';
 import { usePreference } from '../../hooks/useStores';
 import { RestoreFileButton } from '../backup/components/RestoreFileButton';
+import { RecoveryNotices } from '../recovery/RecoveryNotices';
 import type { ScreenProps } from '../routes';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeMenu } from './components/HomeMenu';
@@ -38,7 +39,11 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
           vessel ? (
             <VesselCraftList key={vessel.key} vessel={vessel} />
           ) : (
-            <EmptyState title={t('home.emptyTitle')} body={t('home.emptyBody')}>
+            <EmptyState
+              title={t('home.emptyTitle')}
+              body={t('home.emptyBody')}
+              header={<RecoveryNotices />}
+            >
               <RestoreFileButton />
             </EmptyState>
           )

@@ -6,6 +6,7 @@ import { listOccupiedSides } from '../../../domain/craft/craftForm';
 import type { VesselOverview } from '../../../domain/craft/craftOverview';
 import { useStores } from '../../../hooks/useStores';
 import { DraftNotices } from '../../defects/components/DraftNotices';
+import { RecoveryNotices } from '../../recovery/RecoveryNotices';
 import { ContinueRoundCard } from '../../rounds/ContinueRoundCard';
 import { CraftCard } from './CraftCard';
 import { CraftRow } from './CraftRow';
@@ -29,6 +30,7 @@ export function VesselCraftList({ vessel }: { vessel: VesselOverview }): ReactNo
   );
   const header = (
     <>
+      <RecoveryNotices />
       <DraftNotices craftList={craftList} />
       <SummaryTiles vessel={vessel} />
       <ContinueRoundCard vesselKey={vessel.key} />
