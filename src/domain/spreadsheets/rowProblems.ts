@@ -1,6 +1,7 @@
 import type { ColumnName } from './columns';
 
 export type ProblemCause =
+  | 'AMBIGUOUS_CRAFT'
   | 'AMBIGUOUS_NUMBER'
   | 'BLANK'
   | 'DUPLICATE_ROW'

@@ -55,3 +55,11 @@ export function getColumnLetters(columnIndex: number): string {
   const prefix = columnIndex < 26 ? '' : getColumnLetters(Math.floor(columnIndex / 26) - 1);
   return prefix + String.fromCharCode(65 + (columnIndex % 26));
 }
+
+/** Also removes NUL, which the database drops, and the other characters that XML cannot hold. */
+export function cleanCellText(text: string): string {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\t\n -\u200A\u200C-\uFFFD]/g, '')
+    .trim();
+}

@@ -3,6 +3,7 @@ import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
 import {
   checkRowCount,
+  cleanCellText,
   createSpreadsheetError,
   isRowFilled,
   MAX_FILE_BYTES,
@@ -70,13 +71,7 @@ function toCell(value: unknown): Cell {
     // A date cell is UTC. `toJSON` gives null for a number that is too large to be a date.
     return value.toJSON()?.split('T')[0] ?? String(value);
   }
-  // The database drops NUL characters, so text that kept them would differ from its stored row.
-  return value === null
-    ? ''
-    : String(value)
-        .replace(/[\0\u200B]/g, '')
-        .replace(/\r\n?/g, '\n')
-        .trim();
+  return value === null ? '' : cleanCellText(String(value));
 }
 
 /** Reads an `.xlsx` or a CSV file. Rejects with the `AppError` code SPREADSHEET_INVALID. */

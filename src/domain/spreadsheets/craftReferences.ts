@@ -1,0 +1,63 @@
+import type { Craft, CraftSide, CraftType } from '../../types/entities';
+import { normalizeName } from '../text/names';
+import { findKeyword } from './cellParsers';
+import { CRAFT_TYPE_KEYWORDS, getCraftNameKey, SIDE_KEYWORDS } from './craftNames';
+import type { ParsedRow } from './parseRows';
+
+/** How a row names its craft. */
+export interface CraftReference {
+  name: string;
+  vesselName: string;
+  side: CraftSide | undefined;
+  type: CraftType | undefined;
+  isFromCraftList: boolean;
+}
+
+/** The export labels craft that share a name as "Lifeboat · Port" or "No. 1 · Aft · FRC". */
+const LABEL_PATTERN = /^(.*?)(?: · (Port|Starboard|Aft|Other))?(?: · (Lifeboat|FRC))?$/;
+
+export function getCraftReference({ kind, values }: ParsedRow, vesselName: string): CraftReference {
+  const { craft: label = '', side, type } = values;
+  if (kind === 'CRAFT') {
+    return { name: label, vesselName, side, type, isFromCraftList: true };
+  }
+  const [, name = label, sideText = '', typeText = ''] = LABEL_PATTERN.exec(label) ?? [];
+  return {
+    name,
+    vesselName,
+    side: side ?? findKeyword(SIDE_KEYWORDS, sideText),
+    type: findKeyword(CRAFT_TYPE_KEYWORDS, typeText),
+    isFromCraftList: false,
+  };
+}
+
+/** Is equal for the spellings of one name on one vessel. */
+export function getNamesakeKey({ name, vesselName }: Pick<Craft, 'name' | 'vesselName'>): string {
+  return `${normalizeName(vesselName)}\n${getCraftNameKey(name)}`;
+}
+
+export function fitsReference(craft: Craft, { side, type }: CraftReference): boolean {
+  return (side ?? craft.side) === craft.side && (type ?? craft.type) === craft.type;
+}
+
+export function inferType({ name, type }: CraftReference): CraftType {
+  return type ?? findKeyword(CRAFT_TYPE_KEYWORDS, name) ?? 'LIFEBOAT';
+}
+
+/** Returns the side that the reference states, in a column or in the name. */
+export function findStatedSide({ name, side }: CraftReference): CraftSide | undefined {
+  return side ?? findKeyword(SIDE_KEYWORDS, name);
+}
+
+/** Lifeboats are numbered on alternating sides. Returns undefined for any other craft. */
+export function inferSideFromNumber(
+  reference: CraftReference,
+  oddNumberSide: CraftSide,
+): CraftSide | undefined {
+  const lastDigit = /\d(?=\D*$)/.exec(reference.name)?.[0];
+  if (lastDigit === undefined || inferType(reference) !== 'LIFEBOAT') {
+    return undefined;
+  }
+  const evenNumberSide = oddNumberSide === 'PORT' ? 'STBD' : 'PORT';
+  return Number(lastDigit) % 2 === 1 ? oddNumberSide : evenNumberSide;
+}

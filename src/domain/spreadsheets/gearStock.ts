@@ -1,0 +1,94 @@
+import { compact, isEqual } from 'es-toolkit';
+import type { GearEntry } from '../../types/entities';
+import { MAX_QUANTITY } from '../gear/gearForms';
+import { isEntryCounted } from '../gear/gearStatus';
+import { listStockLots, sumLotQuantities, toStoredStock, type StockLot, type StoredStock } from '../gear/lots';
+import type { CraftRow, PlanContext } from './planContext';
+
+// `rows` are always the rows of one item on one craft.
+
+type StockChanges = Partial<Pick<GearEntry, 'quantity' | 'countedAt' | 'expiresAt' | 'lots'>>;
+
+/** Returns the lots that get a row in the export. An entry without stock keeps one for its date. */
+export function listSheetLots(entry: StoredStock): StockLot[] {
+  const lots = listStockLots(entry);
+  return lots.length > 0 ? lots : [{ quantity: 0, expiresAt: entry.expiresAt }];
+}
+
+function listRowLots(rows: readonly CraftRow[]): StockLot[] {
+  return rows.map(({ values }) => ({
+    quantity: values.quantity ?? 0,
+    expiresAt: values.expiresAt ?? null,
+  }));
+}
+
+/** Leaves out, with a problem, the rows that would count the same stock twice. */
+export function excludeRepeatedRows(context: PlanContext, rows: readonly CraftRow[]): CraftRow[] {
+  const { sheetName } = rows[0].source;
+  const rowNumbersByContent = new Map<string, number>();
+  return rows.filter(row => {
+    if (row.problem) {
+      return true;
+    }
+    const content = row.cells.join('\n');
+    const rowNumber = rowNumbersByContent.get(content);
+    if (row.source.sheetName !== sheetName) {
+      context.reportProblem(row, 'item', 'ON_OTHER_SHEET', { sheetName });
+      return false;
+    }
+    if (rowNumber !== undefined) {
+      context.reportProblem(row, 'item', 'DUPLICATE_ROW', { rowNumber });
+      return false;
+    }
+    rowNumbersByContent.set(content, row.source.rowNumber);
+    return true;
+  });
+}
+
+/**
+ * Returns true if `rows` give the whole stock. Otherwise it reports each of them, because the other
+ * lots alone would replace the stored count and could hide the earliest date.
+ */
+export function checkLots(context: PlanContext, rows: readonly CraftRow[]): boolean {
+  const hasQuantities = rows.some(({ values }) => values.quantity !== undefined);
+  const invalidRow = rows.find(
+    ({ problem, values }) =>
+      problem || (hasQuantities && values.quantity === undefined && values.expiresAt),
+  );
+  if (invalidRow) {
+    for (const row of rows.filter(({ problem }) => !problem)) {
+      const cause = row === invalidRow ? 'LOT_WITHOUT_QUANTITY' : 'INCOMPLETE_LOTS';
+      context.reportProblem(row, 'quantity', cause, { rowNumber: invalidRow.source.rowNumber });
+    }
+    return false;
+  }
+  if (sumLotQuantities(listRowLots(rows)) > MAX_QUANTITY) {
+    rows.forEach(row => context.reportProblem(row, 'quantity', 'TOTAL_TOO_LARGE', { max: MAX_QUANTITY }));
+    return false;
+  }
+  return true;
+}
+
+/** Without quantities the count stays, and without dates the stored dates stay. */
+export function getStockChanges(
+  context: PlanContext,
+  entry: Pick<GearEntry, keyof StockChanges>,
+  rows: readonly CraftRow[],
+): StockChanges {
+  const stock = toStoredStock(listRowLots(rows));
+  const { quantity, expiresAt, lots } = stock;
+  const hasQuantities = rows.some(({ values }) => values.quantity !== undefined);
+  const [countedDate] = compact(rows.map(({ values }) => values.countedAt));
+
+  const isCountNew = hasQuantities && (quantity !== entry.quantity || !isEntryCounted(entry));
+  const areDatesNew = hasQuantities
+    ? !isEqual(stock, toStoredStock(listSheetLots(entry)))
+    : expiresAt !== entry.expiresAt;
+  return {
+    ...(isCountNew && {
+      quantity,
+      countedAt: countedDate ? context.toInstant(countedDate) : context.now,
+    }),
+    ...(expiresAt !== null && areDatesNew && { expiresAt, lots }),
+  };
+}

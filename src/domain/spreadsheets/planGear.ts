@@ -1,0 +1,128 @@
+import { memoize } from 'es-toolkit';
+import type { GearItem } from '../../types/entities';
+import { groupBy } from '../../utils/collections';
+import { findStarterKey, getStarterQuantity, STARTER_ITEMS, type StarterItem } from '../gear/starterGear';
+import { normalizeName } from '../text/names';
+import type { ColumnValues } from './columns';
+import { checkLots, excludeRepeatedRows, getStockChanges } from './gearStock';
+import type { CraftRow, PlanContext } from './planContext';
+import { getUnitKey } from './units';
+
+const BLANK_STOCK = { quantity: 0, countedAt: null, expiresAt: null, lots: [] };
+
+function findValue<Name extends keyof ColumnValues>(
+  rows: readonly CraftRow[],
+  columnName: Name,
+): ColumnValues[Name] | undefined {
+  return rows.find(({ values }) => values[columnName] !== undefined)?.values[columnName];
+}
+
+function findStarterItem(starterKey: string | null): StarterItem | undefined {
+  return STARTER_ITEMS.find(({ name }) => name === starterKey);
+}
+
+/** Returns a function that maps a name to its natural key, or to that of a stored item spelt alike. */
+function createItemKeyGetter(storedItems: readonly GearItem[]): (name: string) => string {
+  const removeSpacing = (key: string): string => key.replace(/[ -]/g, '');
+  const storedKeys = new Set(storedItems.map(({ name }) => normalizeName(name)));
+  const keysBySpelling = new Map([...storedKeys].map(key => [removeSpacing(key), key]));
+  return memoize(name => {
+    const key = normalizeName(name);
+    return storedKeys.has(key) ? key : (keysBySpelling.get(removeSpacing(key)) ?? key);
+  });
+}
+
+/** Units are never converted, so a row in another unit than `itemUnit` gets a problem. */
+function checkUnit(context: PlanContext, row: CraftRow, itemUnit: string): CraftRow {
+  const { unit = itemUnit } = row.values;
+  if (row.problem || unit === itemUnit || getUnitKey(unit) === getUnitKey(itemUnit)) {
+    return row;
+  }
+  const problem = context.reportProblem(row, 'unit', 'OTHER_UNIT', { text: unit, unit: itemUnit });
+  return { ...row, problem };
+}
+
+function saveItem(
+  { draft, now }: PlanContext,
+  storedItem: GearItem | undefined,
+  unit: string,
+  rows: readonly CraftRow[],
+): GearItem {
+  const hasExpiry = findValue(rows, 'hasExpiry') ?? (findValue(rows, 'expiresAt') ? true : undefined);
+  if (storedItem) {
+    return draft.updateRow('gearItems', storedItem, { unit, hasExpiry });
+  }
+  const name = findValue(rows, 'item') ?? '';
+  const starterKey = findStarterKey({ name, unit });
+  return draft.createRow('gearItems', {
+    name,
+    unit,
+    requiredQty: findValue(rows, 'requiredQty') ?? findValue(rows, 'quantity') ?? 1,
+    hasExpiry: hasExpiry ?? findStarterItem(starterKey)?.hasExpiry ?? false,
+    starterKey,
+    createdAt: now,
+  });
+}
+
+/** The required quantity of a new entry whose rows state none. */
+function getDefaultRequiredQty(
+  { draft }: PlanContext,
+  item: GearItem,
+  craftId: string,
+  fallbackQty: number,
+): number {
+  const starterItem = findStarterItem(item.starterKey);
+  return (starterItem && getStarterQuantity(starterItem, draft.getRow('craft', craftId))) ?? fallbackQty;
+}
+
+/** `rows` includes those with a problem, because each one withholds the other lots of its entry. */
+export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promise<void> {
+  const { draft } = context;
+  const storedItems = draft.listRows('gearItems');
+  const storedEntries = draft.listRows('gearEntries');
+  const itemsByKey = new Map(storedItems.map(item => [normalizeName(item.name), item]));
+  const entriesByKey = new Map(storedEntries.map(row => [`${row.gearItemId}/${row.craftId}`, row]));
+  const carriedItemIds = new Set(storedEntries.map(entry => entry.gearItemId));
+  const getItemKey = createItemKeyGetter(storedItems);
+
+  function saveEntry(item: GearItem, entryRows: readonly CraftRow[]): void {
+    const { craftId } = entryRows[0];
+    const requiredQty = findValue(entryRows, 'requiredQty');
+    const entry = entriesByKey.get(`${item.id}/${craftId}`);
+    const stock = getStockChanges(context, entry ?? BLANK_STOCK, entryRows);
+    if (entry) {
+      draft.updateRow('gearEntries', entry, { ...stock, requiredQty });
+      return;
+    }
+    const fallbackQty = carriedItemIds.has(item.id) ? item.requiredQty : stock.quantity || item.requiredQty;
+    const prefilledValues = {
+      ...(stock.quantity === undefined && { quantity: 0 }),
+      ...(requiredQty === undefined && {
+        requiredQty: getDefaultRequiredQty(context, item, craftId, fallbackQty),
+      }),
+    };
+    const fields = { gearItemId: item.id, craftId, ...BLANK_STOCK, ...stock };
+    draft.createRow(
+      'gearEntries',
+      { ...fields, requiredQty: requiredQty ?? fallbackQty, ...prefilledValues },
+      prefilledValues,
+    );
+  }
+
+  function planItem([itemKey, itemRows]: [string, CraftRow[]]): void {
+    const storedItem = itemsByKey.get(itemKey);
+    // The user cannot see an item that no craft carries, so its unit does not bind the file.
+    const storedUnit = storedItem && carriedItemIds.has(storedItem.id) ? storedItem.unit : '';
+    const unit = storedUnit || (findValue(itemRows, 'unit') ?? storedItem?.unit ?? '');
+    const rowsByEntry = [...groupBy(itemRows, row => row.craftId).values()]
+      .map(entryRows => excludeRepeatedRows(context, entryRows).map(row => checkUnit(context, row, unit)))
+      .filter(entryRows => checkLots(context, entryRows));
+    if (rowsByEntry.length > 0) {
+      const item = saveItem(context, storedItem, unit, rowsByEntry.flat());
+      rowsByEntry.forEach(entryRows => saveEntry(item, entryRows));
+    }
+  }
+
+  const rowsByItemKey = groupBy(rows, ({ values }) => getItemKey(values.item ?? ''));
+  return context.planEach(rowsByItemKey, planItem, ([, itemRows]) => itemRows.length);
+}
