@@ -5,6 +5,10 @@ import { createImportReviewStore, type ImportReview } from './importReviewStore'
 import { createPhotoViewerStore, type PhotoViewerStore } from './photoViewerStore';
 import { loadPreferencesStore, type Preferences } from './preferencesStore';
 import { createSavedDefectStore, type SavedDefectStore } from './savedDefectStore';
+import {
+  createSpreadsheetImportStore,
+  type SpreadsheetImportState,
+} from './spreadsheetImportStore';
 
 /** UI state that several screens share. It holds no records. */
 export interface Stores {
@@ -12,6 +16,7 @@ export interface Stores {
   photoViewer: PhotoViewerStore;
   preferences: StoreApi<Preferences>;
   savedDefect: SavedDefectStore;
+  spreadsheetImport: StoreApi<SpreadsheetImportState>;
   homeFilter: StoreApi<{ side: CraftSide | null }>;
 }
 
@@ -21,6 +26,7 @@ export async function loadStores(platform: PlatformServices): Promise<Stores> {
     photoViewer: createPhotoViewerStore(),
     preferences: await loadPreferencesStore(platform),
     savedDefect: createSavedDefectStore(),
+    spreadsheetImport: createSpreadsheetImportStore(),
     homeFilter: createStore<{ side: CraftSide | null }>(() => ({ side: null })),
   };
 }

@@ -113,7 +113,9 @@ export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]
 };
 
 export function isDateColumn(columnName: ColumnName): boolean {
-  return CELL_PARSERS[columnName] === parseDateCell || CELL_PARSERS[columnName] === parsePastDateCell;
+  return (
+    CELL_PARSERS[columnName] === parseDateCell || CELL_PARSERS[columnName] === parsePastDateCell
+  );
 }
 
 export const SHEET_KINDS = ['CRAFT', 'GEAR', 'DEFECTS', 'INSPECTIONS'] as const;

@@ -60,7 +60,11 @@ function listCandidates(
 }
 
 /** A value that the file does not state gets no stamp, so a typed one replaces it in a merge. */
-function createCraft({ draft, now }: PlanContext, reference: CraftReference, side: CraftSide): Craft {
+function createCraft(
+  { draft, now }: PlanContext,
+  reference: CraftReference,
+  side: CraftSide,
+): Craft {
   const { name, vesselName } = reference;
   const type = inferType(reference);
   const inspectionIntervalDays = DEFAULT_INSPECTION_INTERVAL_DAYS;

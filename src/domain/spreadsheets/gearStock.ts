@@ -2,7 +2,13 @@ import { compact, isEqual } from 'es-toolkit';
 import type { GearEntry } from '../../types/entities';
 import { MAX_QUANTITY } from '../gear/gearForms';
 import { isEntryCounted } from '../gear/gearStatus';
-import { listStockLots, sumLotQuantities, toStoredStock, type StockLot, type StoredStock } from '../gear/lots';
+import {
+  listStockLots,
+  sumLotQuantities,
+  toStoredStock,
+  type StockLot,
+  type StoredStock,
+} from '../gear/lots';
 import type { CraftRow, PlanContext } from './planContext';
 
 // `rows` are always the rows of one item on one craft.
@@ -63,7 +69,9 @@ export function checkLots(context: PlanContext, rows: readonly CraftRow[]): bool
     return false;
   }
   if (sumLotQuantities(listRowLots(rows)) > MAX_QUANTITY) {
-    rows.forEach(row => context.reportProblem(row, 'quantity', 'TOTAL_TOO_LARGE', { max: MAX_QUANTITY }));
+    rows.forEach(row =>
+      context.reportProblem(row, 'quantity', 'TOTAL_TOO_LARGE', { max: MAX_QUANTITY }),
+    );
     return false;
   }
   return true;

@@ -39,6 +39,7 @@ export interface ParsedRow {
 /** A date column whose values do not decide between day first and month first. */
 export interface DateQuestion {
   columnName: ColumnName;
+  columnIndex: number;
   ambiguousText: string;
 }
 
@@ -48,7 +49,8 @@ export interface ParsedTable {
   dateQuestions: DateQuestion[];
 }
 
-export type RowProgressListener = (progress: { doneCount: number; totalCount: number }) => void;
+export type RowProgress = { doneCount: number; totalCount: number };
+export type RowProgressListener = (progress: RowProgress) => void;
 
 /** The number of rows between two progress reports. */
 export const PROGRESS_ROW_COUNT = 250;
@@ -132,7 +134,8 @@ function* parseSheet(
   const headers = getHeaders(sheet, readers);
   const columns = readers.map(({ columnName, columnIndex }) => {
     const columnCells = dataRows.map(({ cells }) => getCell(sheet, cells, columnIndex));
-    const isGrouped = kind === 'CRAFT' ? columnName === 'vesselName' : GROUP_COLUMN_NAMES.includes(columnName);
+    const isGrouped =
+      kind === 'CRAFT' ? columnName === 'vesselName' : GROUP_COLUMN_NAMES.includes(columnName);
     return isGrouped ? fillDown(columnCells) : columnCells;
   });
 
@@ -160,7 +163,7 @@ function createReaders(
     const dateTexts = isDateColumn(columnName) ? listColumnTexts(table.sheets, columnIndex) : [];
     const { order, ambiguousText } = detectDateOrder(dateTexts);
     if (order === null && ambiguousText !== null) {
-      dateQuestions.push({ columnName, ambiguousText });
+      dateQuestions.push({ columnName, columnIndex, ambiguousText });
     }
     const dateOrder = order ?? table.dateOrders[columnName] ?? 'DAY_FIRST';
     return {

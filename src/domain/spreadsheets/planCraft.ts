@@ -84,4 +84,3 @@ export function planSchedules(context: PlanContext, rows: readonly CraftRow[]): 
     }
   });
 }
-

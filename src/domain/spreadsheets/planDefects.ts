@@ -8,7 +8,10 @@ import { getChangedText, pairRows, type PairingRule } from './pairRows';
 import type { CraftRow, PlanContext } from './planContext';
 
 /** A row as the fields of a defect. A blank cell is undefined. */
-interface DefectRow extends Pick<CraftRow['values'], 'notes' | 'status' | 'reportedAt' | 'dueAt' | 'workOrderNo' | 'isCritical'> {
+interface DefectRow extends Pick<
+  CraftRow['values'],
+  'notes' | 'status' | 'reportedAt' | 'dueAt' | 'workOrderNo' | 'isCritical'
+> {
   craftId: string;
   title: string;
   departmentId: string | undefined;
@@ -21,14 +24,18 @@ function createDepartmentResolver({ draft }: PlanContext): (name: string) => str
   let lastSortOrder = Math.max(-1, ...departments.map(({ sortOrder }) => sortOrder));
   return name => {
     const key = normalizeName(name);
-    const id = idsByName.get(key) ?? draft.createRow('departments', { name, sortOrder: ++lastSortOrder }).id;
+    const id =
+      idsByName.get(key) ?? draft.createRow('departments', { name, sortOrder: ++lastSortOrder }).id;
     idsByName.set(key, id);
     return id;
   };
 }
 
 /** A description that is too long for a title is shortened, and starts the notes in full. */
-function splitDescription(description: string, notes: string | undefined): Pick<DefectRow, 'title' | 'notes'> {
+function splitDescription(
+  description: string,
+  notes: string | undefined,
+): Pick<DefectRow, 'title' | 'notes'> {
   if (description.length <= MAX_TITLE_LENGTH) {
     return { title: description, notes };
   }
@@ -37,8 +44,20 @@ function splitDescription(description: string, notes: string | undefined): Pick<
   return { title: `${start.trimEnd()}…`, notes: compact([description, notes]).join('\n') };
 }
 
-function toDefectRow({ craftId, values }: CraftRow, getDepartmentId: (name: string) => string): DefectRow {
-  const { title = '', notes, department, completedAt, reportedAt, dueAt, workOrderNo, isCritical } = values;
+function toDefectRow(
+  { craftId, values }: CraftRow,
+  getDepartmentId: (name: string) => string,
+): DefectRow {
+  const {
+    title = '',
+    notes,
+    department,
+    completedAt,
+    reportedAt,
+    dueAt,
+    workOrderNo,
+    isCritical,
+  } = values;
   const status = values.status ?? (completedAt ? 'COMPLETED' : undefined);
   return {
     craftId,
@@ -55,7 +74,9 @@ function toDefectRow({ craftId, values }: CraftRow, getDepartmentId: (name: stri
 
 /** Ignores leading zeros, which a spreadsheet removes from a number. Text such as "TBA" gives no key. */
 function getWorkOrderKey(workOrderNo: string | null | undefined): string | undefined {
-  return workOrderNo && /\d/.test(workOrderNo) ? normalizeName(workOrderNo).replace(/^0+/, '') : undefined;
+  return workOrderNo && /\d/.test(workOrderNo)
+    ? normalizeName(workOrderNo).replace(/^0+/, '')
+    : undefined;
 }
 
 function getStatusChanges(
@@ -76,7 +97,8 @@ function getStatusChanges(
 function getChanges(context: PlanContext, row: DefectRow, defect: Defect): Partial<Defect> {
   const { title, departmentId, isCritical, dueAt } = row;
   const workOrderKey = getWorkOrderKey(row.workOrderNo);
-  const hasSameWorkOrder = workOrderKey !== undefined && workOrderKey === getWorkOrderKey(defect.workOrderNo);
+  const hasSameWorkOrder =
+    workOrderKey !== undefined && workOrderKey === getWorkOrderKey(defect.workOrderNo);
   return pickChangedFields(
     {
       title: title === defect.title || isSameName(title, defect.title) ? undefined : title,
@@ -116,14 +138,18 @@ function listPairingRules(context: PlanContext): PairingRule<DefectRow, Defect>[
     getWorkOrderKey(workOrderNo)?.concat('/', craftId);
   const isUnchanged = (row: DefectRow, defect: Defect): boolean =>
     Object.keys(getChanges(context, row, defect)).length === 0;
-  const isOverlapping = (row: DefectRow, defect: Defect): boolean => isSameOccurrence(context, row, defect);
+  const isOverlapping = (row: DefectRow, defect: Defect): boolean =>
+    isSameOccurrence(context, row, defect);
 
   return [
     { getKey: getDatedKey, accepts: isUnchanged },
     { getKey: getDatedKey, accepts: (row, defect) => !hasOtherWorkOrder(row, defect) },
     { getKey: getDatedKey, accepts: () => true },
     { getKey: getTitleKey, accepts: (row, defect) => !row.reportedAt && isUnchanged(row, defect) },
-    { getKey: getTitleKey, accepts: (row, defect) => isOverlapping(row, defect) && !hasOtherWorkOrder(row, defect) },
+    {
+      getKey: getTitleKey,
+      accepts: (row, defect) => isOverlapping(row, defect) && !hasOtherWorkOrder(row, defect),
+    },
     { getKey: getOrderKey, accepts: isOverlapping },
   ];
 }
@@ -152,7 +178,10 @@ function updateDefect(context: PlanContext, row: DefectRow, defect: Defect): voi
   context.draft.updateRow('defects', editNotes(defect, notes, context.now), changes);
 }
 
-export async function planDefects(context: PlanContext, craftRows: readonly CraftRow[]): Promise<void> {
+export async function planDefects(
+  context: PlanContext,
+  craftRows: readonly CraftRow[],
+): Promise<void> {
   const getDepartmentId = memoize(createDepartmentResolver(context));
   const rows = craftRows.flatMap(craftRow => {
     const row = toDefectRow(craftRow, getDepartmentId);
@@ -162,7 +191,11 @@ export async function planDefects(context: PlanContext, craftRows: readonly Craf
     context.reportProblem(craftRow, 'notes', 'TOO_LONG', { maxLength: MAX_NOTES_LENGTH });
     return [];
   });
-  const defectsByRow = await pairRows(rows, context.draft.listRows('defects'), listPairingRules(context));
+  const defectsByRow = await pairRows(
+    rows,
+    context.draft.listRows('defects'),
+    listPairingRules(context),
+  );
   await context.planEach(rows, row => {
     const defect = defectsByRow.get(row);
     return defect ? updateDefect(context, row, defect) : createDefect(context, row);

@@ -1,7 +1,12 @@
 import { memoize } from 'es-toolkit';
 import type { GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import { findStarterKey, getStarterQuantity, STARTER_ITEMS, type StarterItem } from '../gear/starterGear';
+import {
+  findStarterKey,
+  getStarterQuantity,
+  STARTER_ITEMS,
+  type StarterItem,
+} from '../gear/starterGear';
 import { normalizeName } from '../text/names';
 import type { ColumnValues } from './columns';
 import { checkLots, excludeRepeatedRows, getStockChanges } from './gearStock';
@@ -48,7 +53,8 @@ function saveItem(
   unit: string,
   rows: readonly CraftRow[],
 ): GearItem {
-  const hasExpiry = findValue(rows, 'hasExpiry') ?? (findValue(rows, 'expiresAt') ? true : undefined);
+  const hasExpiry =
+    findValue(rows, 'hasExpiry') ?? (findValue(rows, 'expiresAt') ? true : undefined);
   if (storedItem) {
     return draft.updateRow('gearItems', storedItem, { unit, hasExpiry });
   }
@@ -72,7 +78,9 @@ function getDefaultRequiredQty(
   fallbackQty: number,
 ): number {
   const starterItem = findStarterItem(item.starterKey);
-  return (starterItem && getStarterQuantity(starterItem, draft.getRow('craft', craftId))) ?? fallbackQty;
+  return (
+    (starterItem && getStarterQuantity(starterItem, draft.getRow('craft', craftId))) ?? fallbackQty
+  );
 }
 
 /** `rows` includes those with a problem, because each one withholds the other lots of its entry. */
@@ -94,7 +102,9 @@ export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promi
       draft.updateRow('gearEntries', entry, { ...stock, requiredQty });
       return;
     }
-    const fallbackQty = carriedItemIds.has(item.id) ? item.requiredQty : stock.quantity || item.requiredQty;
+    const fallbackQty = carriedItemIds.has(item.id)
+      ? item.requiredQty
+      : stock.quantity || item.requiredQty;
     const prefilledValues = {
       ...(stock.quantity === undefined && { quantity: 0 }),
       ...(requiredQty === undefined && {
@@ -115,7 +125,9 @@ export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promi
     const storedUnit = storedItem && carriedItemIds.has(storedItem.id) ? storedItem.unit : '';
     const unit = storedUnit || (findValue(itemRows, 'unit') ?? storedItem?.unit ?? '');
     const rowsByEntry = [...groupBy(itemRows, row => row.craftId).values()]
-      .map(entryRows => excludeRepeatedRows(context, entryRows).map(row => checkUnit(context, row, unit)))
+      .map(entryRows =>
+        excludeRepeatedRows(context, entryRows).map(row => checkUnit(context, row, unit)),
+      )
       .filter(entryRows => checkLots(context, entryRows));
     if (rowsByEntry.length > 0) {
       const item = saveItem(context, storedItem, unit, rowsByEntry.flat());

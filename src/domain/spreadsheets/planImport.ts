@@ -6,7 +6,12 @@ import { normalizeName } from '../text/names';
 import { toInstant, toLocalDate, type LocalDay } from '../time/localTime';
 import type { SheetKind } from './columns';
 import type { CraftAnswers, UnknownCraft } from './craftResolver';
-import { listProblems, PROGRESS_ROW_COUNT, type ParsedRow, type RowProgressListener } from './parseRows';
+import {
+  listProblems,
+  PROGRESS_ROW_COUNT,
+  type ParsedRow,
+  type RowProgressListener,
+} from './parseRows';
 import type { CraftRow, PlanContext } from './planContext';
 import { planCraft, planSchedules } from './planCraft';
 import { planDefects } from './planDefects';
@@ -53,7 +58,12 @@ export function listFileVesselNames(rows: readonly ParsedRow[]): string[] {
 }
 
 /** A file that names one vessel anywhere, as an export does, is about that vessel throughout. */
-function createVesselNameGetter({ records, rows, vesselName, answers }: PlanInput): (row: ParsedRow) => string {
+function createVesselNameGetter({
+  records,
+  rows,
+  vesselName,
+  answers,
+}: PlanInput): (row: ParsedRow) => string {
   if (answers.ignoresFileVessel) {
     return () => vesselName;
   }
@@ -105,12 +115,20 @@ export async function planImport(input: PlanInput): Promise<ImportPlan> {
   const { rows, answers } = input;
   const problems = listProblems(rows);
   const context = createPlanContext(input, problems);
-  const { craftRows, unknownCraft } = await planCraft(context, rows, createVesselNameGetter(input), answers);
+  const { craftRows, unknownCraft } = await planCraft(
+    context,
+    rows,
+    createVesselNameGetter(input),
+    answers,
+  );
   const listValidRows = (kind: SheetKind): CraftRow[] =>
     craftRows.filter(row => row.kind === kind && !row.problem);
 
   await planSchedules(context, listValidRows('CRAFT'));
-  await planGear(context, craftRows.filter(row => row.kind === 'GEAR'));
+  await planGear(
+    context,
+    craftRows.filter(row => row.kind === 'GEAR'),
+  );
   await planDefects(context, listValidRows('DEFECTS'));
   await planInspections(context, listValidRows('INSPECTIONS'));
 

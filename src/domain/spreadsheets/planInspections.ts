@@ -16,19 +16,33 @@ type CheckResolver = (checkResults: readonly NamedCheckResult[]) => CheckResult[
 /** A check that this device lacks keeps its wording under an id of its own. */
 function createCheckResolver({ draft }: PlanContext): CheckResolver {
   const checksByName = groupBy(draft.listRows('checkItems'), ({ name }) => normalizeName(name));
-  const getCheckId = memoize((name: string) => checksByName.get(normalizeName(name))?.[0].id ?? createId());
-  return checkResults => checkResults.map(({ name, result }) => ({ checkItemId: getCheckId(name), name, result }));
+  const getCheckId = memoize(
+    (name: string) => checksByName.get(normalizeName(name))?.[0].id ?? createId(),
+  );
+  return checkResults =>
+    checkResults.map(({ name, result }) => ({ checkItemId: getCheckId(name), name, result }));
 }
 
-function areSameResults(first: readonly NamedCheckResult[], second: readonly NamedCheckResult[]): boolean {
+function areSameResults(
+  first: readonly NamedCheckResult[],
+  second: readonly NamedCheckResult[],
+): boolean {
   return (
     first.length === second.length &&
-    first.every(({ name, result }, index) => name === second[index].name && result === second[index].result)
+    first.every(
+      ({ name, result }, index) => name === second[index].name && result === second[index].result,
+    )
   );
 }
 
-function hasSameKinds({ values: { inspectionKinds } }: InspectionRow, record: InspectionRecord): boolean {
-  return !inspectionKinds || [...inspectionKinds].sort().join() === [...record.inspectionKinds].sort().join();
+function hasSameKinds(
+  { values: { inspectionKinds } }: InspectionRow,
+  record: InspectionRecord,
+): boolean {
+  return (
+    !inspectionKinds ||
+    [...inspectionKinds].sort().join() === [...record.inspectionKinds].sort().join()
+  );
 }
 
 function getKey({ craftId, inspectedAt }: InspectionRow | InspectionRecord): string {
@@ -36,11 +50,17 @@ function getKey({ craftId, inspectedAt }: InspectionRow | InspectionRecord): str
 }
 
 /** A row updates the record of its craft and date that has the same kinds, or else creates one. */
-export async function planInspections(context: PlanContext, craftRows: readonly CraftRow[]): Promise<void> {
+export async function planInspections(
+  context: PlanContext,
+  craftRows: readonly CraftRow[],
+): Promise<void> {
   const { draft } = context;
   const resolveChecks = createCheckResolver(context);
 
-  function getChanges({ values }: InspectionRow, record: InspectionRecord): Partial<InspectionRecord> {
+  function getChanges(
+    { values }: InspectionRow,
+    record: InspectionRecord,
+  ): Partial<InspectionRecord> {
     const { isSkipped, engineRunMinutes, checkResults = record.checkResults } = values;
     return pickChangedFields(
       {
@@ -48,7 +68,9 @@ export async function planInspections(context: PlanContext, craftRows: readonly 
         engineRunMinutes,
         notes: getChangedText(values.notes, record.notes),
         inspectorName: getChangedText(values.inspectorName, record.inspectorName),
-        checkResults: areSameResults(checkResults, record.checkResults) ? undefined : resolveChecks(checkResults),
+        checkResults: areSameResults(checkResults, record.checkResults)
+          ? undefined
+          : resolveChecks(checkResults),
       },
       record,
     );
@@ -68,12 +90,17 @@ export async function planInspections(context: PlanContext, craftRows: readonly 
     });
   }
 
-  const rows = craftRows.map(({ craftId, values }) => ({ craftId, values, inspectedAt: values.inspectedAt ?? context.today }));
+  const rows = craftRows.map(({ craftId, values }) => ({
+    craftId,
+    values,
+    inspectedAt: values.inspectedAt ?? context.today,
+  }));
   const records = draft.listRows('inspectionRecords').filter(record => !record.isVoided);
   const recordsByRow = await pairRows<InspectionRow, InspectionRecord>(rows, records, [
     {
       getKey,
-      accepts: (row, record) => hasSameKinds(row, record) && Object.keys(getChanges(row, record)).length === 0,
+      accepts: (row, record) =>
+        hasSameKinds(row, record) && Object.keys(getChanges(row, record)).length === 0,
     },
     { getKey, accepts: hasSameKinds },
   ]);

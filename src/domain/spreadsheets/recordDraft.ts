@@ -41,7 +41,10 @@ export function createRecordDraft(records: RecordSet, now: Instant): RecordDraft
     return [...rowsByTable[tableName].values()] as RecordTables[Table][];
   }
 
-  function getRow<Table extends RecordTableName>(tableName: Table, id: string): RecordTables[Table] {
+  function getRow<Table extends RecordTableName>(
+    tableName: Table,
+    id: string,
+  ): RecordTables[Table] {
     return getRequiredValue(rowsByTable[tableName], id) as RecordTables[Table];
   }
 

@@ -27,6 +27,7 @@ interface DataRow {
   cells: Cell[];
 }
 
+const SAMPLED_ROW_COUNT = 50;
 const TOTAL_PATTERN = /^(sub|grand)? ?totals?:?$/i;
 
 export function getHeaderRow({ rows, headerIndex }: TableSheet): Cell[] {
@@ -92,10 +93,19 @@ export function assignColumn(
   const otherColumns = listMappedColumns(table).filter(
     ([name, index]) => name !== columnName && index !== columnIndex,
   );
-  const columns = columnIndex === null ? otherColumns : [...otherColumns, [columnName, columnIndex]];
+  const columns =
+    columnIndex === null ? otherColumns : [...otherColumns, [columnName, columnIndex]];
   return {
     ...table,
     columnIndexes: Object.fromEntries(columns),
     dateOrders: { ...table.dateOrders, [columnName]: undefined },
   };
+}
+
+/** Returns the columns that have a header, or a value in the first rows below it. */
+export function listFilledColumnIndexes({ sheets: [{ rows, headerIndex }] }: SheetTable): number[] {
+  const indexes = rows
+    .slice(headerIndex, headerIndex + SAMPLED_ROW_COUNT)
+    .flatMap(cells => [...cells.keys()].filter(index => cells[index] !== ''));
+  return [...new Set(indexes)].sort((first, second) => first - second);
 }

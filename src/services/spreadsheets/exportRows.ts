@@ -7,7 +7,16 @@ import { sortByName } from '../../domain/text/names';
 import { toLocalDate } from '../../domain/time/localTime';
 import { getCraftLabels } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import type { Craft, Defect, GearEntry, GearItem, InspectionRecord, InspectionSchedule, Instant, RecordSet } from '../../types/entities';
+import type {
+  Craft,
+  Defect,
+  GearEntry,
+  GearItem,
+  InspectionRecord,
+  InspectionSchedule,
+  Instant,
+  RecordSet,
+} from '../../types/entities';
 import { getRequiredValue, groupByCraftId, indexById } from '../../utils/collections';
 
 /** A date column holds a `CalendarDate`. Null and undefined are blank cells. */
@@ -24,7 +33,9 @@ function formatFlag(isSet: boolean): string {
 
 function buildCraftRow(craft: Craft, schedules: readonly InspectionSchedule[]): ExportRow {
   const { name, vesselName, personCapacity, inspectionIntervalDays } = craft;
-  const intervals = schedules.filter(({ isEnabled }) => isEnabled).map(({ kind, intervalMonths }) => [kind, intervalMonths]);
+  const intervals = schedules
+    .filter(({ isEnabled }) => isEnabled)
+    .map(({ kind, intervalMonths }) => [kind, intervalMonths]);
   return {
     craft: name,
     type: getText(`craft.types.${craft.type}`),
@@ -48,7 +59,11 @@ function buildLotRows(entry: GearEntry, item: GearItem, getDate: DateGetter): Ex
   }));
 }
 
-function buildDefectRow(defect: Defect, department: string | undefined, getDate: DateGetter): ExportRow {
+function buildDefectRow(
+  defect: Defect,
+  department: string | undefined,
+  getDate: DateGetter,
+): ExportRow {
   const { title, reportedAt, dueAt, workOrderNo, notes } = defect;
   return {
     title,
@@ -67,7 +82,9 @@ function buildInspectionRow(record: InspectionRecord): ExportRow {
   const { inspectedAt, inspectorName, engineRunMinutes, notes } = record;
   return {
     inspectedAt,
-    inspectionKinds: record.inspectionKinds.map(kind => getText(`inspections.shortKinds.${kind}`)).join(', '),
+    inspectionKinds: record.inspectionKinds
+      .map(kind => getText(`inspections.shortKinds.${kind}`))
+      .join(', '),
     inspectorName,
     isSkipped: formatFlag(record.isSkipped),
     engineRunMinutes,
@@ -104,7 +121,9 @@ export function buildExportRows(
   const inspections = records.inspectionRecords.filter(record => !record.isVoided);
   return {
     CRAFT: craftList.map(craft => buildCraftRow(craft, schedulesByCraftId.get(craft.id) ?? [])),
-    GEAR: listRowsByCraft(entries, entry => buildLotRows(entry, getRequiredValue(itemsById, entry.gearItemId), getDate)),
+    GEAR: listRowsByCraft(entries, entry =>
+      buildLotRows(entry, getRequiredValue(itemsById, entry.gearItemId), getDate),
+    ),
     DEFECTS: listRowsByCraft(sortBy(records.defects, ['status', 'reportedAt']), defect =>
       buildDefectRow(defect, departmentsById.get(defect.departmentId ?? '')?.name, getDate),
     ),

@@ -13,15 +13,25 @@ import { writeWorkbook } from './writeWorkbook';
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** Shares the vessel that Home shows. A device without craft shares the headers, as a template. */
-export async function exportSpreadsheet(services: AppServices, shownVesselKey: string | null): Promise<void> {
+export async function exportSpreadsheet(
+  services: AppServices,
+  shownVesselKey: string | null,
+): Promise<void> {
   const { today, timeZone } = getLocalDay(services.clock);
   const deviceData = await services.database.transaction().execute(readDeviceData);
   const { records } = deviceData;
   const vesselName = getShownVesselName(deviceData, shownVesselKey);
-  const craftList = sortByName(records.craft.filter(craft => getVesselKey(craft) === normalizeName(vesselName)));
+  const craftList = sortByName(
+    records.craft.filter(craft => getVesselKey(craft) === normalizeName(vesselName)),
+  );
 
   const bytes = await writeWorkbook(buildExportRows(records, craftList, timeZone));
   const baseName = craftList.length > 0 ? `${toFileNameSegment(vesselName)}-${today}` : 'template';
-  const path = await writeShareableFile(services, `Davit-${baseName}.xlsx`, encodeBase64(bytes), 'base64');
+  const path = await writeShareableFile(
+    services,
+    `Davit-${baseName}.xlsx`,
+    encodeBase64(bytes),
+    'base64',
+  );
   await services.shareSheet.shareFile(path, XLSX_MIME_TYPE);
 }

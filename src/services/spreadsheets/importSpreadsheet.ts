@@ -6,7 +6,12 @@ import { hasErrorCode } from '../../domain/errors';
 import { summarizeChanges, type ChangeSummary } from '../../domain/merge/summarizeChanges';
 import { detectTables } from '../../domain/spreadsheets/detectTables';
 import type { ParsedRow, RowProgressListener } from '../../domain/spreadsheets/parseRows';
-import { listFileVesselNames, planImport, type ImportAnswers, type ImportPlan } from '../../domain/spreadsheets/planImport';
+import {
+  listFileVesselNames,
+  planImport,
+  type ImportAnswers,
+  type ImportPlan,
+} from '../../domain/spreadsheets/planImport';
 import { createSpreadsheetError, MAX_FILE_BYTES } from '../../domain/spreadsheets/sheets';
 import type { SheetTable } from '../../domain/spreadsheets/sheetTables';
 import { getShownVesselName } from '../../domain/spreadsheets/shownVessel';
@@ -40,16 +45,26 @@ export interface ImportPreview extends Omit<ImportPlan, 'records'> {
 }
 
 /** Returns null on cancel. */
-export async function pickSpreadsheet({ documentPicker }: AppServices): Promise<PickedDocument | null> {
+export async function pickSpreadsheet({
+  documentPicker,
+}: AppServices): Promise<PickedDocument | null> {
   try {
-    return await documentPicker.pickDocument({ fileType: 'spreadsheet', maxSizeBytes: MAX_FILE_BYTES });
+    return await documentPicker.pickDocument({
+      fileType: 'spreadsheet',
+      maxSizeBytes: MAX_FILE_BYTES,
+    });
   } catch (error) {
-    throw hasErrorCode(error, 'FILE_TOO_LARGE') ? createSpreadsheetError('FILE_TOO_LARGE', { cause: error }) : error;
+    throw hasErrorCode(error, 'FILE_TOO_LARGE')
+      ? createSpreadsheetError('FILE_TOO_LARGE', { cause: error })
+      : error;
   }
 }
 
 /** Reads the temporary file `file` and deletes it. */
-export async function openSpreadsheet({ fileSystem }: AppServices, file: PickedDocument): Promise<OpenedSpreadsheet> {
+export async function openSpreadsheet(
+  { fileSystem }: AppServices,
+  file: PickedDocument,
+): Promise<OpenedSpreadsheet> {
   try {
     return { fileName: file.name, tables: detectTables(await readSpreadsheet(fileSystem, file)) };
   } finally {
@@ -67,7 +82,15 @@ export async function previewSpreadsheetImport(
   const storedCraft = sortByName(localData.records.craft);
   const vesselName = getShownVesselName(localData, shownVesselKey);
   const now = clock.getNow();
-  const { records, ...plan } = await planImport({ records: localData.records, rows, vesselName, answers, now, localDay, onProgress });
+  const { records, ...plan } = await planImport({
+    records: localData.records,
+    rows,
+    vesselName,
+    answers,
+    now,
+    localDay,
+    onProgress,
+  });
 
   const fileVesselNames = listFileVesselNames(rows);
   const isOtherVessel =

@@ -42,7 +42,9 @@ async function readCsv(fileReader: FileReader, { path, name }: PickedDocument): 
   // After an unmatched quotation mark, the following rows would be read as one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
-    throw createSpreadsheetError('UNMATCHED_QUOTE', { values: { rowNumber: (quoteError.row ?? 0) + 1 } });
+    throw createSpreadsheetError('UNMATCHED_QUOTE', {
+      values: { rowNumber: (quoteError.row ?? 0) + 1 },
+    });
   }
   return { name: name.replace(EXTENSION_PATTERN, ''), rows: data };
 }

@@ -1,5 +1,11 @@
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
-import { COLUMN_NAMES, isDateColumn, SHEET_KINDS, type ColumnName, type SheetKind } from '../../domain/spreadsheets/columns';
+import {
+  COLUMN_NAMES,
+  isDateColumn,
+  SHEET_KINDS,
+  type ColumnName,
+  type SheetKind,
+} from '../../domain/spreadsheets/columns';
 import { t } from '../../i18n/i18n';
 import type { ExportRow } from './exportRows';
 
@@ -36,10 +42,18 @@ function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
   }
   // Excel shows a text-formatted cell of over 255 characters as "####".
   const format = value.length <= MAX_TEXT_FORMAT_LENGTH ? TEXT_FORMAT : undefined;
-  return { type: String, value, format, alignVertical: 'top', wrap: WRAPPED_COLUMN_NAMES.includes(columnName) };
+  return {
+    type: String,
+    value,
+    format,
+    alignVertical: 'top',
+    wrap: WRAPPED_COLUMN_NAMES.includes(columnName),
+  };
 }
 
-export async function writeWorkbook(rowsByKind: Record<SheetKind, ExportRow[]>): Promise<Uint8Array> {
+export async function writeWorkbook(
+  rowsByKind: Record<SheetKind, ExportRow[]>,
+): Promise<Uint8Array> {
   const sheets = SHEET_KINDS.map(kind => {
     const columnNames = COLUMN_NAMES[kind];
     const headers = columnNames.map(columnName => t(`spreadsheets.columns.${columnName}`));
@@ -47,11 +61,15 @@ export async function writeWorkbook(rowsByKind: Record<SheetKind, ExportRow[]>):
       sheet: t(`spreadsheets.kinds.${kind}`),
       stickyRowsCount: 1,
       columns: columnNames.map((columnName, index) => ({
-        width: COLUMN_WIDTHS[columnName] ?? Math.max(MIN_COLUMN_WIDTH, headers[index].length + HEADER_PADDING),
+        width:
+          COLUMN_WIDTHS[columnName] ??
+          Math.max(MIN_COLUMN_WIDTH, headers[index].length + HEADER_PADDING),
       })),
       data: [
         headers.map((value): Cell => ({ value, fontWeight: 'bold', bottomBorderStyle: 'thin' })),
-        ...rowsByKind[kind].map(row => columnNames.map(columnName => buildCell(columnName, row[columnName]))),
+        ...rowsByKind[kind].map(row =>
+          columnNames.map(columnName => buildCell(columnName, row[columnName])),
+        ),
       ],
     };
   });

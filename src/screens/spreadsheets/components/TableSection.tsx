@@ -1,0 +1,78 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/content/Text';
+import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { Card, ListCard } from '../../../components/layout/Card';
+import { LinkRow } from '../../../components/lists/ListRow';
+import { SHEET_KINDS } from '../../../domain/spreadsheets/columns';
+import { createTable } from '../../../domain/spreadsheets/detectTables';
+import { DATE_ORDERS, parseDate } from '../../../domain/spreadsheets/parseDate';
+import type { DateQuestion, ParsedTable } from '../../../domain/spreadsheets/parseRows';
+import { formatDate } from '../../../domain/time/dates';
+import { describeTable, getColumnTitle } from '../spreadsheetText';
+import { ColumnsCard, type TableEditorProps } from './ColumnsCard';
+import { OptionDialog } from './OptionDialog';
+
+function DateQuestionCard({
+  table,
+  question: { columnName, columnIndex, ambiguousText },
+  onChange,
+}: TableEditorProps & { question: DateQuestion }): ReactNode {
+  const { t } = useTranslation();
+  const readings = parseDate(ambiguousText);
+  return (
+    <Card title={t('spreadsheets.mapping.dateQuestion', { text: ambiguousText })}>
+      <ChoiceChips
+        options={DATE_ORDERS}
+        value={table.dateOrders[columnName] ?? null}
+        getLabel={order => formatDate(readings[order] ?? '', 'dayMonth')}
+        onChange={order =>
+          onChange({ ...table, dateOrders: { ...table.dateOrders, [columnName]: order } })
+        }
+      />
+      <Caption>
+        {t('spreadsheets.mapping.dateQuestionHint', { header: getColumnTitle(table, columnIndex) })}
+      </Caption>
+    </Card>
+  );
+}
+
+/** Shows how one table is read, and lets the user change that. */
+export function TableSection({
+  title,
+  parsedTable,
+  ...props
+}: TableEditorProps & { title: string; parsedTable: ParsedTable }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { table, onChange } = props;
+  const subtitle = useMemo(() => describeTable(table, parsedTable.rows), [table, parsedTable]);
+  return (
+    <>
+      <ListCard>
+        <LinkRow
+          icon={table.kind ? 'file-table-outline' : 'table-off'}
+          title={title}
+          subtitle={subtitle}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListCard>
+      {table.kind && <ColumnsCard kind={table.kind} {...props} />}
+      {parsedTable.dateQuestions.map(question => (
+        <DateQuestionCard key={question.columnName} question={question} {...props} />
+      ))}
+      {isOpen && (
+        <OptionDialog
+          title={t('spreadsheets.mapping.kindQuestion')}
+          options={[...SHEET_KINDS, null].map(kind => ({
+            value: kind,
+            title: t(kind ? `spreadsheets.kinds.${kind}` : 'spreadsheets.mapping.leaveOut'),
+          }))}
+          value={table.kind}
+          onChange={kind => onChange(createTable(table.sheets, kind))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { getCraftNameKey } from '../../domain/spreadsheets/craftNames';
+import type { ParsedRow, ParsedTable } from '../../domain/spreadsheets/parseRows';
+import type { RowProblem } from '../../domain/spreadsheets/rowProblems';
+import { getColumnLetters } from '../../domain/spreadsheets/sheets';
+import {
+  findMissingColumn,
+  getHeaderRow,
+  listColumnTexts,
+  SHEET_NAME_INDEX,
+  type SheetTable,
+} from '../../domain/spreadsheets/sheetTables';
+import { collapseWhitespace } from '../../domain/text/names';
+import { joinDetails } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+
+const SAMPLE_COUNT = 3;
+const MAX_CELL_TEXT_LENGTH = 30;
+
+/** Returns the start of a cell's text, on one line. */
+export function shortenCellText(cell: string | number): string {
+  const text = collapseWhitespace(String(cell));
+  return text.length > MAX_CELL_TEXT_LENGTH ? `${text.slice(0, MAX_CELL_TEXT_LENGTH)}…` : text;
+}
+
+export function getColumnTitle({ sheets }: SheetTable, columnIndex: number): string {
+  if (columnIndex === SHEET_NAME_INDEX) {
+    return t('spreadsheets.mapping.sheetName');
+  }
+  return (
+    shortenCellText(getHeaderRow(sheets[0])[columnIndex] ?? '') ||
+    t('spreadsheets.mapping.column', { letters: getColumnLetters(columnIndex) })
+  );
+}
+
+export function formatColumnSamples({ sheets }: SheetTable, columnIndex: number): string {
+  return listColumnTexts(sheets, columnIndex, SAMPLE_COUNT).map(shortenCellText).join(', ');
+}
+
+export function formatSheetNames({ sheets }: SheetTable): string {
+  const names = sheets.map(sheet => sheet.name);
+  return names.length > SAMPLE_COUNT
+    ? t('spreadsheets.sheetRange', { firstName: names[0], lastName: names.at(-1) })
+    : names.join(', ');
+}
+
+/** Returns text such as "Gear · 884 rows · 26 craft". */
+export function describeTable(
+  { kind, sheets, hasCraftAsColumns }: SheetTable,
+  rows: readonly ParsedRow[],
+): string {
+  if (kind === null) {
+    return t(`spreadsheets.mapping.${hasCraftAsColumns ? 'craftAsColumns' : 'leftOut'}`);
+  }
+  const craftNames = new Set(rows.flatMap(({ values }) => values.craft ?? []));
+  const craftCount = new Set(Array.from(craftNames, getCraftNameKey)).size;
+  return joinDetails([
+    t(`spreadsheets.kinds.${kind}`),
+    sheets.length > 1 && t('spreadsheets.sheetCount', { count: sheets.length }),
+    rows.length > 0 && t('spreadsheets.rowCount', { count: rows.length }),
+    craftCount > 0 && kind !== 'CRAFT' && t('common.craftCount', { count: craftCount }),
+  ]);
+}
+
+/** Names the first missing answer that disables Review, or returns null. */
+export function getMappingBlocker(
+  tables: readonly SheetTable[],
+  parsedTables: readonly ParsedTable[],
+): string | null {
+  if (tables.every(({ kind }) => kind === null)) {
+    return t('spreadsheets.mapping.kindRequired');
+  }
+  const columnName = tables.map(findMissingColumn).find(Boolean);
+  if (columnName) {
+    return t('spreadsheets.mapping.columnRequired', {
+      name: t(`spreadsheets.columns.${columnName}`),
+    });
+  }
+  const [question] = parsedTables.flatMap(({ dateQuestions }, index) =>
+    dateQuestions.filter(({ columnName: name }) => !tables[index].dateOrders[name]),
+  );
+  return question ? t('spreadsheets.mapping.dateRequired', { text: question.ambiguousText }) : null;
+}
+
+/** Returns text such as "Gear, row 17, Qty: “a few” is not a number." */
+export function describeProblem({ source, columnName, cause, values = {} }: RowProblem): string {
+  const { sheetName, rowNumber, headers } = source;
+  const header = shortenCellText(headers[columnName] ?? t(`spreadsheets.columns.${columnName}`));
+  return t('spreadsheets.problems.line', {
+    location: t(`spreadsheets.problems.${sheetName ? 'sheetLocation' : 'location'}`, {
+      sheetName,
+      rowNumber,
+      header,
+    }),
+    cause: t(`spreadsheets.problems.causes.${cause}`, {
+      replace: { ...values, text: shortenCellText(values.text ?? '') },
+    }),
+  });
+}
