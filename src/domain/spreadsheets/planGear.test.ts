@@ -1,0 +1,77 @@
+import { buildCraft, buildGearEntry, buildGearItem } from '../../../test/builders';
+import { buildSheet, IMPORT_TIME, listCauses, planLines, planSheets } from '../../../test/spreadsheets/imports';
+
+const HEADER = 'Boat|Item|Qty|Expiry|Required|Unit';
+const craft = buildCraft({ name: 'LB1', vesselName: '' });
+const item = buildGearItem({ name: 'Hand flares', unit: 'pcs', hasExpiry: true });
+const entry = buildGearEntry({ craftId: craft.id, gearItemId: item.id, quantity: 6, requiredQty: 6, expiresAt: '2028-04-30' });
+const STORED = { craft: [craft], gearItems: [item], gearEntries: [entry] };
+
+async function planEntry(lines, records = STORED) {
+  return (await planLines([HEADER, ...lines], records)).records.gearEntries[0];
+}
+
+it('turns rows with different dates into lots', async () => {
+  expect(await planEntry(['LB1|Hand flares|4|2030-03-31', 'LB1|Hand flares|2|2026-12-31'])).toMatchObject({
+    quantity: 6,
+    expiresAt: '2026-12-31',
+    lots: [
+      { quantity: 2, expiresAt: '2026-12-31' },
+      { quantity: 4, expiresAt: '2030-03-31' },
+    ],
+  });
+});
+
+it('stamps only the values that change', async () => {
+  expect((await planEntry(['LB1|Hand flares|5|2028-04-30|6'])).fieldUpdatedAt).toEqual({
+    ...entry.fieldUpdatedAt,
+    quantity: IMPORT_TIME,
+  });
+});
+
+it.each([
+  ['blank cells', 'LB1|Hand flares||||'],
+  ['"-" for the date', 'LB1|Hand flares|6|-'],
+  ['another spelling of the item', 'LB1|HANDFLARES|6'],
+  ['another spelling of the unit', 'LB1|Hand flares|6|||each'],
+])('changes nothing for %s', async (_difference, line) => {
+  expect((await planLines([HEADER, line], STORED)).records).toMatchObject(STORED);
+});
+
+it('keeps the count when a row has only a date', async () => {
+  expect(await planEntry(['LB1|Hand flares||2031-01-31'])).toMatchObject({ quantity: 6, expiresAt: '2031-01-31' });
+});
+
+it('leaves a new entry without a quantity uncounted', async () => {
+  expect((await planEntry(['LB1|Bailer'], {})).countedAt).toBeNull();
+});
+
+it('stamps a quantity of 0 as a count', async () => {
+  expect((await planEntry(['LB1|Bailer|0'], {})).fieldUpdatedAt.quantity).toBe(IMPORT_TIME);
+});
+
+it('takes a missing required quantity from the starter list', async () => {
+  expect((await planEntry(['LB1|Hand flares|5'], {})).requiredQty).toBe(6);
+});
+
+it('keeps the stored lots when one row of the entry cannot be read', async () => {
+  expect(await planEntry(['LB1|Hand flares|2|31/02/2026', 'LB1|Hand flares|4|2030-03-31'])).toBe(entry);
+});
+
+it.each([
+  [['LB1|Hand flares|2|||boxes'], [[2, 'OTHER_UNIT']]],
+  [['LB1|Hand flares|6', 'LB1|Hand flares|6'], [[3, 'DUPLICATE_ROW']]],
+  [['LB1|Hand flares||2026-12-31', 'LB1|Hand flares|4|2030-03-31'], [[2, 'LOT_WITHOUT_QUANTITY'], [3, 'INCOMPLETE_LOTS']]],
+  [['LB1|Hand flares|9000', 'LB1|Hand flares|1000'], [[2, 'TOTAL_TOO_LARGE'], [3, 'TOTAL_TOO_LARGE']]],
+])('reports %j as %j', async (lines, expectedCauses) => {
+  expect(listCauses(await planLines([HEADER, ...lines], STORED))).toEqual(expectedCauses);
+});
+
+it('counts stock once when a summary sheet repeats it', async () => {
+  const { records } = await planSheets([
+    buildSheet(['Item|Qty', 'Bailer|1'], 'LB1'),
+    buildSheet(['Boat|Item|Qty', 'LB1|Bailer|1'], 'Summary'),
+  ]);
+
+  expect(records.gearEntries).toMatchObject([{ quantity: 1 }]);
+});

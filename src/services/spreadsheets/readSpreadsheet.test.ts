@@ -1,0 +1,86 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { readdirSync } from 'node:fs';
+import { buildWorkbook, openContent, readFixture, readRows } from '../../../test/spreadsheets/imports';
+import { createTestPlatform } from '../../../test/testServices';
+
+const MEGABYTE = 1024 * 1024;
+const COMPOUND_FILE_HEADER = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+
+let services;
+
+beforeEach(async () => {
+  services = createTestPlatform();
+  await services.prepareStorage();
+});
+
+async function readValues(content) {
+  return (await readRows(services, content)).map(row => row.values);
+}
+
+/** A workbook whose only cell is at `address`. */
+async function buildSparseWorkbook(address) {
+  const worksheet = `<worksheet><sheetData><row><c r="${address}"><v>1</v></c></row></sheetData></worksheet>`;
+  const files = unzipSync(await buildWorkbook([['Boat']]));
+  return zipSync({ ...files, 'xl/worksheets/sheet1.xml': strToU8(worksheet) });
+}
+
+it.each([
+  ['commas', 'Boat,Item,Qty\nLB1,Årer,6\n'],
+  ['semicolons and decimal commas', 'Boat;Item;Qty\nLB1;Årer;6,0\n'],
+  ['tabs', 'Boat\tItem\tQty\nLB1\tÅrer\t6\n'],
+  ['a byte-order mark', '\uFEFFBoat,Item,Qty\nLB1,Årer,6'],
+  ['mixed line ends', 'Title\r\nBoat,Item,Qty\rLB1,Årer,6\n'],
+  ['a title and empty lines above semicolons', 'Stock, January\n\n\n\nBoat;Item;Qty\nLB1;Årer;6\n'],
+])('reads a CSV file with %s', async (_form, content) => {
+  expect(await readValues(content)).toEqual([{ craft: 'LB1', item: 'Årer', quantity: 6 }]);
+});
+
+it('reads date cells, text dates and numbers of a workbook', async () => {
+  expect(await readValues(readFixture('defects.xlsx'))).toMatchObject([
+    { reportedAt: '2026-11-28', workOrderNo: '0012345', notes: 'Greased.\nNew cable ordered.' },
+    { reportedAt: '2026-12-03', workOrderNo: '12411' },
+    { reportedAt: '2026-12-19', title: '-5 °C: engine slow to start' },
+  ]);
+});
+
+it('reads a sheet for each craft as one table', async () => {
+  const { tables } = await openContent(services, readFixture('gear-sheet-per-boat.xlsx'));
+
+  expect(tables).toMatchObject([{ kind: 'GEAR', sheets: [{ name: 'LB1' }, { name: 'LB2' }] }]);
+});
+
+it.each([
+  ['XLS', () => COMPOUND_FILE_HEADER],
+  ['LOCKED', () => Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')])],
+  ['ODS', () => zipSync({ 'content.xml': strToU8('<office/>') })],
+  ['NOT_SPREADSHEET', () => zipSync({ 'backup.json': strToU8('{}') })],
+  ['DAMAGED', () => readFixture('defects.xlsx').subarray(0, 900)],
+  ['NOT_UTF8', () => Buffer.from('Boat;Item\nLB1;Årer', 'latin1')],
+  ['NOT_UTF8', () => Buffer.from('Boat;Item\nLB1;Oars', 'utf16le')],
+  ['UNMATCHED_QUOTE', () => 'Boat,Item\nLB1,"Oars\nLB2,Oars\n'],
+  ['NO_ROWS', () => ''],
+  ['FILE_TOO_LARGE', () => Buffer.alloc(5 * MEGABYTE + 1)],
+  ['UNPACKED_TOO_LARGE', () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * MEGABYTE) }, { level: 1 })],
+  ['TOO_MANY_ROWS', () => `Boat,Item\n${'LB1,Oars\n'.repeat(20_001)}`],
+  ['TOO_MANY_ROWS', () => buildSparseWorkbook('A1048576')],
+  ['TOO_MANY_COLUMNS', () => buildSparseWorkbook('XFD2')],
+])('refuses a file with the reason %s', async (reason, buildContent) => {
+  await expect(openContent(services, await buildContent())).rejects.toMatchObject({
+    code: 'SPREADSHEET_INVALID',
+    options: { reason },
+  });
+});
+
+it('accepts 20,000 rows', async () => {
+  const { tables } = await openContent(services, `Boat,Item\n${'LB1,Oars\n'.repeat(20_000)}`);
+
+  expect(tables).toHaveLength(1);
+});
+
+it('deletes the temporary file after a refusal', async () => {
+  const fileNames = readdirSync(services.fileSystem.cacheDirectory);
+
+  await expect(openContent(services, COMPOUND_FILE_HEADER)).rejects.toThrow();
+
+  expect(readdirSync(services.fileSystem.cacheDirectory)).toEqual(fileNames);
+});
