@@ -13,7 +13,8 @@ import {
   MAX_SCHEDULE_INTERVAL_MONTHS,
 } from '../craft/craftForm';
 import { MAX_NOTES_LENGTH, MAX_WORK_ORDER_LENGTH } from '../defects/defectForm';
-import { MAX_ITEM_NAME_LENGTH, MAX_QUANTITY, MAX_UNIT_LENGTH } from '../gear/gearForms';
+import { MAX_ITEM_NAME_LENGTH, MAX_UNIT_LENGTH } from '../gear/gearForms';
+import { MAX_QUANTITY } from '../gear/lots';
 import { MAX_ENGINE_RUN_MINUTES, MAX_INSPECTOR_NAME_LENGTH } from '../inspections/inspectionForm';
 import { MAX_DEPARTMENT_NAME_LENGTH } from '../settings';
 import {

@@ -1,9 +1,9 @@
 import { compact, isEqual } from 'es-toolkit';
 import type { GearEntry } from '../../types/entities';
-import { MAX_QUANTITY } from '../gear/gearForms';
 import { isEntryCounted } from '../gear/gearStatus';
 import {
   listStockLots,
+  MAX_QUANTITY,
   sumLotQuantities,
   toStoredStock,
   type StockLot,
