@@ -18,11 +18,14 @@ async function applyImport() {
   await screen.findByText('Spreadsheet imported');
 }
 
-it.each(['Gear · 2 rows · 2 craft', 'Description', 'Hand flares, Bailer'])('shows "%s" for a file', async text => {
-  await openFile(GEAR_CSV);
+it.each(['Gear · 2 rows · 2 craft', 'Description', 'Hand flares, Bailer'])(
+  'shows "%s" for a file',
+  async text => {
+    await openFile(GEAR_CSV);
 
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
 
 it('offers Undo on the Backup screen after an import', async () => {
   await openFile(GEAR_CSV);
@@ -40,7 +43,10 @@ it('gives new craft the vessel name typed in the review', async () => {
   await enterText('Vessel name', 'Aurora');
   await applyImport();
 
-  expect(await listRows(services, 'craft')).toMatchObject([{ vesselName: 'Aurora' }, { vesselName: 'Aurora' }]);
+  expect(await listRows(services, 'craft')).toMatchObject([
+    { vesselName: 'Aurora' },
+    { vesselName: 'Aurora' },
+  ]);
 });
 
 it('puts odd-numbered lifeboats on the chosen side', async () => {

@@ -6,7 +6,10 @@ import { detectTables } from '../../src/domain/spreadsheets/detectTables';
 import { parseTables } from '../../src/domain/spreadsheets/parseRows';
 import { DEFAULT_IMPORT_ANSWERS, planImport } from '../../src/domain/spreadsheets/planImport';
 import { exportSpreadsheet } from '../../src/services/spreadsheets/exportSpreadsheet';
-import { importSpreadsheet, openSpreadsheet } from '../../src/services/spreadsheets/importSpreadsheet';
+import {
+  importSpreadsheet,
+  openSpreadsheet,
+} from '../../src/services/spreadsheets/importSpreadsheet';
 import { writeTemporaryFile } from '../fakes/pickers';
 
 export const IMPORT_DAY = '2027-03-10';
@@ -62,7 +65,11 @@ export async function readRows(services, content) {
 
 export async function importContent(services, content) {
   const rows = await readRows(services, content);
-  await importSpreadsheet(services, { rows, answers: DEFAULT_IMPORT_ANSWERS, shownVesselKey: null });
+  await importSpreadsheet(services, {
+    rows,
+    answers: DEFAULT_IMPORT_ANSWERS,
+    shownVesselKey: null,
+  });
 }
 
 export async function exportContent(services, shownVesselKey = null) {

@@ -45,4 +45,3 @@ export function listPairingRules(context: PlanContext): PairingRule<DefectRow, D
     { getKey: getOrderKey, accepts: isOverlapping },
   ];
 }
-

@@ -80,7 +80,11 @@ export function getStatusChanges(
 }
 
 /** Never holds `reportedAt`. */
-export function getDefectRowChanges(context: PlanContext, row: DefectRow, defect: Defect): Partial<Defect> {
+export function getDefectRowChanges(
+  context: PlanContext,
+  row: DefectRow,
+  defect: Defect,
+): Partial<Defect> {
   const { title, departmentId, isCritical, dueAt } = row;
   const workOrderKey = getWorkOrderKey(row.workOrderNo);
   const hasSameWorkOrder =
@@ -98,4 +102,3 @@ export function getDefectRowChanges(context: PlanContext, row: DefectRow, defect
     defect,
   );
 }
-

@@ -9,6 +9,7 @@ import {
   type StockLot,
   type StoredStock,
 } from '../gear/lots';
+import { planStockChange } from '../gear/stockChanges';
 import type { CraftRow, PlanContext } from './planContext';
 
 // `rows` are always the rows of one item on one craft.
@@ -83,20 +84,16 @@ export function getStockChanges(
   entry: Pick<GearEntry, keyof StockChanges>,
   rows: readonly CraftRow[],
 ): StockChanges {
-  const stock = toStoredStock(listRowLots(rows));
-  const { quantity, expiresAt, lots } = stock;
-  const hasQuantities = rows.some(({ values }) => values.quantity !== undefined);
+  const rowLots = listRowLots(rows);
+  const stock = toStoredStock(rowLots);
+  const { quantity, expiresAt } = stock;
+  if (rows.every(({ values }) => values.quantity === undefined)) {
+    return expiresAt === null || expiresAt === entry.expiresAt ? {} : { expiresAt, lots: [] };
+  }
   const [countedDate] = compact(rows.map(({ values }) => values.countedAt));
-
-  const isCountNew = hasQuantities && (quantity !== entry.quantity || !isEntryCounted(entry));
-  const areDatesNew = hasQuantities
-    ? !isEqual(stock, toStoredStock(listSheetLots(entry)))
-    : expiresAt !== entry.expiresAt;
-  return {
-    ...(isCountNew && {
-      quantity,
-      countedAt: countedDate ? context.toInstant(countedDate) : context.now,
-    }),
-    ...(expiresAt !== null && areDatesNew && { expiresAt, lots }),
-  };
+  const countedAt = countedDate ? context.toInstant(countedDate) : context.now;
+  const count = quantity === entry.quantity && isEntryCounted(entry) ? {} : { quantity, countedAt };
+  return expiresAt === null || isEqual(stock, toStoredStock(listSheetLots(entry)))
+    ? count
+    : { ...planStockChange(entry, rowLots), ...count };
 }

@@ -102,7 +102,9 @@ describe('cells', () => {
   });
 
   it.each(['-', 'N/A', 'n.a.'])('reads %s as no date', async text => {
-    expect(await parseValues([HEADER, `LB1|Bailer||${text}`])).toEqual([{ craft: 'LB1', item: 'Bailer' }]);
+    expect(await parseValues([HEADER, `LB1|Bailer||${text}`])).toEqual([
+      { craft: 'LB1', item: 'Bailer' },
+    ]);
   });
 
   it.each([
@@ -126,7 +128,18 @@ it('throws only an AppError for random cells', async () => {
     '',
   );
   const cellArbitrary = fc.oneof(
-    fc.constantFrom('', '', 'LB1', 'lb 1', 'Port', '6', '3/4/27', '2027-01-31', 'Closed', 'constructor'),
+    fc.constantFrom(
+      '',
+      '',
+      'LB1',
+      'lb 1',
+      'Port',
+      '6',
+      '3/4/27',
+      '2027-01-31',
+      'Closed',
+      'constructor',
+    ),
     fc.string({ unit: 'binary' }),
     fc.stringMatching(/^[0-9a-z]{0,5}([ ./-][0-9a-z]{0,4}){0,3}$/),
     fc.double(),

@@ -3,7 +3,13 @@ import { IMPORT_DAY, listCauses, planLines } from '../../../test/spreadsheets/im
 
 const HEADER = 'Boat|Defect|Reported|Status|WO no.|Remarks|Dept|Date closed';
 const craft = buildCraft({ name: 'LB1', vesselName: '' });
-const defect = buildDefect({ craftId: craft.id, title: 'Hook stiff', reportedAt: '2027-01-10', workOrderNo: '0012345', notes: 'Greased' });
+const defect = buildDefect({
+  craftId: craft.id,
+  title: 'Hook stiff',
+  reportedAt: '2027-01-10',
+  workOrderNo: '0012345',
+  notes: 'Greased',
+});
 const completedDefect = { ...defect, status: 'COMPLETED', completedAt: '2027-01-20T09:00:00.000Z' };
 
 async function planRecords(lines, defects = [defect]) {
@@ -25,7 +31,9 @@ it.each([
 });
 
 it('finds a reworded defect by its work order', async () => {
-  expect(await planDefects(['LB1|Aft hook stiff|||0012345'])).toMatchObject([{ id: defect.id, title: 'Aft hook stiff' }]);
+  expect(await planDefects(['LB1|Aft hook stiff|||0012345'])).toMatchObject([
+    { id: defect.id, title: 'Aft hook stiff' },
+  ]);
 });
 
 it('completes a defect on the date in the file', async () => {
@@ -43,11 +51,16 @@ it('leaves an active defect alone for an earlier, closed one of that title', asy
 });
 
 it('records the ancestor of replaced notes', async () => {
-  expect((await planDefects(['LB1|Hook stiff||||Cable ordered']))[0].notesAncestorStamps).toHaveLength(1);
+  expect(
+    (await planDefects(['LB1|Hook stiff||||Cable ordered']))[0].notesAncestorStamps,
+  ).toHaveLength(1);
 });
 
 it('keeps the earlier completion in the timeline of a reopened defect', async () => {
-  const { defectUpdates } = await planRecords(['LB1|Hook stiff|2027-01-10|Open'], [completedDefect]);
+  const { defectUpdates } = await planRecords(
+    ['LB1|Hook stiff|2027-01-10|Open'],
+    [completedDefect],
+  );
 
   expect(defectUpdates).toMatchObject([
     { kind: 'COMPLETED', writtenAt: '2027-01-20' },

@@ -52,12 +52,27 @@ function recordReopening(
   const fields = { defectId, text: '', authorName: '', photoId: null, isVoided: false };
   if (!findCloseOut(sortBy(updates, ['createdAt']))) {
     const writtenAt = toLocalDate(completedAt);
-    draft.createRow('defectUpdates', { ...fields, kind: 'COMPLETED', writtenAt, createdAt: completedAt });
+    draft.createRow('defectUpdates', {
+      ...fields,
+      kind: 'COMPLETED',
+      writtenAt,
+      createdAt: completedAt,
+    });
   }
-  draft.createRow('defectUpdates', { ...fields, kind: 'REOPENED', writtenAt: today, createdAt: now });
+  draft.createRow('defectUpdates', {
+    ...fields,
+    kind: 'REOPENED',
+    writtenAt: today,
+    createdAt: now,
+  });
 }
 
-function updateDefect(context: PlanContext, row: DefectRow, defect: Defect, updates: readonly DefectUpdate[]): void {
+function updateDefect(
+  context: PlanContext,
+  row: DefectRow,
+  defect: Defect,
+  updates: readonly DefectUpdate[],
+): void {
   const { notes = defect.notes, ...changes } = getDefectRowChanges(context, row, defect);
   context.draft.updateRow('defects', editNotes(defect, notes, context.now), changes);
   if (changes.status === 'ACTIVE' && defect.completedAt !== null) {
@@ -83,9 +98,14 @@ export async function planDefects(
     context.draft.listRows('defects'),
     listPairingRules(context),
   );
-  const updatesByDefectId = groupBy(context.draft.listRows('defectUpdates').filter(update => !update.isVoided), update => update.defectId);
+  const updatesByDefectId = groupBy(
+    context.draft.listRows('defectUpdates').filter(update => !update.isVoided),
+    update => update.defectId,
+  );
   await context.planEach(rows, row => {
     const defect = defectsByRow.get(row);
-    return defect ? updateDefect(context, row, defect, updatesByDefectId.get(defect.id) ?? []) : createDefect(context, row);
+    return defect
+      ? updateDefect(context, row, defect, updatesByDefectId.get(defect.id) ?? [])
+      : createDefect(context, row);
   });
 }

@@ -1,10 +1,22 @@
 import { buildCraft, buildGearEntry, buildGearItem } from '../../../test/builders';
-import { buildSheet, IMPORT_TIME, listCauses, planLines, planSheets } from '../../../test/spreadsheets/imports';
+import {
+  buildSheet,
+  IMPORT_TIME,
+  listCauses,
+  planLines,
+  planSheets,
+} from '../../../test/spreadsheets/imports';
 
 const HEADER = 'Boat|Item|Qty|Expiry|Required|Unit';
 const craft = buildCraft({ name: 'LB1', vesselName: '' });
 const item = buildGearItem({ name: 'Hand flares', unit: 'pcs', hasExpiry: true });
-const entry = buildGearEntry({ craftId: craft.id, gearItemId: item.id, quantity: 6, requiredQty: 6, expiresAt: '2028-04-30' });
+const entry = buildGearEntry({
+  craftId: craft.id,
+  gearItemId: item.id,
+  quantity: 6,
+  requiredQty: 6,
+  expiresAt: '2028-04-30',
+});
 const STORED = { craft: [craft], gearItems: [item], gearEntries: [entry] };
 
 async function planEntry(lines, records = STORED) {
@@ -12,7 +24,9 @@ async function planEntry(lines, records = STORED) {
 }
 
 it('turns rows with different dates into lots', async () => {
-  expect(await planEntry(['LB1|Hand flares|4|2030-03-31', 'LB1|Hand flares|2|2026-12-31'])).toMatchObject({
+  expect(
+    await planEntry(['LB1|Hand flares|4|2030-03-31', 'LB1|Hand flares|2|2026-12-31']),
+  ).toMatchObject({
     quantity: 6,
     expiresAt: '2026-12-31',
     lots: [
@@ -39,7 +53,10 @@ it.each([
 });
 
 it('keeps the count when a row has only a date', async () => {
-  expect(await planEntry(['LB1|Hand flares||2031-01-31'])).toMatchObject({ quantity: 6, expiresAt: '2031-01-31' });
+  expect(await planEntry(['LB1|Hand flares||2031-01-31'])).toMatchObject({
+    quantity: 6,
+    expiresAt: '2031-01-31',
+  });
 });
 
 it('leaves a new entry without a quantity uncounted', async () => {
@@ -55,14 +72,28 @@ it('takes a missing required quantity from the starter list', async () => {
 });
 
 it('keeps the stored lots when one row of the entry cannot be read', async () => {
-  expect(await planEntry(['LB1|Hand flares|2|31/02/2026', 'LB1|Hand flares|4|2030-03-31'])).toBe(entry);
+  expect(await planEntry(['LB1|Hand flares|2|31/02/2026', 'LB1|Hand flares|4|2030-03-31'])).toBe(
+    entry,
+  );
 });
 
 it.each([
   [['LB1|Hand flares|2|||boxes'], [[2, 'OTHER_UNIT']]],
   [['LB1|Hand flares|6', 'LB1|Hand flares|6'], [[3, 'DUPLICATE_ROW']]],
-  [['LB1|Hand flares||2026-12-31', 'LB1|Hand flares|4|2030-03-31'], [[2, 'LOT_WITHOUT_QUANTITY'], [3, 'INCOMPLETE_LOTS']]],
-  [['LB1|Hand flares|9000', 'LB1|Hand flares|1000'], [[2, 'TOTAL_TOO_LARGE'], [3, 'TOTAL_TOO_LARGE']]],
+  [
+    ['LB1|Hand flares||2026-12-31', 'LB1|Hand flares|4|2030-03-31'],
+    [
+      [2, 'LOT_WITHOUT_QUANTITY'],
+      [3, 'INCOMPLETE_LOTS'],
+    ],
+  ],
+  [
+    ['LB1|Hand flares|9000', 'LB1|Hand flares|1000'],
+    [
+      [2, 'TOTAL_TOO_LARGE'],
+      [3, 'TOTAL_TOO_LARGE'],
+    ],
+  ],
 ])('reports %j as %j', async (lines, expectedCauses) => {
   expect(listCauses(await planLines([HEADER, ...lines], STORED))).toEqual(expectedCauses);
 });

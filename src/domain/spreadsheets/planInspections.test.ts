@@ -10,9 +10,14 @@ async function planInspections(line) {
 }
 
 it('updates the record of the same craft, date and kind', async () => {
-  expect(await planInspections('LB1|2027-03-01|Weekly|A. Berg')).toMatchObject([{ id: record.id, inspectorName: 'A. Berg' }]);
+  expect(await planInspections('LB1|2027-03-01|Weekly|A. Berg')).toMatchObject([
+    { id: record.id, inspectorName: 'A. Berg' },
+  ]);
 });
 
 it('creates a record for other kinds on the same date', async () => {
-  expect((await planInspections('LB1|2027-03-01|5-yearly + launch'))[1].inspectionKinds).toEqual(['LAUNCH', 'FIVE_YEARLY']);
+  expect((await planInspections('LB1|2027-03-01|5-yearly + launch'))[1].inspectionKinds).toEqual([
+    'LAUNCH',
+    'FIVE_YEARLY',
+  ]);
 });

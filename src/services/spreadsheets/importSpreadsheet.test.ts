@@ -2,15 +2,18 @@ import { importContent, readFixture, readRecords } from '../../../test/spreadshe
 import { createTestServices, limitDatabaseSize } from '../../../test/testServices';
 import { undoImport } from '../backup/importBackup';
 
-it.each(['defects.xlsx', 'gear-sheet-per-boat.xlsx'])('changes nothing when %s is imported again', async fileName => {
-  const services = await createTestServices();
-  await importContent(services, readFixture(fileName));
-  const expectedRecords = await readRecords(services);
+it.each(['defects.xlsx', 'gear-sheet-per-boat.xlsx'])(
+  'changes nothing when %s is imported again',
+  async fileName => {
+    const services = await createTestServices();
+    await importContent(services, readFixture(fileName));
+    const expectedRecords = await readRecords(services);
 
-  await importContent(services, readFixture(fileName));
+    await importContent(services, readFixture(fileName));
 
-  expect(await readRecords(services)).toEqual(expectedRecords);
-});
+    expect(await readRecords(services)).toEqual(expectedRecords);
+  },
+);
 
 it('restores the earlier records on undo', async () => {
   const services = await createTestServices();

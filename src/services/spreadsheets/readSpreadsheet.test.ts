@@ -1,6 +1,11 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { readdirSync } from 'node:fs';
-import { buildWorkbook, openContent, readFixture, readRows } from '../../../test/spreadsheets/imports';
+import {
+  buildWorkbook,
+  openContent,
+  readFixture,
+  readRows,
+} from '../../../test/spreadsheets/imports';
 import { createTestPlatform } from '../../../test/testServices';
 
 const MEGABYTE = 1024 * 1024;
@@ -51,7 +56,10 @@ it('reads a sheet for each craft as one table', async () => {
 
 it.each([
   ['XLS', () => COMPOUND_FILE_HEADER],
-  ['LOCKED', () => Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')])],
+  [
+    'LOCKED',
+    () => Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')]),
+  ],
   ['ODS', () => zipSync({ 'content.xml': strToU8('<office/>') })],
   ['NOT_SPREADSHEET', () => zipSync({ 'backup.json': strToU8('{}') })],
   ['DAMAGED', () => readFixture('defects.xlsx').subarray(0, 900)],
@@ -60,7 +68,10 @@ it.each([
   ['UNMATCHED_QUOTE', () => 'Boat,Item\nLB1,"Oars\nLB2,Oars\n'],
   ['NO_ROWS', () => ''],
   ['FILE_TOO_LARGE', () => Buffer.alloc(5 * MEGABYTE + 1)],
-  ['UNPACKED_TOO_LARGE', () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * MEGABYTE) }, { level: 1 })],
+  [
+    'UNPACKED_TOO_LARGE',
+    () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * MEGABYTE) }, { level: 1 }),
+  ],
   ['TOO_MANY_ROWS', () => `Boat,Item\n${'LB1,Oars\n'.repeat(20_001)}`],
   ['TOO_MANY_ROWS', () => buildSparseWorkbook('A1048576')],
   ['TOO_MANY_COLUMNS', () => buildSparseWorkbook('XFD2')],
