@@ -38,7 +38,10 @@ async function readCsv(fileReader: FileReader, { path, name }: PickedDocument): 
     throw createSpreadsheetError(isOtherType ? 'NOT_SPREADSHEET' : 'NOT_UTF8');
   }
   // Papa Parse expects one kind of line end in a file.
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
+  const csv = text.replace(/\r\n?/g, '\n');
+  // Empty lines mislead its choice of delimiter, but the row numbers need them.
+  const { delimiter } = Papa.parse(csv, { preview: 1, skipEmptyLines: true }).meta;
+  const { data, errors } = Papa.parse<string[]>(csv, { delimiter });
   // After an unmatched quotation mark, the following rows would be read as one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
