@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readdirSync } from 'node:fs';
 import {
   buildWorkbook,
@@ -46,6 +46,21 @@ it('reads date cells, text dates and numbers of a workbook', async () => {
     { reportedAt: '2026-12-03', workOrderNo: '12411' },
     { reportedAt: '2026-12-19', title: '-5 °C: engine slow to start' },
   ]);
+});
+
+it('reports a formula error instead of reading a blank cell', async () => {
+  const files = unzipSync(
+    await buildWorkbook([
+      ['Boat', 'Item', 'Qty'],
+      ['LB1', 'Oars', 7],
+    ]),
+  );
+  const path = 'xl/worksheets/sheet1.xml';
+  const xml = strFromU8(files[path]).replace('><v>7</v>', ' t="e"><v>#REF!</v>');
+
+  const [row] = await readRows(services, zipSync({ ...files, [path]: strToU8(xml) }));
+
+  expect(row.problem).toMatchObject({ cause: 'NOT_NUMBER', values: { text: '#REF!' } });
 });
 
 it('reads a sheet for each craft as one table', async () => {

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { AppError } from '../../domain/errors';
 import {
@@ -11,6 +11,7 @@ import {
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 /** Matches a cell beyond column ZZ that has content. */
 const DISTANT_CELL_PATTERN = / r="[A-Z]{3}\d+"( [^>]*[^/])?>/;
+const ERROR_CELL_PATTERN = /(<c [^>]*?) t="e"/g;
 
 export interface RawSheet {
   name: string;
@@ -39,14 +40,28 @@ function getLastRowNumber(worksheetXml: string): number {
 }
 
 /** The parser allocates every cell up to the last row and column, so this must run before it. */
-function checkDimensions(files: Unzipped): void {
-  const worksheets = Object.keys(files)
-    .filter(path => WORKSHEET_PATH_PATTERN.test(path))
-    .map(path => strFromU8(files[path], true));
+function checkDimensions(worksheets: readonly string[]): void {
   checkRowCount(sumBy(worksheets, getLastRowNumber), worksheets.length);
   if (worksheets.some(xml => DISTANT_CELL_PATTERN.test(xml))) {
     throw createSpreadsheetError('TOO_MANY_COLUMNS');
   }
+}
+
+/** Returns `files` with the worksheets checked and ready for the parser. */
+function prepareWorksheets(files: Unzipped): Unzipped {
+  const paths = Object.keys(files).filter(path => WORKSHEET_PATH_PATTERN.test(path));
+  // Latin-1 maps each byte to one character, so the UTF-8 text survives unchanged.
+  const worksheets = paths.map(path => strFromU8(files[path], true));
+  checkDimensions(worksheets);
+
+  const preparedFiles = { ...files };
+  for (const [index, xml] of worksheets.entries()) {
+    // The parser reads an error such as #REF! as a blank cell. As text, it gets reported.
+    if (xml.includes(' t="e"')) {
+      preparedFiles[paths[index]] = strToU8(xml.replace(ERROR_CELL_PATTERN, '$1 t="str"'), true);
+    }
+  }
+  return preparedFiles;
 }
 
 /** `bytes` is a ZIP archive. Rejects with the `AppError` code SPREADSHEET_INVALID. */
@@ -56,9 +71,8 @@ export async function readXlsx(bytes: Uint8Array): Promise<RawSheet[]> {
     if (!('xl/workbook.xml' in files)) {
       throw createSpreadsheetError('content.xml' in files ? 'ODS' : 'NOT_SPREADSHEET');
     }
-    checkDimensions(files);
     // The library inflates a large entry in a `Worker`, which Hermes lacks. Level 0 needs none.
-    const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
+    const sheets = await readXlsxFile(zipSync(prepareWorksheets(files), { level: 0 }));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     throw error instanceof AppError ? error : createSpreadsheetError('DAMAGED', { cause: error });
