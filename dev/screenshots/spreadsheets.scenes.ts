@@ -1,0 +1,68 @@
+import type { PreviewApp } from '../playwright/PreviewApp';
+import { scene, scrollScreen } from './scene';
+
+const INVENTORY_LINES = [
+  'LSA inventory;;;;',
+  'No.;Boat;Description;Qty on board;Exp. date',
+  '1;LB1;Hand flares;5;03/04/2028',
+  '2;LB1;Bailer;1;',
+  '3;LB1;Fresh water;90;01/06/2029',
+  '4;lb 2;Whistle;a few;',
+  '5;LB3;Hand flares;6;31/02/2028',
+  '6;LB3;Emergency blanket;4;',
+];
+const INVALID_LINES = ['7;LB3;;2;', '8;LB3;Smoke signals;2.5;', '9;LB3;Compass;1;see tag'];
+
+async function openBackup(app: PreviewApp): Promise<void> {
+  await app.openHome();
+  await app.pressControls('Menu', 'Backup');
+}
+
+function importFile(app: PreviewApp, name: string, buffer: Buffer): Promise<void> {
+  return app.chooseFiles(/^Import spreadsheet/, {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
+}
+
+scene('spreadsheet import @main', async ({ app, page, captureScreen }) => {
+  await openBackup(app);
+  await importFile(app, 'LSA inventory.csv', Buffer.from(INVENTORY_LINES.join('\n')));
+  await app.getControl('Review').waitFor();
+  await captureScreen('spreadsheet-mapping');
+  await app.pressControls(/^Quantity:/);
+  await captureScreen('spreadsheet-column-choice');
+  await app.pressControls('Cancel', '3 Apr', 'Review');
+  await app.getControl('Apply import').waitFor();
+  await captureScreen('spreadsheet-review');
+  await scrollScreen(page, 0, 2000);
+  await captureScreen('spreadsheet-review-end');
+});
+
+scene('spreadsheet states', async ({ app, captureScreen }) => {
+  await openBackup(app);
+  await importFile(app, 'Davit.xlsx', await app.readSharedFile(/^Export spreadsheet/));
+  await app.getControl('Review').waitFor();
+  await captureScreen('spreadsheet-workbook');
+  await app.pressControls('Review');
+  await app.waitForText('Nothing new in this file');
+  await captureScreen('spreadsheet-nothing-new');
+  await app.pressControls('Done');
+
+  await importFile(
+    app,
+    'Stock.csv',
+    Buffer.from([...INVENTORY_LINES, ...INVALID_LINES].join('\n')),
+  );
+  await app.pressControls(/^Show all/);
+  await captureScreen('spreadsheet-problems');
+  await app.pressControls('Done', 'Back');
+
+  await importFile(app, 'Stock.csv', Buffer.from('Båt;Utstyr\nLB1;Årer'));
+  await captureScreen('spreadsheet-unknown-headers');
+  await app.pressControls('Back');
+
+  await importFile(app, 'Stock.xls', Buffer.from('d0cf11e0', 'hex'));
+  await captureScreen('spreadsheet-invalid');
+});
