@@ -30,7 +30,7 @@ scene('gear states', async ({ app, page, captureScreen }) => {
   await app.pressControls('Back', 'Discard');
   await app.enterText('Search items', 'rockets');
   await captureScreen('gear-search');
-  await app.pressControls(/^Parachute rockets, LB1/, 'Apply to other craft', 'LB2');
+  await app.pressControls(/^Parachute rockets, LB2/, 'Apply to other craft', 'LB1');
   await scrollScreen(page, 0, 300);
   await captureScreen('gear-entry-delivery');
   await app.pressControls('Back', 'Discard');
