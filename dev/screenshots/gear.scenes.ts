@@ -14,6 +14,8 @@ scene('gear @main @large-text', async ({ app, captureScreen }) => {
   await captureScreen('gear-attention');
   await app.pressControls(/^Parachute rockets.*2 dates/);
   await captureScreen('gear-entry-lots');
+  await app.pressControls('Back', /^Hand flares.*Expired/);
+  await captureScreen('gear-entry-expired');
   await app.pressControls('Back', 'Order list');
   await captureScreen('gear-order-list');
   await app.pressControls('Back', 'Back', /^LB1/, 'Small gear');
@@ -38,13 +40,25 @@ scene('gear states', async ({ app, page, captureScreen }) => {
   await captureScreen('gear-search-empty');
 });
 
+scene('gear not counted', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Gear to check/, 'Add item');
+  await app.enterText('Name', 'Antiseptic wipes');
+  await app.pressControls('Has an expiry date', 'Select all', 'Save');
+  await captureScreen('gear-matrix-not-counted');
+  await app.pressControls(/^Antiseptic wipes, LB1/);
+  await captureScreen('gear-entry-not-counted');
+  await app.pressControls('Back', 'Count LB1');
+  await captureScreen('gear-count-not-counted');
+});
+
 scene('gear count states', async ({ app, captureScreen }) => {
   await app.openHome();
   await app.pressControls(/^Gear to check/, 'Count a boat');
   await captureScreen('gear-count-choice');
   await app.pressControls('LB2', 'Decrease Parachute rockets');
   await captureScreen('gear-count-lot');
-  await app.pressControls('Cancel', 'Mark the rest as full');
+  await app.pressControls('Cancel', 'Back', 'Count LB1', 'Mark the rest as full');
   await captureScreen('gear-count-rest');
   await app.pressControls('Mark as full');
   await captureScreen('gear-count-done');

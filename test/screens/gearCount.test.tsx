@@ -207,6 +207,18 @@ describe('Mark the rest as full', () => {
     expect(await screen.findByRole('checkbox', { name: 'Flares' })).not.toBeChecked();
   });
 
+  it('names a shortage that was counted on this screen before midnight', async () => {
+    const services = await openCount();
+    await pressControls('Decrease Flares');
+    services.clock.now = '2027-03-11T00:05:00.000Z';
+    await changeAppState('active');
+    await screen.findByText(/0 of 2 counted/);
+
+    await pressControls('Mark the rest as full');
+
+    expect(await screen.findByRole('checkbox', { name: 'Flares' })).not.toBeChecked();
+  });
+
   it('keeps the shortage of an earlier day', async () => {
     const services = await openCount(EARLIER_COUNT);
 

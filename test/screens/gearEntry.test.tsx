@@ -38,7 +38,7 @@ describe('entry form', () => {
   it('clears the date', async () => {
     const services = await openEntry([{ expiresAt: '2028-01-31' }]);
 
-    await pressControls('Clear date');
+    await pressControls('Clear Earliest expiry');
 
     expect(await saveAndListEntries(services)).toMatchObject([{ expiresAt: null }]);
   });

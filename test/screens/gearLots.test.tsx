@@ -68,6 +68,22 @@ describe.each([
   });
 });
 
+it('reminds of each lot on its own date', async () => {
+  const { reminderScheduler } = await renderLots([
+    { quantity: 2, expiresAt: '2027-04-10' },
+    { quantity: 4, expiresAt: '2027-04-20' },
+  ]);
+
+  await waitFor(() =>
+    expect(reminderScheduler.pendingReminders).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ fireAt: '2027-03-11T08:00:00.000Z' }),
+        expect.objectContaining({ fireAt: '2027-03-21T08:00:00.000Z' }),
+      ]),
+    ),
+  );
+});
+
 describe('entry form', () => {
   it('gives part of the stock another date', async () => {
     const services = await renderLots([OLD_LOT]);

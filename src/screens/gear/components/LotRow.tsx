@@ -9,12 +9,19 @@ import { Row } from '../../../components/layout/Layout';
 import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/entryForm';
 import { DateInput } from '../../shared/DateField';
 
-const MIN_DATE_WIDTH = 150;
+const MIN_DATE_WIDTH = 164;
 
 export type GearEntryForm = Form<GearEntryFormValues, GearEntryInput>;
 
+interface LotRowProps {
+  form: GearEntryForm;
+  index: number;
+  /** Whether the date has a clear button. */
+  isClearable: boolean;
+}
+
 /** The quantity and the expiry date of the lot at `index`. */
-export function LotRow({ form, index }: { form: GearEntryForm; index: number }): ReactNode {
+export function LotRow({ form, index, isClearable }: LotRowProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
@@ -48,6 +55,7 @@ export function LotRow({ form, index }: { form: GearEntryForm; index: number }):
             placeholder={t('gear.entryForm.datePlaceholder')}
             value={dateField.value}
             onChange={dateField.onChange}
+            onClear={isClearable ? () => dateField.onChange(null) : undefined}
             hasError={dateState.invalid}
           />
         </View>

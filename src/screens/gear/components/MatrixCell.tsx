@@ -45,10 +45,12 @@ function describeCell({ itemName: item, craftLabel: craft, cell }: MatrixCellPro
 function CellContent({ entry, status }: GearCell): ReactNode {
   const colors = useColors();
   const { tone, icon } = GEAR_APPEARANCE[status.level];
+  const isSplit = status.lots.length > 1;
   const dateText = status.expiresAt && formatDate(status.expiresAt, 'shortYear');
   // The tint and the icon already name the level, except for how much of split stock it concerns.
   const remarks = [
-    status.lots.length > 1 && describeExpiry(status),
+    isSplit && status.level === 'EXPIRED' && describeExpiry(status),
+    isSplit && status.level === 'DUE' && t('gear.matrix.dueQty', { quantity: status.dueQty }),
     status.shortQty > 0 &&
       status.level !== 'SHORT' &&
       t('gear.statuses.SHORT', { count: status.shortQty }),

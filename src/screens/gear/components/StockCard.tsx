@@ -47,7 +47,7 @@ function StockSummary({ status, unit }: { status: GearStatus; unit: string }): R
   );
 }
 
-/** The stock on board, in one row for each expiry date. The date shortcuts act on the last row. */
+/** The stock on board, in one row for each expiry date. The month picker sets the last row. */
 export function StockCard({
   form,
   data,
@@ -66,7 +66,7 @@ export function StockCard({
   const canFill = lots.length === 1 && (!status.isCounted || status.shortQty > 0);
   const setOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
 
-  function changeLastDate(date: CalendarDate | null): void {
+  function changeLastDate(date: CalendarDate): void {
     setIsMonthPickerOpen(false);
     form.setValue(`lots.${lastIndex}.expiresAt`, date, setOptions);
   }
@@ -94,11 +94,11 @@ export function StockCard({
       <StockSummary status={status} unit={data.item.unit} />
       {fields.map(({ id }, index) => (
         <Fragment key={id}>
-          <LotRow form={form} index={index} />
+          <LotRow form={form} index={index} isClearable={lots.length === 1} />
           {renderExpiredLine(lots.at(index)?.expiresAt)}
         </Fragment>
       ))}
-      <Row gap="xl" isWrapping style={styles.buttonRow}>
+      <Row gap="lg" isWrapping style={styles.buttonRow}>
         {canFill && (
           <Button
             variant="text"
@@ -107,28 +107,20 @@ export function StockCard({
             onPress={() => form.setValue('lots.0.quantity', requiredQty, setOptions)}
           />
         )}
+        {lastDate !== null && (
+          <Button
+            variant="text"
+            icon="plus"
+            label={t('gear.entryForm.addDate')}
+            onPress={() => append(BLANK_LOT, { shouldFocus: false })}
+          />
+        )}
         <Button
           variant="text"
           icon="calendar-month-outline"
           label={t('gear.entryForm.byMonth')}
           onPress={() => setIsMonthPickerOpen(true)}
         />
-        {lastDate !== null && (
-          <>
-            <Button
-              variant="text"
-              icon="close"
-              label={t('gear.entryForm.clearDate')}
-              onPress={() => changeLastDate(null)}
-            />
-            <Button
-              variant="text"
-              icon="plus"
-              label={t('gear.entryForm.addDate')}
-              onPress={() => append(BLANK_LOT, { shouldFocus: false })}
-            />
-          </>
-        )}
       </Row>
       {isMonthPickerOpen && (
         <MonthPicker
