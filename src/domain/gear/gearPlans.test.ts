@@ -79,3 +79,12 @@ it('gives a new craft a starter item under its new name', () => {
 
   expect(additions).toContainEqual(expect.objectContaining({ name: 'Drinking water', unit: 'L' }));
 });
+
+it('offers no duplicate of the rescue quoits of the first release', () => {
+  const craft = buildCraft({ personCapacity: 32 });
+  const entry = buildEntryWithItem({ craftId: craft.id, name: 'Rescue quoits with line' });
+
+  const additions = planStarterGear([craft], { entries: [entry], items: [entry] });
+
+  expect(additions.filter(({ name }) => name.includes('quoits'))).toEqual([]);
+});

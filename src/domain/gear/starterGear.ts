@@ -76,7 +76,7 @@ export const STARTER_ITEMS: readonly StarterItem[] = [
   { name: 'Compass', unit: 'pcs', quantities: { LIFEBOAT: 1, FRC: 1 } },
   { name: 'Sea anchor', unit: 'pcs', quantities: { LIFEBOAT: 1, FRC: 1 } },
   { name: 'Painters', unit: 'pcs', quantities: { LIFEBOAT: 2, FRC: 1 } },
-  { name: 'Rescue quoits with entry', unit: 'pcs', quantities: { LIFEBOAT: 2, FRC: 2 } },
+  { name: 'Rescue quoits with line', unit: 'pcs', quantities: { LIFEBOAT: 2, FRC: 2 } },
   { name: 'Oars or paddles', unit: 'sets', quantities: { LIFEBOAT: 1, FRC: 1 } },
   { name: 'Boat-hooks', unit: 'pcs', quantities: { LIFEBOAT: 2, FRC: 1 } },
   { name: 'Bailer', unit: 'pcs', quantities: { LIFEBOAT: 1, FRC: 1 } },
