@@ -30,13 +30,13 @@ scene('gear states', async ({ app, page, captureScreen }) => {
   await app.enterText('Required quantity', '2');
   await captureScreen('gear-item-edit');
   await app.pressControls('Back', 'Discard');
-  await app.enterText('Search items', 'rockets');
+  await app.enterText('Search', 'rockets');
   await captureScreen('gear-search');
   await app.pressControls(/^Parachute rockets, LB2/, 'Apply to other craft', 'LB1');
   await scrollScreen(page, 0, 300);
   await captureScreen('gear-entry-delivery');
   await app.pressControls('Back', 'Discard');
-  await app.enterText('Search items', 'radio');
+  await app.enterText('Search', 'radio');
   await captureScreen('gear-search-empty');
 });
 

@@ -112,7 +112,7 @@ it.each([
   await renderApp(buildCraftWithFlares([{}]));
   await pressControls('Gear to check');
 
-  await enterText('Search items', searchText);
+  await enterText('Search', searchText);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ export const gear = {
     emptyTitle: 'No small gear yet',
     emptyBody: 'Start from the usual lifeboat and FRC equipment, or add your own items one by one.',
     dueQty: '{{quantity}} due',
-    search: 'Search items',
+    search: 'Search',
     noMatchTitle: 'No item matches',
     noMatchBody: 'Try another word, or add the item.',
     itemCount: '{{count}} items',

@@ -7,7 +7,7 @@ export const GEAR_APPEARANCE: Record<GearLevel, { tone?: StatusTone; icon?: Icon
   EXPIRED: { tone: 'danger', icon: 'alert-octagon' },
   DUE: { tone: 'warning', icon: 'clock-outline' },
   SHORT: { tone: 'neutral', icon: 'arrow-down-bold' },
-  NOT_COUNTED: { tone: 'neutral', icon: 'circle-outline' },
+  NOT_COUNTED: { tone: 'neutral', icon: 'clipboard-outline' },
   NO_DATE: { tone: 'neutral', icon: 'help-circle-outline' },
   OK: {},
 };

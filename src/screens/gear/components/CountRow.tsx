@@ -19,7 +19,7 @@ import { GEAR_APPEARANCE } from '../gearAppearance';
 import type { GearCounter } from '../useGearCounter';
 
 /** Below this width for the name, the stepper moves to a line of its own. */
-const MIN_NAME_WIDTH = 80;
+const MIN_NAME_WIDTH = 96;
 
 interface CountRowProps {
   cell: GearCell;

@@ -7,6 +7,7 @@ import type { Form } from '../../../components/forms/FormFields';
 import { Stepper } from '../../../components/forms/Stepper';
 import { Row } from '../../../components/layout/Layout';
 import type { GearEntryFormValues, GearEntryInput } from '../../../domain/gear/entryForm';
+import { SPACING } from '../../../theme/tokens';
 import { DateInput } from '../../shared/DateField';
 
 const MIN_DATE_WIDTH = 164;
@@ -40,7 +41,7 @@ export function LotRow({ form, index, isClearable }: LotRowProps): ReactNode {
       isFocused={isFocused || undefined}
       error={quantityState.error?.message ?? dateState.error?.message}
     >
-      <Row isWrapping>
+      <Row isWrapping style={styles.row}>
         <Stepper
           inputRef={ref}
           label={index === 0 ? t('gear.quantity') : t('gear.entryForm.lotQuantity', { number })}
@@ -65,5 +66,7 @@ export function LotRow({ form, index, isClearable }: LotRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Where the date wraps, it stays closer to its quantity than to the next lot.
+  row: { rowGap: SPACING.xs },
   date: { flexGrow: 1, flexShrink: 1 },
 });
