@@ -20,6 +20,8 @@ export const craft = {
     intervalHint: 'For the routine inspection. Weekly is 7.',
     duplicate: 'This vessel already has a craft with this name, type and side',
     deleteEmptyBody: 'It has no records yet.',
+    deleteDraftNote_one: 'Its unsaved defect stays on Home, to be given another craft.',
+    deleteDraftNote_other: 'Its {{count}} unsaved defects stay on Home, to be given another craft.',
     deleteBody: 'This also deletes its {{records}} from this phone. It cannot be undone.',
   },
   copy: {

@@ -11,7 +11,7 @@ import { LightStatusBar, ScreenFrame, ScreenHeader } from '../../components/layo
 import type { CraftOverview } from '../../domain/craft/craftOverview';
 import { getVesselKey } from '../../domain/craft/vessels';
 import { useCraftOverview } from '../../hooks/useCraft';
-import { createDefectFilterStore } from '../../store/defectFilterStore';
+import { useDefectTabs } from '../../hooks/useDefectTabs';
 import { BannerTheme } from '../../theme/ThemeProvider';
 import type { DefectStatus } from '../../types/entities';
 import { DefectList } from '../defects/components/DefectList';
@@ -31,16 +31,9 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tab, setTab] = useState<Tab>('ACTIVE');
-  const [filterStore] = useState(createDefectFilterStore);
-  const { craft, activeDefectCount } = overview;
+  const { craft } = overview;
+  const { filterStore, segments } = useDefectTabs([craft], setTab);
   const craftParams = { vesselKey: getVesselKey(craft), craftId: craft.id };
-
-  /** The list changes first, so that it shows the new defect when the form closes. */
-  function addDefect(): void {
-    setTab('ACTIVE');
-    filterStore.setState({ searchText: '' });
-    navigation.navigate('DefectForm', { craftId: craft.id });
-  }
 
   const banner = (
     <BannerTheme>
@@ -63,11 +56,7 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
     <TabBar<Tab>
       value={tab}
       onChange={setTab}
-      segments={[
-        { value: 'ACTIVE', label: t('defects.tabs.ACTIVE'), count: activeDefectCount },
-        { value: 'COMPLETED', label: t('defects.tabs.COMPLETED') },
-        { value: 'GEAR', label: t('gear.title') },
-      ]}
+      segments={[...segments, { value: 'GEAR', label: t('gear.title') }]}
     />
   );
 
@@ -83,7 +72,10 @@ function CraftDetail({ overview, onCollapsedChange }: CraftDetailProps): ReactNo
       ) : (
         <>
           <DefectList key={tab} craftList={[craft]} status={tab} filterStore={filterStore} />
-          <Fab label={t('defects.add')} onPress={addDefect} />
+          <Fab
+            label={t('defects.add')}
+            onPress={() => navigation.navigate('DefectForm', { craftId: craft.id })}
+          />
         </>
       )}
     </CollapsingHeader>

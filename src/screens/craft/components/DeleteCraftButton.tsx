@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CraftRecordCounts } from '../../../domain/craft/craftOverview';
 import { useDeleteCraft } from '../../../hooks/useCraft';
+import { useCraftDraftCount } from '../../../hooks/useDefects';
 import type { FormScreen } from '../../../hooks/useFormScreen';
 import { formatList } from '../../../i18n/format';
 import type { Craft } from '../../../types/entities';
@@ -29,6 +30,11 @@ export function DeleteCraftButton({
       t(`common.${key}`, { count: recordCounts[key] }),
     ),
   );
+  const draftCount = useCraftDraftCount(id);
+  const consequences = [
+    records && t('craft.form.deleteBody', { records }),
+    draftCount > 0 && t('craft.form.deleteDraftNote', { count: draftCount }),
+  ];
 
   async function deleteAndClose(): Promise<void> {
     await deleteCraft(id);
@@ -41,9 +47,7 @@ export function DeleteCraftButton({
     <DeleteButton
       formScreen={formScreen}
       question={t('common.deleteQuestion', { name })}
-      consequence={
-        records ? t('craft.form.deleteBody', { records }) : t('craft.form.deleteEmptyBody')
-      }
+      consequence={consequences.filter(Boolean).join(' ') || t('craft.form.deleteEmptyBody')}
       onDelete={deleteAndClose}
     />
   );
