@@ -45,15 +45,18 @@ async function openReview(app: PreviewApp, buffer: Buffer): Promise<void> {
 scene('merge review @main', async ({ app, page, captureScreen }) => {
   const backup = await buildOtherBackup(app, document => {
     const { craft, defects, gearEntries, photos } = document;
+    const { createdAt, reportedAt } = defects[0];
     const titles = [
       'Drain plug chain broken',
       'Searchlight dim',
       'Fuel hose chafed',
       'Tiller loose',
     ];
-    defects.push(...titles.map(title => buildDefect({ craftId: craft[1].id, title })));
-    craft.push(buildCraft({ name: 'LB3', vesselName: craft[0].vesselName }));
-    document.gearItems.push(buildGearItem({ name: 'Radar reflector (spare)' }));
+    defects.push(
+      ...titles.map(title => buildDefect({ craftId: craft[1].id, title, createdAt, reportedAt })),
+    );
+    craft.push(buildCraft({ name: 'LB3', vesselName: craft[0].vesselName, createdAt }));
+    document.gearItems.push(buildGearItem({ name: 'Radar reflector (spare)', createdAt }));
     editRow(defects[0], { notes: 'Spare delayed until Rotterdam.', workOrderNo: 'WO-12399' });
     editRow(gearEntries[0], { quantity: 0 });
     document.deletedIds.push(
@@ -84,7 +87,7 @@ scene('merge questions', async ({ app, page, captureScreen }) => {
       inspectionRecords: [],
       inspectionSchedules: [],
     };
-    Object.assign(document, tables, { craft: [buildCraft({ vesselName })] });
+    Object.assign(document, tables, { craft: [{ ...document.craft[0], id: 'other', vesselName }] });
     document.exportedAt = new Date(Date.now() + 3650 * DAY_MS).toISOString();
   });
   await openReview(app, backup);
@@ -112,5 +115,6 @@ scene('merge of deleted and renamed craft', async ({ app, page, captureScreen })
     mimeType: 'application/zip',
     buffer: backup,
   });
+  await app.pressControls(/Left out of earlier merges/);
   await captureScreen('merge-left-out-earlier');
 });

@@ -125,6 +125,18 @@ it('asks about the old records of a craft that was deleted and added again', asy
   expect(screen.getByText('You deleted LB1 and added a new one')).toBeOnTheScreen();
 });
 
+it('can bring back a craft that an earlier merge left out', async () => {
+  await removeRecord(services, 'craft', craft.id);
+  await openReview(services, RECORDS);
+  await pressControls('Leave out', 'Done');
+  await pickArchive(services, RECORDS);
+
+  await pressControls('Left out of earlier merges', 'Bring back LB1');
+  await applyMerge();
+
+  expect(await listRows(services, 'defects')).toEqual([defect]);
+});
+
 it('corrects future stamps when the user confirms the date', async () => {
   const defects = [editRow(defect, 'title', 'Hook stiff', '2037-03-10T12:00:00.000Z')];
   await openReview(services, { ...RECORDS, defects });

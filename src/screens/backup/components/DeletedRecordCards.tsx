@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/content/Icon';
 import { Caption } from '../../../components/content/Text';
 import { Chip } from '../../../components/controls/Chip';
-import { Card } from '../../../components/layout/Card';
+import { Card, ListCard } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Layout';
+import { LinkRow } from '../../../components/lists/ListRow';
 import type { RecordLabel } from '../../../domain/merge/recordLabels';
-import { SIZE } from '../../../theme/tokens';
+import { SIZE, SPACING } from '../../../theme/tokens';
 import { listIds } from '../../../utils/collections';
 import { PhotoThumbnail } from '../../photos/components/PhotoThumbnail';
 import { formatRecordLabel } from '../backupText';
@@ -41,26 +44,51 @@ function DeletedRecordRow({
   );
 }
 
-/** Lists records that were deleted on this device. Those of earlier reviews start folded. */
-export function DeletedRecordsCard({
-  listName,
-  ...props
-}: MergeCardProps & { listName: 'deletedRecords' | 'earlierDeletions' }): ReactNode {
+/** Lists the records in the file, other than craft, that were deleted on this device. */
+export function DeletedRecordsCard(props: MergeCardProps): ReactNode {
   const { t } = useTranslation();
-  const records = props.preview[listName];
-  const isEarlier = listName === 'earlierDeletions';
+  const records = props.preview.deletedRecords;
   return (
     records.length > 0 && (
-      <Card title={t(`backup.merge.lists.${listName}`)}>
-        {!isEarlier && records.length > MAX_SINGLE_ANSWER_COUNT && (
+      <Card title={t('backup.merge.lists.deletedRecords')}>
+        {records.length > MAX_SINGLE_ANSWER_COUNT && (
           <DecisionChips ids={listIds(records)} decisions={props.decisions} />
         )}
         <MergeList
           items={records}
-          initialCount={isEarlier ? 0 : undefined}
           renderItem={record => <DeletedRecordRow {...props} record={record} />}
         />
       </Card>
+    )
+  );
+}
+
+/** One folded row, through which the user can still bring back what an earlier merge left out. */
+export function EarlierDeletionsCard(props: MergeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const records = props.preview.earlierDeletions;
+  return (
+    records.length > 0 && (
+      <ListCard>
+        <LinkRow
+          icon="delete-restore"
+          title={t('backup.merge.lists.earlierDeletions')}
+          subtitle={t('backup.merge.recordCount', { count: records.length })}
+          trailing={
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        {isExpanded && (
+          <Column gap="md" style={styles.expanded}>
+            <MergeList
+              items={records}
+              renderItem={record => <DeletedRecordRow {...props} record={record} />}
+            />
+          </Column>
+        )}
+      </ListCard>
     )
   );
 }
@@ -111,5 +139,6 @@ export function RemoteDeletionsCard({
 }
 
 const styles = StyleSheet.create({
+  expanded: { paddingVertical: SPACING.md },
   thumbnail: { width: SIZE.touchTarget },
 });

@@ -5,7 +5,11 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useStagedBackup } from '../../../hooks/useBackupImport';
-import { DeletedRecordsCard, RemoteDeletionsCard } from './DeletedRecordCards';
+import {
+  DeletedRecordsCard,
+  EarlierDeletionsCard,
+  RemoteDeletionsCard,
+} from './DeletedRecordCards';
 import type { MergeCardProps } from './MergeCardProps';
 import { MergeCountsCard } from './MergeCountsCard';
 import { MergeList, MergeRecordRow } from './MergeList';
@@ -55,7 +59,7 @@ export function MergeChanges(props: MergeCardProps): ReactNode {
         onToggleKept={key => decisions.toggleListItem('keptValueKeys', key)}
       />
       <RemoteDeletionsCard {...props} />
-      <DeletedRecordsCard {...props} listName="deletedRecords" />
+      <DeletedRecordsCard {...props} />
       {joinedRecords.length > 0 && (
         <Card title={t('backup.merge.lists.joinedRecords')}>
           <MergeList
@@ -64,7 +68,7 @@ export function MergeChanges(props: MergeCardProps): ReactNode {
           />
         </Card>
       )}
-      <DeletedRecordsCard {...props} listName="earlierDeletions" />
+      <EarlierDeletionsCard {...props} />
     </>
   );
 }

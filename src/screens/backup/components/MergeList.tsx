@@ -18,19 +18,14 @@ interface MergeListProps<Item> {
   items: readonly Item[];
   /** `isFolded` is true until the user asks for more rows. */
   renderItem(item: Item, isFolded: boolean): ReactNode;
-  initialCount?: number;
 }
 
 /** Shows the start of a list of the review, and more of it on request. */
-export function MergeList<Item>({
-  items,
-  renderItem,
-  initialCount = INITIAL_ROW_COUNT,
-}: MergeListProps<Item>): ReactNode {
+export function MergeList<Item>({ items, renderItem }: MergeListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(initialCount);
+  const [shownCount, setShownCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = items.length - shownCount;
-  const isFolded = hiddenCount > 0 && shownCount === initialCount;
+  const isFolded = hiddenCount > 0 && shownCount === INITIAL_ROW_COUNT;
   return (
     <>
       {items.slice(0, shownCount).map((item, index) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Icon } from '../../../components/content/Icon';
 import { Caption, Text } from '../../../components/content/Text';
 import { Chip } from '../../../components/controls/Chip';
@@ -9,11 +10,12 @@ import { Column, Row } from '../../../components/layout/Layout';
 import type { ReplacedValue } from '../../../domain/merge/replacedValues';
 import type { ChangeSummary } from '../../../domain/merge/summarizeChanges';
 import { joinDetails } from '../../../i18n/format';
+import { SPACING } from '../../../theme/tokens';
 import { formatDisplayValue, formatRecordLabel } from '../backupText';
 import { MergeList } from './MergeList';
 
 const MAX_FOLDED_LINE_COUNT = 2;
-const MIN_VALUES_WIDTH = 160;
+const MIN_HINT_WIDTH = 160;
 
 interface CardProps {
   summary: ChangeSummary;
@@ -43,9 +45,10 @@ function ReplacedValueRow({
   const lineCount = isFolded ? MAX_FOLDED_LINE_COUNT : undefined;
 
   return (
-    <Row gap="md" isWrapping style={styles.wrapping}>
-      <Column gap="xs" style={styles.values}>
-        <Caption>{name}</Caption>
+    <Column gap="xs">
+      <Divider bold style={styles.divider} />
+      <Caption>{name}</Caption>
+      <Row gap="md" isWrapping style={styles.wrapping}>
         <Row
           isWrapping
           accessible
@@ -53,12 +56,12 @@ function ReplacedValueRow({
             oldValue,
             newValue,
           })}
-          style={styles.wrapping}
+          style={[styles.wrapping, styles.bounded]}
         >
           <Text numberOfLines={lineCount} {...(isKept ? winningProps : losingProps)}>
             {oldValue}
           </Text>
-          <Row align="flex-start" style={styles.newValue}>
+          <Row align="flex-start" style={styles.bounded}>
             <Icon name={isKept ? 'close' : 'arrow-right'} size="sm" />
             <Text numberOfLines={lineCount} {...(isKept ? losingProps : winningProps)}>
               {newValue}
@@ -66,21 +69,25 @@ function ReplacedValueRow({
           </Row>
         </Row>
         {isKeptAsUpdate && (
-          <Caption>
-            {t(isKept ? 'backup.merge.otherNotesKept' : 'backup.merge.ownNotesKept')}
-          </Caption>
+          <Column style={styles.hint}>
+            <Caption>
+              {t(isKept ? 'backup.merge.otherNotesKept' : 'backup.merge.ownNotesKept')}
+            </Caption>
+          </Column>
         )}
-      </Column>
-      {onToggleKept && (
-        <Chip
-          role="checkbox"
-          label={t('backup.merge.keepMine')}
-          accessibleName={t('backup.merge.keepMineFor', { name })}
-          isSelected={isKept}
-          onPress={() => onToggleKept(key)}
-        />
-      )}
-    </Row>
+        {onToggleKept && (
+          <View style={styles.chip}>
+            <Chip
+              role="checkbox"
+              label={t('backup.merge.keepMine')}
+              accessibleName={t('backup.merge.keepMineFor', { name })}
+              isSelected={isKept}
+              onPress={() => onToggleKept(key)}
+            />
+          </View>
+        )}
+      </Row>
+    </Column>
   );
 }
 
@@ -103,7 +110,9 @@ export function MergeReplacedValuesCard(props: CardProps): ReactNode {
 
 const styles = StyleSheet.create({
   wrapping: { rowGap: 0 },
-  values: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_VALUES_WIDTH },
+  divider: { marginBottom: SPACING.sm },
+  bounded: { maxWidth: '100%' },
+  hint: { flexGrow: 1, flexBasis: MIN_HINT_WIDTH },
+  chip: { marginStart: 'auto' },
   lost: { textDecorationLine: 'line-through' },
-  newValue: { maxWidth: '100%' },
 });
