@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
 import { Fab } from '../../components/controls/Fab';
 import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -45,6 +46,12 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
               header={<RecoveryNotices />}
             >
               <RestoreFileButton />
+              <Button
+                variant="outlined"
+                icon="file-import-outline"
+                label={t('spreadsheets.import')}
+                onPress={() => navigation.navigate('SpreadsheetImport', {})}
+              />
             </EmptyState>
           )
         }
