@@ -8,6 +8,7 @@ export const backup = {
   prompt: {
     title: 'Time for a backup',
     neverExported: 'Your records are on this phone only',
+    changed: 'Your latest changes are on this phone only',
     changedSince: 'Changes since {{date}} are on this phone only',
   },
   status: {
