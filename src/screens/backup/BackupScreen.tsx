@@ -9,6 +9,7 @@ import { SectionHeading } from '../../components/layout/SectionHeading';
 import { LinkRow } from '../../components/lists/ListRow';
 import { useBackupOverview } from '../../hooks/useBackup';
 import type { BackupOverview } from '../../services/backup/backupOverview';
+import { SpreadsheetSection } from '../spreadsheets/components/SpreadsheetSection';
 import { BackupProgressView } from './components/BackupProgressView';
 import { DeviceNameCard, ExportStatusCard } from './components/BackupStatusCards';
 import { ExportFooter } from './components/ExportFooter';
@@ -64,6 +65,7 @@ function BackupContent({ overview }: { overview: BackupOverview }): ReactNode {
           onPress={() => startImport('RESTORE')}
         />
       </ListCard>
+      <SpreadsheetSection />
       <DeviceNameCard deviceName={overview.deviceName} />
     </ScreenContent>
   );

@@ -42,7 +42,7 @@ it.each([
 it.each([
   ['M/V Aurora', 'lbreport-M-V-Aurora-20270310-2000.zip'],
   ['', 'lbreport-vessel-20270310-2000.zip'],
-  ['海洋之星', 'lbreport-vessel-20270310-2000.zip'],
+  ['海洋之星', 'lbreport-海洋之星-20270310-2000.zip'],
 ])('names the file after the vessel "%s" and the local time', async (vesselName, expectedName) => {
   const craft = [buildCraft({ vesselName })];
   const services = await createTestServices({ craft, timeZone: 'Asia/Singapore' });
