@@ -19,7 +19,7 @@ import {
   makeOptional,
   type TableDefinition,
 } from '../records/definitions';
-import { countSchema, idSchema, nameSchema, positiveCountSchema } from '../records/valueSchemas';
+import { countSchema, idSchema, integerSchema, nameSchema, positiveCountSchema } from '../records/valueSchemas';
 import { normalizeName } from '../text/names';
 
 /** Keeps date arithmetic in range. */
@@ -43,7 +43,7 @@ export const CHECK_ITEM_TABLE: TableDefinition<CheckItem> = {
       ),
       defaultValue: [...CRAFT_TYPES],
     },
-    sortOrder: defineField(z.int32(), null),
+    sortOrder: defineField(integerSchema, null),
     isEnabled: { ...defineFlag('backup.fields.isCheckEnabled'), defaultValue: true },
   },
   nameFieldName: 'name',
