@@ -129,12 +129,7 @@ describe('selection', () => {
   it('keeps the port side when All starboard follows All port', async () => {
     await renderApp({ craft: buildCraftList(3) });
 
-    await pressControls(
-      'Inspections due',
-      'Inspection done',
-      'All port',
-      'All starboard',
-    );
+    await pressControls('Inspections due', 'Inspection done', 'All port', 'All starboard');
 
     expect(await listCheckedNames()).toEqual(['Weekly', 'LB1', 'LB2', 'LB3']);
   });

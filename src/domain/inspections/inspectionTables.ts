@@ -19,7 +19,13 @@ import {
   makeOptional,
   type TableDefinition,
 } from '../records/definitions';
-import { countSchema, idSchema, integerSchema, nameSchema, positiveCountSchema } from '../records/valueSchemas';
+import {
+  countSchema,
+  idSchema,
+  integerSchema,
+  nameSchema,
+  positiveCountSchema,
+} from '../records/valueSchemas';
 import { normalizeName } from '../text/names';
 
 /** Keeps date arithmetic in range. */

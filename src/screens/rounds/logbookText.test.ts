@@ -33,7 +33,14 @@ function buildText({
     sameDayRecords: recordFieldsList.map((fields, index) =>
       buildInspectionRecord({ craftId: craftList[index].id, inspectedAt: DATE, ...fields }),
     ),
-    defects: defectFieldsList.map(fields => buildDefect({ craftId: craftList[0].id, reportedAt: '2027-02-01', createdAt: '2027-02-01T08:00:00.000Z', ...fields })),
+    defects: defectFieldsList.map(fields =>
+      buildDefect({
+        craftId: craftList[0].id,
+        reportedAt: '2027-02-01',
+        createdAt: '2027-02-01T08:00:00.000Z',
+        ...fields,
+      }),
+    ),
   });
   return buildLogbookText({ round, craftList }, summary);
 }
