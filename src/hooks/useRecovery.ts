@@ -1,11 +1,13 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { assertIntegrity } from '../database/recovery/databaseChecks';
 import {
   correctStoredStamps,
   findStoredFutureStamp,
 } from '../database/recovery/futureStampRepository';
 import { listRecoveredFileNames } from '../database/recovery/recoveredFileRepository';
-import { hasErrorCode } from '../domain/errors';
+import { AppError, hasErrorCode } from '../domain/errors';
 import type { RecoveryOptions } from '../domain/recovery/recoveryViews';
 import { logUnexpectedError } from '../services/logUnexpectedError';
 import { loadRecoveryOptions } from '../services/recovery/recoverDatabase';
@@ -18,27 +20,49 @@ import { createWriteHook, useRecordQuery, useServiceMutation } from './useRecord
 import { useServices } from './useServices';
 
 /** Runs `task` behind the first screen's queries: after mounting, and after each change of date. */
-function useDailyTask(operation: string, task: () => Promise<void>): void {
-  const { deferTask, logger } = useServices();
+function useDailyTask(task: () => Promise<void>): void {
+  const { deferTask } = useServices();
   const { today } = useLocalDay();
-  const runTask = useEffectEvent(() =>
-    task().catch(error => logUnexpectedError(logger, operation, error)),
-  );
+  const runTask = useEffectEvent(task);
   useEffect(() => deferTask(() => runTask()), [deferTask, today]);
 }
 
+/** Runs `task` after a query fails unexpectedly. Failures in quick succession run it once. */
+function useQueryFailureTask(task: () => Promise<void>): void {
+  const { deferTask } = useServices();
+  const queryCache = useQueryClient().getQueryCache();
+  const runTask = useEffectEvent(task);
+
+  useEffect(() => {
+    let cancelTask = noop;
+    const unsubscribe = queryCache.subscribe(event => {
+      const action = event.type === 'updated' ? event.action : null;
+      if (action?.type === 'error' && !(action.error instanceof AppError)) {
+        cancelTask();
+        cancelTask = deferTask(() => runTask());
+      }
+    });
+    return () => {
+      unsubscribe();
+      cancelTask();
+    };
+  }, [deferTask, queryCache]);
+}
+
+/** Calls `onDatabaseDamaged` for damage that only an integrity check finds. */
 export function useMaintenance(onDatabaseDamaged: () => void): void {
   const services = useServices();
-  useDailyTask('runMaintenance', async () => {
-    try {
-      await runMaintenance(services);
-    } catch (error) {
-      if (!hasErrorCode(error, 'DATABASE_DAMAGED')) {
-        throw error;
-      }
+
+  function handleFailure(error: unknown): void {
+    if (hasErrorCode(error, 'DATABASE_DAMAGED')) {
       onDatabaseDamaged();
     }
-  });
+    logUnexpectedError(services.logger, 'maintenance', error);
+  }
+
+  useDailyTask(() => runMaintenance(services).catch(handleFailure));
+  // SQLite returns zeroed text without an error, so the code that reads it fails instead.
+  useQueryFailureTask(() => assertIntegrity(services.database).catch(handleFailure));
 }
 
 export function useRecoveryOptions(platform: PlatformServices): UseQueryResult<RecoveryOptions> {
@@ -58,12 +82,17 @@ export function useDeleteRecoveredFiles(): () => Promise<void> {
  * so it repeats after a write only while it finds one. An import asks about its own stamps.
  */
 export function useFutureStamp(): Instant | null {
-  const { clock, database } = useServices();
+  const { clock, database, logger } = useServices();
   const { today } = useLocalDay();
   const [hasFutureStamp, setHasFutureStamp] = useState(false);
   const findStamp = (): Promise<Instant | null> => findStoredFutureStamp(database, clock.getNow());
 
-  useDailyTask('findFutureStamp', async () => setHasFutureStamp((await findStamp()) !== null));
+  useDailyTask(() =>
+    findStamp().then(
+      stamp => setHasFutureStamp(stamp !== null),
+      error => logUnexpectedError(logger, 'findFutureStamp', error),
+    ),
+  );
   const query = useRecordQuery(['futureStamp', today, hasFutureStamp], async () =>
     hasFutureStamp ? findStamp() : null,
   );

@@ -15,7 +15,7 @@ import { waitForFileOperations } from '../fileOperations';
 import { cutLastPage, damageDatabase, deleteDatabase, zeroPageWithText } from '../recovery/damage';
 import { findControl, launchApp, pressControls, waitUntilAbsent } from '../renderApp';
 import { buildCraftWithDefect } from '../scenarios';
-import { createTestServices } from '../testServices';
+import { captureLoggedErrors, createTestServices } from '../testServices';
 
 const TITLE = 'Your records cannot be opened';
 
@@ -68,6 +68,19 @@ it('opens when the daily copy finds damage that no screen has met', async () => 
   await insertRows(services.database, 'deletedIds', [{ id: 'unread', tableName: 'defects' }]);
   await zeroPageWithText(services, 'unread');
   advanceClock(services, 24);
+  await launchApp(services);
+
+  await services.runDeferredTasks();
+
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
+it('opens when a query fails on zeroed text that SQLite returned', async () => {
+  const services = await createCopiedDevice();
+  captureLoggedErrors(services);
+  const contentJson = JSON.stringify({ notes: `${'x'.repeat(5000)}last page` });
+  await insertRows(services.database, 'roundDrafts', [{ id: 'vessel', contentJson }]);
+  await zeroPageWithText(services, 'last page');
   await launchApp(services);
 
   await services.runDeferredTasks();

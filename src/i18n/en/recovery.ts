@@ -33,7 +33,7 @@ export const recovery = {
   },
   clock: {
     title: 'Is today {{today}}?',
-    body: 'Some changes are dated {{date}}. If that date is wrong, they override newer work in every merge.',
+    body: 'Some changes are dated {{date}}, so they override newer work in every merge.',
     confirm: 'Yes, correct them',
     deny: 'No',
     corrected: 'Changes brought back to today',

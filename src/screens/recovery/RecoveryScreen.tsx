@@ -62,7 +62,7 @@ function RecoveryChoices({
         <Text role="heading" variant="headline" align="center">
           {t('recovery.title')}
         </Text>
-        <Text color="secondaryText" align="center">
+        <Text color="secondaryText" align="center" style={styles.body}>
           {t('recovery.body', { count: storedPhotoCount })}
         </Text>
       </Column>
@@ -86,5 +86,6 @@ export function RecoveryScreen(props: RecoveryScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  body: { maxWidth: 320 },
   picture: { padding: SPACING.xl, marginBottom: SPACING.sm, borderRadius: RADIUS.pill },
 });
