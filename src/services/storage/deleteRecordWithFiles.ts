@@ -6,7 +6,7 @@ import { deleteOrphanedFiles } from './orphanedFiles';
 /** Deletes a record with its child rows, then the stored files that only they referred to. */
 export async function deleteRecordWithFiles(
   services: AppServices,
-  tableName: 'craft' | 'defects' | 'checklistDocs',
+  tableName: 'craft' | 'checklistDocs',
   id: string,
 ): Promise<void> {
   await runWrite(services, context => deleteRecord(context, tableName, id));
