@@ -39,8 +39,10 @@ async function changeExpirySwitch(
     return;
   }
   await updateRecord(context, 'gearItems', vesselEntries[0].gearItemId, { hasExpiry });
-  for (const { id } of vesselEntries) {
-    await updateRecord(context, 'gearEntries', id, { expiresAt: null, lots: [] });
+  if (!hasExpiry) {
+    for (const { id } of vesselEntries) {
+      await updateRecord(context, 'gearEntries', id, { expiresAt: null, lots: [] });
+    }
   }
 }
 

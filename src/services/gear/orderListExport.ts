@@ -8,15 +8,14 @@ import { describeCraftOrders, describeUncertainty, formatUnit } from '../../i18n
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
 import {
-  renderBlocks,
   renderDocument,
+  renderEmptyTable,
   renderHeader,
-  renderHeading,
   renderTable,
   type TableColumn,
 } from '../pdf/blocks';
-import { safeHtml } from '../pdf/html';
-import { PDF_MIME_TYPE, printDocument, writePdfFile } from '../pdf/pdfFile';
+import { isolateText, safeHtml } from '../pdf/html';
+import { PDF_MIME_TYPE, printDocument, savePdfFile } from '../pdf/pdfFile';
 import { writeShareableFile } from '../storage/shareableFile';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this character. */
@@ -50,7 +49,9 @@ function renderOrderCsv({ craftList, items, uncertainItems }: OrderList): string
 }
 
 function renderOrderHtml({ craftList, today, endDate, items, uncertainItems }: OrderList): string {
-  const craftLabels = getCraftLabels(craftList);
+  const craftLabels = new Map(
+    Array.from(getCraftLabels(craftList), ([craftId, label]) => [craftId, isolateText(label)]),
+  );
   const title = t('gear.order.horizon', { date: formatDate(endDate) });
   const nameColumn: TableColumn<OrderItem> = {
     title: t('gear.item'),
@@ -65,17 +66,25 @@ function renderOrderHtml({ craftList, today, endDate, items, uncertainItems }: O
       renderCell: ({ totalQty, unit }) =>
         safeHtml`<b>${totalQty}</b> ${formatUnit(totalQty, unit)}`,
     },
-    { title: t('gear.order.forCraft'), renderCell: item => describeCraftOrders(item, craftLabels) },
+    {
+      title: t('gear.order.forCraft'),
+      layout: 'prose',
+      renderCell: item => describeCraftOrders(item, craftLabels),
+    },
   ];
   const uncertaintyColumns: TableColumn<OrderItem>[] = [
     nameColumn,
-    { title: t('gear.order.unknown'), renderCell: item => describeUncertainty(item, craftLabels) },
+    {
+      title: t('gear.order.unknown'),
+      layout: 'prose',
+      renderCell: item => describeUncertainty(item, craftLabels),
+    },
   ];
   return renderDocument([
     renderHeader(t('gear.order.title'), craftList[0].vesselName, [formatDate(today)]),
     items.length > 0
       ? renderTable(title, orderColumns, items)
-      : renderBlocks(renderHeading(title), [t('gear.order.noneKnown')]),
+      : renderEmptyTable(title, t('gear.order.noneKnown')),
     uncertainItems.length > 0 &&
       renderTable(t('gear.order.uncertainTitle'), uncertaintyColumns, uncertainItems),
   ]);
@@ -99,6 +108,6 @@ export async function shareOrderPdf(
   orderList: OrderList,
 ): Promise<void> {
   const document = await printDocument(services, renderOrderHtml(orderList));
-  const { path } = await writePdfFile(services, [document], getBaseName(orderList));
+  const { path } = await savePdfFile(services, document, getBaseName(orderList));
   await services.shareSheet.shareFile(path, PDF_MIME_TYPE);
 }
