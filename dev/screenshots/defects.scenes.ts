@@ -11,6 +11,11 @@ scene('defects and photos @main @large-text', async ({ app, page, captureScreen 
   await captureScreen('defect-form-end');
   await app.pressControls('Photo 1');
   await captureScreen('photo-viewer');
+  await app.enterText(
+    'Caption',
+    'Pitting around the pivot pin, deepest on the inboard side. '.repeat(3),
+  );
+  await captureScreen('photo-long-caption');
   await app.pressControls('Mark up');
   await captureScreen('photo-markup');
 });

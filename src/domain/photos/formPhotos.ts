@@ -22,7 +22,7 @@ export type FormPhoto = Pick<Photo, 'id'> & PhotoImage & PhotoEdits;
  */
 export function selectReportPhotos<Row extends Pick<Photo, 'isInReport'>>(
   photos: readonly Row[],
-  status: DefectStatus = 'ACTIVE',
+  status: DefectStatus,
 ): Row[] {
   const chosenPhotos = photos.filter(photo => photo.isInReport);
   if (chosenPhotos.length > 0) {

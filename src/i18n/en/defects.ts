@@ -85,6 +85,7 @@ export const defects = {
     department: 'Department',
     workOrder: 'AMOS work order',
     reported: 'Reported',
+    reportedDetail: 'reported {{date}}',
     reportedHint: 'The reported date cannot be changed after saving.',
     dueDate: 'Fix by',
     noDueDate: 'No date',

@@ -1,0 +1,12 @@
+import { expect } from '@playwright/test';
+import { test } from '../../dev/playwright/fixtures';
+
+test('a new defect at the end of a long list is scrolled into view', async ({ app }) => {
+  await app.openHome();
+  await app.pressControls(/^Active defects/, 'Add defect', 'LB2');
+
+  await app.enterText('Title', 'Rudder stiff');
+  await app.pressControls('Save');
+
+  await expect(app.getControl(/Rudder stiff/)).toBeInViewport({ ratio: 1 });
+});
