@@ -1,11 +1,18 @@
 import { sql } from 'kysely';
 import {
   buildRecordSet,
+  createValueSharer,
   type DeviceData,
   type RecordChanges,
 } from '../../domain/records/recordSets';
 import { RECORD_TABLE_NAMES, TABLES } from '../../domain/records/tables';
-import type { DeletedId, RecordTableName, Settings } from '../../types/entities';
+import type {
+  DeletedId,
+  RecordSet,
+  RecordTableName,
+  Settings,
+  StampedRecord,
+} from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { createYielder } from '../../utils/createYielder';
 import { mapBatches } from '../../utils/mapBatches';
@@ -19,18 +26,20 @@ const PAGE_ROW_COUNT = 500;
 async function readTable(
   database: Database,
   tableName: RecordTableName,
+  knownRows: readonly StampedRecord[],
   yieldToEventLoop: () => Promise<void>,
-): Promise<object[]> {
+): Promise<StampedRecord[]> {
+  const shareValues = createValueSharer(knownRows);
   const query = database
     .selectFrom(tableName)
     .selectAll()
     .orderBy(sql`rowid`)
     .limit(PAGE_ROW_COUNT);
-  const rows: object[] = [];
-  let page: object[];
+  const rows: StampedRecord[] = [];
+  let page: StampedRecord[];
   do {
     page = await query.offset(rows.length).execute();
-    rows.push(...page);
+    rows.push(...page.map(shareValues));
     await yieldToEventLoop();
   } while (page.length === PAGE_ROW_COUNT);
   return rows;
@@ -46,13 +55,20 @@ export function listDeletedIds(database: Database): Promise<DeletedId[]> {
   return database.selectFrom('deletedIds').selectAll().execute();
 }
 
+/** A row that equals one in `knownRecords` shares its values, so neither may be changed in place. */
 export async function readDeviceData(
   database: Database,
+  knownRecords?: RecordSet,
 ): Promise<DeviceData & { settings: Settings }> {
   const yieldToEventLoop = createYielder();
   const records = buildRecordSet(() => []);
   for (const tableName of RECORD_TABLE_NAMES) {
-    const rows = await readTable(database, tableName, yieldToEventLoop);
+    const rows = await readTable(
+      database,
+      tableName,
+      knownRecords?.[tableName] ?? [],
+      yieldToEventLoop,
+    );
     Object.assign(records, { [tableName]: rows });
   }
   return {

@@ -18,9 +18,6 @@ import type { WriteContext } from './runWrite';
 // Repositories write a user's edits through this module, which maintains the stamps and the deleted
 // ids that a merge relies on. Imports are written without stamps.
 
-// SQLite accepts at most 32,766 parameters in one statement.
-export const MAX_STATEMENT_ROW_COUNT = 500;
-
 /** The fields of a record, without its id and merge metadata. */
 export type RecordFields<Table extends RecordTableName> = Omit<
   RecordTables[Table],

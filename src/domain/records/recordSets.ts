@@ -45,6 +45,20 @@ function isSameJson(first: unknown, second: unknown): boolean {
   );
 }
 
+/**
+ * Returns a function that gives a row the values of the equal row in `knownRows`, if there is one.
+ * The rows then share their strings and arrays, which nearly halves the memory of the pair.
+ */
+export function createValueSharer(
+  knownRows: readonly StampedRecord[],
+): (row: StampedRecord) => StampedRecord {
+  const knownRowsById = indexById(knownRows);
+  return row => {
+    const knownRow = knownRowsById.get(row.id);
+    return isSameJson(row, knownRow) ? Object.assign(row, knownRow) : row;
+  };
+}
+
 function createEmptyChanges(): RecordChanges {
   return { changedRows: buildRecordSet(() => []), removedIds: mapTables(() => []) };
 }

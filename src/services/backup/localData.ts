@@ -27,7 +27,7 @@ export async function readLocalData(
   if (entry?.database === database && entry.writtenRowCount === writtenRowCount) {
     return entry.localData;
   }
-  const localData = await readDeviceData(transaction);
+  const localData = await readDeviceData(transaction, backup.data.records);
   cache.set(backup, { database, writtenRowCount, localData });
   return localData;
 }
