@@ -74,8 +74,8 @@ describe('a backup with a future stamp', () => {
   });
 
   it.each([
-    ['Yes, it is', NOW],
-    ['No, keep the times', FUTURE_STAMP],
+    ['Yes, correct them', NOW],
+    ['No', FUTURE_STAMP],
   ])('is restored after "%s" with the stamp %s', async (answer, updatedAt) => {
     const services = await openReview({ craft });
 

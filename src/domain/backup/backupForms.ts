@@ -25,7 +25,7 @@ export function buildRestoreFormSchema(requires: {
       .nullable()
       .refine(
         answer => !requires.dateAnswer || answer !== null,
-        attachMessage('backup.restore.date.required'),
+        attachMessage('backup.restore.dateAnswerRequired'),
       ),
     confirmation: z
       .string()

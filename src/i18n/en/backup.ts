@@ -170,12 +170,7 @@ export const backup = {
     action: 'Restore',
     hint: 'Replace everything on this phone',
     title: 'Restore backup',
-    date: {
-      title: 'Is today {{date}}?',
-      body: 'The file has changes dated {{date}}. If today’s date is right, their times are brought back, so that later changes can replace them.',
-      answers: { RIGHT: 'Yes, it is', WRONG: 'No, keep the times' },
-      required: 'Say whether today’s date is right',
-    },
+    dateAnswerRequired: 'Say whether today’s date is right',
     contentTitle: 'What is in the file',
     contentRow: '{{name}}: {{incomingCount}}',
     comparisonTitle: 'What will be replaced',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/content/Text';
 import { ChoiceChips } from '../../../components/controls/ChoiceChips';
+import { Notice } from '../../../components/feedback/Notice';
 import { FieldFrame } from '../../../components/forms/Field';
 import { Card } from '../../../components/layout/Card';
 import { DATE_ANSWERS, type DateAnswer } from '../../../domain/backup/backupForms';
@@ -27,18 +28,28 @@ export function RestoreDateQuestion({
   const { t } = useTranslation();
   const { today, timeZone } = useLocalDay();
   return (
-    <Card title={t('backup.restore.date.title', { date: formatDate(today) })}>
+    <Card title={t('recovery.clock.title', { today: formatDate(today) })}>
       <Text color="secondaryText">
-        {t('backup.restore.date.body', { date: formatDate(toLocalDate(futureStamp, timeZone)) })}
+        {t('recovery.clock.body', { date: formatDate(toLocalDate(futureStamp, timeZone)) })}
       </Text>
       <FieldFrame error={error}>
         <ChoiceChips
           options={DATE_ANSWERS}
           value={answer}
-          getLabel={option => t(`backup.restore.date.answers.${option}`)}
+          getLabel={option =>
+            t(option === 'RIGHT' ? 'recovery.clock.confirm' : 'recovery.clock.deny')
+          }
           onChange={onChange}
         />
       </FieldFrame>
+      {answer === 'WRONG' && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t('recovery.clock.wrongTitle')}
+          body={t('recovery.clock.wrongBody')}
+        />
+      )}
     </Card>
   );
 }
