@@ -42,7 +42,7 @@ async function openReview(app: PreviewApp, buffer: Buffer): Promise<void> {
   await app.getControl('Apply merge').waitFor();
 }
 
-scene('merge review @main', async ({ app, page, captureScreen }) => {
+scene('merge review @main @large-text', async ({ app, page, captureScreen }) => {
   const backup = await buildOtherBackup(app, document => {
     const { craft, defects, gearEntries, photos } = document;
     const { createdAt, reportedAt } = defects[0];
@@ -76,7 +76,7 @@ scene('merge review @main', async ({ app, page, captureScreen }) => {
   await captureScreen('merge-delete-here');
 });
 
-scene('merge questions', async ({ app, page, captureScreen }) => {
+scene('merge questions @main @large-text', async ({ app, page, captureScreen }) => {
   const backup = await buildOtherBackup(app, document => {
     const vesselName = document.craft[0].vesselName.replace(/^M(.)/, 'M/$1');
     const tables = {

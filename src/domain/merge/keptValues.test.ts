@@ -55,3 +55,23 @@ it('keeps countedAt together with a kept quantity', async () => {
 
   expect(await listRows(local, 'gearEntries')).toMatchObject([COUNT]);
 });
+
+it('adds a REOPENED update to a defect that the user keeps active', async () => {
+  const [local, remote] = await createDevicePair(RECORDS);
+  await editRecord(remote, 'defects', 'hook', { status: 'COMPLETED', completedAt: NOW });
+
+  await mergeDevice({ from: remote, into: local, keptValueKeys: ['defects/hook/status'] });
+
+  expect(await listRows(local, 'defectUpdates')).toMatchObject([{ kind: 'REOPENED' }]);
+});
+
+it('keeps the other text as an update when the user keeps the local Notes', async () => {
+  const [local, remote] = await createDevicePair(RECORDS);
+  await editRecord(local, 'defects', 'hook', { notes: 'Temporary jumper fitted' });
+  advanceClock(remote, 1);
+  await editRecord(remote, 'defects', 'hook', { notes: 'Spare delayed' });
+
+  await mergeDevice({ from: remote, into: local, keptValueKeys: ['defects/hook/notes'] });
+
+  expect(await listRows(local, 'defectUpdates')).toMatchObject([{ text: 'Spare delayed' }]);
+});

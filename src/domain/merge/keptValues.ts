@@ -1,7 +1,15 @@
-import type { RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
+import type {
+  Defect,
+  DefectUpdate,
+  RecordSet,
+  RecordTableName,
+  StampedRecord,
+} from '../../types/entities';
 import { buildRecordSet } from '../records/recordSets';
 import { getFieldStamp, getStampKey, stampFields } from '../records/stamps';
 import { getFields } from '../records/tables';
+import { MAX_ID_LENGTH } from '../records/valueSchemas';
+import { toLocalDate } from '../time/localTime';
 import type { MergeInput } from './mergeAnswers';
 import type { MergedTables } from './mergedTables';
 
@@ -10,12 +18,30 @@ export function getValueKey(tableName: RecordTableName, rowId: string, fieldName
   return `${tableName}/${rowId}/${getStampKey(tableName, fieldName)}`;
 }
 
+/** The other device's `COMPLETED` update still arrives, so a defect that stays active needs this one. */
+function buildReopenedUpdate(defect: Defect, timeZone: string): DefectUpdate {
+  const stamp = getFieldStamp('defects', defect, 'status');
+  return {
+    id: `${Date.parse(stamp)}.reopened.${defect.id}`.slice(0, MAX_ID_LENGTH),
+    defectId: defect.id,
+    kind: 'REOPENED',
+    text: '',
+    authorName: '',
+    writtenAt: toLocalDate(stamp, timeZone),
+    photoId: null,
+    isVoided: false,
+    createdAt: stamp,
+    updatedAt: stamp,
+    fieldUpdatedAt: {},
+  };
+}
+
 /**
  * Returns the local records as if the user had just typed each kept value again. Its stamp is later
  * than the one in `tables`, the merge that would replace it, so it wins here and on other devices.
  */
 export function restampKeptValues(
-  { localData, keptValueKeys, now }: MergeInput,
+  { localData, keptValueKeys, now, timeZone }: MergeInput,
   tables: MergedTables,
 ): RecordSet {
   const keptKeys = new Set(keptValueKeys);
@@ -34,9 +60,15 @@ export function restampKeptValues(
     return row;
   }
 
-  return buildRecordSet(tableName =>
+  const records = buildRecordSet(tableName =>
     localData.records[tableName].map(row =>
       keptRowIds.has(row.id) ? restampRow(tableName, row) : row,
     ),
   );
+  const reopenedUpdates = records.defects
+    .filter(
+      ({ id, status }) => status === 'ACTIVE' && keptKeys.has(getValueKey('defects', id, 'status')),
+    )
+    .map(defect => buildReopenedUpdate(defect, timeZone));
+  return { ...records, defectUpdates: [...records.defectUpdates, ...reopenedUpdates] };
 }

@@ -1,5 +1,6 @@
 import { readRecords, sortRecords } from '../../../test/backup/devices';
 import { checkHistories, deleteRows, mergeData } from '../../../test/backup/histories';
+import { buildDepartment } from '../../../test/builders';
 import { createTestServices, NOW } from '../../../test/testServices';
 import { revertImport, writeImport } from '../../database/backup/backupImportRepository';
 import { readDeviceData } from '../../database/backup/backupRecords';
@@ -134,7 +135,10 @@ describe('in the database', () => {
 
     await checkHistories(OPTIONS, async ({ devices: [first, second] }) => {
       await storeData(services, first.data);
-      await storeData(services, (await planMerge(first.data, second.data)).result);
+      const { result } = await planMerge(first.data, second.data);
+      // An import that changes no row has no undo of its own.
+      const departments = [...result.records.departments, buildDepartment()];
+      await storeData(services, { ...result, records: { ...result.records, departments } });
 
       await revertImport(services.database, NOW);
 

@@ -64,7 +64,7 @@ export function MergeRecordRow({
 }: MergeRecordRowProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="md" isWrapping style={styles.row}>
+    <Row gap="md" isWrapping justify="flex-end" style={styles.row}>
       {leading}
       <Column style={styles.label}>
         <Text variant="label">{formatRecordLabel(record, craftList)}</Text>
