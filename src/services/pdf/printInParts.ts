@@ -17,10 +17,13 @@ export interface PrintBlock {
   render(images: string[]): HtmlContent;
 }
 
-function takePart(blocks: readonly PrintBlock[]): PrintBlock[] {
+type BlockContents = Map<PrintBlock, HtmlContent>;
+
+/** Returns as many blocks from `startIndex` as one conversion may hold. */
+function takePart(blocks: readonly PrintBlock[], startIndex: number): PrintBlock[] {
   const part: PrintBlock[] = [];
   let imageCount = 0;
-  for (const block of blocks.slice(0, MAX_PART_BLOCK_COUNT)) {
+  for (const block of blocks.slice(startIndex, startIndex + MAX_PART_BLOCK_COUNT)) {
     imageCount += block.imagePaths?.length ?? 0;
     if (imageCount > MAX_PART_IMAGE_COUNT) {
       break;
@@ -30,27 +33,52 @@ function takePart(blocks: readonly PrintBlock[]): PrintBlock[] {
   return part;
 }
 
-async function renderPart(
+/** Adds each block of `part` that `contents` lacks. */
+async function renderBlocks(
   { fileSystem }: PlatformServices,
   part: readonly PrintBlock[],
-): Promise<string> {
+  contents: BlockContents,
+): Promise<void> {
   const yieldToEventLoop = createYielder();
-  const imagesByBlock = await Promise.all(
-    part.map(({ imagePaths = [] }) =>
-      Promise.all(imagePaths.map(path => fileSystem.readFile(path, 'base64'))),
-    ),
-  );
-  const contents: HtmlContent[] = [];
-  for (const [index, block] of part.entries()) {
-    contents.push(renderMarkedBlock(block.render(imagesByBlock[index]), index));
+  for (const block of part.filter(candidate => !contents.has(candidate))) {
+    const images = await Promise.all(
+      (block.imagePaths ?? []).map(path => fileSystem.readFile(path, 'base64')),
+    );
+    contents.set(block, block.render(images));
     await yieldToEventLoop();
   }
-  return renderDocument(contents);
+}
+
+function renderPart(part: readonly PrintBlock[], contents: BlockContents): string {
+  return renderDocument(
+    part.map((block, index) => renderMarkedBlock(contents.get(block) ?? null, index)),
+  );
+}
+
+/**
+ * Appends the pages of `partDocument` to `document`. Unless `isLastPart`, it drops a last page that
+ * starts with a block, and returns that block's index. It returns null if it kept every page.
+ */
+async function appendPages(
+  document: PDFDocument,
+  partDocument: PDFDocument,
+  isLastPart: boolean,
+): Promise<number | null> {
+  const pages = partDocument.getPages();
+  const droppedIndex =
+    isLastPart || pages.length === 1 ? null : findStartingBlockIndex(pages[pages.length - 1]);
+  const pageIndices = partDocument.getPageIndices();
+  const keptIndices = droppedIndex === null ? pageIndices : pageIndices.slice(0, -1);
+  pages.forEach(removeMarkers);
+  for (const page of await document.copyPages(partDocument, keptIndices)) {
+    document.addPage(page);
+  }
+  return droppedIndex;
 }
 
 /**
  * Prints `blocks` in as many conversions as the limits require, and joins the pages. The last page of
- * a part is rarely full, so it is dropped and its blocks start the next part.
+ * a part is rarely full, so its blocks are printed again at the start of the next part.
  * `onPartStart` receives the fraction of `blocks` that is done, and can throw to stop the work.
  */
 export async function printInParts(
@@ -59,23 +87,22 @@ export async function printInParts(
   onPartStart: (fraction: number) => void,
 ): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
+  const contents: BlockContents = new Map();
   let startIndex = 0;
   while (startIndex < blocks.length) {
     onPartStart(startIndex / blocks.length);
-    const part = takePart(blocks.slice(startIndex));
-    const partDocument = await printDocument(services, await renderPart(services, part));
-    const pages = partDocument.getPages();
-    const isLastPart = startIndex + part.length === blocks.length;
-    const carriedIndex =
-      isLastPart || pages.length === 1 ? null : findStartingBlockIndex(pages[pages.length - 1]);
-    const pageIndices = partDocument.getPageIndices();
-
-    pages.forEach(removeMarkers);
-    const keptIndices = carriedIndex === null ? pageIndices : pageIndices.slice(0, -1);
-    for (const page of await document.copyPages(partDocument, keptIndices)) {
-      document.addPage(page);
-    }
-    startIndex += carriedIndex ?? part.length;
+    const part = takePart(blocks, startIndex);
+    const endIndex = startIndex + part.length;
+    await renderBlocks(services, part, contents);
+    const [partDocument] = await Promise.all([
+      printDocument(services, renderPart(part, contents)),
+      // The printer works in another process, so the next part is rendered meanwhile.
+      renderBlocks(services, takePart(blocks, endIndex), contents),
+    ]);
+    const droppedIndex = await appendPages(document, partDocument, endIndex === blocks.length);
+    const printedBlocks = part.slice(0, droppedIndex ?? part.length);
+    printedBlocks.forEach(block => contents.delete(block));
+    startIndex += printedBlocks.length;
   }
   return document;
 }
