@@ -26,6 +26,32 @@ test('"Smallest file" gives a smaller PDF', async ({ app }) => {
   expect((await app.readSharedFile('Share')).length).toBeLessThan(standardPdf.length * 0.95);
 });
 
+test('Create PDF scrolls back to a reversed period', async ({ app, page }) => {
+  await app.openHome();
+  await app.pressControls('Generate report', 'To');
+  await app.enterText('To', '2020-01-01');
+  await app.pressControls('Done');
+  await page.getByText('Full report').scrollIntoViewIfNeeded();
+
+  await app.pressControls('Create PDF');
+
+  await expect(page.getByText('From must not be after To')).toBeInViewport();
+});
+
+test.describe('a report of several parts', () => {
+  test.use({ datasetName: 'cruise' });
+
+  test('prints each defect once', async ({ app }) => {
+    test.slow();
+    await app.openHome();
+
+    await app.pressControls('Generate report', 'Include photos', 'Create PDF');
+    const text = (await readPageTexts(await app.readSharedFile('Share'))).join('');
+
+    expect(text.match(/·Reported\d/g)).toHaveLength(300);
+  });
+});
+
 test.describe('user text', () => {
   test.use({ datasetName: 'empty' });
 

@@ -1,8 +1,8 @@
+import type { CalendarDate, Craft } from '../../types/entities';
 import { listInspections } from '../craft/craftOverview';
 import { getDueStatus } from '../defects/dueStatus';
 import type { GearCell } from '../gear/gearMatrix';
 import type { DatedInspection } from '../inspections/dueInspections';
-import type { CalendarDate, Craft } from '../../types/entities';
 import type { CraftSection, ReportDefect, ReportModel } from './reportModel';
 
 /** The worst first. */

@@ -65,8 +65,9 @@ async function appendPages(
   isLastPart: boolean,
 ): Promise<number | null> {
   const pages = partDocument.getPages();
-  const droppedIndex =
-    isLastPart || pages.length === 1 ? null : findStartingBlockIndex(pages[pages.length - 1]);
+  const blockIndex = findStartingBlockIndex(pages[pages.length - 1]);
+  // Dropping the first block would make no progress.
+  const droppedIndex = isLastPart || blockIndex === 0 ? null : blockIndex;
   const pageIndices = partDocument.getPageIndices();
   const keptIndices = droppedIndex === null ? pageIndices : pageIndices.slice(0, -1);
   pages.forEach(removeMarkers);

@@ -53,10 +53,12 @@ td, th { padding: 0; text-align: left; }
 .defect { padding: 4.5pt 0; border-top: 0.5pt solid ${divider}; }
 .defect::after { content: ''; display: block; clear: both; }
 .defect h4, .defect .secondary { margin-bottom: 1pt; }
+.history { padding-bottom: 4.5pt; }
 .photos { float: right; margin-left: 4pt; }
 .photo { position: relative; float: left; margin-left: 5pt; }
 .photo img, .photo svg { display: block; width: 100%; height: 100%; }
 .photo svg { position: absolute; top: 0; left: 0; }
+.signatures { page-break-before: avoid; }
 .signatures td { padding-top: 12pt; vertical-align: top; }
 .signatures svg { display: block; width: 108pt; height: 45pt; }
 .signatures p { padding-top: 3pt; border-top: 0.75pt solid ${text}; }

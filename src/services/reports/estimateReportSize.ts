@@ -9,8 +9,9 @@ import { addThumbnails, createEmptyThumbnails } from './reportThumbnails';
 
 // Fitted to PDFs that Chromium prints. `npm run benchmark` reports the error of the estimate.
 const DOCUMENT_BYTES = 17_500;
-const SECTION_BYTES = 1_500;
-const DEFECT_BYTES = 250;
+const RECORD_TABLES_BYTES = 8_000;
+const SECTION_BYTES = 2_500;
+const DEFECT_BYTES = 400;
 const DEFECT_ROW_BYTES = 90;
 const LOG_ENTRY_BYTES = 60;
 const CHARACTER_BYTES = 0.5;
@@ -71,6 +72,7 @@ export function getReportOutline(model: ReportModel): ReportOutline {
     photoCount: fileNames.length,
     textBytes:
       DOCUMENT_BYTES +
+      (kind === 'WORK_LIST' ? 0 : RECORD_TABLES_BYTES) +
       (kind === 'FULL' ? sections.length * SECTION_BYTES : 0) +
       defectCount * (kind === 'RECORDS_ONLY' ? DEFECT_ROW_BYTES : DEFECT_BYTES) +
       (log?.length ?? 0) * LOG_ENTRY_BYTES +

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { getCompletedDate, getDefectAgeDays } from '../../domain/defects/defectAge';
 import type { DefectRow } from '../../domain/defects/defectFilter';
 import type { UpdateLine } from '../../domain/defects/defectUpdates';
@@ -15,7 +16,7 @@ import { getUpdateLabel, getUpdateText } from '../../i18n/defectText';
 import { t } from '../../i18n/i18n';
 import type { CalendarDate } from '../../types/entities';
 import { countWhere, getRequiredValue } from '../../utils/collections';
-import { renderEmptyTable, renderStatus, renderTable } from '../pdf/blocks';
+import { renderEmptyTable, renderStatus, renderTable, renderUnbroken } from '../pdf/blocks';
 import { isolateText, joinContent, safeHtml, type Html, type HtmlContent } from '../pdf/html';
 import type { PrintBlock } from '../pdf/printInParts';
 import type { ReportContext } from './reportContext';
@@ -23,6 +24,11 @@ import type { ReportThumbnails } from './reportThumbnails';
 
 /** Seven defects with photos of this height fit on a page. */
 const PHOTO_BOUNDS_MM = { width: 45, height: 33.75 };
+
+/** Longer notes and updates may break across pages, because moving them would leave a large gap. */
+const MAX_UNBROKEN_LINE_COUNT = 16;
+/** The length of a line beside two photos. */
+const LINE_CHARACTER_COUNT = 60;
 
 function renderMarkup(photo: ReportPhoto): Html {
   const paths = buildMarkupStrokes(photo).map(
@@ -107,9 +113,17 @@ function renderUpdate(update: UpdateLine, today: CalendarDate): Html {
   return safeHtml`<p class="multiline"><b>${label}${text && ':'}</b> ${text}</p>`;
 }
 
+function estimateLineCount({ defect, updates }: ReportDefect): number {
+  const paragraphs = [defect.notes, ...updates.map(getUpdateText)].flatMap(text =>
+    text.split('\n'),
+  );
+  return sumBy(paragraphs, paragraph => 1 + Math.floor(paragraph.length / LINE_CHARACTER_COUNT));
+}
+
+/** `heading` stays on the page of the defect's title. */
 export function buildDefectBlock(
   reportDefect: ReportDefect,
-  defectNumber: number,
+  { defectNumber, heading }: { defectNumber: number; heading: HtmlContent },
   context: ReportContext,
   thumbnails: ReportThumbnails,
 ): PrintBlock {
@@ -118,18 +132,28 @@ export function buildDefectBlock(
   const printedPhotos = context.includesPhotos
     ? selectPrintedPhotos(reportDefect, photo => !thumbnails.problems.has(photo.fileName))
     : [];
-  return {
-    imagePaths: printedPhotos.map(photo => getRequiredValue(thumbnails.paths, photo.fileName)),
-    // The captions come before the notes, which can run on to the next page.
-    render: images => safeHtml`<div class="defect unbroken">
+
+  function renderDefect(images: string[]): HtmlContent {
+    const history = safeHtml`<p class="multiline" dir="auto">${defect.notes}</p>
+      ${updates.map(update => renderUpdate(update, today))}`;
+    const isUnbroken = estimateLineCount(reportDefect) <= MAX_UNBROKEN_LINE_COUNT;
+    const summary = safeHtml`<div class="defect">
       <div class="photos">${printedPhotos.map((photo, index) => renderPhoto(photo, images[index]))}</div>
       <h4>${defectNumber}. ${defect.title}</h4>
       <p>${renderFlags(defect, today)}</p>
       <p class="secondary">${renderFacts(defect, context)}</p>
       <p class="secondary">${renderPhotoNotes(photos, printedPhotos, thumbnails)}</p>
-      <p class="multiline" dir="auto">${defect.notes}</p>
-      ${updates.map(update => renderUpdate(update, today))}
-    </div>`,
+      ${isUnbroken && history}
+    </div>`;
+    return [
+      renderUnbroken([heading, summary]),
+      !isUnbroken && safeHtml`<div class="history">${history}</div>`,
+    ];
+  }
+
+  return {
+    imagePaths: printedPhotos.map(photo => getRequiredValue(thumbnails.paths, photo.fileName)),
+    render: renderDefect,
   };
 }
 

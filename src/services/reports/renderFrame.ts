@@ -1,4 +1,3 @@
-import { describePeriod, type ReportContext } from './reportContext';
 import type { WorkList } from '../../domain/reports/reportOptions';
 import {
   buildSignaturePath,
@@ -10,8 +9,9 @@ import { formatDate } from '../../domain/time/dates';
 import { describeDefectFilter } from '../../i18n/defectText';
 import { t } from '../../i18n/i18n';
 import type { Craft, Department } from '../../types/entities';
-import { renderHeader, renderUnbroken } from '../pdf/blocks';
+import { renderHeader } from '../pdf/blocks';
 import { isolateText, joinContent, safeHtml, type Html, type HtmlContent } from '../pdf/html';
+import { describePeriod, type ReportContext } from './reportContext';
 
 // The header and the signatures, which every kind of report has.
 
@@ -74,8 +74,8 @@ export function renderSignatures({ request, localDay }: ReportContext): Html {
   }
 
   const inspector = describeInspector(request.inspectorName) || t('inspections.inspector');
-  return renderUnbroken(safeHtml`<table class="signatures"><tr>
+  return safeHtml`<div class="signatures unbroken"><table><tr>
     ${renderSignature('INSPECTOR', inspector)}<td style="width: 6%"></td>
     ${renderSignature('MASTER', t('pdf.master'))}
-  </tr></table>`);
+  </tr></table></div>`;
 }

@@ -1,10 +1,11 @@
 import { buildCraft, buildDefect, buildDefectUpdate } from '../../../test/builders';
-import { printText } from '../../../test/reports';
+import { createTestReport, getPrintedHtml, printText } from '../../../test/reports';
 import {
   buildCraftList,
   buildCraftWithDefect,
   buildCraftWithFlares,
 } from '../../../test/scenarios';
+import { createTestServices } from '../../../test/testServices';
 import { EMPTY_DEFECT_FILTER } from '../../domain/defects/defectFilter';
 
 const MARCH = { startDate: '2027-03-01', endDate: '2027-03-05' };
@@ -101,6 +102,18 @@ describe('defects', () => {
     records.photos[0].caption = 'Aft hook';
 
     expect(await printText(records)).toContain('Photo: Aft hook Long notes');
+  });
+
+  it.each([
+    [16, false],
+    [17, true],
+  ])('with notes of %i lines, allows a page break: %s', async (lineCount, expectedResult) => {
+    const notes = Array(lineCount).fill('Line').join('\n');
+    const services = await createTestServices(buildCraftWithDefect({ notes }));
+
+    await createTestReport(services);
+
+    expect(getPrintedHtml(services).includes('<div class="history">')).toBe(expectedResult);
   });
 
   it('isolates the direction of a caption from its label', async () => {

@@ -23,36 +23,29 @@ import type { ReportThumbnails } from './reportThumbnails';
 
 // The order of each kind of report. Any block can start a page, so each names its craft.
 
-function prependHeading(heading: HtmlContent, blocks: readonly PrintBlock[]): PrintBlock[] {
-  const [first = { render: () => safeHtml`<p>${t('pdf.none')}</p>` }, ...others] = blocks;
-  return [
-    { ...first, render: images => renderUnbroken([heading, first.render(images)]) },
-    ...others,
-  ];
-}
-
 function listDefectBlocks(
   { overview: { craft }, activeDefects, completedDefects }: CraftSection,
   context: ReportContext,
   thumbnails: ReportThumbnails,
 ): PrintBlock[] {
-  const lists: { title: string; defects: ReportDefect[] | null }[] = [
-    { title: describeActiveDefects(context), defects: activeDefects },
-    {
-      title: t(context.kind === 'WORK_LIST' ? 'pdf.completed' : 'pdf.completedInPeriod'),
-      defects: completedDefects,
-    },
+  function listBlocks(heading: HtmlContent, defects: ReportDefect[] | null): PrintBlock[] {
+    if (defects?.length === 0) {
+      return [{ render: () => renderUnbroken([heading, safeHtml`<p>${t('pdf.none')}</p>`]) }];
+    }
+    return (defects ?? []).map((defect, index) => {
+      const position = { defectNumber: index + 1, heading: index === 0 && heading };
+      return buildDefectBlock(defect, position, context, thumbnails);
+    });
+  }
+
+  const band = renderBand(craft.name, describeCraft(craft));
+  const completedHeading = activeDefects
+    ? renderHeading(t('pdf.completedInPeriod'))
+    : [band, renderHeading(t('pdf.completed'))];
+  return [
+    ...listBlocks([band, renderHeading(describeActiveDefects(context))], activeDefects),
+    ...listBlocks(completedHeading, completedDefects),
   ];
-  return lists
-    .filter(({ defects }) => defects !== null)
-    .flatMap(({ title, defects }, listIndex) =>
-      prependHeading(
-        [listIndex === 0 && renderBand(craft.name, describeCraft(craft)), renderHeading(title)],
-        (defects ?? []).map((defect, index) =>
-          buildDefectBlock(defect, index + 1, context, thumbnails),
-        ),
-      ),
-    );
 }
 
 /** Active defects are those of the day of printing, whatever the period. */
