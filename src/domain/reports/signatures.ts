@@ -9,7 +9,7 @@ export type Signature = MarkupPoint[][];
 /** They belong to one report and are never stored. */
 export type Signatures = Partial<Record<Signer, Signature>>;
 
-export const SIGNATURE_SIZE = { width: 600, height: 250 };
+export const SIGNATURE_SIZE = { width: 600, height: 300 };
 export const SIGNATURE_VIEW_BOX = `0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}`;
 export const SIGNATURE_STROKE_WIDTH = 5;
 

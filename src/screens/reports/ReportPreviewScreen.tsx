@@ -91,15 +91,20 @@ export function ReportPreviewScreen({
 
   function renderError(): ReactNode {
     const reason = error instanceof AppError ? error.options.reason : undefined;
+    const hasPhotos = request.includesPhotos && reason !== 'NO_PHOTOS';
     return (
       <ErrorState error={error} onRetry={reason === 'TOO_MANY_PHOTOS' ? undefined : refetch}>
-        {request.includesPhotos && reason !== 'NO_PHOTOS' && (
+        {hasPhotos && (
           <Button
             label={t('reports.withoutPhotos')}
             onPress={() => navigation.setParams({ includesPhotos: false })}
           />
         )}
-        <Button variant="outlined" label={t('reports.changeOptions')} onPress={navigation.goBack} />
+        <Button
+          variant={hasPhotos ? 'outlined' : 'filled'}
+          label={t('reports.changeOptions')}
+          onPress={navigation.goBack}
+        />
       </ErrorState>
     );
   }

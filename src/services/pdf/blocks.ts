@@ -128,7 +128,3 @@ export function renderTable<Row>(
   </thead>${rows.map(renderRow)}</table>${after}`;
   return rows.length <= MAX_UNBROKEN_ROW_COUNT ? renderUnbroken(table) : table;
 }
-
-export function renderBlocks(heading: HtmlContent, blocks: readonly HtmlContent[]): Html {
-  return renderUnbroken([heading, blocks]);
-}

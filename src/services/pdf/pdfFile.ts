@@ -84,11 +84,3 @@ export async function savePdfFile(
   });
   return { path, sizeBytes: bytes.length };
 }
-
-export function writePdfFile(
-  services: PlatformServices,
-  [document]: PDFDocument[],
-  baseName: string,
-): Promise<PdfFile> {
-  return savePdfFile(services, document, baseName);
-}

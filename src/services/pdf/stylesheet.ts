@@ -59,7 +59,7 @@ td, th { padding: 0; text-align: left; }
 .photo img, .photo svg { display: block; width: 100%; height: 100%; }
 .photo svg { position: absolute; top: 0; left: 0; }
 .signatures { page-break-before: avoid; }
-.signatures td { padding-top: 12pt; vertical-align: top; }
-.signatures svg { display: block; width: 108pt; height: 45pt; }
+.signatures td { padding-top: 7pt; vertical-align: top; }
+.signatures svg { display: block; width: 100pt; height: 50pt; }
 .signatures p { padding-top: 3pt; border-top: 0.75pt solid ${text}; }
 `;

@@ -7,7 +7,7 @@ import { SIGNERS } from '../../../domain/reports/signatures';
 import type { ReportOptionsParams } from '../routes';
 import { SignatureDrawing } from './SignatureDrawing';
 
-const THUMBNAIL_SIZE = { width: 96, height: 40 };
+const THUMBNAIL_SIZE = { width: 80, height: 40 };
 
 export function SignaturesCard({ params }: { params: ReportOptionsParams }): ReactNode {
   const { t } = useTranslation();
