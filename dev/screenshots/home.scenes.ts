@@ -116,7 +116,7 @@ scene.describe('new device', () => {
     await app.enterText('Name', 'Whistle');
     await app.pressControls('Save', 'Count LB2');
     await captureScreen('gear-count-empty');
-    await app.pressControls('Back', 'Count LB1', 'Whistle is full', 'Done', /^Needs attention/);
+    await app.pressControls('Back', 'Count LB1', /^Confirm Whistle/, 'Done', /^Needs attention/);
     await captureScreen('gear-matrix-in-order');
     await app.pressControls('Order list');
     await captureScreen('gear-order-list-empty');

@@ -12,6 +12,7 @@ const DISPLAY_FORMATS = {
   full: 'D MMM YYYY',
   shortYear: 'D MMM YY',
   dayMonth: 'D MMM',
+  dayFullMonth: 'D MMMM',
   weekday: 'dddd D MMMM',
   month: 'MMM',
   monthYear: 'MMMM YYYY',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/layout/Card';
 import { LinkRow } from '../../../components/lists/ListRow';
 import { isExportOverdue } from '../../../domain/backup/exportStatus';
@@ -8,10 +7,21 @@ import { formatCompactDate } from '../../../domain/time/dates';
 import { toLocalDate } from '../../../domain/time/localTime';
 import { useExportStatus } from '../../../hooks/useBackup';
 import { useLocalDay } from '../../../hooks/useLocalDay';
+import { t } from '../../../i18n/i18n';
+import type { CalendarDate } from '../../../types/entities';
+
+function describeChanges(exportDate: CalendarDate | null, today: CalendarDate): string {
+  if (exportDate === null) {
+    return t('backup.prompt.neverExported');
+  }
+  // A wrong clock can have dated the export in the future.
+  return exportDate > today
+    ? t('backup.prompt.changed')
+    : t('backup.prompt.changedSince', { date: formatCompactDate(exportDate, today) });
+}
 
 /** Links to Backup while `isExportOverdue` is true. */
 export function ExportPrompt(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const localDay = useLocalDay();
   const { data: status } = useExportStatus();
@@ -25,13 +35,7 @@ export function ExportPrompt(): ReactNode {
       <LinkRow
         icon="archive-clock-outline"
         title={t('backup.prompt.title')}
-        subtitle={
-          exportDate
-            ? t('backup.prompt.changedSince', {
-                date: formatCompactDate(exportDate, localDay.today),
-              })
-            : t('backup.prompt.neverExported')
-        }
+        subtitle={describeChanges(exportDate, localDay.today)}
         onPress={() => navigation.navigate('Backup')}
       />
     </ListCard>
