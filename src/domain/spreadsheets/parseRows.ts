@@ -147,7 +147,7 @@ function* parseSheet(
         mappedCells[index] !== '' && (kind === 'CRAFT' || !GROUP_COLUMN_NAMES.includes(columnName)),
     );
     if (hasData) {
-      const source = { sheetName: sheet.name, rowNumber, headers };
+      const source = { sheetName: sheet.isCsv ? '' : sheet.name, rowNumber, headers };
       yield { kind, source, cells, ...parseCells(readers, mappedCells, source) };
     }
   }

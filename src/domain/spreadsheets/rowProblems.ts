@@ -24,6 +24,7 @@ export type ProblemCause =
   | 'TOTAL_TOO_LARGE';
 
 export interface RowSource {
+  /** '' in a CSV file. */
   sheetName: string;
   rowNumber: number;
   /** The sheet's own header, or else the letters, of each column that the row is read from. */

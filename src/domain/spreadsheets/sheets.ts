@@ -5,6 +5,8 @@ export type Cell = string | number;
 
 export interface Sheet {
   name: string;
+  /** A CSV file has no sheets, so `name` is that of the file. */
+  isCsv?: boolean;
   /** Includes the empty rows, so that an index is the row number minus 1. Rows differ in length. */
   rows: Cell[][];
 }

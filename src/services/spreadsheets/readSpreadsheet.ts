@@ -49,7 +49,7 @@ async function readCsv(fileReader: FileReader, { path, name }: PickedDocument): 
       values: { rowNumber: (quoteError.row ?? 0) + 1 },
     });
   }
-  return { name: name.replace(EXTENSION_PATTERN, ''), rows: data };
+  return { name: name.replace(EXTENSION_PATTERN, ''), isCsv: true, rows: data };
 }
 
 async function readRawSheets(fileReader: FileReader, file: PickedDocument): Promise<RawSheet[]> {
@@ -88,9 +88,9 @@ export async function readSpreadsheet(
     throw createSpreadsheetError('FILE_TOO_LARGE');
   }
   const rawSheets = await readRawSheets(fileReader, file);
-  const sheets = rawSheets.map(({ name, rows }) => ({
-    name,
-    rows: rows.map(row => row.map(toCell)),
+  const sheets = rawSheets.map(sheet => ({
+    ...sheet,
+    rows: sheet.rows.map(row => row.map(toCell)),
   }));
   checkRowCount(
     sumBy(sheets, ({ rows }) => countWhere(rows, isRowFilled)),

@@ -6,6 +6,7 @@ import {
   checkRowCount,
   createSpreadsheetError,
   MAX_UNPACKED_BYTES,
+  type Sheet,
 } from '../../domain/spreadsheets/sheets';
 
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -13,8 +14,7 @@ const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 const DISTANT_CELL_PATTERN = / r="[A-Z]{3}\d+"( [^>]*[^/])?>/;
 const ERROR_CELL_PATTERN = /(<c [^>]*?) t="e"/g;
 
-export interface RawSheet {
-  name: string;
+export interface RawSheet extends Omit<Sheet, 'rows'> {
   rows: unknown[][];
 }
 

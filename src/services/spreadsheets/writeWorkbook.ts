@@ -30,6 +30,21 @@ const HEADER_PADDING = 3;
 
 const WRAPPED_COLUMN_NAMES: readonly ColumnName[] = ['title', 'notes'];
 
+const COLUMN_UNITS: Partial<Record<ColumnName, 'days' | 'months' | 'minutes'>> = {
+  inspectionIntervalDays: 'days',
+  MONTHLY: 'months',
+  LAUNCH: 'months',
+  ANNUAL: 'months',
+  FIVE_YEARLY: 'months',
+  engineRunMinutes: 'minutes',
+};
+
+function getHeader(columnName: ColumnName): string {
+  const name = t(`spreadsheets.columns.${columnName}`);
+  const unit = COLUMN_UNITS[columnName];
+  return unit ? t(`spreadsheets.headersWithUnit.${unit}`, { name }) : name;
+}
+
 function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
   if (value === null || value === undefined || value === '') {
     return null;
@@ -56,7 +71,7 @@ export async function writeWorkbook(
 ): Promise<Uint8Array> {
   const sheets = SHEET_KINDS.map(kind => {
     const columnNames = COLUMN_NAMES[kind];
-    const headers = columnNames.map(columnName => t(`spreadsheets.columns.${columnName}`));
+    const headers = columnNames.map(getHeader);
     return {
       sheet: t(`spreadsheets.kinds.${kind}`),
       stickyRowsCount: 1,

@@ -65,6 +65,7 @@ export function MappingForm({ spreadsheet }: { spreadsheet: OpenedSpreadsheet })
               <TableSection
                 title={hasOneTable ? fileName : formatSheetNames(table)}
                 table={table}
+                isOnlyTable={hasOneTable}
                 parsedTable={parsedTables[index]}
                 onChange={changedTable =>
                   setTables(tables.map(other => (other === table ? changedTable : other)))

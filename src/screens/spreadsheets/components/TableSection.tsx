@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../components/content/Text';
 import { ChoiceChips } from '../../../components/controls/ChoiceChips';
 import { Card, ListCard } from '../../../components/layout/Card';
-import { LinkRow } from '../../../components/lists/ListRow';
+import { LinkRow, ListRow } from '../../../components/lists/ListRow';
 import { SHEET_KINDS } from '../../../domain/spreadsheets/columns';
 import { createTable } from '../../../domain/spreadsheets/detectTables';
 import { DATE_ORDERS, parseDate } from '../../../domain/spreadsheets/parseDate';
@@ -41,12 +41,35 @@ function DateQuestionCard({
 export function TableSection({
   title,
   parsedTable,
+  isOnlyTable,
   ...props
-}: TableEditorProps & { title: string; parsedTable: ParsedTable }): ReactNode {
+}: TableEditorProps & {
+  title: string;
+  parsedTable: ParsedTable;
+  isOnlyTable: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { table, onChange } = props;
   const subtitle = useMemo(() => describeTable(table, parsedTable.rows), [table, parsedTable]);
+  if (isOnlyTable && table.kind === null) {
+    return (
+      <>
+        <ListCard>
+          <ListRow icon="file-table-outline" title={title} />
+        </ListCard>
+        <Card title={t('spreadsheets.mapping.kindQuestion')}>
+          <ChoiceChips
+            options={SHEET_KINDS}
+            value={null}
+            getLabel={kind => t(`spreadsheets.kinds.${kind}`)}
+            onChange={kind => onChange(createTable(table.sheets, kind))}
+          />
+          <Caption>{t('spreadsheets.mapping.unknownHeaders')}</Caption>
+        </Card>
+      </>
+    );
+  }
   return (
     <>
       <ListCard>
@@ -64,7 +87,7 @@ export function TableSection({
       {isOpen && (
         <OptionDialog
           title={t('spreadsheets.mapping.kindQuestion')}
-          options={[...SHEET_KINDS, null].map(kind => ({
+          options={[...SHEET_KINDS, ...(isOnlyTable ? [] : [null])].map(kind => ({
             value: kind,
             title: t(kind ? `spreadsheets.kinds.${kind}` : 'spreadsheets.mapping.leaveOut'),
           }))}
