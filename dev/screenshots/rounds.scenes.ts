@@ -76,3 +76,14 @@ scene('checks @main @large-text', async ({ app, captureScreen }) => {
   await app.pressControls('Back', 'Annual');
   await captureScreen('checks-empty');
 });
+
+scene('two records of one day', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^LB1/, 'Menu', 'Inspection history', 'Inspection done');
+  await app.enterText('Inspector', 'Bosun');
+  await app.pressControls('Save', 'Inspection done', 'Monthly');
+  await app.enterText('Inspector', 'Chief Officer');
+  await app.enterText('Notes', 'Turned out. Equipment counted.');
+  await app.pressControls('Save', /· Monthly Chief Officer/, 'Weekly', 'Save');
+  await captureScreen('inspection-history-joined');
+});

@@ -132,3 +132,13 @@ export function getSavedAnswers(
     engineTimer: stopTimer(answers.engineTimer, now),
   };
 }
+
+/** A defect has one check, so linking it to a second would clear the fault of an enabled first. */
+export function selectLinkableDefects<Row extends LinkedDefect>(
+  activeDefects: readonly Row[],
+  checkItems: readonly CheckItem[],
+): Row[] {
+  return activeDefects.filter(
+    defect => !checkItems.some(check => check.isEnabled && check.id === defect.checkItemId),
+  );
+}

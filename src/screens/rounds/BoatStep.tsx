@@ -6,7 +6,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenContent } from '../../components/layout/ScreenContent';
 import { selectCraftChecks } from '../../domain/inspections/checkItems';
-import { listBoatChecks } from '../../domain/rounds/boatAnswers';
+import { listBoatChecks, selectLinkableDefects } from '../../domain/rounds/boatAnswers';
 import {
   countSavedBoats,
   getNextIndex,
@@ -21,6 +21,7 @@ import { describeRecord } from '../../i18n/inspectionText';
 import { useColors } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { getRequiredValue, indexById } from '../../utils/collections';
+import { useVoiceOverAnnouncement } from '../../utils/useVoiceOverAnnouncement';
 import { BoatActions } from './components/BoatActions';
 import { BoatChecksCard } from './components/BoatChecksCard';
 import { BoatDefectsCard } from './components/BoatDefectsCard';
@@ -85,17 +86,15 @@ export function BoatStep({ data, draft }: { data: RoundData; draft: RoundDraft }
   );
   const checks = selectCraftChecks(checkItems, round.inspectionKinds, craft.type);
   const boatChecks = listBoatChecks(checks, activeDefects, outcomes);
+  const title = t('inspections.round.boat.title', {
+    name,
+    number: round.currentIndex + 1,
+    boatCount: round.boats.length,
+  });
+  useVoiceOverAnnouncement(title);
 
   return (
-    <Screen
-      title={t('inspections.round.boat.title', {
-        name,
-        number: round.currentIndex + 1,
-        boatCount: round.boats.length,
-      })}
-      backIcon="close"
-      actions={<BoatActions draft={draft} />}
-    >
+    <Screen title={title} backIcon="close" actions={<BoatActions draft={draft} />}>
       <ProgressLine round={round} />
       <ScreenContent
         footer={
@@ -117,7 +116,7 @@ export function BoatStep({ data, draft }: { data: RoundData; draft: RoundDraft }
               form={form}
               craft={craft}
               boatChecks={boatChecks}
-              activeDefects={activeDefects}
+              linkableDefects={selectLinkableDefects(activeDefects, checkItems)}
             />
             <BoatDefectsCard craftId={craft.id} defects={activeDefects} />
             <BoatNoteCard form={form} />

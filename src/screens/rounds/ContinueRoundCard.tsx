@@ -55,7 +55,7 @@ export function ContinueRoundCard({ vesselKey }: { vesselKey: string }): ReactNo
           <RoundProgress {...data} />
           <Button
             label={t('inspections.round.continue')}
-            onPress={() => navigation.navigate('Round', { vesselKey })}
+            onPress={() => navigation.navigate('Round', { vesselKey }, { pop: true })}
           />
         </EqualColumns>
       </Card>

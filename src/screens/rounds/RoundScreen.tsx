@@ -26,8 +26,9 @@ export function RoundScreen({ route }: ScreenProps<'Round'>): ReactNode {
   const { vesselKey } = route.params;
   const query = useRoundData(vesselKey);
   if (query.data) {
-    // A merge or a deletion on a screen above this one can change the boats.
-    const key = listRoundCraftIds(query.data.round).join();
+    // A screen above this one can replace the round, or merge or delete its craft.
+    const { round } = query.data;
+    const key = [round.startedAt, ...listRoundCraftIds(round)].join();
     return <RoundSteps key={key} vesselKey={vesselKey} data={query.data} />;
   }
   return (

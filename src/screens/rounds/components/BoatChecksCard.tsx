@@ -18,21 +18,19 @@ interface BoatChecksCardProps {
   form: BoatForm;
   craft: Craft;
   boatChecks: readonly BoatCheck<RoundDefect>[];
-  activeDefects: readonly RoundDefect[];
+  linkableDefects: readonly RoundDefect[];
 }
 
 export function BoatChecksCard({
   form,
   craft,
   boatChecks,
-  activeDefects,
+  linkableDefects,
 }: BoatChecksCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { field } = useController({ control: form.control, name: 'outcomes' });
   const [dialogCheck, setDialogCheck] = useState<BoatCheck<RoundDefect> | null>(null);
-  // A defect has one check. Linking it to a second would clear the fault of the first.
-  const unlinkedDefects = activeDefects.filter(defect => defect.checkItemId === null);
   const checksByKind = groupBy(boatChecks, ({ check }) => check.inspectionKind);
 
   function openNewDefect(check: CheckItem): void {
@@ -53,7 +51,7 @@ export function BoatChecksCard({
     if (outcome !== 'FAULT') {
       return;
     }
-    if (unlinkedDefects.length > 0) {
+    if (linkableDefects.length > 0) {
       setDialogCheck(boatCheck);
     } else {
       openNewDefect(boatCheck.check);
@@ -91,7 +89,7 @@ export function BoatChecksCard({
       {dialogCheck && (
         <FaultDialog
           boatCheck={dialogCheck}
-          unlinkedDefects={unlinkedDefects}
+          linkableDefects={linkableDefects}
           onNewDefect={() => openNewDefect(dialogCheck.check)}
           onClose={() => setDialogCheck(null)}
         />

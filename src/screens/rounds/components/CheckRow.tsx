@@ -58,7 +58,7 @@ export function CheckRow({
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   return (
-    <Row isWrapping justify="flex-end" style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <Column style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <Text variant="label">{check.name}</Text>
         {defects.map(({ id, title }) => (
@@ -70,7 +70,7 @@ export function CheckRow({
           <Caption>{t('inspections.round.boat.noDefect')}</Caption>
         )}
       </Column>
-      <Row gap="xs" role="radiogroup" aria-label={check.name}>
+      <Row gap="xs" role="radiogroup" aria-label={check.name} style={styles.buttons}>
         {CHECK_OUTCOMES.map(option => (
           <OutcomeButton
             key={option}
@@ -87,6 +87,14 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  button: { alignItems: 'center', padding: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.field },
+  // The name takes the free width of a shared line, and the buttons fill a line of their own.
+  text: { flexGrow: 1000, flexShrink: 1, gap: 2 },
+  buttons: { flexGrow: 1 },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    padding: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+  },
 });

@@ -14,7 +14,7 @@ import { useSetDefectCheck } from '../../../hooks/useRound';
 
 interface FaultDialogProps {
   boatCheck: BoatCheck<RoundDefect>;
-  unlinkedDefects: readonly RoundDefect[];
+  linkableDefects: readonly RoundDefect[];
   onNewDefect(): void;
   onClose(): void;
 }
@@ -22,7 +22,7 @@ interface FaultDialogProps {
 /** Shows the defects that keep a check at Fault, or else the defects that it can be linked to. */
 export function FaultDialog({
   boatCheck: { check, defects },
-  unlinkedDefects,
+  linkableDefects,
   onNewDefect,
   onClose,
 }: FaultDialogProps): ReactNode {
@@ -60,7 +60,7 @@ export function FaultDialog({
     );
   }
 
-  function renderUnlinkedDefect(defect: RoundDefect): ReactNode {
+  function renderLinkableDefect(defect: RoundDefect): ReactNode {
     return (
       <LinkRow
         key={defect.id}
@@ -87,7 +87,7 @@ export function FaultDialog({
           {t(hasDefect ? 'inspections.round.fault.linkedBody' : 'inspections.round.fault.linkBody')}
         </Text>
         <DividedRows>
-          {hasDefect ? defects.map(renderLinkedDefect) : unlinkedDefects.map(renderUnlinkedDefect)}
+          {hasDefect ? defects.map(renderLinkedDefect) : linkableDefects.map(renderLinkableDefect)}
         </DividedRows>
       </Column>
     </Dialog>
