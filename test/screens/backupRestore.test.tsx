@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildArchive } from '../backup/archives';
 import { queueArchive, readDeviceState } from '../backup/devices';
 import { buildFullRecords } from '../backup/vessel';
-import { buildCraft } from '../builders';
-import { enterText, pressControls, relaunchApp, renderApp } from '../renderApp';
+import { buildCraft, buildDefect } from '../builders';
+import { enterText, findControl, pressControls, relaunchApp, renderApp } from '../renderApp';
 import { listRows, NOW } from '../testServices';
 
 const LOCAL_RECORDS = buildFullRecords();
@@ -93,6 +93,17 @@ it('merges the same file instead on request', async () => {
 
   await screen.findByText('Backup merged');
   expect(await listRows(services, 'craft')).toEqual([...LOCAL_RECORDS.craft, incomingCraft]);
+});
+
+it('can still be undone after a defect is saved without an edit', async () => {
+  await openReview({ defects: [buildDefect({ craftId: incomingCraft.id, title: 'Hook seized' })] });
+  await confirmRestore();
+
+  await pressControls('Back', /^LB2/, /Hook seized/, 'Save');
+  await findControl('Add defect');
+  await pressControls('Back', 'Menu', 'Backup');
+
+  expect(await findControl('Undo')).toBeOnTheScreen();
 });
 
 it('can be undone after a relaunch', async () => {

@@ -13,6 +13,9 @@ const FILE_EXTENSIONS: Record<FileTableName, string> = { photos: 'jpg', checklis
 /** Names that need no escaping in a path, a URI or HTML. */
 const SAFE_FILE_NAME_PATTERN = /^\w[\w.-]{0,120}$/;
 
+/** Reaches past the JPEG header, which all photos share, into the picture. */
+const COMPARED_HEADER_BYTES = 4096;
+
 interface FileCopy {
   stagedPath: string;
   targetPath: string;
@@ -44,6 +47,17 @@ async function hasSameContent(
   return (await fileSystem.hashFile(path)) === (await fileSystem.hashFile(otherPath));
 }
 
+/** `copyPath` is the shorter file. */
+async function isTruncatedCopy(
+  fileSystem: FileSystem,
+  copyPath: string,
+  originalPath: string,
+): Promise<boolean> {
+  const copyHeader = await fileSystem.readFileHeader(copyPath, COMPARED_HEADER_BYTES);
+  const originalHeader = await fileSystem.readFileHeader(originalPath, COMPARED_HEADER_BYTES);
+  return copyHeader.every((byte, index) => byte === originalHeader[index]);
+}
+
 /**
  * Decides the stored file of each imported row, and lists the staged files to copy. A name never
  * comes to mean different bytes, because the undo snapshot and the thumbnails rely on it: a row
@@ -69,6 +83,20 @@ export async function planFileCopies<Row extends Photo | ChecklistDoc>(
     return fileName;
   }
 
+  /** True if the staged file is the stored file itself, or only its beginning. */
+  async function isPartOfStoredFile(
+    storedName: string,
+    stagedPath: string,
+    stagedSizeBytes: number,
+  ): Promise<boolean> {
+    const storedPath = `${directory}/${storedName}`;
+    const isShorter = stagedSizeBytes < getRequiredValue(storedSizes, storedName);
+    return (
+      stagedPath === storedPath ||
+      (isShorter && (await isTruncatedCopy(fileSystem, stagedPath, storedPath)))
+    );
+  }
+
   async function planFile(row: Row): Promise<string> {
     const ids = listRowIds(row);
     const [stagedPath] = ids.flatMap(id => stagedPaths.get(id) ?? []);
@@ -76,7 +104,10 @@ export async function planFileCopies<Row extends Photo | ChecklistDoc>(
     const storedName = localNames.find(name => storedSizes.has(name));
     const sizeBytes = stagedPath ? await fileSystem.getFileSize(stagedPath) : 0;
 
-    if (storedName && (!stagedPath || stagedPath === `${directory}/${storedName}`)) {
+    if (
+      storedName &&
+      (!stagedPath || (await isPartOfStoredFile(storedName, stagedPath, sizeBytes)))
+    ) {
       hasLocalOnlyFile = true;
       return storedName;
     }

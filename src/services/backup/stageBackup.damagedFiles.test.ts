@@ -60,6 +60,21 @@ it('keeps an intact photo when the restored backup has an empty copy', async () 
   expect(readFileSync(await getStoredPath(local))).toEqual(expectedBytes);
 });
 
+it('keeps an intact photo when the restored backup has a truncated copy', async () => {
+  const expectedBytes = readFileSync(await getStoredPath(local));
+  truncateSync(await getStoredPath(remote), 100);
+
+  await restoreArchive(local, await exportArchive(remote));
+
+  expect(readFileSync(await getStoredPath(local))).toEqual(expectedBytes);
+});
+
+it('takes a shorter, different photo from a restored backup', async () => {
+  await restoreArchive(local, buildArchive(RECORDS, { [PHOTO_ENTRY]: 'other' }));
+
+  expect(readFileSync(await getStoredPath(local), 'utf8')).toBe('other');
+});
+
 it('does not export an empty file', async () => {
   truncateSync(getPhotoPath(local.fileSystem, RECORDS.photos[0].fileName), 0);
 
