@@ -29,6 +29,9 @@ export const craft = {
     title: 'Copy {{name}}',
     count: 'Number of copies',
     hint: 'With its schedules and gear list, but no counts, dates or defects',
+    starterHint: 'With its schedules and the starter gear list of the new type',
+    capacityHint:
+      'Gets the starter gear list of the new type. Enter a capacity for the gear that depends on it.',
     range: '{{firstName}} to {{lastName}}',
     alternatingRange: '{{firstName}} to {{lastName}}, on alternating sides',
     saved: '{{count}} craft added',

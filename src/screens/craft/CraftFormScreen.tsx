@@ -40,7 +40,14 @@ function CraftForm({ data, isCopy = false, vesselKey }: CraftFormProps): ReactNo
 
   return (
     <FormContent formScreen={formScreen} onSubmit={form.handleSubmit(output => saveCraft(output))}>
-      {isCopy && craft && <CopyCountCard form={form} original={craft} allCraft={allCraft} />}
+      {isCopy && craft && (
+        <CopyCountCard
+          form={form}
+          original={craft}
+          allCraft={allCraft}
+          hasGear={gearEntries.length > 0}
+        />
+      )}
       <CraftIdentityCard
         form={form}
         vesselNames={listVesselNames(allCraft)}

@@ -16,13 +16,19 @@ interface CopyCountCardProps {
   form: Form<CraftFormValues, CraftFormOutput>;
   original: Craft;
   allCraft: readonly Craft[];
+  hasGear: boolean;
 }
 
-export function CopyCountCard({ form, original, allCraft }: CopyCountCardProps): ReactNode {
+export function CopyCountCard({
+  form,
+  original,
+  allCraft,
+  hasGear,
+}: CopyCountCardProps): ReactNode {
   const { t } = useTranslation();
-  const [name, side, vesselName, countText] = useWatch({
+  const [name, side, vesselName, countText, type, personCapacity] = useWatch({
     control: form.control,
-    name: ['name', 'side', 'vesselName', 'copyCount'],
+    name: ['name', 'side', 'vesselName', 'copyCount', 'type', 'personCapacity'],
   });
   const copyCount = copyCountSchema.safeParse(countText).data ?? 1;
   const copies = listCopies({ name, side }, copyCount, listVesselCraftNames(allCraft, vesselName));
@@ -32,13 +38,20 @@ export function CopyCountCard({ form, original, allCraft }: CopyCountCardProps):
     lastName: copies[copyCount - 1].name,
   });
 
+  function getHint(): string {
+    if (hasGear && type !== original.type) {
+      return t(personCapacity === '' ? 'craft.copy.capacityHint' : 'craft.copy.starterHint');
+    }
+    return copyCount > 1 ? range : t('craft.copy.hint');
+  }
+
   return (
     <Card title={t('craft.copy.title', { name: original.name })}>
       <FormNumberField
         form={form}
         name="copyCount"
         label={t('craft.copy.count')}
-        hint={copyCount > 1 ? range : t('craft.copy.hint')}
+        hint={getHint()}
       />
     </Card>
   );
