@@ -33,7 +33,7 @@ scene('spreadsheet import @main', async ({ app, page, captureScreen }) => {
   await captureScreen('spreadsheet-mapping');
   await app.pressControls(/^Quantity:/);
   await captureScreen('spreadsheet-column-choice');
-  await app.pressControls('Cancel', '3 Apr', 'Review');
+  await app.pressControls('Cancel', '3 April', 'Review');
   await app.getControl('Apply import').waitFor();
   await captureScreen('spreadsheet-review');
   await scrollScreen(page, 0, 2000);

@@ -53,7 +53,7 @@ it('gives new craft the vessel name typed in the review', async () => {
 it('puts odd-numbered lifeboats on the chosen side', async () => {
   const services = await openFile(AMBIGUOUS_CSV);
 
-  await pressControls('3 Apr', 'Review', 'Port');
+  await pressControls('3 April', 'Review', 'Port');
   await applyImport();
 
   expect(await listRows(services, 'craft')).toMatchObject([{ side: 'PORT' }]);
@@ -70,7 +70,7 @@ it('disables Review until an ambiguous date is answered', async () => {
 it('reads the dates in the chosen order', async () => {
   const services = await openFile(AMBIGUOUS_CSV);
 
-  await pressControls('4 Mar', 'Review');
+  await pressControls('4 March', 'Review');
   await applyImport();
 
   expect(await listRows(services, 'gearEntries')).toMatchObject([{ expiresAt: '2028-03-04' }]);

@@ -1,6 +1,7 @@
-import { partition } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import { SCHEDULE_KINDS } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
+import { getCraftNameKey } from './craftNames';
 import { getCraftReference } from './craftReferences';
 import { createCraftResolver, type CraftAnswers, type UnknownCraft } from './craftResolver';
 import type { ParsedRow } from './parseRows';
@@ -22,27 +23,36 @@ export async function planCraft(
   getVesselName: (row: ParsedRow) => string,
   answers: CraftAnswers,
 ): Promise<{ craftRows: CraftRow[]; unknownCraft: UnknownCraft[] }> {
-  const getReferenceKey = (row: ParsedRow): string =>
-    [row.kind, row.values.craft, row.values.side, row.values.type, getVesselName(row)].join('\n');
+  const getReferenceKey = (row: ParsedRow, name = row.values.craft): string =>
+    [row.kind, name, row.values.side, row.values.type, getVesselName(row)].join('\n');
+  const getNameKey = memoize(getCraftNameKey);
+  const getSpellingKey = (row: ParsedRow): string =>
+    getReferenceKey(row, getNameKey(row.values.craft ?? ''));
   // A list of craft comes first, because it describes the craft that the other rows only name.
   const validRows = partition(
     rows.filter(row => !row.problem),
     row => row.kind === 'CRAFT',
   ).flat();
-  const groups = Array.from(groupBy(validRows, getReferenceKey), ([key, groupRows]) => ({
-    key,
-    groupRows,
-    reference: getCraftReference(groupRows[0], getVesselName(groupRows[0])),
-  }));
+  const groups = Array.from(
+    groupBy(validRows, row => getReferenceKey(row)),
+    ([key, groupRows]) => ({
+      key,
+      groupRows,
+      reference: getCraftReference(groupRows[0], getVesselName(groupRows[0])),
+    }),
+  );
   const references = groups.map(group => group.reference);
   const { resolveCraftId, listUnknownCraft } = createCraftResolver(context, references, answers);
   const craftIdsByKey = new Map<string, string | undefined>();
+  // A row with a problem can spell its craft in a way that no valid row does.
+  const craftIdsBySpellingKey = new Map<string, string | undefined>();
 
   await context.planEach(
     groups,
     ({ key, groupRows, reference }) => {
       const craftId = resolveCraftId(reference);
       craftIdsByKey.set(key, craftId);
+      craftIdsBySpellingKey.set(getSpellingKey(groupRows[0]), craftId);
       for (const row of groupRows) {
         if (craftId === undefined) {
           context.reportProblem(row, 'craft', 'AMBIGUOUS_CRAFT', { text: reference.name });
@@ -55,7 +65,9 @@ export async function planCraft(
   );
 
   const craftRows = rows.flatMap(row => {
-    const craftId = craftIdsByKey.get(getReferenceKey(row));
+    const craftId = row.problem
+      ? craftIdsBySpellingKey.get(getSpellingKey(row))
+      : craftIdsByKey.get(getReferenceKey(row));
     return craftId === undefined ? [] : [{ ...row, craftId }];
   });
   return { craftRows, unknownCraft: listUnknownCraft() };

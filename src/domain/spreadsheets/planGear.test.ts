@@ -71,10 +71,10 @@ it('takes a missing required quantity from the starter list', async () => {
   expect((await planEntry(['LB1|Hand flares|5'], {})).requiredQty).toBe(6);
 });
 
-it('keeps the stored lots when one row of the entry cannot be read', async () => {
-  expect(await planEntry(['LB1|Hand flares|2|31/02/2026', 'LB1|Hand flares|4|2030-03-31'])).toBe(
-    entry,
-  );
+it.each(['LB1', 'lb 1'])('keeps the stored lots when a row for %s cannot be read', async name => {
+  const lines = [`${name}|Hand flares|2|31/02/2026`, 'LB1|Hand flares|4|2030-03-31'];
+
+  expect(await planEntry(lines)).toBe(entry);
 });
 
 it.each([

@@ -25,7 +25,7 @@ function DateQuestionCard({
       <ChoiceChips
         options={DATE_ORDERS}
         value={table.dateOrders[columnName] ?? null}
-        getLabel={order => formatDate(readings[order] ?? '', 'dayMonth')}
+        getLabel={order => formatDate(readings[order] ?? '', 'dayFullMonth')}
         onChange={order =>
           onChange({ ...table, dateOrders: { ...table.dateOrders, [columnName]: order } })
         }
