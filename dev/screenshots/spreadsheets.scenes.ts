@@ -26,7 +26,7 @@ function importFile(app: PreviewApp, name: string, buffer: Buffer): Promise<void
   });
 }
 
-scene('spreadsheet import @main', async ({ app, page, captureScreen }) => {
+scene('spreadsheet import @main @large-text', async ({ app, page, captureScreen }) => {
   await openBackup(app);
   await importFile(app, 'LSA inventory.csv', Buffer.from(INVENTORY_LINES.join('\n')));
   await app.getControl('Review').waitFor();
