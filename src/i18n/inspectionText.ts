@@ -1,4 +1,4 @@
-import type { DueInspection, InspectionLogEntry } from '../domain/inspections/dueInspections';
+import type { InspectionLogEntry } from '../domain/inspections/dueInspections';
 import type { Craft, InspectionKind } from '../types/entities';
 import { joinDetails } from './format';
 import { t } from './i18n';
@@ -31,18 +31,9 @@ export function getKindTitle(kind: InspectionKind, craftList: CraftIntervals): s
 /** Returns text such as "Weekly, Monthly". */
 export function describeInspectionKinds(
   kinds: readonly InspectionKind[],
-  craftList: CraftIntervals = [],
+  craftList: CraftIntervals,
 ): string {
   return kinds.map(kind => getKindLabel(kind, craftList)).join(', ');
-}
-
-/** Returns text such as "Launch overdue". */
-export function describeScheduleState(
-  kind: InspectionKind,
-  state: Exclude<DueInspection['state'], 'UPCOMING'>,
-  craftList: CraftIntervals = [],
-): string {
-  return t(`inspections.scheduleStates.${state}`, { kind: getKindLabel(kind, craftList) });
 }
 
 /** Returns text such as "Weekly · Not done · Bosun". */

@@ -19,11 +19,6 @@ export const inspections = {
     ANNUAL: 'Annual',
     FIVE_YEARLY: 'Five-yearly',
   },
-  scheduleStates: {
-    OVERDUE: '{{kind}} overdue',
-    DUE_TODAY: '{{kind}} due today',
-    NO_RECORD: '{{kind}}: no record yet',
-  },
   everyDays_one: 'Every day',
   everyDays_other: 'Every {{count}} days',
   everyMonths_one: 'Every month',
