@@ -28,11 +28,14 @@ export function RestoreDateQuestion({
   const { t } = useTranslation();
   const { today, timeZone } = useLocalDay();
   return (
-    <Card title={t('recovery.clock.title', { today: formatDate(today) })}>
-      <Text color="secondaryText">
-        {t('recovery.clock.body', { date: formatDate(toLocalDate(futureStamp, timeZone)) })}
-      </Text>
+    <Card>
       <FieldFrame error={error}>
+        <Text role="heading" variant="heading">
+          {t('recovery.clock.title', { today: formatDate(today) })}
+        </Text>
+        <Text color="secondaryText">
+          {t('recovery.clock.body', { date: formatDate(toLocalDate(futureStamp, timeZone)) })}
+        </Text>
         <ChoiceChips
           options={DATE_ANSWERS}
           value={answer}
