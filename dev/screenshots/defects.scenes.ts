@@ -66,7 +66,7 @@ scene('defect form states', async ({ app, page, captureScreen }) => {
   await captureScreen('defect-form-storage-full');
 });
 
-scene('defect updates and close-out @main @large-text', async ({ app, page, captureScreen }) => {
+scene('defect updates and close-out @main @large-text', async ({ app, captureScreen }) => {
   const photoPath = scene.info().outputPath('hook.jpg');
   await writeDrawing('hook', [photoPath]);
   await app.openHome();
@@ -76,8 +76,7 @@ scene('defect updates and close-out @main @large-text', async ({ app, page, capt
   await app.chooseFiles('Camera', photoPath);
   await captureScreen('defect-update-form');
   await app.pressControls('Save');
-  await app.getControl(/^Photo of the update/).waitFor();
-  await scrollScreen(page, 0, 2000);
+  await app.getControl(/^Photo of the update/).scrollIntoViewIfNeeded();
   await captureScreen('defect-timeline');
   await app.pressControls('Mark completed');
   await captureScreen('defect-completed-toast');

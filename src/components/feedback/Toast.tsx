@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -92,6 +98,8 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows toasts above the keyboard, the FAB and the footer, so that they never cover the main action. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // Large text stacks the buttons of a footer.
+  const { fontScale } = useWindowDimensions();
   // The library's own `avoidKeyboard` works on iOS only.
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
@@ -100,7 +108,7 @@ export function ToastHost(): ReactNode {
           config={TOAST_CONFIG}
           position="bottom"
           avoidKeyboard={false}
-          bottomOffset={insets.bottom + SIZE.fabClearance - SPACING.md}
+          bottomOffset={insets.bottom + SIZE.fabClearance * Math.max(1, fontScale) - SPACING.md}
         />
       </View>
     </KeyboardAvoidingView>

@@ -137,7 +137,7 @@ export const photos = {
   captionPlaceholder: 'Add a caption',
   inReport: 'In report',
   printed: 'Shown in the report',
-  reportLimit: 'The report shows the ticked photos, {{maxCount}} at most',
+  reportLimit: 'Up to {{maxCount}} ticked photos go in the report',
   markup: {
     title: 'Mark up',
     canvas: 'Drawing area',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { useIsTyping } from '../../components/forms/keyboard';
 import { OutlinedInput } from '../../components/forms/TextField';
 import { EqualColumns } from '../../components/layout/EqualColumns';
 import { MAX_CAPTION_LENGTH, MAX_REPORT_PHOTO_COUNT } from '../../domain/photos/formPhotos';
@@ -20,6 +21,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const { haptics } = useServices();
   const { photos, reportPhotos, editPhoto, removePhoto, toggleInReport } = usePhotoEditor();
   const [photoId, setPhotoId] = useState(route.params.photoId);
+  // A long caption needs the space above the keyboard.
+  const isTyping = useIsTyping();
   const index = photos.findIndex(({ id }) => id === photoId);
   const isFileMissing = useIsPhotoMissing(photos[index]?.fileName ?? '');
   // The screen renders once more after its photo is removed, while it closes.
@@ -41,7 +44,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
 
   const controls = (
     <>
-      {photos.length > 1 && (
+      {!isTyping && photos.length > 1 && (
         <PhotoStrip
           photos={photos}
           reportPhotos={reportPhotos}
@@ -49,7 +52,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
           onSelect={showPhoto}
         />
       )}
-      {photos.length > MAX_REPORT_PHOTO_COUNT && (
+      {!isTyping && photos.length > MAX_REPORT_PHOTO_COUNT && (
         <Caption align="center">
           {t('photos.reportLimit', { maxCount: MAX_REPORT_PHOTO_COUNT })}
         </Caption>

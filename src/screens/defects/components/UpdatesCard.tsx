@@ -109,7 +109,7 @@ export function UpdatesCard({ form, defectId, updates, onOpenPhoto }: UpdatesCar
   const photos = useWatch({ control: form.control, name: 'photos' });
   return (
     <Card>
-      <Row justify="space-between" style={styles.header}>
+      <Row isWrapping justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading">
           {t('defects.updates.title')}
         </Text>
@@ -139,7 +139,7 @@ export function UpdatesCard({ form, defectId, updates, onOpenPhoto }: UpdatesCar
 
 // The negative margins offset the empty parts of touch targets.
 const styles = StyleSheet.create({
-  header: { marginVertical: -SPACING.md },
+  header: { rowGap: 0, marginVertical: -SPACING.md },
   timeline: { marginTop: SPACING.xs },
   marker: {
     width: MARKER_SIZE,
