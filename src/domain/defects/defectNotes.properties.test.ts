@@ -14,6 +14,16 @@ const historyArbitrary = buildHistoryArbitrary([
   'REMOVE_UPDATE',
 ]);
 
+// Devices 0 and 1 both edit a text whose stamp is ahead of their clocks.
+const CLOCK_SKEW_HISTORY = [
+  { kind: 'REPLACE_NOTES', deviceIndex: 2 },
+  { kind: 'MERGE', deviceIndex: 0, sourceIndex: 2 },
+  { kind: 'MERGE', deviceIndex: 1, sourceIndex: 2 },
+  { kind: 'REPLACE_NOTES', deviceIndex: 0 },
+  { kind: 'REPLACE_NOTES', deviceIndex: 1 },
+  { kind: 'REPLACE_NOTES', deviceIndex: 1 },
+];
+
 it('keeps on three devices every saved text that no user saw and removed', () =>
   fc.assert(
     fc.asyncProperty(historyArbitrary, async steps => {
@@ -23,7 +33,7 @@ it('keeps on three devices every saved text that no user saw and removed', () =>
         Array(3).fill(expect.arrayContaining(expectedWords)),
       );
     }),
-    PARAMETERS,
+    { ...PARAMETERS, examples: [[CLOCK_SKEW_HISTORY]] },
   ));
 
 it('shows the same texts on all three devices', () =>
