@@ -1,5 +1,7 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
 import { waitFor } from '@testing-library/react-native';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { Linking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { createTestFileSystem } from '../../test/native/fileSystem';
@@ -8,14 +10,16 @@ import { toFilePath, toFileUri } from './fileUri';
 import { createIncomingFiles } from './incomingFiles';
 
 jest.mock('@react-native-documents/picker', () => ({ keepLocalCopy: jest.fn(), types: {} }));
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, ls: async () => [] } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: {}, ls: jest.requireActual('node:fs/promises').readdir },
+}));
 
-const CONTENT_URI = 'content://mail/attachment/7';
 let fileSystem;
+let freeStorageBytes;
 let copies;
 
 function startAdapter() {
-  const deviceInfo = { getFreeStorageBytes: async () => null };
+  const deviceInfo = { getFreeStorageBytes: async () => freeStorageBytes };
   return createIncomingFiles(fileSystem, deviceInfo, { logError: console.error });
 }
 
@@ -27,70 +31,158 @@ function emitUrl(url) {
   Linking.addEventListener.mock.lastCall[1]({ url });
 }
 
-beforeEach(async () => {
-  jest.clearAllMocks();
-  setPlatform('android');
-  fileSystem = await createTestFileSystem();
-  BlobUtil.fs.dirs.DocumentDir = fileSystem.dataDirectory;
-  copies = [];
-  Linking.getInitialURL.mockResolvedValue(null);
-  keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => {
-    const path = `${fileSystem.cacheDirectory}/${fileName}`;
-    await fileSystem.writeFile(path, 'content', 'utf8');
-    return [{ status: 'success', localUri: toFileUri(path) }];
-  });
-});
-
-it('keeps a file that arrives before the app subscribes', async () => {
-  const incomingFiles = startAdapter();
-  emitUrl(`${CONTENT_URI}#Monthly%20LSA.pdf`);
-
-  subscribe(incomingFiles);
-
-  expect(await Promise.all(copies)).toMatchObject([{ name: 'Monthly LSA.pdf', sizeBytes: 7 }]);
-});
-
-it('copies from the content URI without the appended name', async () => {
-  subscribe(startAdapter());
-
-  emitUrl(`${CONTENT_URI}#Monthly%20LSA.pdf`);
-  await copies[0];
-
-  expect(keepLocalCopy.mock.lastCall).toMatchObject([{ files: [{ uri: CONTENT_URI }] }]);
-});
-
-it('reads the launch URL once', async () => {
-  const incomingFiles = startAdapter();
-
-  subscribe(incomingFiles)();
-  subscribe(incomingFiles);
-
-  expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
-});
-
-it('rejects with FILE_UNREADABLE when the library resolves with an error status', async () => {
-  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'Permission denied' }]);
-  subscribe(startAdapter());
-
-  emitUrl(CONTENT_URI);
-
-  await expect(copies[0]).rejects.toMatchObject({ code: 'FILE_UNREADABLE' });
-});
-
-it('moves the launch file out of the iOS Inbox before it deletes the Inbox', async () => {
-  setPlatform('ios');
-  const inboxPath = `${fileSystem.dataDirectory}/Inbox`;
-  await fileSystem.createDirectory(inboxPath);
-  await fileSystem.writeFile(`${inboxPath}/Port side.zip`, 'zip', 'utf8');
-  Linking.getInitialURL.mockResolvedValue(toFileUri(`${inboxPath}/Port side.zip`));
+/** Like the library, it reports a failure of `writeCopy` as a status and does not reject. */
+function mockKeepLocalCopy(writeCopy) {
   keepLocalCopy.mockImplementation(async ({ files: [{ uri, fileName }] }) => {
     const path = `${fileSystem.cacheDirectory}/${fileName}`;
-    await fileSystem.moveFile(toFilePath(uri), path);
-    return [{ status: 'success', localUri: toFileUri(path) }];
+    return writeCopy(uri, path).then(
+      () => [{ status: 'success', localUri: toFileUri(path) }],
+      error => [{ status: 'error', copyError: error.message }],
+    );
+  });
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  fileSystem = await createTestFileSystem();
+  freeStorageBytes = null;
+  copies = [];
+  Linking.getInitialURL.mockResolvedValue(null);
+});
+
+describe('on Android', () => {
+  const CONTENT_URI = 'content://mail/attachment/7';
+  const FILE_URL = `${CONTENT_URI}#intent1/Monthly%20LSA%20%232.pdf`;
+
+  /** Mounts and unmounts the app, as the life of one activity does. */
+  async function runActivity(incomingFiles, initialUrl) {
+    Linking.getInitialURL.mockResolvedValue(initialUrl);
+    const unsubscribe = subscribe(incomingFiles);
+    await setImmediate();
+    unsubscribe();
+  }
+
+  beforeEach(() => {
+    setPlatform('android');
+    mockKeepLocalCopy((_uri, path) => fileSystem.writeFile(path, 'content', 'utf8'));
   });
 
-  subscribe(startAdapter());
+  it('keeps a file that arrives before the app subscribes', async () => {
+    const incomingFiles = startAdapter();
+    emitUrl(FILE_URL);
 
-  await waitFor(async () => expect(await fileSystem.exists(inboxPath)).toBe(false));
-  expect(await copies[0]).toMatchObject({ name: 'Port side.zip', sizeBytes: 3 });
+    subscribe(incomingFiles);
+
+    expect(await Promise.all(copies)).toMatchObject([{ name: 'Monthly LSA #2.pdf', sizeBytes: 7 }]);
+  });
+
+  it('copies from the content URI without the fragment', async () => {
+    subscribe(startAdapter());
+
+    emitUrl(FILE_URL);
+    await copies[0];
+
+    expect(keepLocalCopy.mock.lastCall).toMatchObject([{ files: [{ uri: CONTENT_URI }] }]);
+  });
+
+  it('gives an empty name to a file whose provider reports none', async () => {
+    subscribe(startAdapter());
+
+    emitUrl(`${CONTENT_URI}#intent1/`);
+
+    expect(await copies[0]).toMatchObject({ name: '' });
+  });
+
+  it('reports a file once when its event is also the initial URL', async () => {
+    const incomingFiles = startAdapter();
+    emitUrl(FILE_URL);
+
+    await runActivity(incomingFiles, FILE_URL);
+
+    expect(await Promise.all(copies)).toHaveLength(1);
+  });
+
+  it('does not report the initial URL to a second subscription', async () => {
+    const incomingFiles = startAdapter();
+    await runActivity(incomingFiles, FILE_URL);
+
+    await runActivity(incomingFiles, FILE_URL);
+
+    expect(await Promise.all(copies)).toHaveLength(1);
+  });
+
+  it('reports the file that starts a second activity in the same JavaScript context', async () => {
+    const incomingFiles = startAdapter();
+    await runActivity(incomingFiles, null);
+
+    await runActivity(incomingFiles, FILE_URL);
+
+    expect(await Promise.all(copies)).toHaveLength(1);
+  });
+
+  it('rejects with FILE_UNREADABLE when the permission to read has expired', async () => {
+    mockKeepLocalCopy(() => Promise.reject(new Error('Permission Denial')));
+    subscribe(startAdapter());
+
+    emitUrl(FILE_URL);
+
+    await expect(copies[0]).rejects.toMatchObject({ code: 'FILE_UNREADABLE' });
+  });
+
+  it('rejects with STORAGE_FULL on a full disk', async () => {
+    freeStorageBytes = 1;
+    subscribe(startAdapter());
+
+    emitUrl(FILE_URL);
+
+    await expect(copies[0]).rejects.toMatchObject({ code: 'STORAGE_FULL' });
+  });
+});
+
+describe('on iOS', () => {
+  let inboxPath;
+  let pickerInboxPath;
+
+  function writeInboxFile(name) {
+    mkdirSync(inboxPath, { recursive: true });
+    writeFileSync(`${inboxPath}/${name}`, 'zip');
+    return toFileUri(`${inboxPath}/${name}`);
+  }
+
+  beforeEach(() => {
+    setPlatform('ios');
+    mockKeepLocalCopy((uri, path) => fileSystem.moveFile(toFilePath(uri), path));
+    BlobUtil.fs.dirs.DocumentDir = `${fileSystem.dataDirectory}/Documents`;
+    inboxPath = `${BlobUtil.fs.dirs.DocumentDir}/Inbox`;
+    pickerInboxPath = `${fileSystem.dataDirectory}/tmp/app.davit.inspections-Inbox`;
+    mkdirSync(pickerInboxPath, { recursive: true });
+  });
+
+  it('moves the launch file out of the Inbox before it empties the Inbox', async () => {
+    writeInboxFile('Old.zip');
+    Linking.getInitialURL.mockResolvedValue(writeInboxFile('Port side.zip'));
+
+    subscribe(startAdapter());
+
+    await waitFor(() => expect(readdirSync(inboxPath)).toEqual([]));
+    expect(await copies[0]).toMatchObject({ name: 'Port side.zip', sizeBytes: 3 });
+  });
+
+  it("empties the picker's inbox when no file was ever opened", async () => {
+    writeFileSync(`${pickerInboxPath}/Old.pdf`, 'pdf');
+
+    subscribe(startAdapter());
+
+    await waitFor(() => expect(readdirSync(pickerInboxPath)).toEqual([]));
+  });
+
+  it('reports a second file that has the URL of the first', async () => {
+    subscribe(startAdapter());
+    emitUrl(writeInboxFile('Port side.zip'));
+    await waitFor(() => expect(readdirSync(inboxPath)).toEqual([]));
+
+    emitUrl(`${toFileUri(inboxPath)}/Port%20side.zip`);
+
+    expect(await Promise.allSettled(copies)).toHaveLength(2);
+  });
 });

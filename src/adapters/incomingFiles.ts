@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { runWithFreeStorage } from '../services/storage/freeStorage';
@@ -14,21 +13,24 @@ import { createId } from '../utils/ids';
 import { copyToCache } from './documentPicker';
 import { createEventQueue } from './eventQueue';
 
-/** iOS passes a file URL. `MainActivity` appends the name to a content URI as its fragment. */
+/** iOS passes a file URL. `MainActivity` appends `#<UUID>/<file name>` to a content URI. */
 function parseFileUrl(url: string): { uri: string; name: string } {
-  const [uri, fragment = ''] = url.split('#');
-  const encodedName = Platform.OS === 'ios' ? uri.slice(uri.lastIndexOf('/') + 1) : fragment;
-  return { uri, name: decodeURIComponent(encodedName) };
+  const [uri] = url.split('#');
+  return { uri, name: decodeURIComponent(url.slice(url.lastIndexOf('/') + 1)) };
 }
 
 /** iOS copies incoming and picked files into these directories, and iCloud backs up the first. */
-async function deleteInboxes(fileSystem: FileSystem): Promise<void> {
+async function emptyInboxes(fileSystem: FileSystem): Promise<void> {
   const { DocumentDir } = BlobUtil.fs.dirs;
   const temporaryDirectory = DocumentDir.replace(/[^/]+$/, 'tmp');
-  await fileSystem.deletePath(`${DocumentDir}/Inbox`);
-  for (const name of await BlobUtil.fs.ls(temporaryDirectory)) {
-    if (name.endsWith('-Inbox')) {
-      await fileSystem.deletePath(`${temporaryDirectory}/${name}`);
+  const pickerInboxes = (await BlobUtil.fs.ls(temporaryDirectory))
+    .filter(name => name.endsWith('-Inbox'))
+    .map(name => `${temporaryDirectory}/${name}`);
+  // The directories themselves belong to the system.
+  for (const directory of [`${DocumentDir}/Inbox`, ...pickerInboxes]) {
+    const names = (await fileSystem.exists(directory)) ? await BlobUtil.fs.ls(directory) : [];
+    for (const name of names) {
+      await fileSystem.deletePath(`${directory}/${name}`);
     }
   }
 }
@@ -41,6 +43,7 @@ export function createIncomingFiles(
 ): EventSource<IncomingFile> {
   const queue = createEventQueue<IncomingFile>();
   const copies: Promise<PickedDocument>[] = [];
+  const handledUrls = new Set<string>();
 
   async function copyFile(url: string): Promise<PickedDocument> {
     const { uri, name } = parseFileUrl(url);
@@ -49,8 +52,9 @@ export function createIncomingFiles(
   }
 
   // The copy waits for the listener, because the launch deletes temporary files before that.
-  function handleUrl(url: string | null): void {
-    if (url && /^(content|file):/.test(url)) {
+  function handleUrl(url: string): void {
+    if (/^(content|file):/.test(url)) {
+      handledUrls.add(url);
       queue.emit({
         copyToCache() {
           copies.push(copyFile(url));
@@ -60,13 +64,18 @@ export function createIncomingFiles(
     }
   }
 
-  const handleLaunch = once(async () => {
-    handleUrl(await Linking.getInitialURL());
+  // Runs for each subscription, because Android can start a new activity in the running JavaScript
+  // context and emits no event for its URL. The initial URL can also be one that an event reported.
+  async function handleLaunch(): Promise<void> {
+    const url = await Linking.getInitialURL();
+    if (url && !handledUrls.has(url)) {
+      handleUrl(url);
+    }
     if (Platform.OS === 'ios') {
       await Promise.allSettled(copies);
-      await deleteInboxes(fileSystem);
+      await emptyInboxes(fileSystem);
     }
-  });
+  }
 
   Linking.addEventListener('url', ({ url }) => handleUrl(url));
   return {
