@@ -7,17 +7,13 @@ import {
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { showErrorToast } from '../components/feedback/Toast';
 import type { ReminderSubject } from '../domain/reminders/reminderTargets';
-import { logUnexpectedError } from '../hooks/queryClient';
 import { useServices } from '../hooks/useServices';
 import { useShowVessel } from '../hooks/useShowVessel';
 import type { RouteParams } from '../screens/routes';
-import { getFileKind } from '../services/incomingFiles';
-import type { IncomingFile } from '../types/platform';
+import { getFileKind, type FileKind } from '../services/incomingFiles';
+import { logUnexpectedError } from '../services/logUnexpectedError';
+import type { IncomingFile, PickedDocument } from '../types/platform';
 
-const FILE_ROUTES = {
-  CHECKLIST: 'ChecklistImport',
-  SPREADSHEET: 'SpreadsheetImport',
-} as const;
 const VESSEL_ROUTES = {
   INSPECTION: 'InspectionsDue',
   GEAR_EXPIRY: 'GearMatrix',
@@ -30,6 +26,15 @@ function pushRoute<Name extends keyof RouteParams>(
   params: RouteParams[Name],
 ): NavigationAction {
   return StackActions.push(name, params);
+}
+
+function getFileAction(kind: FileKind, incomingFile: PickedDocument): NavigationAction {
+  if (kind === 'CHECKLIST') {
+    return pushRoute('ChecklistImport', { incomingFile });
+  }
+  // Each of these imports keeps its review in one store, so its screen is reused if it is open.
+  const routeName = kind === 'BACKUP' ? 'Backup' : 'SpreadsheetImport';
+  return CommonActions.navigate(routeName, { incomingFile }, { pop: true });
 }
 
 /** Opens the narrowest screen that shows all that a notification is about. */
@@ -64,13 +69,7 @@ export function ExternalEntryPoints({
   const openFile = useEffectEvent(async (file: IncomingFile) => {
     try {
       const incomingFile = await file.copyToCache();
-      const kind = await getFileKind(services, incomingFile);
-      // One import is reviewed at a time, so an open Backup screen is reused.
-      navigation.dispatch(
-        kind === 'BACKUP'
-          ? CommonActions.navigate('Backup', { incomingFile }, { pop: true })
-          : pushRoute(FILE_ROUTES[kind], { incomingFile }),
-      );
+      navigation.dispatch(getFileAction(await getFileKind(services, incomingFile), incomingFile));
     } catch (error) {
       logUnexpectedError(services.logger, 'openIncomingFile', error);
       showErrorToast(error);
