@@ -35,7 +35,7 @@ it('keeps the stamps and asks for the right date on no', async () => {
   expect(await listRows(services, 'craft')).toEqual([craft]);
 });
 
-it('corrects the time of the last export', async () => {
+it('does not date an export under the wrong clock to today', async () => {
   const services = await createTestServices();
   await updateBackupState(services.database, { lastFullExportAt: FUTURE });
   await launchAndCheck(services);
@@ -43,7 +43,7 @@ it('corrects the time of the last export', async () => {
   await pressControls('Yes, correct them');
   await waitUntilAbsent(QUESTION);
 
-  expect(await listRows(services, 'backupState')).toMatchObject([{ lastFullExportAt: NOW }]);
+  expect(await listRows(services, 'backupState')).toMatchObject([{ lastFullExportAt: null }]);
 });
 
 it('asks when the clock is set back while the app runs', async () => {

@@ -11,8 +11,6 @@ import { upsertRows } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
 
-const BACKUP_STATE_COLUMNS = ['lastChangeAt', 'lastFullExportAt'] as const;
-
 /** Omits the JSON columns, which are slow to scan: `updatedAt` is the latest of their stamps. */
 function listInstantColumns(tableName: RecordTableName): string[] {
   const fieldNames = INSTANT_FIELD_NAMES[tableName].filter(
@@ -38,7 +36,7 @@ export async function findStoredFutureStamp(
   database: Database,
   now: Instant,
 ): Promise<Instant | null> {
-  const instants = await listLatestInstants(database, 'backupState', BACKUP_STATE_COLUMNS);
+  const instants = await listLatestInstants(database, 'backupState', ['lastFullExportAt']);
   // One statement for each table lets a screen's queries run in between.
   for (const tableName of RECORD_TABLE_NAMES) {
     instants.push(
@@ -60,11 +58,10 @@ export async function correctStoredStamps({ transaction, now }: WriteContext): P
     );
     await upsertRows(transaction, tableName, changedRows);
   }
-  for (const column of BACKUP_STATE_COLUMNS) {
-    await transaction
-      .updateTable('backupState')
-      .set(column, now)
-      .where(column, '>', getLatestValidStamp(now))
-      .execute();
-  }
+  // The true time of that export is unknown, and `now` would silence the export prompt.
+  await transaction
+    .updateTable('backupState')
+    .set({ lastFullExportAt: null })
+    .where('lastFullExportAt', '>', getLatestValidStamp(now))
+    .execute();
 }
