@@ -5,9 +5,20 @@ import { createReminderScheduler } from './reminderScheduler';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
+const NOW = '2027-03-10T12:00:00.000Z';
 const FIRE_AT = '2027-03-11T08:00:00.000Z';
 let permission;
 let scheduler;
+
+/** Throws as Notifee's validators do, which its own mock omits. */
+async function validateTriggerNotification({ data }, { timestamp }) {
+  if (timestamp <= Date.now()) {
+    throw new Error("'trigger.timestamp' date must be in the future.");
+  }
+  if (Object.values(data).some(value => value === undefined || value === null)) {
+    throw new Error("'notification.data' value is invalid, expected a string value.");
+  }
+}
 
 async function scheduleReminder(text = 'LB1') {
   await scheduler.schedule('reminder-1', FIRE_AT, text, text);
@@ -17,6 +28,8 @@ async function scheduleReminder(text = 'LB1') {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(NOW));
+  notifee.createTriggerNotification.mockImplementation(validateTriggerNotification);
   permission = createFakeNotificationPermission();
   scheduler = createReminderScheduler(permission);
 });
@@ -43,6 +56,18 @@ it('opens the app on a tap', async () => {
   const { notification } = await scheduleReminder();
 
   expect(notification.android.pressAction).toEqual({ id: 'default' });
+});
+
+it('passes the data that a tap reports', async () => {
+  await scheduler.schedule('reminder-1', FIRE_AT, 'LB1', 'Inspection due', { craftId: 'lb1' });
+
+  expect(notifee.createTriggerNotification.mock.lastCall[0].data).toEqual({ craftId: 'lb1' });
+});
+
+it('rejects for a time that has passed', async () => {
+  await expect(scheduler.schedule('reminder-1', NOW, 'LB1', 'Inspection due')).rejects.toThrow(
+    'must be in the future',
+  );
 });
 
 it.each([
