@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toStoredStock } from '../../src/domain/gear/lots';
 import { buildCraft, buildGearEntry, buildGearItem } from '../builders';
 import { changeAppState, enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { listRows, NOW } from '../testServices';
@@ -197,6 +198,19 @@ describe('Mark the rest as full', () => {
     await pressControls('Mark the rest as full', 'Mark as full');
 
     expect(await listQuantities(services)).toEqual([2, 0]);
+  });
+
+  it('first asks for the lot of a lower count that is still being typed', async () => {
+    const lots = [
+      { quantity: 2, expiresAt: '2027-02-28' },
+      { quantity: 4, expiresAt: '2030-01-31' },
+    ];
+    await openCount({ ...EARLIER_COUNT, ...toStoredStock(lots) });
+    await enterText('Flares', '4');
+
+    await pressControls('Mark the rest as full');
+
+    expect(await screen.findByText('Which 2 are gone?')).toBeOnTheScreen();
   });
 
   it('names the shortage of an earlier day', async () => {

@@ -31,8 +31,8 @@ export interface GearCounter {
   submitText(cell: GearCell): void;
   /** Without `lot`, the count is discarded. */
   answerLotQuestion(lot?: StockLot): void;
-  /** Saves every valid input without a question, and resets the invalid ones. */
-  saveTypedCounts(): void;
+  /** Submits every typed text, then calls `onSubmitted` unless one of them set `lotQuestion`. */
+  submitAllTexts(onSubmitted: () => void): void;
 }
 
 /** Saves are queued and not dropped, so fast taps all count. */
@@ -91,6 +91,13 @@ export function useGearCounter(cells: readonly GearCell[]): GearCounter {
     }
   }
 
+  function submitAllTexts(onSubmitted: () => void): void {
+    cells.forEach(submitText);
+    if (!cells.some(({ entry }) => unsavedIds.has(entry.id))) {
+      onSubmitted();
+    }
+  }
+
   function answerLotQuestion(lot?: StockLot): void {
     if (lotQuestion && lot) {
       saveCount({ id: lotQuestion.cell.entry.id, quantity: lotQuestion.quantity, loweredLot: lot });
@@ -100,6 +107,7 @@ export function useGearCounter(cells: readonly GearCell[]): GearCounter {
     setLotQuestion(null);
   }
 
+  /** For when no question can be asked. A lower count of split stock comes off the latest lot. */
   function saveTypedCounts(): void {
     setLotQuestion(null);
     for (const id of [...unsavedIds]) {
@@ -121,7 +129,7 @@ export function useGearCounter(cells: readonly GearCell[]): GearCounter {
     changeText,
     submitCount,
     submitText,
+    submitAllTexts,
     answerLotQuestion,
-    saveTypedCounts,
   };
 }

@@ -60,11 +60,7 @@ export function CountFooter(props: CountBarProps): ReactNode {
   const [isRestMarked, setIsRestMarked] = useState(false);
   const remainingCells = useRemainingCells(props);
   const { craft } = props.data;
-
-  function openDialog(): void {
-    props.counter.saveTypedCounts();
-    setIsDialogOpen(true);
-  }
+  const { submitAllTexts } = props.counter;
 
   async function markRest(filledIds: string[]): Promise<void> {
     setIsDialogOpen(false);
@@ -85,16 +81,20 @@ export function CountFooter(props: CountBarProps): ReactNode {
             <Button
               icon="clipboard-check-outline"
               label={t('gear.count.recordInspection')}
-              onPress={recordInspection}
+              onPress={() => submitAllTexts(recordInspection)}
             />
-            <Button variant="outlined" label={t('common.done')} onPress={navigation.goBack} />
+            <Button
+              variant="outlined"
+              label={t('common.done')}
+              onPress={() => submitAllTexts(navigation.goBack)}
+            />
           </>
         ) : (
           <Button
             icon="check-all"
             label={t('gear.count.markRest')}
             isBusy={isPending}
-            onPress={openDialog}
+            onPress={() => submitAllTexts(() => setIsDialogOpen(true))}
           />
         )}
       </ScreenFooter>

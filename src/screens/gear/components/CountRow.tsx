@@ -67,7 +67,6 @@ export function CountRow({ cell, counter, isCountedToday, onFocus }: CountRowPro
 
   function openEntryForm(): void {
     // The form can also change the quantity.
-    counter.saveTypedCounts();
     counter.resetText(id);
     navigation.navigate('GearEntryForm', { gearItemId, craftId });
   }
@@ -92,7 +91,7 @@ export function CountRow({ cell, counter, isCountedToday, onFocus }: CountRowPro
           </Touchable>
           <Touchable
             accessibilityHint={t('gear.count.openHint')}
-            onPress={openEntryForm}
+            onPress={() => counter.submitAllTexts(openEntryForm)}
             style={styles.name}
           >
             <Text variant="label">{name}</Text>
