@@ -9,6 +9,7 @@ import { DELIVERY_MODES, planDelivery } from '../../../domain/gear/delivery';
 import { getDelivery, parseLotValues } from '../../../domain/gear/entryForm';
 import {
   getGearStatus,
+  tracksExpiry,
   type GearEntryWithItem,
   type GearStatus,
 } from '../../../domain/gear/gearStatus';
@@ -100,7 +101,9 @@ function DeliveryCraftCard({ form, data }: DeliveryProps): ReactNode {
 export function DeliveryCards({ form, data }: DeliveryProps): ReactNode {
   const { t } = useTranslation();
   const { field: modeField } = useController({ control: form.control, name: 'deliveryMode' });
+  const lots = useWatch({ control: form.control, name: 'lots' });
   const [isEnabled, setIsEnabled] = useState(false);
+  const hasDate = lots.some(lot => lot.expiresAt !== null);
   if (listOtherEntries(data).length === 0) {
     return null;
   }
@@ -109,7 +112,9 @@ export function DeliveryCards({ form, data }: DeliveryProps): ReactNode {
     setIsEnabled(value);
     form.setValue('deliveryEntryIds', [], { shouldDirty: true });
     // A craft that kept its old stock suggests that the others did too.
-    form.setValue('deliveryMode', value && form.getValues('lots').length > 1 ? 'ADD' : 'REPLACE');
+    form.setValue('deliveryMode', value && lots.length > 1 ? 'ADD' : 'REPLACE');
+    // An item that does not expire has no date to pass on, so a delivery can only fill.
+    form.setValue('isDeliveryFilled', value && !hasDate && !data.entries.some(tracksExpiry));
   }
 
   return (
@@ -123,6 +128,7 @@ export function DeliveryCards({ form, data }: DeliveryProps): ReactNode {
           onChange={changeEnabled}
         />
         {isEnabled &&
+          hasDate &&
           DELIVERY_MODES.map(mode => (
             <RadioRow
               key={mode}
