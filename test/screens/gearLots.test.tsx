@@ -68,20 +68,65 @@ describe.each([
   });
 });
 
-it('reminds of each lot on its own date', async () => {
-  const { reminderScheduler } = await renderLots([
-    { quantity: 2, expiresAt: '2027-04-10' },
-    { quantity: 4, expiresAt: '2027-04-20' },
-  ]);
+describe('reminders', () => {
+  /** Starts before the reminder time, so that a reminder can fire today. */
+  async function listReminders(lots) {
+    const { reminderScheduler } = await renderApp({
+      ...buildCraftWithFlares([toStoredStock(lots)]),
+      now: `${TODAY}T06:00:00.000Z`,
+    });
+    await waitFor(() => expect(reminderScheduler.pendingReminders).not.toEqual([]));
+    return reminderScheduler.pendingReminders.filter(({ body }) => body.includes('Hand flares'));
+  }
 
-  await waitFor(() =>
-    expect(reminderScheduler.pendingReminders).toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ fireAt: '2027-03-11T08:00:00.000Z' }),
-        expect.objectContaining({ fireAt: '2027-03-21T08:00:00.000Z' }),
-      ]),
-    ),
-  );
+  describe.each([
+    [-1, '2027-03-10', 'Hand flares: expired on 9 Mar 2027'],
+    [0, '2027-03-10', 'Hand flares: expiry today'],
+    [30, '2027-03-10', 'Hand flares: expiry on 9 Apr 2027'],
+    [31, '2027-03-11', 'Hand flares: expiry on 10 Apr 2027'],
+  ])('of 2 of 6 that expire in %i days', (dayCount, expectedDate, expectedBody) => {
+    const lots = [{ quantity: 2, expiresAt: addDays(TODAY, dayCount) }, NEW_LOT];
+
+    it(`start on ${expectedDate} with "${expectedBody}"`, async () => {
+      const [firstReminder] = await listReminders(lots);
+
+      expect(firstReminder).toMatchObject({
+        fireAt: `${expectedDate}T08:00:00.000Z`,
+        body: expectedBody,
+      });
+    });
+
+    it('include the warning of the later lot', async () => {
+      expect(await listReminders(lots)).toContainEqual(
+        expect.objectContaining({
+          fireAt: '2030-01-01T08:00:00.000Z',
+          body: 'Hand flares: expiry on 31 Jan 2030',
+        }),
+      );
+    });
+  });
+
+  it('end for a lot that a count removes', async () => {
+    const { reminderScheduler } = await renderLots([{ ...OLD_LOT, quantity: 1 }, NEW_LOT]);
+
+    await pressControls('Gear to check', 'Count LB1', 'Decrease Hand flares', /^Expired 28 Feb/);
+
+    await waitFor(() =>
+      expect(
+        reminderScheduler.pendingReminders.find(({ body }) => body.includes('Hand flares')),
+      ).toMatchObject({ body: 'Hand flares: expiry on 31 Jan 2030' }),
+    );
+  });
+});
+
+it('orders nothing for an expired lot beside enough in-date stock', async () => {
+  await renderLots([OLD_LOT, { ...NEW_LOT, quantity: 6 }]);
+
+  await pressControls('Gear to check', 'Order list');
+
+  expect(
+    await screen.findByText('Every craft has enough stock that lasts this long.'),
+  ).toBeOnTheScreen();
 });
 
 describe('entry form', () => {
@@ -146,6 +191,18 @@ describe('count', () => {
       lots: [{ ...OLD_LOT, quantity: 1 }, NEW_LOT],
     });
   });
+
+  it.each(['Record monthly inspection', 'Done', 'Hand flares'])(
+    'asks for the lot of a typed count before "%s" leaves the screen',
+    async controlName => {
+      await openCount();
+      await enterText('Hand flares', '4');
+
+      await pressControls(controlName);
+
+      expect(await screen.findByText('Which 2 are gone?')).toBeOnTheScreen();
+    },
+  );
 
   it('discards the count when no lot is chosen', async () => {
     await openCount();

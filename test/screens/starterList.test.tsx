@@ -73,6 +73,15 @@ it('asks for a craft when none is selected', async () => {
   expect(await screen.findByText('Choose a craft to see its items')).toBeOnTheScreen();
 });
 
+it('does not call the list complete while a capacity is missing', async () => {
+  await openListWithCapacity('32');
+  await pressControls('Add to craft', 'Menu', 'Starter list');
+
+  await enterText('LB1 capacity', '');
+
+  expect(await screen.findByText('Enter the capacity to see what is missing')).toBeOnTheScreen();
+});
+
 describe('a dated starter item that another craft carries without an expiry', () => {
   function renderCraft() {
     const records = buildCraftWithFlares([{}]);

@@ -88,10 +88,8 @@ export function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
     name: ['craftIds', 'capacities'],
   });
   const { field } = useController({ control: form.control, name: 'excludedNames' });
-  const additions = planStarterGear(
-    getSelectedCraft(gear.craftList, { craftIds, capacities }),
-    gear,
-  );
+  const selectedCraft = getSelectedCraft(gear.craftList, { craftIds, capacities });
+  const additions = planStarterGear(selectedCraft, gear);
   const craftLabels = getCraftLabels(gear.craftList);
   const newlyDatedNames = additions
     .filter(
@@ -114,6 +112,9 @@ export function ItemsCard({ form, gear }: StarterCardProps): ReactNode {
 
   if (craftIds.length === 0) {
     return <Notice icon="information-outline" title={t('gear.starter.chooseCraft')} />;
+  }
+  if (additions.length === 0 && selectedCraft.some(craft => craft.personCapacity === null)) {
+    return <Notice icon="information-outline" title={t('gear.starter.enterCapacity')} />;
   }
   if (additions.length === 0) {
     return (
