@@ -64,24 +64,23 @@ scene('gear count states', async ({ app, captureScreen }) => {
   await captureScreen('gear-count-done');
 });
 
-scene('inspections @main @large-text', async ({ app, captureScreen }) => {
+scene('gear delivery without a date', async ({ app, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^Inspections due/);
-  await captureScreen('inspections-due');
-  await app.pressControls('Inspection done', 'LB1');
-  await captureScreen('inspection-form');
+  await app.pressControls(/^Gear to check/, /^Bailer, LB1/, 'Apply to other craft', 'LB2');
+  await captureScreen('gear-entry-delivery-undated');
 });
 
-scene('inspection states', async ({ app, captureScreen }) => {
+scene('gear notices', async ({ app, captureScreen }) => {
   await app.openHome();
-  await app.pressControls(/^Inspections due/);
-  await app.waitForText('Overdue');
-  await scrollScreen(app.page, 0, 2000);
-  await captureScreen('inspections-no-record');
-  await app.pressControls('Schedules');
-  await captureScreen('inspection-schedules');
-  await app.pressControls('Back', 'Back', /^LB1/, 'Menu', 'Inspection history');
-  await captureScreen('inspection-history');
-  await app.pressControls(/Not done/);
-  await captureScreen('inspection-edit');
+  await app.pressControls(/^Gear to check/, 'Add item');
+  await app.enterText('Name', 'Hand flares');
+  await captureScreen('gear-item-namesake');
+  await app.pressControls('Back', 'Discard', 'Menu', 'Starter list');
+  await app.enterText('LB1 capacity', '');
+  await captureScreen('gear-starter-no-capacity');
+  await app.enterText('LB1 capacity', '40');
+  await app.pressControls('Add to craft');
+  await captureScreen('gear-capacity-change');
+  await app.pressControls('Keep as is', 'Back', /^LB1/, 'Edit craft');
+  await captureScreen('gear-capacity-review');
 });
