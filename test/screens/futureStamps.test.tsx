@@ -35,6 +35,12 @@ it('keeps the stamps and asks for the right date on no', async () => {
   expect(await listRows(services, 'craft')).toEqual([craft]);
 });
 
+it('asks about a field stamp that is later than the updatedAt of its row', async () => {
+  await launchAndCheck(await createTestServices({ craft: [{ ...craft, updatedAt: NOW }] }));
+
+  expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+});
+
 it('does not date an export under the wrong clock to today', async () => {
   const services = await createTestServices();
   await updateBackupState(services.database, { lastFullExportAt: FUTURE });

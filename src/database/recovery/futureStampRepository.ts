@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import {
   correctFutureStamps,
@@ -7,28 +8,33 @@ import {
 import { getFields, RECORD_TABLE_NAMES } from '../../domain/records/tables';
 import type { Instant, RecordTableName } from '../../types/entities';
 import { readDeviceData } from '../backup/backupRecords';
+import { getExportState } from '../backup/backupStateRepository';
 import { upsertRows } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import type { Database } from '../schema';
 
-/** Omits the JSON columns, which are slow to scan: `updatedAt` is the latest of their stamps. */
-function listInstantColumns(tableName: RecordTableName): string[] {
-  const fieldNames = INSTANT_FIELD_NAMES[tableName].filter(
-    fieldName => getFields(tableName)[fieldName].storage === 'SCALAR',
-  );
-  return ['updatedAt', ...fieldNames];
-}
-
+/** An imported row can hold a field stamp that is later than its `updatedAt`. */
 async function listLatestInstants(
   database: Database,
-  tableName: string,
-  columns: readonly string[],
+  tableName: RecordTableName,
 ): Promise<(Instant | null)[]> {
-  const maximums = columns.map(column => sql`max(${sql.ref(column)}) AS ${sql.ref(column)}`);
-  const { rows } = await sql<Record<string, Instant | null>>`
-    SELECT ${sql.join(maximums)} FROM ${sql.table(tableName)}
+  const [scalarColumns, listColumns] = partition(
+    INSTANT_FIELD_NAMES[tableName],
+    fieldName => getFields(tableName)[fieldName].storage === 'SCALAR',
+  );
+  const table = sql.table(tableName);
+  const queries = [
+    ...['updatedAt', ...scalarColumns].map(
+      column => sql`SELECT max(${sql.ref(column)}) AS instant FROM ${table}`,
+    ),
+    ...['fieldUpdatedAt', ...listColumns].map(
+      column => sql`SELECT max(entry.value) FROM ${table}, json_each(${sql.ref(column)}) AS entry`,
+    ),
+  ];
+  const { rows } = await sql<{ instant: Instant | null }>`
+    ${sql.join(queries, sql` UNION ALL `)}
   `.execute(database);
-  return Object.values(rows[0]);
+  return rows.map(row => row.instant);
 }
 
 /** Returns the latest stored instant if it is over a day after `now`, and otherwise null. */
@@ -36,12 +42,10 @@ export async function findStoredFutureStamp(
   database: Database,
   now: Instant,
 ): Promise<Instant | null> {
-  const instants = await listLatestInstants(database, 'backupState', ['lastFullExportAt']);
+  const instants = [(await getExportState(database)).lastFullExportAt];
   // One statement for each table lets a screen's queries run in between.
   for (const tableName of RECORD_TABLE_NAMES) {
-    instants.push(
-      ...(await listLatestInstants(database, tableName, listInstantColumns(tableName))),
-    );
+    instants.push(...(await listLatestInstants(database, tableName)));
   }
   const latestValidStamp = getLatestValidStamp(now);
   const futureStamps = instants.filter(instant => instant !== null && instant > latestValidStamp);
