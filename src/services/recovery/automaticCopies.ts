@@ -45,7 +45,10 @@ async function checkCopy(
 
 export async function findUsableCopy(platform: PlatformServices): Promise<RecoveryOptions['copy']> {
   for (const copy of await listAutomaticCopies(platform.fileSystem)) {
-    const counts = await checkCopy(platform, copy.fileName);
+    // A copy that cannot be read must not block the older copy or a restore.
+    const counts = await checkCopy(platform, copy.fileName).catch(error =>
+      logUnexpectedError(platform.logger, 'checkCopy', error),
+    );
     if (counts) {
       return { ...copy, ...counts };
     }

@@ -23,11 +23,16 @@ import {
 } from '../../../test/recovery/damage';
 import { createReleasedPlatform } from '../../../test/releasedData';
 import { buildCraftWithDefect } from '../../../test/scenarios';
-import { createTestPlatform, createTestServices, listRows } from '../../../test/testServices';
+import {
+  captureLoggedErrors,
+  createTestPlatform,
+  createTestServices,
+  listRows,
+} from '../../../test/testServices';
 import { hasErrorCode } from '../../domain/errors';
 import { startAppServices } from '../startAppServices';
 import { runMaintenance } from '../storage/maintenance';
-import { findUsableCopy } from './automaticCopies';
+import { findUsableCopy, saveAutomaticCopy } from './automaticCopies';
 import { recoverFromBackup, recoverFromCopy, recoverWithoutRecords } from './recoverDatabase';
 
 const DAMAGED = { code: 'DATABASE_DAMAGED' };
@@ -100,6 +105,16 @@ it('offers recovery again after a kill between the two renames', async () => {
   await recoverWithoutRecords(services).catch(() => {});
 
   await expect(startAppServices(services)).rejects.toMatchObject(DAMAGED);
+});
+
+it('finds the older copy when the newest cannot be read', async () => {
+  const services = await createTestServices(buildCraftWithDefect());
+  await saveAutomaticCopy(services);
+  await saveAutomaticCopy(services);
+  captureLoggedErrors(services);
+  jest.spyOn(services, 'openSqlConnection').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  expect(await findUsableCopy(services)).toMatchObject({ sequenceNumber: 1 });
 });
 
 it('migrates a copy of the earlier format', async () => {
