@@ -60,7 +60,7 @@ export function listReplacedValues(
   return Object.entries(getFields(tableName))
     .filter(([fieldName]) => Reflect.get(localRow, fieldName) !== Reflect.get(newRow, fieldName))
     .map(([fieldName, field]) => ({
-      key: getValueKey(tableName, localRow.id, fieldName),
+      key: getValueKey(tableName, localRow, fieldName),
       record,
       fieldName,
       field: fieldName === 'completedAt' ? COMPLETION_DATE_FIELD : field,

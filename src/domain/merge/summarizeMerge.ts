@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit';
+import { omit, unionBy } from 'es-toolkit';
 import type { Craft, RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { getVesselKey } from '../craft/vessels';
@@ -43,7 +43,7 @@ function listUnitConflicts({ gearItems }: MergedTables): UnitConflict[] {
   return gearItems.matches.filter(isJoined).flatMap(match => {
     const { name: itemName, unit: keptUnit } = match.row;
     const other = listSourceRows(match).find(({ unit }) => unit && !isSameName(unit, keptUnit));
-    return other ? [{ itemName, keptUnit, otherUnit: other.unit }] : [];
+    return other && keptUnit ? [{ itemName, keptUnit, otherUnit: other.unit }] : [];
   });
 }
 
@@ -58,6 +58,21 @@ function markKeptNotes(values: ReplacedValue[], { defectUpdates }: RecordSet): R
       ? { ...value, isKeptAsUpdate: true }
       : value,
   );
+}
+
+/** Lists a renamed vessel once, and not for each of its craft. */
+function combineVesselRenames(values: ReplacedValue[]): ReplacedValue[] {
+  const renamesByKey = groupBy(
+    values.filter(({ fieldName }) => fieldName === 'vesselName'),
+    ({ key }) => key,
+  );
+  return values.flatMap(value => {
+    const renames = renamesByKey.get(value.key)?.filter(other => other.newValue === value.newValue);
+    if (!renames || renames.length === 1) {
+      return [value];
+    }
+    return value === renames[0] ? [{ ...value, record: omit(value.record, ['craftId']) }] : [];
+  });
 }
 
 /** Describes how `records`, the result of the merge, differ from this device's records. */
@@ -76,7 +91,7 @@ export async function summarizeMerge(
     ...changes,
     ...questions,
     ...summarizeDeletions(input, tables, newReader),
-    replacedValues: markKeptNotes(changes.replacedValues, records),
+    replacedValues: combineVesselRenames(markKeptNotes(changes.replacedValues, records)),
     joinedRecords: listJoinedRecords(tables, newReader),
     unitConflicts: listUnitConflicts(tables),
     unnamedVesselCraft: tables.craft.matches

@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '../../components/content/Text';
@@ -22,9 +23,12 @@ import { useImportScreen } from './useImportScreen';
 function MergeReview({ isStale, ...cardProps }: MergeCardProps & { isStale: boolean }): ReactNode {
   const { t } = useTranslation();
   const { answers } = cardProps.decisions;
+  // A later answer can remove a value from the list, and its "Keep mine" with it.
+  const listedKeys = cardProps.preview.replacedValues.map(({ key }) => key);
+  const keptValueKeys = intersection(answers.keptValueKeys, listedKeys);
   const markDeletionsReviewed = useMarkDeletionsReviewed();
   const { formScreen, progress, applyImport } = useImportScreen(
-    useMergeBackup(answers),
+    useMergeBackup({ ...answers, keptValueKeys }),
     t('backup.merge.done'),
   );
   const hasChanges =
