@@ -14,7 +14,7 @@ import {
   buildGearItem,
   buildInspectionRecord,
 } from '../../../test/builders';
-import { createTestServices, listRows } from '../../../test/testServices';
+import { createTestServices, listRows, NOW } from '../../../test/testServices';
 
 describe('records that were typed on both devices and deleted on this one', () => {
   let local;
@@ -80,12 +80,17 @@ it('recognises a deleted gear entry whose craft and item join in the same merge'
 });
 
 describe('a craft that was deleted and added again', () => {
-  const craft = buildCraft({ id: '0-old' });
+  const craft = buildCraft({
+    id: '0-old',
+    personCapacity: 32,
+    createdAt: '2025-01-06T08:00:00.000Z',
+  });
+  const NEW_FIELDS = { personCapacity: null, createdAt: NOW };
   const item = buildGearItem();
   const entry = buildGearEntry({ craftId: craft.id, gearItemId: item.id, quantity: 6 });
   const RECORDS = {
     craft: [craft],
-    defects: [buildDefect({ craftId: craft.id, title: 'Old defect' })],
+    defects: [buildDefect({ id: 'old-defect', craftId: craft.id, title: 'Old defect' })],
     inspectionRecords: [buildInspectionRecord({ craftId: craft.id })],
     gearItems: [item],
     gearEntries: [entry],
@@ -97,7 +102,7 @@ describe('a craft that was deleted and added again', () => {
   beforeEach(async () => {
     [local, remote] = await createDevicePair(RECORDS);
     await removeRecord(local, 'craft', craft.id);
-    newCraftId = await addRecord(local, 'craft', craft);
+    newCraftId = await addRecord(local, 'craft', buildCraft(NEW_FIELDS));
   });
 
   it('raises a question', async () => {
@@ -130,6 +135,40 @@ describe('a craft that was deleted and added again', () => {
     await mergeDevice({ from: remote, into: local });
 
     expect(await listRows(local, 'defects')).toMatchObject([{ title: 'New defect' }]);
+  });
+
+  it('does not count a defect that was logged since in its question', async () => {
+    advanceClock(remote, 1);
+    await addRecord(remote, 'defects', buildDefect({ craftId: craft.id }));
+
+    const { deletedCraft } = await mergeDevice({ from: remote, into: local });
+
+    expect(deletedCraft).toMatchObject([{ activeDefectCount: 1 }]);
+  });
+
+  it('does not get an old defect that the other device has edited since', async () => {
+    advanceClock(remote, 1);
+    await editRecord(remote, 'defects', 'old-defect', { workOrderNo: 'WO-1' });
+
+    await mergeDevice({ from: remote, into: local });
+
+    expect(await listRows(local, 'defects')).toEqual([]);
+  });
+
+  it('keeps its own capacity and creation time through repeated merges', async () => {
+    await mergeDevice({ from: remote, into: local });
+    await mergeDevice({ from: remote, into: local });
+
+    expect(await listRows(local, 'craft')).toMatchObject([NEW_FIELDS]);
+  });
+
+  it('gets a capacity that the other device has set since', async () => {
+    advanceClock(remote, 1);
+    await editRecord(remote, 'craft', craft.id, { personCapacity: 40 });
+
+    await mergeDevice({ from: remote, into: local });
+
+    expect(await listRows(local, 'craft')).toMatchObject([{ personCapacity: 40 }]);
   });
 
   it('gets none of the old records from a device that has already joined the two', async () => {

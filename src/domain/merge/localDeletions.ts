@@ -1,16 +1,10 @@
-import type {
-  DeletedId,
-  Instant,
-  RecordTableName,
-  RecordTables,
-  StampedRecord,
-} from '../../types/entities';
+import type { DeletedId, RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { listRowIds } from '../records/recordSets';
-import { getFieldStamp } from '../records/stamps';
 import { listForeignKeys, RECORD_TABLE_NAMES, TABLES } from '../records/tables';
 import type { RowMatch } from './matchRows';
 import type { MergedTables } from './mergedTables';
+import { getRecreationStamp, isOldChild } from './recreatedRecords';
 
 /** Recognises the incoming records of one table that the user deleted on this device. */
 interface DeletionFinder<Row> {
@@ -24,11 +18,6 @@ interface DeletionFinder<Row> {
 
 function listOwnerKeys(tableName: RecordTableName): ReturnType<typeof listForeignKeys> {
   return listForeignKeys(tableName).filter(key => key.onDelete === 'CASCADE');
-}
-
-/** Returns when the user added `row`, or gave it the name of a deleted record. */
-export function getRecreationStamp(tableName: RecordTableName, row: StampedRecord): Instant {
-  return getFieldStamp(tableName, row, TABLES[tableName].nameFieldName);
 }
 
 /** A stored natural key holds the ids that the parents had then, which may be aliases by now. */
@@ -93,7 +82,7 @@ export function createDeletionFinder<Table extends RecordTableName>(
       ownerKeys.some(({ fieldName, tableName: parentTableName }) => {
         const parentId = Reflect.get(row, fieldName) as string;
         const cutoff = tables[parentTableName].childCutoffs.get(parentId);
-        return cutoff !== undefined && row.updatedAt <= cutoff;
+        return cutoff !== undefined && isOldChild(tableName, row, fieldName, cutoff);
       })
     );
   }

@@ -4,6 +4,9 @@ import { EPOCH, getFieldStamp, getStampKey, type Stamps } from '../records/stamp
 import { getFields } from '../records/tables';
 import { isSameName } from '../text/names';
 
+/** The key in `fieldUpdatedAt` of a recreated record's own creation time, which no merge precedes. */
+export const MIN_CREATION_TIME_KEY = 'minCreatedAt';
+
 /** Orders two different values of one field. Null is the least value. */
 function isGreater<Value>(value: Value, otherValue: Value): boolean {
   if (Array.isArray(value)) {
@@ -46,7 +49,10 @@ function mergeField(
     return value;
   }
   if (mergeRule === 'EARLIEST') {
-    return otherValue < value ? otherValue : value;
+    const minimums = [row, otherRow].map(stamps =>
+      getFieldStamp(tableName, stamps, MIN_CREATION_TIME_KEY),
+    );
+    return [otherValue < value ? otherValue : value, ...minimums].sort().at(-1);
   }
   if (mergeRule === 'UNION') {
     return union(value, otherValue).sort();

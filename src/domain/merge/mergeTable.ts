@@ -1,15 +1,17 @@
 import { partition, without } from 'es-toolkit';
-import type { RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
+import type { Craft, RecordTableName, RecordTables, StampedRecord } from '../../types/entities';
+import { listIds } from '../../utils/collections';
 import { createYielder } from '../../utils/createYielder';
 import { listReplacedNotesUpdates } from '../defects/defectNotes';
 import { listRowIds } from '../records/recordSets';
 import { RECORD_TABLE_NAMES } from '../records/tables';
 import { flatMapInBatches } from './flatMapInBatches';
-import { createDeletionFinder, getRecreationStamp } from './localDeletions';
+import { createDeletionFinder } from './localDeletions';
 import { groupByIds, joinByNaturalKey, mergeGroup, type RowMatch } from './matchRows';
 import type { MergeInput } from './mergeAnswers';
 import type { CraftQuestions, MergedTable, MergedTables } from './mergedTables';
 import { listNameCollisions, separateCollidingCraft } from './nameCollisions';
+import { dropOldValues, getRecreationStamp } from './recreatedRecords';
 import { createParentRemapper } from './remapParents';
 import { joinVessels, listUnknownVessels } from './vesselJoins';
 
@@ -69,8 +71,12 @@ async function resolveMatches<Table extends RecordTableName>(
       : finder.isBeforeCutoff(match) || isListed(match.row, deletedIds),
   );
   await yieldIfDue();
-  const matches = joinByNaturalKey(tableName, prepareJoins(includedMatches));
-  const recreatedMatches = matches.filter(finder.isRecreated);
+  const joinedMatches = joinByNaturalKey(tableName, prepareJoins(includedMatches));
+  const recreatedMatches = joinedMatches.filter(finder.isRecreated);
+  const resetMatches = recreatedMatches.filter(({ row }) => !isListed(row, undeletedIds));
+  const matches = joinedMatches.map(match =>
+    resetMatches.includes(match) ? dropOldValues(tableName, match) : match,
+  );
   await yieldIfDue();
 
   const rowsById = new Map<string, RecordTables[Table]>();
@@ -81,9 +87,7 @@ async function resolveMatches<Table extends RecordTableName>(
     deletedRows: Array.from(deletedMatches, ({ row }) => row),
     recreatedRows: recreatedMatches.map(({ row }) => row),
     childCutoffs: new Map(
-      recreatedMatches
-        .filter(({ row }) => !isListed(row, undeletedIds))
-        .map(({ row, localRows }) => [row.id, getRecreationStamp(tableName, localRows[0])]),
+      resetMatches.map(match => [match.row.id, getRecreationStamp(tableName, match.localRows[0])]),
     ),
     excludedRows: excludedMatches.map(({ row }) => row),
   };
@@ -93,15 +97,16 @@ async function resolveMatches<Table extends RecordTableName>(
 async function mergeCraft(context: MergeContext): Promise<CraftQuestions> {
   const { input, tables } = context;
   const idMatches = await matchByIds(context, 'craft', input.incomingData.records.craft);
+  const deletedIds = new Set(listIds(input.localData.deletedIds));
+  const isDeleted = (craft: Craft): boolean => isListed(craft, deletedIds);
   let nameCollisions: CraftQuestions['nameCollisions'] = [];
   tables.craft = await resolveMatches(context, 'craft', joinVessels(idMatches, input), matches => {
-    nameCollisions = listNameCollisions(matches);
+    nameCollisions = listNameCollisions(matches, isDeleted);
     return separateCollidingCraft(matches, nameCollisions, input.joinedCollisionIds);
   });
 
-  const deletedIds = new Set(input.localData.deletedIds.map(({ id }) => id));
   const presentMatches = idMatches.filter(
-    ({ row }) => tables.craft.rowsById.has(row.id) || !isListed(row, deletedIds),
+    ({ row }) => tables.craft.rowsById.has(row.id) || !isDeleted(row),
   );
   const unknownVessels = listUnknownVessels(presentMatches, input.localData.records.craft);
   return { unknownVessels, nameCollisions };

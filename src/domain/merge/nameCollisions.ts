@@ -5,7 +5,7 @@ import { EPOCH, getFieldStamp, stampFields } from '../records/stamps';
 import { compareStrings } from '../text/names';
 import type { RowMatch } from './matchRows';
 
-/** Craft that one device knows as different craft, and that edits have given one natural key. */
+/** Different craft that edits have given one natural key. */
 export interface NameCollision {
   /** The id of the craft that keeps the name. */
   id: string;
@@ -14,10 +14,19 @@ export interface NameCollision {
   renamedCraft: Craft[];
 }
 
-function holdsDistinctCraft(matches: readonly RowMatch<Craft>[]): boolean {
+function isRenamed(craft: Craft): boolean {
+  return getFieldStamp('craft', craft, 'name') > getFieldStamp('craft', craft, 'createdAt');
+}
+
+/** One rename alone is no sign of two craft: it is how a user makes a name match the other device's. */
+function holdsDistinctCraft(
+  matches: readonly RowMatch<Craft>[],
+  isDeleted: (craft: Craft) => boolean,
+): boolean {
   return (
     countWhere(matches, match => match.localRows.length > 0) > 1 ||
-    countWhere(matches, match => match.incomingRows.length > 0) > 1
+    countWhere(matches, match => match.incomingRows.length > 0) > 1 ||
+    countWhere(matches, ({ row }) => isRenamed(row) && !isDeleted(row)) > 1
   );
 }
 
@@ -38,10 +47,17 @@ function assignFreeName(craft: Craft, usedKeys: Set<string>): Craft {
   return { ...renamedCraft, ...stampFields('craft', craft, ['name'], EPOCH) };
 }
 
-export function listNameCollisions(idMatches: readonly RowMatch<Craft>[]): NameCollision[] {
+/** A craft that `isDeleted` on this device joins its successor, which raises a question of its own. */
+export function listNameCollisions(
+  idMatches: readonly RowMatch<Craft>[],
+  isDeleted: (craft: Craft) => boolean,
+): NameCollision[] {
   const matchesByKey = groupBy(idMatches, ({ row }) => getCraftNaturalKey(row));
   const usedKeys = new Set(matchesByKey.keys());
-  return [...matchesByKey.values()].filter(holdsDistinctCraft).map(matches => {
+  const collidingGroups = [...matchesByKey.values()].filter(matches =>
+    holdsDistinctCraft(matches, isDeleted),
+  );
+  return collidingGroups.map(matches => {
     const [{ id, name }, ...otherCraft] = matches.map(({ row }) => row).sort(compareNamingOrder);
     return { id, name, renamedCraft: otherCraft.map(craft => assignFreeName(craft, usedKeys)) };
   });

@@ -6,12 +6,14 @@ import { sortByName } from '../text/names';
 import type { MergeInput } from './mergeAnswers';
 import type { MergedTables } from './mergedTables';
 import type { RecordLabel, RecordReader } from './recordLabels';
+import { getRecreationStamp, isOldChild } from './recreatedRecords';
 
 /** The tables whose deletions a user can follow. Their rows have no aliases. */
 const FOLLOWED_TABLE_NAMES = ['defects', 'photos'] as const;
 
 export interface DeletedCraft {
   craft: Craft;
+  /** Counts only the defects that the answer decides on. */
   activeDefectCount: number;
   /** True if the user has since added a craft of the same name, so only its records are in question. */
   isRecreated: boolean;
@@ -32,15 +34,23 @@ export interface DeletionSummary {
   excludedIds: string[];
 }
 
-function listDeletedCraft({ incomingData }: MergeInput, tables: MergedTables): DeletedCraft[] {
+function listDeletedCraft(
+  { localData, incomingData }: MergeInput,
+  tables: MergedTables,
+): DeletedCraft[] {
   const { deletedRows, recreatedRows } = tables.craft;
   return sortByName([...deletedRows, ...recreatedRows]).map(craft => {
     const craftIds = listRowIds(craft);
+    const successor = localData.records.craft.find(({ id }) => craftIds.includes(id));
     const activeDefectCount = countWhere(
       incomingData.records.defects,
-      ({ craftId, status }) => status === 'ACTIVE' && craftIds.includes(craftId),
+      defect =>
+        defect.status === 'ACTIVE' &&
+        craftIds.includes(defect.craftId) &&
+        (!successor ||
+          isOldChild('defects', defect, 'craftId', getRecreationStamp('craft', successor))),
     );
-    return { craft, activeDefectCount, isRecreated: recreatedRows.includes(craft) };
+    return { craft, activeDefectCount, isRecreated: successor !== undefined };
   });
 }
 
