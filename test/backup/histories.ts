@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import fc from 'fast-check';
 import { planMerge } from '../../src/domain/merge/planMerge';
 import { buildRecordSet, listRowIds } from '../../src/domain/records/recordSets';
@@ -150,6 +151,13 @@ const RECORD_ACTIONS = {
       });
     }
   },
+  MOVE(device, { rowIndex, idPrefix }) {
+    const craft = selectRow(device, 'craft', idPrefix);
+    if (craft) {
+      const changes = { craftId: craft.id };
+      RECORD_ACTIONS.EDIT(device, { tableName: 'defects', rowIndex, changes });
+    }
+  },
   DELETE(device, { tableName, rowIndex }) {
     const row = selectRow(device, tableName, rowIndex);
     const ids = row ? listRowIds(row) : [];
@@ -201,9 +209,14 @@ function buildStepArbitrary(actions) {
 }
 
 /** Runs `assertProperty` on the outcome of each of `historyCount` histories. */
-export function checkHistories({ hasDeletes, historyCount = 200 }, assertProperty) {
+export function checkHistories(
+  { hasDeletes, hasMoves = true, historyCount = 200 },
+  assertProperty,
+) {
   const actions = ['CREATE', 'CREATE', 'CREATE', 'CREATE', 'EDIT', 'EDIT', 'EDIT', 'MERGE'];
-  const step = buildStepArbitrary(hasDeletes ? [...actions, 'DELETE'] : actions);
+  const step = buildStepArbitrary(
+    compact([...actions, hasMoves && 'MOVE', hasDeletes && 'DELETE']),
+  );
   return fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 160, size: 'max' }), async steps => {
       await assertProperty(await runHistory(steps));

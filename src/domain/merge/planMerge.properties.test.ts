@@ -61,8 +61,9 @@ it('makes three devices converge', () =>
     expect(otherRecords).toEqual([firstRecords, firstRecords]);
   }));
 
+// A defect that is moved to a craft which one device deleted stays on its old craft there.
 it('leaves devices equal except for what each deleted', () =>
-  checkHistories({ hasDeletes: true }, async ({ devices }) => {
+  checkHistories({ hasDeletes: true, hasMoves: false }, async ({ devices }) => {
     await exchangeBackups(devices);
 
     const [first, second] = devices;
