@@ -12,6 +12,7 @@ import { useShowVessel } from '../hooks/useShowVessel';
 import type { RouteParams } from '../screens/routes';
 import { getFileKind, type FileKind } from '../services/incomingFiles';
 import { logUnexpectedError } from '../services/logUnexpectedError';
+import { refreshReminderSubject } from '../services/refreshReminderSubject';
 import type { IncomingFile, PickedDocument } from '../types/platform';
 
 const VESSEL_ROUTES = {
@@ -76,7 +77,7 @@ export function ExternalEntryPoints({
     }
   });
 
-  const openReminder = useEffectEvent((subject: ReminderSubject) => {
+  function openSubject(subject: ReminderSubject): void {
     if (subject.vesselKey !== undefined) {
       showVessel(subject.vesselKey);
     }
@@ -91,9 +92,15 @@ export function ExternalEntryPoints({
     if (!isOpen && (action.type === 'PUSH' || navigation.canGoBack())) {
       navigation.dispatch(action);
     }
-  });
+  }
+
+  const openReminder = useEffectEvent((subject: ReminderSubject) =>
+    refreshReminderSubject(services, subject).then(openSubject, error =>
+      logUnexpectedError(services.logger, 'openReminder', error),
+    ),
+  );
 
   useEffect(() => services.incomingFiles.subscribe(file => openFile(file)), [services]);
-  useEffect(() => services.notificationTaps.subscribe(data => openReminder(data)), [services]);
+  useEffect(() => services.notificationTaps.subscribe(data => void openReminder(data)), [services]);
   return null;
 }
