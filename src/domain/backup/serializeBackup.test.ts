@@ -9,7 +9,7 @@ import { parseBackup } from './parseBackup';
 import { planExport } from './planExport';
 import { serializeBackup } from './serializeBackup';
 
-/** The mean size of the sample photos. A camera's photos are larger, which raises the ratio. */
+/** About the size of a sample photo, taken as incompressible like a camera's JPEG. */
 const PHOTO_SIZE_BYTES = 44_000;
 
 async function planRecords(records, fileScope = 'ALL') {
@@ -39,7 +39,7 @@ it('writes tables of many batches so that they parse back equal', async () => {
   expect(data.records.defects).toEqual(records.defects);
 });
 
-it('makes the last 2 weeks of a cruise ship at most a twentieth of everything', async () => {
+it('makes the last 2 weeks of a cruise ship at most a twentieth of everything, for incompressible photos', async () => {
   const records = buildCruise(TODAY);
 
   const fullBytes = await getArchiveSizeBytes(await planRecords(records));
