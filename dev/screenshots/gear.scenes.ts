@@ -81,6 +81,8 @@ scene('gear notices', async ({ app, captureScreen }) => {
   await app.enterText('LB1 capacity', '40');
   await app.pressControls('Add to craft');
   await captureScreen('gear-capacity-change');
-  await app.pressControls('Keep as is', 'Back', /^LB1/, 'Edit craft');
+  await app.pressControls('Keep as is');
+  await app.getControl('Count LB1').waitFor();
+  await app.pressControls('Back', /^LB1/, 'Edit craft');
   await captureScreen('gear-capacity-review');
 });

@@ -67,6 +67,15 @@ describe('switching the expiry off', () => {
   });
 });
 
+it('says that a new item with the name of a dated item stays dated', async () => {
+  await renderApp(buildCraftWithFlares([{}], { hasExpiry: true }));
+  await pressControls('Gear to check', 'Add item');
+
+  await enterText('Name', 'Hand flares');
+
+  expect(await screen.findByText(/^Hand flares already has an expiry date/)).toBeOnTheScreen();
+});
+
 it('says that the expiry switch of a new item changes another vessel', async () => {
   const records = buildCraftWithFlares([{}]);
   const shownCraft = buildCraft({ name: 'LB9', vesselName: 'A first vessel' });

@@ -76,7 +76,7 @@ export const gear = {
       'A new name, unit or expiry switch applies there too. The required quantity does not.',
     namesakeTitle: 'This vessel already carries this item',
     gainsExpiry: '{{name}} has no expiry date so far. It will ask for one on every craft.',
-    keepsExpiry: '{{name}} has an expiry date there, so it gets one here too.',
+    keepsExpiry: '{{name}} already has an expiry date, so it will ask for one on every craft.',
     removedDates_one: 'Saving removes its expiry date from {{count}} craft',
     removedDates_other: 'Saving removes its expiry dates from {{count}} craft',
     requiredOn: 'For {{craft}}.',

@@ -5,10 +5,10 @@ import { quantitySchema } from '../../domain/gear/gearForms';
 import type { GearCell } from '../../domain/gear/gearMatrix';
 import type { GearCount } from '../../domain/gear/gearViews';
 import type { StockLot } from '../../domain/gear/lots';
-import { logUnexpectedError } from '../../hooks/queryClient';
 import { useBackgroundEffect } from '../../hooks/useAppStateEffect';
 import { useSaveGearCounts, useSaveLotCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
+import { logUnexpectedError } from '../../services/logUnexpectedError';
 
 /** The input of each edited entry, by entry id. It updates before the stored quantity. */
 type InputTexts = Partial<Record<string, string>>;
