@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { saveDraft } from '../../src/database/defects/draftRepository';
 import { insertRows } from '../../src/database/records/records';
 import { getStorageDirectory } from '../../src/services/storage/directories';
 import { buildCraft } from '../builders';
@@ -15,7 +16,7 @@ import {
 } from '../renderApp';
 import { createReleasedPlatform } from '../releasedData';
 import { buildCraftWithDefect } from '../scenarios';
-import { listRows } from '../testServices';
+import { listRows, NOW } from '../testServices';
 
 function waitForDraft(services) {
   return waitFor(async () => expect(await listRows(services, 'defectDrafts')).toHaveLength(1));
@@ -170,6 +171,30 @@ it('shows both texts when the notes changed after it was written', async () => {
   await pressControls('Continue');
 
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue(/Greased\s+Spare delayed/);
+});
+
+it('saves both texts when the released app wrote it and a merge has changed the notes', async () => {
+  const records = buildCraftWithDefect({ notes: 'Spare delayed' });
+  const [{ id, craftId, title, reportedAt }] = records.defects;
+  const services = await renderApp(records);
+  const changes = {
+    fields: { notes: 'Greased' },
+    addedPhotos: [],
+    removedPhotoIds: [],
+    editsByPhotoId: {},
+  };
+  await saveDraft(
+    services.database,
+    { id, craftId, defectId: id, title, reportedAt, changes },
+    NOW,
+  );
+
+  await pressControls('LB1', 'Release cable stiff', 'Save');
+
+  await screen.findByText('Defect saved');
+  expect(await listRows(services, 'defects')).toMatchObject([
+    { notes: 'Greased\n\nSpare delayed' },
+  ]);
 });
 
 it('names its craft and vessel while another vessel is shown', async () => {

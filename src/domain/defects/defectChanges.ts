@@ -58,13 +58,13 @@ export function hasDefectChanges(changes: DefectChanges): boolean {
   );
 }
 
-/** Keeps both texts if `storedNotes` changed after the edit began, as the user has not seen them. */
+/** Keeps both texts unless the edit is known to have started from `storedNotes`. */
 function applyNotesChange(storedNotes: string, { fields, baseNotes }: DefectChanges): string {
   const { notes = storedNotes } = fields;
-  const hasStoredNotesChanged = baseNotes !== undefined && baseNotes !== storedNotes;
-  return hasStoredNotesChanged && !notes.includes(storedNotes)
-    ? `${notes}\n\n${storedNotes}`
-    : notes;
+  if (baseNotes === storedNotes || notes.includes(storedNotes)) {
+    return notes;
+  }
+  return [notes, storedNotes].filter(Boolean).join('\n\n');
 }
 
 /** `baseValues` can be newer than the values that `changes` were measured against. */
