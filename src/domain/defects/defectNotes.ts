@@ -78,20 +78,31 @@ interface DefectMatch {
   incomingRows: readonly Defect[];
 }
 
-function isTextLost(sourceRow: Defect, mergedRow: Defect): boolean {
-  return (
-    !mergedRow.notes.includes(sourceRow.notes) &&
-    !mergedRow.notesAncestorStamps.includes(getNotesStamp(sourceRow))
-  );
+/** True if `defect` still has the notes that it was created with. */
+function hasInitialNotes(defect: Defect): boolean {
+  return defect.notesAncestorStamps.length === 0 && getNotesStamp(defect) === defect.createdAt;
 }
 
 /**
- * Returns a `REPLACED_NOTES` update for each text that a merge would otherwise lose, unless its id
- * is in `existingUpdateIds`.
+ * Every later version descends from the initial one, also where `notesAncestorStamps` does not list
+ * it, as after an edit in format 1.
  */
+function isAncestor(sourceRow: Defect, mergedRow: Defect): boolean {
+  const sourceStamp = getNotesStamp(sourceRow);
+  return (
+    mergedRow.notesAncestorStamps.includes(sourceStamp) ||
+    (hasInitialNotes(sourceRow) && getNotesStamp(mergedRow) > sourceStamp)
+  );
+}
+
+function isTextLost(sourceRow: Defect, mergedRow: Defect): boolean {
+  return !mergedRow.notes.includes(sourceRow.notes) && !isAncestor(sourceRow, mergedRow);
+}
+
+/** Returns a `REPLACED_NOTES` update for each text that a merge would otherwise lose. */
 export function listReplacedNotesUpdates(
   matches: readonly DefectMatch[],
-  existingUpdateIds: { has(id: string): boolean },
+  existingUpdateIds: ReadonlySet<string> = new Set(),
 ): DefectUpdate[] {
   return matches
     .flatMap(({ row, localRows, incomingRows }) =>
