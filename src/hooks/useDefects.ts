@@ -5,7 +5,11 @@ import {
   loadDefectFormData,
   loadUpdateFormData,
 } from '../database/defects/defectFormQueries';
-import { listDefectItems, listDefectTitles } from '../database/defects/defectQueries';
+import {
+  listDefectItems,
+  listDefectTitles,
+  listFirstDefectItems,
+} from '../database/defects/defectQueries';
 import { revertStatusChange } from '../database/defects/defectRepository';
 import { voidUpdate } from '../database/defects/updateRepository';
 import type {
@@ -36,6 +40,20 @@ export function useDefects(
   return useRecordQuery(['defectItems', craftIds, status], database =>
     listDefectItems(database, craftIds, status),
   );
+}
+
+/** Like `useDefects`, and returns the first page while a long unfiltered list is still loading. */
+export function useDefectList(
+  craftIds: string[],
+  status: DefectStatus,
+  isFiltered: boolean,
+): UseQueryResult<DefectListItem[]> {
+  // Declared first, because the connection runs queries in the order in which they start.
+  const firstPageQuery = useRecordQuery(['firstDefectItems', craftIds, status], database =>
+    listFirstDefectItems(database, craftIds, status),
+  );
+  const fullQuery = useDefects(craftIds, status);
+  return fullQuery.isPending && !isFiltered ? firstPageQuery : fullQuery;
 }
 
 export function useDefectTitles(): UseQueryResult<string[]> {

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDefect, DEPARTMENT_IDS } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { getPrintedText } from '../reports';
-import { buildCraftList } from '../scenarios';
+import { buildCraftList, buildCraftWithDefect } from '../scenarios';
+import { NOW } from '../testServices';
 
 async function openAllDefects() {
   const craft = buildCraftList(2);
@@ -104,4 +105,18 @@ it('shows a defect that is added as completed', async () => {
   await pressControls('Completed', 'Save');
 
   expect(await findControl('Rudder stiff')).toBeOnTheScreen();
+});
+
+it('shows the first page of the Completed tab while the whole list is loading', async () => {
+  const services = await renderApp(buildCraftWithDefect({ completedAt: NOW }));
+  await pressControls('Active defects: 0');
+  const sqlConnection = await services.openSqlConnection();
+  const { execute } = sqlConnection;
+  // The last parameter of the first page's query is its limit.
+  sqlConnection.execute = (sql, parameters) =>
+    parameters.at(-1) === 'COMPLETED' ? new Promise(() => {}) : execute(sql, parameters);
+
+  await pressControls('Completed');
+
+  expect(await findControl('Release cable stiff')).toBeOnTheScreen();
 });

@@ -6,6 +6,9 @@ import type { Database, Schema } from '../schema';
 
 type DefectQuery<Row> = SelectQueryBuilder<Schema, 'defects', Row>;
 
+/** Enough cards to fill a tablet's two columns. */
+const FIRST_PAGE_SIZE = 30;
+
 const FIRST_PHOTO = sql<DefectListItem['firstPhoto']>`(
   SELECT json_object(
     'fileName', fileName, 'width', width, 'height', height, 'markup', json(markup),
@@ -76,16 +79,32 @@ export function listDefectRows(
 }
 
 /** Active defects are listed oldest first, and completed defects most recently completed first. */
+function selectDefectItems(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): DefectQuery<DefectListItem> {
+  return selectDefectRows(database, craftIds, status)
+    .select([FIRST_PHOTO.as('firstPhoto'), LATEST_UPDATE.as('latestUpdate')])
+    .orderBy('completedAt', 'desc')
+    .$call(orderByReportedAt);
+}
+
 export function listDefectItems(
   database: Database,
   craftIds: readonly string[],
   status: DefectStatus,
 ): Promise<DefectListItem[]> {
-  return selectDefectRows(database, craftIds, status)
-    .select([FIRST_PHOTO.as('firstPhoto'), LATEST_UPDATE.as('latestUpdate')])
-    .orderBy('completedAt', 'desc')
-    .$call(orderByReportedAt)
-    .execute();
+  return selectDefectItems(database, craftIds, status).execute();
+}
+
+/** Returns the first `FIRST_PAGE_SIZE` items of `listDefectItems`. */
+export function listFirstDefectItems(
+  database: Database,
+  craftIds: readonly string[],
+  status: DefectStatus,
+): Promise<DefectListItem[]> {
+  return selectDefectItems(database, craftIds, status).limit(FIRST_PAGE_SIZE).execute();
 }
 
 /** Returns each title that has been used, the most frequent first. */

@@ -6,8 +6,12 @@ import { InlineEmptyState } from '../../../components/feedback/EmptyState';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { SearchField } from '../../../components/forms/SearchField';
 import { CardList } from '../../../components/lists/CardList';
-import { createDefectPredicate, EMPTY_DEFECT_FILTER } from '../../../domain/defects/defectFilter';
-import { useDefects } from '../../../hooks/useDefects';
+import {
+  createDefectPredicate,
+  EMPTY_DEFECT_FILTER,
+  isFilterActive,
+} from '../../../domain/defects/defectFilter';
+import { useDefectList } from '../../../hooks/useDefects';
 import { useStores } from '../../../hooks/useStores';
 import { getCraftLabels } from '../../../i18n/format';
 import type { DefectFilterStore } from '../../../store/defectFilterStore';
@@ -43,8 +47,9 @@ export function DefectList({
   children,
 }: PropsWithChildren<DefectListProps>): ReactNode {
   const { t } = useTranslation();
-  const query = useDefects(listIds(craftList), status);
-  const matchesFilter = createDefectPredicate(useDeferredValue(useStore(filterStore)));
+  const filter = useDeferredValue(useStore(filterStore));
+  const query = useDefectList(listIds(craftList), status, isFilterActive(filter));
+  const matchesFilter = createDefectPredicate(filter);
   const { savedDefect } = useStores();
   const savedDefectId = useStore(savedDefect, ({ defect }) => defect?.id);
   const craftLabels = craftList.length > 1 ? getCraftLabels(craftList) : undefined;
