@@ -6,7 +6,7 @@ import type { Form } from '../components/forms/FormFields';
 import { deleteDraft, saveDraft } from '../database/defects/draftRepository';
 import type { DefectDraft } from '../domain/defects/defectChanges';
 import type { DefectFormValues } from '../domain/defects/defectForm';
-import { logUnexpectedError } from './queryClient';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import { useBackgroundEffect } from './useAppStateEffect';
 import { useDiscardDraft } from './useDefects';
 import { useFormScreen, type FormScreen } from './useFormScreen';

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { getCompletedDate } from '../../domain/defects/defectAge';
 import type { DefectChanges } from '../../domain/defects/defectChanges';
 import type { DefectFormValues } from '../../domain/defects/defectForm';
@@ -68,17 +69,19 @@ export async function updateDefect(
   defectId: string,
   changes: DefectChanges,
 ): Promise<void> {
-  const { title, notes, departmentId, isCritical, workOrderNo, dueAt } = changes.fields;
+  const { notes, workOrderNo, ...fields } = omit(changes.fields, [
+    'status',
+    'reportedAt',
+    'isOnOtherCraft',
+    'otherCraftIds',
+  ]);
   if (notes !== undefined) {
     const defect = await getRecord(context.transaction, 'defects', defectId);
     await upsertRows(context.transaction, 'defects', [editNotes(defect, notes, context.now)]);
   }
   await updateRecord(context, 'defects', defectId, {
-    title,
-    departmentId,
-    isCritical,
+    ...fields,
     workOrderNo: workOrderNo === '' ? null : workOrderNo,
-    dueAt,
   });
   await applyPhotoChanges(context, defectId, changes);
 }
