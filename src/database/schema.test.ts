@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { createTestServices } from '../../test/testServices';
+import { SCHEMA_VERSION } from '../domain/backup/backupFormat';
 import { getFields, listForeignKeys, RECORD_TABLE_NAMES, TABLES } from '../domain/records/tables';
+import { MIGRATIONS } from './migrations/migrate';
 
 async function queryRows(query) {
   const { database } = await createTestServices();
@@ -62,4 +64,8 @@ it('stores a column name in one way in all tables, because the driver decodes by
   const storageByName = new Map(fields.map(([name, { storage }]) => [name, storage]));
 
   expect(fields.filter(([name, { storage }]) => storageByName.get(name) !== storage)).toEqual([]);
+});
+
+it('has a backup format for each database format, so that an older app refuses new fields', () => {
+  expect(SCHEMA_VERSION).toBe(MIGRATIONS.length);
 });
