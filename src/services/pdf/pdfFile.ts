@@ -1,15 +1,10 @@
-import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from 'pdf-lib';
-import { PDF_PAGE } from '../../constants/pdfPage';
+import { ParseSpeeds, PDFDocument } from 'pdf-lib';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
 import { decodeBase64, encodeBase64 } from '../../utils/base64';
-import { createYielder } from '../../utils/createYielder';
 import { runWithFreeStorage } from '../storage/freeStorage';
 import { writeShareableFile } from '../storage/shareableFile';
-
-const FOOTER_FONT_SIZE_PT = 7.5;
-const FOOTER_BASELINE_PT = 25;
-const FOOTER_GRAY_LEVEL = 0.35;
+import { stampFooter } from './footer';
 
 /** Encoding a whole file at once would block the screen and more than double the memory in use. */
 const WRITE_CHUNK_BYTE_COUNT = 512 * 1024;
@@ -40,29 +35,6 @@ export async function printDocument(
     throw new Error(`Printed PDF has no pages: htmlLength=${html.length}`);
   }
   return document;
-}
-
-/**
- * Draws the notice and the page number on every page, because CSS page footers fail on WebKit.
- * The standard font covers Latin text only, so the footer must never hold user text.
- */
-async function stampFooter(document: PDFDocument): Promise<void> {
-  const yieldToEventLoop = createYielder();
-  const font = await document.embedFont(StandardFonts.Helvetica);
-  const style = {
-    size: FOOTER_FONT_SIZE_PT,
-    y: FOOTER_BASELINE_PT,
-    color: grayscale(FOOTER_GRAY_LEVEL),
-  };
-  const pages = document.getPages();
-  for (const [index, page] of pages.entries()) {
-    const pageLabel = t('common.pageNumber', { pageNumber: index + 1, pageCount: pages.length });
-    const labelWidth = font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE_PT);
-    page.setFont(font);
-    page.drawText(t('pdf.notice'), { ...style, x: PDF_PAGE.marginPt });
-    page.drawText(pageLabel, { ...style, x: page.getWidth() - PDF_PAGE.marginPt - labelWidth });
-    await yieldToEventLoop();
-  }
 }
 
 /** Stamps the footer and writes `document` where it can be shared. */

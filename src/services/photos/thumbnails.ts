@@ -65,7 +65,7 @@ function getThumbnailPath(fileSystem: FileSystem, fileName: string, size: Thumbn
   return `${getThumbnailDirectory(fileSystem)}/${fileName}/${maxSizeBytes}.jpg`;
 }
 
-/** The caller holds `storedFileMutex`. Returns null if the photo file is missing. */
+/** The caller holds `storedFileMutex`. Returns null if the thumbnail and the photo are missing. */
 async function writeThumbnail(
   services: PlatformServices,
   fileName: string,
@@ -75,17 +75,17 @@ async function writeThumbnail(
   const profile = THUMBNAIL_PROFILES[size];
   const photoPath = getPhotoPath(fileSystem, fileName);
   const thumbnailPath = getThumbnailPath(fileSystem, fileName, size);
+  if (await fileSystem.exists(thumbnailPath)) {
+    return thumbnailPath;
+  }
   if (!(await fileSystem.exists(photoPath))) {
     return null;
   }
-  // Another caller may have written the file while this one waited for the mutex.
-  if (!(await fileSystem.exists(thumbnailPath))) {
-    await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
-      const image = await encodeThumbnail(services, photoPath, profile);
-      await fileSystem.createDirectory(`${getThumbnailDirectory(fileSystem)}/${fileName}`);
-      await fileSystem.moveFile(image.path, thumbnailPath);
-    });
-  }
+  await runWithFreeStorage(deviceInfo, profile.maxSizeBytes, async () => {
+    const image = await encodeThumbnail(services, photoPath, profile);
+    await fileSystem.createDirectory(`${getThumbnailDirectory(fileSystem)}/${fileName}`);
+    await fileSystem.moveFile(image.path, thumbnailPath);
+  });
   return thumbnailPath;
 }
 

@@ -65,6 +65,17 @@ describe('photos', () => {
     expect(countPrintedImages(services)).toBe(1);
   });
 
+  it('prints the cached thumbnail of a photo whose file is missing', async () => {
+    const records = buildCraftWithDefect({ photoCount: 1 });
+    const services = await createTestServices(records);
+    await createTestReport(services);
+    rmSync(getPhotoPath(services.fileSystem, records.photos[0].fileName));
+
+    await createTestReport(services);
+
+    expect(services.pdfPrinter.printedHtml.map(countImages)).toEqual([1, 1]);
+  });
+
   it('refuses more than 2,000 photos before it prepares any', async () => {
     const services = await createTestServices(buildDefectsWithPhotos(1001));
     const onProgress = jest.fn();
