@@ -225,6 +225,16 @@ describe('failure', () => {
     expect(countPrintedImages(services)).toBe(0);
   });
 
+  it('does not offer to omit photos from Records only', async () => {
+    const services = await renderApp({ craft: [buildCraft()] });
+    services.deviceInfo.getFreeStorageBytes.mockResolvedValue(1);
+
+    await pressControls('Generate report', 'Records only', 'Create PDF');
+
+    await screen.findByText('Device storage full');
+    expect(screen.queryByText('Create without photos')).toBeNull();
+  });
+
   it('reports full storage', async () => {
     const services = await renderApp({ craft: [buildCraft()] });
     services.deviceInfo.getFreeStorageBytes.mockResolvedValue(1);

@@ -91,7 +91,7 @@ export function ReportPreviewScreen({
 
   function renderError(): ReactNode {
     const reason = error instanceof AppError ? error.options.reason : undefined;
-    const hasPhotos = request.includesPhotos && reason !== 'NO_PHOTOS';
+    const hasPhotos = request.includesPhotos && !request.isRecordsOnly && reason !== 'NO_PHOTOS';
     return (
       <ErrorState error={error} onRetry={reason === 'TOO_MANY_PHOTOS' ? undefined : refetch}>
         {hasPhotos && (

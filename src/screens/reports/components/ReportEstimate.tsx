@@ -39,7 +39,8 @@ export function ReportEstimate({ form, data }: ReportFormProps): ReactNode {
       <Text variant="label">
         {joinDetails([
           t('common.defectCount', { count: outline.defectCount }),
-          t('common.photoCount', { count: outline.photoCount }),
+          // Keeps the number on the line of its noun.
+          t('common.photoCount', { count: outline.photoCount }).replace(' ', '\u00a0'),
         ])}
       </Text>
       {outline.photoCount > MAX_REPORT_PHOTO_COUNT ? (
