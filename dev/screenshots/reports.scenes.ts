@@ -64,3 +64,25 @@ scene('report photo warning', async ({ app, captureScreen }) => {
   await app.waitForText('Lifeboat inspection report');
   await captureScreen('report-photo-warning');
 });
+
+scene('report preview failure @large-text', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await page.route(/\/device\/file\?.*\.pdf$/, route => route.fulfill({ body: 'Not a PDF' }));
+  await app.pressControls('Generate report', 'Create PDF');
+  await app.waitForText('The preview did not open');
+  await captureScreen('report-preview-failure');
+});
+
+scene.describe(() => {
+  scene.use({ datasetName: 'cruise' });
+
+  scene('report photo limit @large-text', async ({ app, captureScreen }) => {
+    await app.openHome();
+    await app.pressControls('Generate report', /^Include completed items/, 'All');
+    await app.waitForText(/^Over the limit/);
+    await captureScreen('report-photo-limit');
+    await app.pressControls('Create PDF');
+    await app.getControl('Create without photos').waitFor();
+    await captureScreen('report-photo-limit-refusal');
+  });
+});
