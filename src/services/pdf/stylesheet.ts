@@ -3,6 +3,8 @@ import { LIGHT_COLORS } from '../../theme/colors';
 
 const { text, secondaryText, divider, controlBorder, inset, accent, status } = LIGHT_COLORS;
 
+// A table that breaks keeps its first four rows together, and its last three.
+// Without the padding of `.unbroken`, its top edge also shows at the bottom of the previous page.
 // The fixed body width makes WebKit print millimetres at true size. Gradients, shadows, filters and
 // `object-fit: cover` are left out, because each makes the printer rasterise and the file grow.
 export const STYLESHEET = `
@@ -22,7 +24,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 td, th { padding: 0; text-align: left; }
 .block { position: relative; }
 .block > a { position: absolute; top: 0; left: 0; width: 1pt; height: 1pt; }
-.unbroken { page-break-inside: avoid; }
+.unbroken { page-break-inside: avoid; padding-top: 0.75pt; }
 .secondary { color: ${secondaryText}; }
 .phrase { display: inline-block; max-width: 210pt; vertical-align: top; }
 .multiline { white-space: pre-wrap; }
@@ -42,6 +44,7 @@ td, th { padding: 0; text-align: left; }
 .data { table-layout: auto; font-size: 8pt; }
 .data thead { page-break-inside: avoid; page-break-after: avoid; }
 .data tr { page-break-inside: avoid; }
+.data tbody tr:nth-child(-n + 3) + tr, .data tbody tr:nth-last-child(-n + 2) { page-break-before: avoid; }
 .data th { max-width: 110pt; padding: 2pt 5pt; vertical-align: bottom; font-size: 7.5pt; border-bottom: 0.75pt solid ${text}; }
 .data td { max-width: 110pt; padding: 2.25pt 5pt; vertical-align: top; border-bottom: 0.5pt solid ${divider}; }
 .data .title { padding: 0; border: 0; }
@@ -50,7 +53,7 @@ td, th { padding: 0; text-align: left; }
 .compact, .compact th { font-size: 7.5pt; }
 .compact td, .compact th { padding: 1.25pt 3pt; }
 .note { padding: 4pt 5pt 0; font-size: 8pt; }
-.defect { padding: 4.5pt 0; border-top: 0.5pt solid ${divider}; }
+.defect { padding: 4.5pt 0 3.75pt; border-top: 0.5pt solid ${divider}; }
 .defect::after { content: ''; display: block; clear: both; }
 .defect h4, .defect .secondary { margin-bottom: 1pt; }
 .history { padding-bottom: 4.5pt; }

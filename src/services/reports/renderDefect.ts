@@ -174,7 +174,7 @@ export function renderDefectTable(title: string, context: ReportContext): Html {
       {
         title: t('pdf.columns.defect'),
         layout: 'prose',
-        renderCell: defect => [defect.title, ' ', renderFlags(defect, localDay.today)],
+        renderCell: defect => [defect.title, '\u2003', renderFlags(defect, localDay.today)],
       },
       {
         title: t('pdf.columns.reported'),
