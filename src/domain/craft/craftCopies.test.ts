@@ -15,6 +15,15 @@ it.each([
   });
 });
 
+it.each([
+  ['LB1 Port', 'PORT', 'LB2 Stbd'],
+  ['LB1 Stbd', 'STBD', 'LB2 Port'],
+  ['Starboard boat 1', 'STBD', 'Port boat 2'],
+  ['Support boat 1', 'PORT', 'Support boat 2'],
+])('names the copy of "%s" on side %s "%s"', (name, side, expectedName) => {
+  expect(getNextPosition({ name, side }, [name]).name).toBe(expectedName);
+});
+
 it('alternates the side with the number and skips a name that is in use', () => {
   expect(listCopies({ name: 'LB2', side: 'PORT' }, 3, ['LB1', 'lb3'])).toEqual([
     { name: 'LB2', side: 'PORT' },

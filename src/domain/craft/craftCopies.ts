@@ -11,6 +11,14 @@ const OPPOSITE_SIDES: Record<CraftSide, CraftSide> = {
   OTHER: 'OTHER',
 };
 
+/** Replaces the side in a name such as "LB1 Port", which would otherwise contradict the copy's. */
+function swapSideWord({ name, side }: CraftPosition): string {
+  if (side === 'PORT') {
+    return name.replace(/\bport\b/i, 'Stbd');
+  }
+  return side === 'STBD' ? name.replace(/\b(starboard|stbd)\b/i, 'Port') : name;
+}
+
 /** Increments the last number in `name`, or appends one, and shortens the text to stay in the limit. */
 function incrementName(name: string): string {
   const [, prefix, digits, suffix] = /^(.*?)(\d{1,9})(\D*)$/.exec(name) ?? [
@@ -30,10 +38,13 @@ function incrementName(name: string): string {
 
 /** Returns the next unused name. The side alternates with the number, also across a used name. */
 export function getNextPosition(
-  { name, side }: CraftPosition,
+  previous: CraftPosition,
   usedNames: readonly string[],
 ): CraftPosition {
-  const position = { name: incrementName(name), side: OPPOSITE_SIDES[side] };
+  const position = {
+    name: incrementName(swapSideWord(previous)),
+    side: OPPOSITE_SIDES[previous.side],
+  };
   return isNameInUse(position.name, usedNames) ? getNextPosition(position, usedNames) : position;
 }
 
