@@ -11,6 +11,7 @@ import {
   buildCraftWithFlares,
 } from '../../../test/scenarios';
 import { createTestServices, listRows, TODAY } from '../../../test/testServices';
+import { updateSettings } from '../../database/settingsRepository';
 import { addDays } from '../../domain/time/dates';
 import { rebuildReminders } from './rebuildReminders';
 
@@ -100,6 +101,30 @@ describe('a warning that was set for this morning', () => {
 
     expect(services.reminderScheduler.pendingReminders[0].fireAt).toBe('2027-03-17T08:00:00.000Z');
   });
+});
+
+it('warns at the next reminder time when the warning days are raised past an expiry', async () => {
+  const { services } = await rebuildWithRecords(
+    buildCraftWithFlares([{ expiresAt: '2027-05-01' }]),
+  );
+  await updateSettings(services.database, { expiryWarnDays: 60 });
+
+  await rebuildReminders(services);
+
+  expect(services.reminderScheduler.pendingReminders[0]).toMatchObject({
+    fireAt: '2027-03-11T08:00:00.000Z',
+    body: 'Hand flares: expiry on 1 May 2027',
+  });
+});
+
+it('keeps the reminder of a due day when its time is moved into the past', async () => {
+  const { services } = await rebuildWithRecords({ craft: [buildCraft()] });
+  services.clock.now = '2027-03-17T07:30:00.000Z';
+  await updateSettings(services.database, { reminderHour: 7 });
+
+  await rebuildReminders(services);
+
+  expect(services.reminderScheduler.pendingReminders[0].fireAt).toBe('2027-03-18T07:00:00.000Z');
 });
 
 it('never reuses the id of a cancelled notification', async () => {
