@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { STARTER_CHECKS } from '../../src/domain/inspections/starterChecks';
 import { buildCraft, buildDefect, buildInspectionRecord } from '../builders';
 import { createJpeg } from '../files';
@@ -54,6 +54,18 @@ describe('New round', () => {
 
     expect(await screen.findByText('Replace the round in progress?')).toBeOnTheScreen();
   });
+
+  it('leaves no earlier round beneath one that starts from a notification', async () => {
+    const services = await startRound({ craft: buildCraftList(2) });
+    await screen.findByText('LB1 · 1 of 2');
+    act(() => services.notificationTaps.emit({ kind: 'INSPECTION', vesselKey: 'mv aurora' }));
+    await pressControls('New round', 'Start round', 'Start new round', 'All OK, next boat');
+    await screen.findByText('LB2 · 2 of 2');
+
+    await pressControls('Back', 'Back');
+
+    expect(await findControl('Add craft')).toBeOnTheScreen();
+  });
 });
 
 describe('a boat', () => {
@@ -93,6 +105,24 @@ describe('a boat', () => {
     await screen.findByText('LB2 · 2 of 2');
     const records = await listRows(services, 'inspectionRecords');
     expect(records.map(record => getResult(record, HULL))).toEqual(['NOT_APPLICABLE']);
+  });
+
+  it('corrects its record when the round is ended after going back', async () => {
+    const services = await startRound({ craft: buildCraftList(2) });
+    await pressControls('All OK, next boat');
+    await screen.findByText('LB2 · 2 of 2');
+    await pressControls('Round menu', 'Previous boat', `${HULL}: N/A`, 'Round menu');
+
+    const [record] = await finishRound(services, 'End round here');
+
+    expect(getResult(record, HULL)).toBe('NOT_APPLICABLE');
+  });
+
+  it('is not recorded when the round is ended before it is finished', async () => {
+    const services = await startRound({ craft: [buildCraft()] });
+    await pressControls(`${HULL}: OK`, 'Round menu');
+
+    expect(await finishRound(services, 'End round here')).toEqual([]);
   });
 
   it('says that it corrects an earlier record of the day', async () => {

@@ -11,6 +11,8 @@ export interface RoundBoat {
   answers: BoatAnswers | null;
   /** True once the boat has been written to the inspection log. */
   isSaved: boolean;
+  /** True if `answers` have changed since the start of the round or the boat's last save. */
+  hasUnsavedChanges: boolean;
 }
 
 /** A round in progress. It is a draft of this device: only the records that it writes are merged. */
@@ -50,7 +52,12 @@ export function createRound(
   { craftIds, ...setup }: InspectionSetup,
   startedAt: Instant,
 ): Round {
-  const boats = craftIds.map(craftId => ({ craftId, answers: null, isSaved: false }));
+  const boats = craftIds.map(craftId => ({
+    craftId,
+    answers: null,
+    isSaved: false,
+    hasUnsavedChanges: false,
+  }));
   return { ...setup, id, startedAt, boats, currentIndex: 0 };
 }
 
@@ -78,7 +85,7 @@ export function countSavedBoats(round: Round): number {
 }
 
 export function isRoundComplete(round: Round): boolean {
-  return round.boats.every(boat => boat.isSaved);
+  return round.boats.every(boat => boat.isSaved && !boat.hasUnsavedChanges);
 }
 
 export function updateCurrentBoat(round: Round, changes: Partial<RoundBoat>): Round {
@@ -96,7 +103,7 @@ export function getNextIndex({ boats, currentIndex }: Round): number {
 
 export function finishCurrentBoat(round: Round, answers: BoatAnswers): Round {
   return {
-    ...updateCurrentBoat(round, { answers, isSaved: true }),
+    ...updateCurrentBoat(round, { answers, isSaved: true, hasUnsavedChanges: false }),
     currentIndex: getNextIndex(round),
   };
 }

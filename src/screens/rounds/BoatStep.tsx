@@ -94,7 +94,11 @@ export function BoatStep({ data, draft }: { data: RoundData; draft: RoundDraft }
   useVoiceOverAnnouncement(title);
 
   return (
-    <Screen title={title} backIcon="close" actions={<BoatActions draft={draft} />}>
+    <Screen
+      title={title}
+      backIcon="close"
+      actions={<BoatActions round={round} onMove={editor.moveToBoat} />}
+    >
       <ProgressLine round={round} />
       <ScreenContent
         footer={

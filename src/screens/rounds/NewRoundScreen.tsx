@@ -112,8 +112,9 @@ function NewRoundForm({
       createRound(roundId, { ...setup, craftIds: listIds(selectedCraft) }, clock.getNow()),
     );
     preferences.setState({ inspectorName: setup.inspectorName });
+    // Reuses a Round route that is already in the stack, because two would overwrite one draft.
     formScreen.closeScreen(undefined, () =>
-      navigation.dispatch(StackActions.replace('Round', { vesselKey })),
+      navigation.dispatch(StackActions.popTo('Round', { vesselKey })),
     );
   }
 

@@ -6,7 +6,7 @@ import {
   createBoatAnswers,
   type BoatAnswers,
 } from '../../domain/rounds/boatAnswers';
-import { updateCurrentBoat, type RoundData } from '../../domain/rounds/round';
+import { getNextIndex, updateCurrentBoat, type RoundData } from '../../domain/rounds/round';
 import { useAction } from '../../hooks/useAction';
 import { useSaveCurrentBoat, type RoundDraft } from '../../hooks/useRound';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -18,6 +18,8 @@ export interface BoatEditor {
   form: BoatForm;
   /** Writes the boat's record and moves to the next boat. */
   submitBoat(): Promise<void>;
+  /** Moves without finishing the boat. Changes to a boat that has a record correct it first. */
+  moveToBoat(index: number): Promise<void>;
   isPending: boolean;
   error: unknown;
 }
@@ -25,7 +27,7 @@ export interface BoatEditor {
 /** The form of the current boat. Each change goes into the round's draft. */
 export function useBoatForm({ sameDayRecords }: RoundData, draft: RoundDraft): BoatEditor {
   const { round, setRound } = draft;
-  const { craftId, answers } = round.boats[round.currentIndex];
+  const { craftId, answers, isSaved, hasUnsavedChanges } = round.boats[round.currentIndex];
   const { haptics } = useServices();
   const saveCurrentBoat = useSaveCurrentBoat();
   const [error, setError] = useState<unknown>(null);
@@ -40,20 +42,35 @@ export function useBoatForm({ sameDayRecords }: RoundData, draft: RoundDraft): B
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) =>
-          setRound(previous => updateCurrentBoat(previous, { answers: { ...values } })),
+          setRound(previous =>
+            updateCurrentBoat(previous, { answers: { ...values }, hasUnsavedChanges: true }),
+          ),
       }),
     [form, setRound],
   );
 
-  async function saveBoat(validAnswers: BoatAnswers): Promise<void> {
-    setError(null);
-    setRound(await saveCurrentBoat(round, validAnswers));
-    haptics.triggerFeedback('success');
+  function saveAndMove(currentIndex: number): Promise<void> {
+    return runTask(
+      form.handleSubmit(async validAnswers => {
+        setError(null);
+        setRound({ ...(await saveCurrentBoat(round, validAnswers)), currentIndex });
+        haptics.triggerFeedback('success');
+      }),
+    );
+  }
+
+  async function moveToBoat(currentIndex: number): Promise<void> {
+    if (isSaved && hasUnsavedChanges) {
+      await saveAndMove(currentIndex);
+    } else {
+      setRound(previous => ({ ...previous, currentIndex }));
+    }
   }
 
   return {
     form,
-    submitBoat: () => runTask(form.handleSubmit(saveBoat)),
+    submitBoat: () => saveAndMove(getNextIndex(round)),
+    moveToBoat,
     isPending,
     error: error ?? draft.error,
   };
