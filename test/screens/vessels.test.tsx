@@ -39,6 +39,21 @@ describe('Rename vessel', () => {
     expect((await getSettings(database)).defaultVessel).toBe('MV Zenith');
   });
 
+  it.each([
+    ['Join vessels', 'Add craft', ['MV Borealis', 'MV Borealis']],
+    ['Cancel', 'Save', ['MV Aurora', 'MV Borealis']],
+  ])('applies "%s" to the name of another vessel', async (answer, nextControl, expectedNames) => {
+    const services = await renderApp({
+      craft: [buildCraft(), buildCraft({ name: 'LB2', vesselName: 'MV Borealis' })],
+    });
+    await renameVessel('MV Borealis');
+
+    await pressControls(answer);
+
+    await findControl(nextControl);
+    expect(await listVesselNames(services)).toEqual(expectedNames);
+  });
+
   it('refuses the name of a vessel that has the same craft', async () => {
     await renderApp({ craft: [buildCraft(), buildCraft({ vesselName: 'MV Borealis' })] });
 

@@ -10,6 +10,8 @@ import { FormContent } from './FormContent';
 interface SingleFieldFormProps<Value> extends Pick<TextFieldProps, 'label' | 'hint' | 'inputMode'> {
   schema: z.ZodType<Value, string>;
   initialText: string;
+  /** The form stays open and unsaved if this resolves with false. */
+  confirmSave?(value: Value): Promise<boolean>;
   onSave(value: Value): Promise<void>;
   /** Renders further actions below the field. */
   renderActions?(formScreen: FormScreen): ReactNode;
@@ -19,6 +21,7 @@ interface SingleFieldFormProps<Value> extends Pick<TextFieldProps, 'label' | 'hi
 export function SingleFieldForm<Value>({
   schema,
   initialText,
+  confirmSave,
   onSave,
   renderActions,
   ...fieldProps
@@ -27,6 +30,9 @@ export function SingleFieldForm<Value>({
   const form = useSchemaForm(formSchema, { value: initialText });
   const formScreen = useFormScreen(form.formState.isDirty);
   const submitForm = form.handleSubmit(async ({ value }) => {
+    if (confirmSave && !(await confirmSave(value))) {
+      return;
+    }
     await onSave(value);
     formScreen.closeScreen();
   });
