@@ -94,6 +94,15 @@ describe('craft cards', () => {
   });
 });
 
+it('shows a critical defect in the banner of its craft', async () => {
+  await renderApp(buildCraftWithDefect({ isCritical: true }));
+
+  await pressControls('LB1');
+
+  await findControl('Edit craft');
+  expect(screen.getByText('1 critical')).toBeOnTheScreen();
+});
+
 describe('side filter', () => {
   it('hides the cards of other sides', async () => {
     await renderApp({ craft: buildCraftList(2) });

@@ -15,6 +15,17 @@ import { CraftStateBadge } from './CraftStateBadge';
 const MIN_WIDTH_FOR_MARK = 360;
 const MAX_DISPLAY_NAME_LENGTH = 24;
 
+/** Omits the gear and the other defects, which the tabs beneath the banner show. */
+function listBannerStates(overview: CraftOverview): CraftState[] {
+  const states = listCraftStates(overview);
+  const dueStates = states.filter(({ kind }) => kind === 'OVERDUE' || kind === 'DUE_SOON');
+  const onTimeState: CraftState = { kind: 'ON_TIME', inspection: overview.routineInspection };
+  return [
+    ...states.filter(({ kind }) => kind === 'CRITICAL'),
+    ...(dueStates.length > 0 ? dueStates : [onTimeState]),
+  ];
+}
+
 /** `children` are the banner's buttons, which move beside the text on a wide screen. */
 export function CraftBanner({
   overview,
@@ -24,13 +35,7 @@ export function CraftBanner({
   const sidePadding = useSidePadding();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= SIZE.twoColumnMinWidth * fontScale;
-  const { craft, routineInspection } = overview;
-  // The tabs beneath the banner show the defects and the gear.
-  const dueStates = listCraftStates(overview).filter(
-    ({ kind }) => kind === 'OVERDUE' || kind === 'DUE_SOON',
-  );
-  const states: CraftState[] =
-    dueStates.length > 0 ? dueStates : [{ kind: 'ON_TIME', inspection: routineInspection }];
+  const { craft } = overview;
 
   return (
     <Column
@@ -52,7 +57,7 @@ export function CraftBanner({
           </Text>
           <Text color="secondaryText">{describeCraft(craft)}</Text>
           <Row isWrapping style={styles.badges}>
-            {states.map((state, index) => (
+            {listBannerStates(overview).map((state, index) => (
               <CraftStateBadge key={index} state={state} craft={craft} wording="bannerStates" />
             ))}
           </Row>
