@@ -2,13 +2,13 @@ import { debounce } from 'es-toolkit';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { AppServices } from '../services/appServices';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import {
   rebuildReminders,
   requestReminderPermission,
 } from '../services/reminders/rebuildReminders';
 import type { PermissionStatus } from '../types/platform';
 import { useRequiredContext } from '../utils/useRequiredContext';
-import { logUnexpectedError } from './queryClient';
 import { useForegroundEffect } from './useAppStateEffect';
 import { useLocalDay } from './useLocalDay';
 import { useServices } from './useServices';

@@ -13,8 +13,8 @@ import {
 import type { CraftOverview } from '../domain/craft/craftOverview';
 import type { Round, RoundData, VesselRound } from '../domain/rounds/round';
 import { summarizeRound, type RoundSummary } from '../domain/rounds/roundSummary';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import type { CheckItem } from '../types/entities';
-import { logUnexpectedError } from './queryClient';
 import { useLocalDay } from './useLocalDay';
 import { createWriteHook, useRecordQuery, useServiceMutation } from './useRecords';
 import { useServices } from './useServices';
