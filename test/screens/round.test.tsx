@@ -139,6 +139,17 @@ describe('a boat', () => {
     expect(await screen.findByText('Say why it was not done')).toBeOnTheScreen();
   });
 
+  it('shows the note that Not done stores with its reason', async () => {
+    await startRound({ craft: [buildCraft()] });
+    await pressControls('Add a note');
+    await enterText('Note', 'Hooks checked');
+
+    await pressControls('Not done');
+
+    await findControl('Back to checks');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Hooks checked');
+  });
+
   it('applies Not done to that boat alone', async () => {
     const services = await startRound({ craft: buildCraftList(2) });
     await pressControls('Not done');

@@ -40,7 +40,6 @@ export const round = {
     defectCount_other: '{{count}} active defects',
     moreDefects: 'Show {{count}} more',
     addDefect: 'Add defect',
-    critical: 'Critical',
     addNote: 'Add a note',
     note: 'Note',
     notDoneTitle: '{{name}} not done',

@@ -123,9 +123,9 @@ export function BoatStep({ data, draft }: { data: RoundData; draft: RoundDraft }
               linkableDefects={selectLinkableDefects(activeDefects, checkItems)}
             />
             <BoatDefectsCard craftId={craft.id} defects={activeDefects} />
-            <BoatNoteCard form={form} />
           </>
         )}
+        <BoatNoteCard form={form} />
       </ScreenContent>
     </Screen>
   );

@@ -40,7 +40,7 @@ export function BoatDefectsCard({ craftId, defects }: BoatDefectsCardProps): Rea
           title={title}
           trailing={
             isCritical ? (
-              <Badge tone="danger" label={t('inspections.round.boat.critical')} />
+              <Badge tone="danger" icon="alert" label={t('defects.critical')} />
             ) : undefined
           }
           onPress={() => navigation.navigate('DefectForm', { craftId, defectId: id })}

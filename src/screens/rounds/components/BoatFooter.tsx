@@ -42,7 +42,7 @@ export function BoatFooter({
 
   /** Validates first, because the error of a hidden field would block saving without a message. */
   async function showSkipReason(): Promise<void> {
-    if (await form.trigger(['notes', 'engineMinutesText'], { shouldFocus: true })) {
+    if (await form.trigger('engineMinutesText', { shouldFocus: true })) {
       form.setValue('isSkipped', true);
     }
   }
