@@ -43,7 +43,7 @@ scene('craft form states', async ({ app, page, captureScreen }) => {
   await page.reload();
   await app.pressControls('Add craft', 'Save');
   await captureScreen('craft-form-invalid');
-  await app.enterText('Name', 'LB1');
+  await app.enterText('Name', 'Tender 1');
   await app.enterText('Vessel name', 'MV Southern Cross');
   await app.pressControls('Save', /^MV Southern Cross/);
   await captureScreen('home-vessel-picker');
@@ -51,6 +51,9 @@ scene('craft form states', async ({ app, page, captureScreen }) => {
   await captureScreen('home-menu');
   await app.pressControls('Rename vessel');
   await captureScreen('vessel-rename');
+  await app.enterText('Vessel name', 'MV Northern Star');
+  await app.pressControls('Save');
+  await captureScreen('vessel-join');
 });
 
 scene('failures and loading', async ({ app, page, captureScreen }) => {
@@ -77,6 +80,15 @@ scene('failures and loading', async ({ app, page, captureScreen }) => {
   await executeSql(page, "UPDATE checklistDocs SET importedAt = 'invalid'");
   await app.pressControls('Back', 'Back', 'Menu', 'Checklists');
   await captureScreen('render-failure');
+});
+
+scene('record from a wrong clock', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await executeSql(page, "UPDATE inspectionRecords SET inspectedAt = '2099-01-11' WHERE isSkipped");
+  await app.pressControls(/^LB1/, 'Menu', 'Inspection history');
+  await captureScreen('inspection-history-future');
+  await app.pressControls(/Date in the future/);
+  await captureScreen('inspection-edit-future');
 });
 
 scene.describe('new device', () => {

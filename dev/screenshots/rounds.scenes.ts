@@ -87,3 +87,24 @@ scene('two records of one day', async ({ app, captureScreen }) => {
   await app.pressControls('Save', /· Monthly Chief Officer/, 'Weekly', 'Save');
   await captureScreen('inspection-history-joined');
 });
+
+scene('quick record @main @large-text', async ({ app, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Inspections due/);
+  await captureScreen('inspections-due');
+  await app.pressControls('Inspection done');
+  await captureScreen('inspection-form');
+});
+
+scene('inspection states', async ({ app, page, captureScreen }) => {
+  await app.openHome();
+  await app.pressControls(/^Inspections due/, /^Schedules/);
+  await captureScreen('inspection-schedules');
+  await app.pressControls('Back');
+  await scrollScreen(page, 0, 2000);
+  await captureScreen('inspections-no-record');
+  await app.pressControls('Back', /^LB1/, 'Menu', 'Inspection history');
+  await captureScreen('inspection-history');
+  await app.pressControls(/Not done/);
+  await captureScreen('inspection-edit');
+});
