@@ -56,10 +56,12 @@ export function CraftListScreen({ navigation }: ScreenProps<'CraftList'>): React
           )
         }
       </QueryView>
-      <Fab
-        label={t('craft.add')}
-        onPress={() => navigation.navigate('CraftForm', { vesselKey: vessel?.key })}
-      />
+      {vesselsQuery.data && (
+        <Fab
+          label={t('craft.add')}
+          onPress={() => navigation.navigate('CraftForm', { vesselKey: vessel?.key })}
+        />
+      )}
     </ScreenFrame>
   );
 }
