@@ -2,8 +2,6 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { logUnexpectedError } from '../services/logUnexpectedError';
 import type { Logger } from '../types/platform';
 
-export { logUnexpectedError };
-
 /**
  * Data changes only through this app's mutations, so a result stays fresh until one invalidates it.
  * A result is evicted when its last observer unmounts, so that no form starts from stale values.
