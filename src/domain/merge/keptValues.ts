@@ -60,3 +60,23 @@ export function restampKeptValues(
   ]);
   return { ...records, defectUpdates: [...records.defectUpdates, ...correctingUpdates] };
 }
+
+/**
+ * Returns `sameVesselKeys` with each vessel that the other device renamed whole and whose name the
+ * user keeps, so that the craft which are new in the file get that name too.
+ */
+export function addKeptVesselKeys(
+  { localData, incomingData, keptValueKeys, sameVesselKeys }: MergeInput,
+  tables: MergedTables,
+): Map<string, string> {
+  const localKeys = new Set(localData.records.craft.map(getVesselKey));
+  const incomingKeys = new Set(incomingData.records.craft.map(getVesselKey));
+  const keptVesselKeys = tables.craft.matches
+    .flatMap(({ row, localRows }) =>
+      localRows
+        .filter(localRow => keptValueKeys.includes(getValueKey('craft', localRow, 'vesselName')))
+        .map(localRow => [getVesselKey(row), getVesselKey(localRow)] as const),
+    )
+    .filter(([newKey, keptKey]) => !localKeys.has(newKey) && !incomingKeys.has(keptKey));
+  return new Map([...sameVesselKeys, ...keptVesselKeys]);
+}

@@ -35,7 +35,7 @@ function listIncomingRows(
 ): RecordTables[RecordTableName][] {
   const rows = input.incomingData.records[tableName];
   return tableName === 'defectUpdates'
-    ? [...rows, ...listReplacedNotesUpdates(tables.defects.matches, new Set())]
+    ? [...rows, ...listReplacedNotesUpdates(tables.defects.matches)]
     : rows;
 }
 

@@ -3,7 +3,7 @@ import type { DeletedId, RecordTableName } from '../../types/entities';
 import { buildRecordSet, listRowIds, type DeviceData } from '../records/recordSets';
 import { EPOCH } from '../records/stamps';
 import { RECORD_TABLE_NAMES, TABLES } from '../records/tables';
-import { restampKeptValues } from './keptValues';
+import { addKeptVesselKeys, restampKeptValues } from './keptValues';
 import { NO_ANSWERS, type MergeInput } from './mergeAnswers';
 import type { MergedTables } from './mergedTables';
 import { mergeTables } from './mergeTable';
@@ -52,7 +52,11 @@ async function prepareInput(
     return input;
   }
   const { tables } = await mergeTables(input);
-  return { ...input, localData: { ...localData, records: restampKeptValues(input, tables) } };
+  return {
+    ...input,
+    localData: { ...localData, records: restampKeptValues(input, tables) },
+    sameVesselKeys: addKeptVesselKeys(input, tables),
+  };
 }
 
 /**

@@ -113,6 +113,15 @@ describe('a vessel that the other device renamed', () => {
     expect(unknownVessels).toEqual([]);
   });
 
+  it('requires an answer for a craft that only this device has, whatever the new name', async () => {
+    await editRecord(remote, 'craft', craft.id, { vesselName: 'MV Vega' });
+    await addRecord(local, 'craft', buildCraft({ name: 'LB2' }));
+
+    const { unknownVessels } = await mergeDevice({ from: remote, into: local });
+
+    expect(unknownVessels).toMatchObject([{ name: 'MV Vega', isAmbiguous: true }]);
+  });
+
   it('takes along a craft that only this device has', async () => {
     await addRecord(local, 'craft', buildCraft({ name: 'LB2' }));
 

@@ -20,7 +20,7 @@ export interface Vessel {
 export interface UnknownVessel extends Vessel {
   /** The local vessels that it could be. */
   candidates: Vessel[];
-  /** True if a name is blank or the names are alike, so that the user must say which ship it is. */
+  /** True if a name is blank, the names are alike or one replaced the other: the user must answer. */
   isAmbiguous: boolean;
 }
 
@@ -54,7 +54,12 @@ export function listUnknownVessels(
   }
   const unknownCraft = idMatches.filter(match => !isKnown(match)).map(({ row }) => row);
   return listVessels(unknownCraft).map(vessel => {
-    const similarVessels = absentVessels.filter(other => isSimilarVessel(vessel, other));
+    const previousKeys = idMatches
+      .filter(({ row }) => getVesselKey(row) === vessel.key)
+      .flatMap(match => match.localRows.map(getVesselKey));
+    const similarVessels = absentVessels.filter(
+      other => previousKeys.includes(other.key) || isSimilarVessel(vessel, other),
+    );
     const isAmbiguous = similarVessels.length > 0;
     // A misspelt name is not similar by this rule, so a device with one vessel always offers it.
     const candidates = localVessels.length === 1 ? absentVessels : similarVessels;
