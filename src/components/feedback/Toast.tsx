@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import {
   AccessibilityInfo,
@@ -19,15 +20,30 @@ import { Column, Row } from '../layout/Layout';
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
 const ACTION_DURATION_MS = 10_000;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export interface ToastAction {
   label: string;
   onPress(): void;
 }
 
-export function showSuccessToast(title: string, actions: ToastAction[] = []): void {
-  const visibilityTime = actions.length > 0 ? ACTION_DURATION_MS : SUCCESS_DURATION_MS;
+function showSuccessCard(title: string, actions: ToastAction[], visibilityTime: number): void {
   Toast.show({ type: 'success', text1: title, props: { actions }, visibilityTime });
+}
+
+export function showSuccessToast(title: string, actions: ToastAction[] = []): void {
+  /** The toast stays briefly, so that the second tap of a double tap cannot press what it covers. */
+  function runAction({ onPress }: ToastAction): void {
+    const inertActions = actions.map(action => ({ ...action, onPress: noop }));
+    showSuccessCard(title, inertActions, DOUBLE_TAP_INTERVAL_MS);
+    onPress();
+  }
+
+  showSuccessCard(
+    title,
+    actions.map(action => ({ ...action, onPress: () => runAction(action) })),
+    actions.length > 0 ? ACTION_DURATION_MS : SUCCESS_DURATION_MS,
+  );
   AccessibilityInfo.announceForAccessibility(title);
 }
 
@@ -38,13 +54,8 @@ export function showErrorToast(error: unknown): void {
 }
 
 function ToastButton({ label, onPress }: ToastAction): ReactNode {
-  function handlePress(): void {
-    Toast.hide();
-    onPress();
-  }
-
   return (
-    <Touchable onPress={handlePress} style={styles.button}>
+    <Touchable onPress={onPress} style={styles.button}>
       <Text variant="label" color="card" style={styles.buttonLabel}>
         {label}
       </Text>
