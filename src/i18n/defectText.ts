@@ -1,10 +1,11 @@
-import { getDefectAgeDays } from '../domain/defects/defectAge';
+import { getCompletedDate, getDefectAgeDays } from '../domain/defects/defectAge';
 import type { DefectFilter } from '../domain/defects/defectFilter';
 import type { UpdateLine } from '../domain/defects/defectUpdates';
 import type { DueStatus } from '../domain/defects/dueStatus';
-import { formatDate } from '../domain/time/dates';
+import { formatCompactDate, formatDate } from '../domain/time/dates';
 import type { LocalDay } from '../domain/time/localTime';
 import type { Defect, Department } from '../types/entities';
+import { joinDetails } from './format';
 import { t } from './i18n';
 
 // Wording that the screens and the PDFs share.
@@ -33,6 +34,19 @@ export function describeDefectAge(
 ): string {
   const count = getDefectAgeDays(defect, localDay);
   return t(defect.completedAt ? 'defects.wasOpen' : 'defects.daysOpen', { count });
+}
+
+/** Returns text such as "reported 28 Nov · 49 days open" or "completed 3 Jan". */
+export function summarizeDefectDates(defect: Defect, localDay: LocalDay): string {
+  const { today, timeZone } = localDay;
+  const completedDate = getCompletedDate(defect, timeZone);
+  if (completedDate) {
+    return t('defects.form.completedDetail', { date: formatCompactDate(completedDate, today) });
+  }
+  return joinDetails([
+    t('defects.form.reportedDetail', { date: formatCompactDate(defect.reportedAt, today) }),
+    describeDefectAge(defect, localDay),
+  ]);
 }
 
 /** Returns text such as "Fix by 31 Jan 2027", "Fix within 3 days" or "Fix overdue 2 days". */

@@ -67,6 +67,12 @@ describe('a completed defect', () => {
     return services;
   }
 
+  it('shows its completion day beside the craft', async () => {
+    await openCompletedDefect();
+
+    expect(await screen.findByText(/· completed 5 Mar$/)).toBeOnTheScreen();
+  });
+
   it('takes a corrected completion day', async () => {
     await openCompletedDefect();
 

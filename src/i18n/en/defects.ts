@@ -86,6 +86,7 @@ export const defects = {
     workOrder: 'AMOS work order',
     reported: 'Reported',
     reportedDetail: 'reported {{date}}',
+    completedDetail: 'completed {{date}}',
     reportedHint: 'The reported date cannot be changed after saving.',
     dueDate: 'Fix by',
     noDueDate: 'No date',

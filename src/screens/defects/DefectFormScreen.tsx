@@ -11,11 +11,9 @@ import { LinkRow } from '../../components/lists/ListRow';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../domain/defects/defectForm';
 import type { DefectFormData } from '../../domain/defects/defectViews';
 import { hasErrorCode } from '../../domain/errors';
-import { formatCompactDate } from '../../domain/time/dates';
 import { useDefectFormData } from '../../hooks/useDefects';
 import { useLocalDay } from '../../hooks/useLocalDay';
-import { describeDefectAge } from '../../i18n/defectText';
-import { joinDetails } from '../../i18n/format';
+import { summarizeDefectDates } from '../../i18n/defectText';
 import type { ScreenProps } from '../routes';
 import { FormContent } from '../shared/FormContent';
 import { DefectDetailsCard } from './components/DefectDetailsCard';
@@ -56,14 +54,6 @@ function DefectFormContent({ data, title }: { data: DefectFormData; title: strin
   const editor = useDefectEditor(data);
   const { form, formScreen, isRestored, submitForm } = editor;
   const photoActions = useFormPhotos(form);
-  const stripDetail = defect
-    ? joinDetails([
-        t('defects.form.reportedDetail', {
-          date: formatCompactDate(defect.reportedAt, localDay.today),
-        }),
-        describeDefectAge(defect, localDay),
-      ])
-    : undefined;
   const statusAction = defect && STATUS_ACTIONS[defect.status];
   const statusButton = statusAction && (
     <Button
@@ -80,7 +70,10 @@ function DefectFormContent({ data, title }: { data: DefectFormData; title: strin
       backIcon="close"
       actions={defect && <DefectMenu defect={defect} data={data} editor={editor} />}
     >
-      <CraftStrip craft={craft} detail={stripDetail} />
+      <CraftStrip
+        craft={craft}
+        detail={defect ? summarizeDefectDates(defect, localDay) : undefined}
+      />
       <FormContent formScreen={formScreen} onSubmit={submitForm} footerAccessory={statusButton}>
         {isRestored && <RestoredDraftNotice />}
         {defect?.status === 'COMPLETED' && <CloseOutLink defectId={defect.id} />}
