@@ -15,6 +15,28 @@ test('a swipe shows the next photo', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: '2 of 3' })).toBeVisible();
 });
 
+test.describe('on an empty device', () => {
+  test.use({ datasetName: 'empty' });
+
+  test('the first defect with a photo takes 6 taps', async ({ app, page }) => {
+    await app.openHome();
+
+    await app.pressControls('Add craft');
+    await page.locator('input:focus').fill('LB1');
+    await app.pressControls('Save', /^LB1/, 'Add defect');
+    await page.locator('textarea:focus').fill('Crack');
+    await app.chooseFiles('Camera', {
+      name: 'a.jpg',
+      mimeType: 'image/jpeg',
+      buffer: await createJpeg(),
+    });
+    await app.getControl('Photo 1').waitFor();
+    await app.pressControls('Save');
+
+    await expect(app.getControl(/^Crack/).locator('img')).toBeAttached();
+  });
+});
+
 test.describe('mark-up', () => {
   test.use({ datasetName: 'empty', deviceScaleFactor: 3 });
 
