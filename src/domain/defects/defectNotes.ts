@@ -100,14 +100,10 @@ function isTextLost(sourceRow: Defect, mergedRow: Defect): boolean {
 }
 
 /** Returns a `REPLACED_NOTES` update for each text that a merge would otherwise lose. */
-export function listReplacedNotesUpdates(
-  matches: readonly DefectMatch[],
-  existingUpdateIds: ReadonlySet<string> = new Set(),
-): DefectUpdate[] {
+export function listReplacedNotesUpdates(matches: readonly DefectMatch[]): DefectUpdate[] {
   return matches
     .flatMap(({ row, localRows, incomingRows }) =>
       localRows.concat(incomingRows).filter(sourceRow => isTextLost(sourceRow, row)),
     )
-    .map(buildReplacedNotesUpdate)
-    .filter(update => !existingUpdateIds.has(update.id));
+    .map(buildReplacedNotesUpdate);
 }
