@@ -1,4 +1,4 @@
-import { buildCraft, buildDefect, buildPhoto } from '../../../test/builders';
+import { buildCraft, buildDefect, buildDefectUpdate, buildPhoto } from '../../../test/builders';
 import { buildRecordSet } from '../records/recordSets';
 import { summarizeChanges } from './summarizeChanges';
 
@@ -27,6 +27,17 @@ it('names a new defect, and only counts its photo', async () => {
     counts: [{ tableName: 'defects' }, { tableName: 'photos', newCount: 1 }],
     newRecords: [{ craftId: craft.id, name: { value: 'Hook seized' } }],
   });
+});
+
+it('names a known defect once for its new updates', async () => {
+  const records = { ...RECORDS, defects: [defect] };
+  const defectUpdates = ['a', 'b'].map(id => buildDefectUpdate({ id, defectId: defect.id }));
+
+  const { newRecords } = await summarizeChanges(records, { ...records, defectUpdates }, 'UTC');
+
+  expect(newRecords).toMatchObject([
+    { tableName: 'defectUpdates', name: { value: 'Hook seized' } },
+  ]);
 });
 
 it.each([

@@ -1,10 +1,16 @@
 import { isEqual, union } from 'es-toolkit';
-import type { Craft, RecordSet, RecordTableName, StampedRecord } from '../../types/entities';
+import type {
+  Craft,
+  DefectUpdate,
+  RecordSet,
+  RecordTableName,
+  StampedRecord,
+} from '../../types/entities';
 import { indexById } from '../../utils/collections';
 import { createYielder } from '../../utils/createYielder';
 import { getFields, RECORD_TABLE_NAMES } from '../records/tables';
 import { flatMapInBatches } from './flatMapInBatches';
-import { createRecordReader, type RecordLabel } from './recordLabels';
+import { createRecordReader, type RecordLabel, type RecordReader } from './recordLabels';
 import { listReplacedValues, type ChangeReaders, type ReplacedValue } from './replacedValues';
 
 /** The review shows the first few replaced values, and those of defects and gear matter most. */
@@ -58,7 +64,22 @@ function sortByField(tableName: RecordTableName, values: ReplacedValue[]): Repla
   );
 }
 
-/** Summarises rows that are already paired. `listChanges` is called once for each table. */
+/** An update has no name, so each known defect that gets any is named once in its place. */
+function labelNewUpdates(
+  listChanges: (tableName: RecordTableName) => readonly RowChange[],
+  { getLabel }: RecordReader,
+): RecordLabel[] {
+  const updatedDefectIds = new Set(
+    listChanges('defectUpdates')
+      .filter(({ localRows }) => localRows.length === 0)
+      .map(({ row }) => (row as DefectUpdate).defectId),
+  );
+  return listChanges('defects')
+    .filter(({ row, localRows }) => localRows.length > 0 && updatedDefectIds.has(row.id))
+    .map(({ row }) => ({ ...getLabel('defects', row), tableName: 'defectUpdates' }));
+}
+
+/** Summarises rows that are already paired. */
 export async function summarizeRowChanges(
   listChanges: (tableName: RecordTableName) => readonly RowChange[],
   readers: ChangeReaders,
@@ -85,7 +106,7 @@ export async function summarizeRowChanges(
   }
   return {
     counts: counts.filter(({ newCount, updatedCount }) => newCount + updatedCount > 0),
-    newRecords: newRecords.flat(),
+    newRecords: [...newRecords.flat(), ...labelNewUpdates(listChanges, readers.newReader)],
     replacedValues: REVIEW_TABLE_NAMES.flatMap(tableName => replacedValues.get(tableName) ?? []),
   };
 }
