@@ -17,7 +17,16 @@ function listReportPhotos(database: Database, craftIds: string[]): Promise<Repor
   return database
     .selectFrom('defects')
     .innerJoin('photos', 'photos.defectId', 'defects.id')
-    .select(['defectId', 'fileName', 'caption', 'width', 'height', 'markup', 'isInReport'])
+    .select([
+      'photos.id',
+      'defectId',
+      'fileName',
+      'caption',
+      'width',
+      'height',
+      'markup',
+      'isInReport',
+    ])
     .where('craftId', 'in', craftIds)
     .orderBy('photos.createdAt')
     .orderBy('photos.id')

@@ -34,7 +34,7 @@ export interface ReportRequest extends ReportSwitches {
 
 export type ReportKind = 'FULL' | 'RECORDS_ONLY' | 'WORK_LIST';
 
-export type ReportPhoto = PhotoImage & PhotoEdits & Pick<Photo, 'defectId'>;
+export type ReportPhoto = PhotoImage & PhotoEdits & Pick<Photo, 'id' | 'defectId'>;
 
 /** The input rows of a report. Defects, updates and log records are in date order. */
 export interface ReportData {

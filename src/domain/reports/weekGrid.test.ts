@@ -13,7 +13,7 @@ function buildInspection(fields) {
 }
 
 it('counts weeks back from the end of the period until they cover its start', () => {
-  expect(listWeeks({ startDate: '2027-03-03', endDate: TODAY }, '2027-03-05')).toEqual([
+  expect(listWeeks({ startDate: '2027-03-03', endDate: TODAY }, '2027-01-01')).toEqual([
     { startDate: '2027-02-25', endDate: '2027-03-03' },
     WEEK,
   ]);

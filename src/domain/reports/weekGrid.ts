@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../../types/entities';
 import { getLatestValidDate } from '../inspections/dueInspections';
 import { addDays, countDaysBetween } from '../time/dates';
-import type { ReportInspection } from './reportModel';
+import { toLocalDate } from '../time/localTime';
+import type { CraftSection, ReportInspection } from './reportModel';
 import type { Period } from './reportOptions';
 
 const WEEK_DAY_COUNT = 7;
@@ -16,12 +17,27 @@ export interface Week {
   endDate: CalendarDate;
 }
 
-/** Counts back from the end of `period`. A period without a start begins at `firstRecordDate`. */
-export function listWeeks(period: Period, firstRecordDate: CalendarDate): Week[] {
-  const dayCount = Math.max(
-    0,
-    countDaysBetween(period.startDate ?? firstRecordDate, period.endDate),
-  );
+export function isRoutine({ inspectionKinds }: ReportInspection): boolean {
+  return inspectionKinds.includes('ROUTINE');
+}
+
+/** Returns the day on which the first craft was added, or of an even earlier routine inspection. */
+export function getTrackingStartDate(
+  sections: readonly CraftSection[],
+  timeZone: string,
+): CalendarDate {
+  const dates = sections.flatMap(({ overview, inspections }) => [
+    toLocalDate(overview.craft.createdAt, timeZone),
+    ...inspections.filter(isRoutine).map(entry => entry.inspectedAt),
+  ]);
+  return dates.sort()[0];
+}
+
+/** Counts back from the end of `period`. Weeks before `trackingStartDate` would read as missed. */
+export function listWeeks(period: Period, trackingStartDate: CalendarDate): Week[] {
+  const startDate =
+    period.startDate && period.startDate > trackingStartDate ? period.startDate : trackingStartDate;
+  const dayCount = Math.max(0, countDaysBetween(startDate, period.endDate));
   const weekCount = Math.min(MAX_WEEK_COUNT, Math.floor(dayCount / WEEK_DAY_COUNT) + 1);
   return Array.from({ length: weekCount }, (_, index) => {
     const endDate = addDays(period.endDate, (index + 1 - weekCount) * WEEK_DAY_COUNT);
@@ -41,8 +57,7 @@ export function getWeekResult(
 ): WeekResult {
   const lastDate = endDate === today ? getLatestValidDate(today) : endDate;
   const entries = inspections.filter(
-    ({ inspectedAt, inspectionKinds }) =>
-      inspectedAt >= startDate && inspectedAt <= lastDate && inspectionKinds.includes('ROUTINE'),
+    entry => entry.inspectedAt >= startDate && entry.inspectedAt <= lastDate && isRoutine(entry),
   );
   const doneEntries = entries.filter(entry => !entry.isSkipped);
   if (doneEntries.length > 0) {

@@ -143,6 +143,7 @@ export const pdf = {
   leftCaption: 'Left: {{caption}}',
   rightCaption: 'Right: {{caption}}',
   singleCaption: 'Photo: {{caption}}',
+  afterPhoto: 'after the work',
   counted: 'counted {{date}}',
   noGear: 'No gear recorded.',
   stock: '{{quantity}} of {{required}}',

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { getCompletedDate, getDefectAgeDays } from '../../domain/defects/defectAge';
 import type { DefectRow } from '../../domain/defects/defectFilter';
-import type { UpdateLine } from '../../domain/defects/defectUpdates';
+import { findCloseOut, type UpdateLine } from '../../domain/defects/defectUpdates';
 import { getDueStatus } from '../../domain/defects/dueStatus';
 import { fitInside } from '../../domain/photos/formPhotos';
 import { buildMarkupStrokes } from '../../domain/photos/markupGeometry';
@@ -58,7 +58,7 @@ function describePhotoCount(printedCount: number, count: number): string | null 
 }
 
 function renderPhotoNotes(
-  photos: readonly ReportPhoto[],
+  { photos, updates }: ReportDefect,
   printedPhotos: readonly ReportPhoto[],
   { problems }: ReportThumbnails,
 ): HtmlContent {
@@ -66,12 +66,16 @@ function renderPhotoNotes(
     printedPhotos.length === 1
       ? (['pdf.singleCaption'] as const)
       : (['pdf.leftCaption', 'pdf.rightCaption'] as const);
+  const afterPhotoId = findCloseOut(updates)?.photoId;
+  const captions = printedPhotos.map(
+    ({ id, caption }) => caption || (id === afterPhotoId ? t('pdf.afterPhoto') : ''),
+  );
   const unavailableCount = countWhere(photos, photo => problems.has(photo.fileName));
   return joinContent([
     describePhotoCount(printedPhotos.length, photos.length),
     unavailableCount > 0 && t('pdf.unavailablePhotoCount', { count: unavailableCount }),
-    ...printedPhotos.map(
-      ({ caption }, index) => caption && t(captionKeys[index], { caption: isolateText(caption) }),
+    ...captions.map(
+      (caption, index) => caption && t(captionKeys[index], { caption: isolateText(caption) }),
     ),
   ]);
 }
@@ -127,7 +131,7 @@ export function buildDefectBlock(
   context: ReportContext,
   thumbnails: ReportThumbnails,
 ): PrintBlock {
-  const { defect, updates, photos } = reportDefect;
+  const { defect, updates } = reportDefect;
   const { today } = context.localDay;
   const printedPhotos = context.includesPhotos
     ? selectPrintedPhotos(reportDefect, photo => !thumbnails.problems.has(photo.fileName))
@@ -142,7 +146,7 @@ export function buildDefectBlock(
       <h4>${defectNumber}. ${defect.title}</h4>
       <p>${renderFlags(defect, today)}</p>
       <p class="secondary">${renderFacts(defect, context)}</p>
-      <p class="secondary">${renderPhotoNotes(photos, printedPhotos, thumbnails)}</p>
+      <p class="secondary">${renderPhotoNotes(reportDefect, printedPhotos, thumbnails)}</p>
       ${isUnbroken && history}
     </div>`;
     return [

@@ -6,7 +6,9 @@ import {
 } from '../../domain/inspections/dueInspections';
 import type { CraftSection, ReportInspection } from '../../domain/reports/reportModel';
 import {
+  getTrackingStartDate,
   getWeekResult,
+  isRoutine,
   listWeeks,
   type Week,
   type WeekResult,
@@ -75,8 +77,7 @@ function buildWeekColumns(
 
 export function renderWeekGrid(log: readonly ReportInspection[], context: ReportContext): Html[] {
   const { sections, craftList, request, localDay } = context;
-  const firstRecord = log.find(entry => entry.inspectionKinds.includes('ROUTINE'));
-  if (!firstRecord) {
+  if (!log.some(isRoutine)) {
     return [];
   }
   const results = Object.keys(WEEK_MARKS) as WeekResult[];
@@ -85,7 +86,7 @@ export function renderWeekGrid(log: readonly ReportInspection[], context: Report
     '\u2003',
   );
   const weekGroups = chunk(
-    listWeeks(request.period, firstRecord.inspectedAt),
+    listWeeks(request.period, getTrackingStartDate(sections, localDay.timeZone)),
     MAX_WEEK_COLUMN_COUNT,
   );
   return weekGroups.map(weeks =>
