@@ -53,9 +53,13 @@ export async function buildWorkbook(rows) {
   return Buffer.from(await writeXlsxFile(rows).toArrayBuffer());
 }
 
-export function openContent(services, content, name = 'list.csv') {
+export function openContent(services, content, name = 'list.csv', onProgress = undefined) {
   const path = writeTemporaryFile(services.fileSystem.cacheDirectory, content);
-  return openSpreadsheet(services, { path, name, sizeBytes: Buffer.byteLength(content) });
+  return openSpreadsheet(
+    services,
+    { path, name, sizeBytes: Buffer.byteLength(content) },
+    onProgress,
+  );
 }
 
 export async function readRows(services, content) {

@@ -35,9 +35,10 @@ export type CellParser<Value> = (
 /** Each pattern is tested against normalised text, in order. */
 export type Keywords<Value> = readonly (readonly [RegExp, Value])[];
 
-const PLACEHOLDER_PATTERN = /^([-–—]+|n\.?\/?a\.?|none|not applicable|no expiry|no date)$/i;
+const PLACEHOLDER_PATTERN =
+  /^([-–—]+|n\.?\/?a\.?|none|nil|not applicable|no (expiry|date|defects?))$/i;
 
-export function isPlaceholder(cell: Cell): boolean {
+function isPlaceholder(cell: Cell): boolean {
   return typeof cell === 'string' && PLACEHOLDER_PATTERN.test(cell);
 }
 
@@ -81,6 +82,17 @@ export function createIntegerParser(min: number, max: number): CellParser<number
       ? value
       : new InvalidCell('OUT_OF_RANGE', { min, max });
   });
+}
+
+/** Reads "Nil" as 0 and "6 pcs" as 6. Any other unit is refused, because it can be a pack size. */
+export function createQuantityParser(max: number): CellParser<number> {
+  const parseInteger = createIntegerParser(0, max);
+  return (cell, context) => {
+    const text = String(cell).replace(/(\d) ?(pcs?|pieces?|nos?|ea|each)\.?$/i, '$1');
+    return /^(nil|none|missing)$/i.test(text)
+      ? 0
+      : parseInteger(typeof cell === 'number' ? cell : text, context);
+  };
 }
 
 export const parseDateCell: CellParser<CalendarDate> = skipPlaceholders((cell, { dateOrder }) => {

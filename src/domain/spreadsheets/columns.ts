@@ -21,7 +21,9 @@ import {
   createIntegerParser,
   createKeywordParser,
   createNameParser,
+  createQuantityParser,
   createTextParser,
+  InvalidCell,
   parseCheckResultsCell,
   parseDateCell,
   parseFlagCell,
@@ -32,7 +34,7 @@ import {
   type Keywords,
   type NamedCheckResult,
 } from './cellParsers';
-import { CRAFT_TYPE_KEYWORDS, SIDE_KEYWORDS } from './craftNames';
+import { CRAFT_TYPE_KEYWORDS, namesSeveralCraft, SIDE_KEYWORDS } from './craftNames';
 
 /** The value of each column that a sheet can have. A schedule's value is its interval in months. */
 export interface ColumnValues extends Record<ScheduleKind, number> {
@@ -68,17 +70,23 @@ export interface ColumnValues extends Record<ScheduleKind, number> {
 
 export type ColumnName = keyof ColumnValues;
 
-const STATUS_KEYWORDS: Keywords<DefectStatus> = [
+export const STATUS_KEYWORDS: Keywords<DefectStatus> = [
   [/^(completed?|closed|done|fixed|rectified|repaired|resolved|finished)$/, 'COMPLETED'],
+  [/^(y|yes|✓|✔)$/, 'COMPLETED'],
+  [/^(n|no)$/, 'ACTIVE'],
   [/^(active|(re)?open|new|pending|outstanding|overdue|ongoing|planned|ordered)/, 'ACTIVE'],
   [/^(in progress|on hold|on order|a?waiting|to do|not (done|started))/, 'ACTIVE'],
 ];
 
-const parseQuantityCell = createIntegerParser(0, MAX_QUANTITY);
+const parseQuantityCell = createQuantityParser(MAX_QUANTITY);
+const parseCraftNameCell = skipPlaceholders(createNameParser(MAX_CRAFT_NAME_LENGTH));
 const parseIntervalMonthsCell = createIntegerParser(1, MAX_SCHEDULE_INTERVAL_MONTHS);
 
 export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]> } = {
-  craft: createNameParser(MAX_CRAFT_NAME_LENGTH),
+  craft: (cell, context) =>
+    namesSeveralCraft(String(cell))
+      ? new InvalidCell('SEVERAL_CRAFT')
+      : parseCraftNameCell(cell, context),
   vesselName: skipPlaceholders(createNameParser(MAX_CRAFT_NAME_LENGTH)),
   type: createKeywordParser(CRAFT_TYPE_KEYWORDS, 'NOT_CRAFT_TYPE'),
   side: createKeywordParser(SIDE_KEYWORDS, 'NOT_SIDE'),
@@ -88,7 +96,7 @@ export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]
   LAUNCH: parseIntervalMonthsCell,
   ANNUAL: parseIntervalMonthsCell,
   FIVE_YEARLY: parseIntervalMonthsCell,
-  item: createNameParser(MAX_ITEM_NAME_LENGTH),
+  item: skipPlaceholders(createNameParser(MAX_ITEM_NAME_LENGTH)),
   unit: skipPlaceholders(createNameParser(MAX_UNIT_LENGTH)),
   requiredQty: parseQuantityCell,
   quantity: parseQuantityCell,
@@ -96,7 +104,7 @@ export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]
   hasExpiry: parseFlagCell,
   countedAt: parsePastDateCell,
   // `planDefects` moves a text that is too long for a title into the notes.
-  title: createNameParser(MAX_NOTES_LENGTH),
+  title: skipPlaceholders(createNameParser(MAX_NOTES_LENGTH)),
   status: createKeywordParser(STATUS_KEYWORDS, 'NOT_STATUS'),
   reportedAt: parsePastDateCell,
   dueAt: parseDateCell,

@@ -1,7 +1,7 @@
 import type { Craft, CraftSide, CraftType } from '../../types/entities';
 import { normalizeName } from '../text/names';
 import { findKeyword } from './cellParsers';
-import { CRAFT_TYPE_KEYWORDS, getCraftNameKey, SIDE_KEYWORDS } from './craftNames';
+import { CRAFT_TYPE_KEYWORDS, getCraftNameKey, removeSideWords, SIDE_KEYWORDS } from './craftNames';
 import type { ParsedRow } from './parseRows';
 
 /** How a row names its craft. */
@@ -34,6 +34,11 @@ export function getCraftReference({ kind, values }: ParsedRow, vesselName: strin
 /** Is equal for the spellings of one name on one vessel. */
 export function getNamesakeKey({ name, vesselName }: Pick<Craft, 'name' | 'vesselName'>): string {
   return `${normalizeName(vesselName)}\n${getCraftNameKey(name)}`;
+}
+
+/** Is also equal for one name with and without a side, such as "LB1" and "LB1 (Port)". */
+export function getSidelessKey({ name, vesselName }: Pick<Craft, 'name' | 'vesselName'>): string {
+  return getNamesakeKey({ name: removeSideWords(name), vesselName });
 }
 
 export function fitsReference(craft: Craft, { side, type }: CraftReference): boolean {

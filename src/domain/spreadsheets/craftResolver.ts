@@ -6,6 +6,7 @@ import {
   findStatedSide,
   fitsReference,
   getNamesakeKey,
+  getSidelessKey,
   inferSideFromNumber,
   inferType,
   type CraftReference,
@@ -45,11 +46,20 @@ function listSharedNameKeys(references: readonly CraftReference[]): Set<string> 
   return new Set(sharedEntries.map(([key]) => key));
 }
 
+/** `similarCraft` share the `getSidelessKey` of `reference`. */
 function listCandidates(
-  namesakes: Craft[],
+  similarCraft: Craft[],
   reference: CraftReference,
   isNameShared: boolean,
 ): Craft[] {
+  const namesakes = similarCraft.filter(
+    craft => getNamesakeKey(craft) === getNamesakeKey(reference),
+  );
+  // A list of craft names each one once, so a name that differs there is another craft.
+  if (namesakes.length === 0 && !reference.isFromCraftList) {
+    const side = findStatedSide(reference);
+    return similarCraft.filter(craft => fitsReference(craft, { ...reference, side }));
+  }
   // A list of craft can correct the side or the type of the only craft with that name.
   if (reference.isFromCraftList && namesakes.length === 1 && !isNameShared) {
     return namesakes;
@@ -88,7 +98,7 @@ export function createCraftResolver(
   const { draft } = context;
   const storedCraft = draft.listRows('craft');
   const sharedNameKeys = listSharedNameKeys(references);
-  const craftByNamesakeKey = groupBy(storedCraft, getNamesakeKey);
+  const craftBySidelessKey = groupBy(storedCraft, getSidelessKey);
   const unknownCraftByKey = new Map<string, UnknownCraft>();
 
   function resolveUnknownCraft(
@@ -107,8 +117,8 @@ export function createCraftResolver(
     const statedSide = findStatedSide(reference);
     const side = statedSide ?? inferSideFromNumber(reference, oddNumberSide);
     const craft = createCraft(context, reference, side ?? 'OTHER');
-    const namesakeKey = getNamesakeKey(craft);
-    craftByNamesakeKey.set(namesakeKey, [...(craftByNamesakeKey.get(namesakeKey) ?? []), craft]);
+    const sidelessKey = getSidelessKey(craft);
+    craftBySidelessKey.set(sidelessKey, [...(craftBySidelessKey.get(sidelessKey) ?? []), craft]);
     return { ...fields, outcome: 'CREATED', craft, isSideFromNumber: side !== statedSide };
   }
 
@@ -116,10 +126,10 @@ export function createCraftResolver(
     const namesakeKey = getNamesakeKey(reference);
     const isNameShared = sharedNameKeys.has(namesakeKey);
     // An earlier row can have changed the side or the type.
-    const namesakes = listIds(craftByNamesakeKey.get(namesakeKey) ?? []).map(id =>
+    const similarCraft = listIds(craftBySidelessKey.get(getSidelessKey(reference)) ?? []).map(id =>
       draft.getRow('craft', id),
     );
-    const candidates = listCandidates(namesakes, reference, isNameShared);
+    const candidates = listCandidates(similarCraft, reference, isNameShared);
     if (candidates.length === 1) {
       return candidates[0].id;
     }

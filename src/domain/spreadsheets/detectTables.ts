@@ -1,10 +1,14 @@
-import { maxBy, range } from 'es-toolkit';
-import { countWhere, groupBy } from '../../utils/collections';
-import { REQUIRED_COLUMN_NAMES, type SheetKind } from './columns';
+import { compact, partition, uniq } from 'es-toolkit';
+import { groupBy } from '../../utils/collections';
+import { findKeyword } from './cellParsers';
+import { STATUS_KEYWORDS, type SheetKind } from './columns';
 import { getCraftNameKey, isTypicalCraftName } from './craftNames';
-import { matchColumns, type ColumnIndexes } from './headers';
-import { createSpreadsheetError, isRowFilled, type Cell, type Sheet } from './sheets';
+import { detectLayout, matchSheetColumns, type Layout } from './detectLayout';
+import type { ColumnIndexes } from './headers';
+import { createSpreadsheetError, type Cell, type Sheet } from './sheets';
 import {
+  CRAFT_HEADING_INDEX,
+  isSheetColumn,
   listColumnTexts,
   listDataRows,
   listHeaderKeys,
@@ -12,72 +16,6 @@ import {
   type SheetTable,
   type TableSheet,
 } from './sheetTables';
-
-/** The header is among this many filled rows from the top. */
-const MAX_HEADER_CANDIDATE_COUNT = 30;
-const MIN_MATCHED_COLUMN_COUNT = 2;
-/** A row that matches this many columns is the header, whatever follows it. */
-const CERTAIN_COLUMN_COUNT = 4;
-const SAMPLE_COUNT = 3;
-
-/** Decides between kinds that match equally many columns. Without a hint the earlier kind wins. */
-const SHEET_NAME_HINTS: [SheetKind, RegExp][] = [
-  ['GEAR', /gear|invent|equip/i],
-  ['DEFECTS', /defect|job|backlog|deficien/i],
-  ['INSPECTIONS', /inspection/i],
-  ['CRAFT', /craft|boats/i],
-];
-
-interface Layout {
-  sheet: TableSheet;
-  kind: SheetKind | null;
-  score: number;
-}
-
-function matchSheetColumns(kind: SheetKind, sheet: TableSheet, keys: string[]): ColumnIndexes {
-  return matchColumns(kind, keys, columnIndex => {
-    const samples = listColumnTexts([sheet], columnIndex, SAMPLE_COUNT);
-    return samples.length > 0 && samples.every(text => /^[\d.]+$/.test(text));
-  });
-}
-
-/** Returns the kinds that the sheet can be with its present `headerIndex`. */
-function listLayouts(sheet: TableSheet): Layout[] {
-  const headerKeys = listHeaderKeys(sheet);
-  return SHEET_NAME_HINTS.flatMap(([kind, hint]) => {
-    const columnNames = Object.keys(matchSheetColumns(kind, sheet, headerKeys));
-    // A cover sheet also has the word "Vessel".
-    const columnCount = countWhere(columnNames, name => name !== 'vesselName');
-    // Except in a list of craft, the name of the sheet can stand for the craft column.
-    const hasRequiredColumns = REQUIRED_COLUMN_NAMES[kind].every(
-      name => columnNames.includes(name) || (name === 'craft' && kind !== 'CRAFT'),
-    );
-    return hasRequiredColumns && columnCount >= MIN_MATCHED_COLUMN_COUNT
-      ? [{ sheet, kind, score: columnCount + (hint.test(sheet.name) ? 0.5 : 0) }]
-      : [];
-  });
-}
-
-export function listHeaderCandidates({ rows }: Sheet): number[] {
-  return range(rows.length)
-    .filter(index => isRowFilled(rows[index]))
-    .slice(0, MAX_HEADER_CANDIDATE_COUNT);
-}
-
-/** Without known headers, the first of the widest rows is the header and the kind is null. */
-function detectLayout(sheet: Sheet): Layout {
-  const candidates = listHeaderCandidates(sheet);
-  const widestIndex = maxBy(candidates, index => countWhere(sheet.rows[index], Boolean)) ?? 0;
-  let best: Layout = { sheet: { ...sheet, headerIndex: widestIndex }, kind: null, score: 0 };
-  for (const headerIndex of candidates) {
-    const layouts = listLayouts({ ...sheet, headerIndex });
-    best = maxBy([best, ...layouts], layout => layout.score) ?? best;
-    if (best.score >= CERTAIN_COLUMN_COUNT) {
-      break;
-    }
-  }
-  return best;
-}
 
 function countCraftNames(cells: readonly Cell[]): number {
   return new Set(cells.map(String).filter(isTypicalCraftName).map(getCraftNameKey)).size;
@@ -90,32 +28,70 @@ function hasCraftAsColumns({ rows, headerIndex }: TableSheet): boolean {
     .some(cells => countCraftNames(cells) > 1);
 }
 
+/** Returns what names the craft of a sheet that has no column for it. */
+function findCraftSource({ shortName, craftHeadings }: TableSheet): number | undefined {
+  const headingCount = uniq(compact(craftHeadings)).length;
+  // A sheet that was copied for another craft often keeps the title of the first.
+  if (headingCount <= 1 && isTypicalCraftName(shortName)) {
+    return SHEET_NAME_INDEX;
+  }
+  return headingCount > 0 ? CRAFT_HEADING_INDEX : undefined;
+}
+
+function detectColumns(kind: SheetKind, sheet: TableSheet): ColumnIndexes {
+  const craftSource = findCraftSource(sheet);
+  const isCompletedList =
+    kind === 'DEFECTS' && findKeyword(STATUS_KEYWORDS, sheet.shortName) === 'COMPLETED';
+  const columnIndexes = matchSheetColumns(kind, sheet);
+  if (craftSource !== undefined) {
+    columnIndexes.craft ??= craftSource;
+  }
+  if (isCompletedList) {
+    columnIndexes.status ??= SHEET_NAME_INDEX;
+  }
+  return columnIndexes;
+}
+
 /** Matches the columns of `sheets`, which have the same headers, as a table of `kind`. */
 export function createTable(sheets: TableSheet[], kind: SheetKind | null): SheetTable {
-  const [sheet] = sheets;
-  const columnIndexes = kind ? matchSheetColumns(kind, sheet, listHeaderKeys(sheet)) : {};
-  if (kind && sheets.every(({ name }) => isTypicalCraftName(name))) {
-    columnIndexes.craft ??= SHEET_NAME_INDEX;
-  }
+  const columnIndexes = kind ? detectColumns(kind, sheets[0]) : {};
   return { sheets, kind, columnIndexes, dateOrders: {}, hasCraftAsColumns: false };
 }
 
 /** Moves the header of the first sheet to `headerIndex`, and those of the others by as much. */
 export function moveHeader({ sheets, kind }: SheetTable, headerIndex: number): SheetTable {
   const offset = headerIndex - sheets[0].headerIndex;
-  return createTable(
-    sheets.map(sheet => ({ ...sheet, headerIndex: Math.max(0, sheet.headerIndex + offset) })),
-    kind,
-  );
+  const movedSheets = sheets.map(sheet => ({
+    ...sheet,
+    headerIndex: Math.max(0, sheet.headerIndex + offset),
+    hasStackedHeader: false,
+  }));
+  return createTable(movedSheets, kind);
 }
 
-function detectTable(layouts: readonly Layout[]): SheetTable {
-  const sheets = layouts.map(({ sheet }) => sheet);
-  const table = createTable(sheets, layouts[0].kind);
-  const hasCraftColumn = (table.columnIndexes.craft ?? SHEET_NAME_INDEX) !== SHEET_NAME_INDEX;
-  return !hasCraftColumn && hasCraftAsColumns(sheets[0])
-    ? { ...createTable(sheets, null), hasCraftAsColumns: true }
+function detectTable({ sheet, kind }: Layout): SheetTable {
+  const table = createTable([sheet], sheet.isHidden ? null : kind);
+  return !sheet.isHidden && !isSheetColumn(table.columnIndexes.craft) && hasCraftAsColumns(sheet)
+    ? { ...createTable([sheet], null), hasCraftAsColumns: true }
     : table;
+}
+
+/** Is equal for the tables of single sheets that can share one mapping. */
+function getMappingKey({ sheets: [sheet], kind, columnIndexes }: SheetTable): string {
+  const { craft, status } = columnIndexes;
+  return [kind, craft, status, sheet.isHidden, findCraftSource(sheet), ...listHeaderKeys(sheet)]
+    .join('|')
+    .replace(/\|+$/, '');
+}
+
+/** Sheets about the same craft, such as one for each year, stay apart so that one can be left out. */
+function joinTables(tables: SheetTable[]): SheetTable[] {
+  const craftKeys = tables.flatMap(({ sheets, columnIndexes: { craft } }) =>
+    craft === undefined ? [] : uniq(listColumnTexts(sheets, craft).map(getCraftNameKey)),
+  );
+  return uniq(craftKeys).length < craftKeys.length
+    ? tables
+    : [{ ...tables[0], sheets: tables.flatMap(table => table.sheets) }];
 }
 
 /**
@@ -124,16 +100,13 @@ function detectTable(layouts: readonly Layout[]): SheetTable {
  */
 export function detectTables(sheets: readonly Sheet[]): SheetTable[] {
   const layouts = sheets.map(detectLayout).filter(({ sheet }) => listDataRows(sheet).length > 0);
-  const groups = groupBy(layouts, ({ sheet, kind }) =>
-    [kind, ...listHeaderKeys(sheet)].join('|').replace(/\|+$/, ''),
-  );
-  const tables = Array.from(groups.values(), detectTable);
-  const knownTables = tables.filter(table => table.kind !== null);
+  const tables = [...groupBy(layouts.map(detectTable), getMappingKey).values()].flatMap(joinTables);
+  const [knownTables, unknownTables] = partition(tables, table => table.kind !== null);
   if (tables.length === 0) {
     throw createSpreadsheetError('NO_ROWS');
   }
   if (knownTables.length === 0 && tables.some(table => table.hasCraftAsColumns)) {
     throw createSpreadsheetError('CRAFT_AS_COLUMNS');
   }
-  return [...knownTables, ...tables.filter(table => table.kind === null)];
+  return [...knownTables, ...unknownTables];
 }

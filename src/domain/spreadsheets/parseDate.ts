@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
 import { addDays, getEndOfMonth, isCalendarDate } from '../time/dates';
 
@@ -87,6 +88,10 @@ export function parseDate(cellText: string): DateReadings {
   return { DAY_FIRST: date, MONTH_FIRST: date };
 }
 
+function listValidOrders(readings: DateReadings): DateOrder[] {
+  return DATE_ORDERS.filter(order => readings[order] !== null);
+}
+
 interface ColumnDateOrder {
   /** Null if the user must choose. */
   order: DateOrder | null;
@@ -100,7 +105,7 @@ export function detectDateOrder(texts: readonly string[]): ColumnDateOrder {
   let ambiguousText: string | null = null;
   for (const text of new Set(texts)) {
     const readings = parseDate(text);
-    const validOrders = DATE_ORDERS.filter(order => readings[order] !== null);
+    const validOrders = listValidOrders(readings);
     if (validOrders.length === 1) {
       impliedOrders.add(validOrders[0]);
     } else if (readings.DAY_FIRST !== readings.MONTH_FIRST) {
@@ -110,4 +115,28 @@ export function detectDateOrder(texts: readonly string[]): ColumnDateOrder {
   const [impliedOrder = 'DAY_FIRST'] = impliedOrders;
   const isDecided = impliedOrders.size === 1 || ambiguousText === null;
   return { order: isDecided ? impliedOrder : null, ambiguousText };
+}
+
+const DATE_CELL_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
+
+/** Returns what was typed in `typedOrder` if a program read it in the other order as `cellText`. */
+export function toTypedDateText(cellText: string, typedOrder: DateOrder): string | undefined {
+  const [, year, month, day] = DATE_CELL_PATTERN.exec(cellText) ?? [];
+  return year && (typedOrder === 'DAY_FIRST' ? [month, day, year] : [day, month, year]).join('/');
+}
+
+/**
+ * An office program that expects the other order than `typedOrder` stores 03/04/2028 as the wrong
+ * date and leaves 25/04/2028 as text. If `texts` show that pattern, this returns the typed form of
+ * one of their date cells.
+ */
+export function findSwappedDateText(
+  texts: readonly string[],
+  typedOrder: DateOrder,
+): string | null {
+  const isDateInOneOrder = (text: string): boolean => listValidOrders(parseDate(text)).length === 1;
+  const typedTexts = compact(texts.map(text => toTypedDateText(text, typedOrder)));
+  return !typedTexts.some(isDateInOneOrder) && texts.some(isDateInOneOrder)
+    ? detectDateOrder(typedTexts).ambiguousText
+    : null;
 }

@@ -1,27 +1,19 @@
 import { sumBy } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
-import { countWhere } from '../../utils/collections';
 import { createYielder } from '../../utils/createYielder';
-import { InvalidCell, type CellContext } from './cellParsers';
-import {
-  CELL_PARSERS,
-  isDateColumn,
-  REQUIRED_COLUMN_NAMES,
-  type ColumnName,
-  type ColumnValues,
-  type SheetKind,
-} from './columns';
-import { detectDateOrder } from './parseDate';
+import { InvalidCell } from './cellParsers';
+import { isGroupColumn, listColumnCells } from './columnCells';
+import { createColumnReaders, type ColumnReader } from './columnReaders';
+import type { ColumnName, ColumnValues, SheetKind } from './columns';
+import { findCraftHeading } from './craftNames';
+import { getCaptionRowNumbers } from './mergedCells';
 import type { RowProblem, RowSource } from './rowProblems';
 import { getColumnLetters, type Cell } from './sheets';
 import {
   findMissingColumn,
-  getCell,
   getHeaderRow,
-  listColumnTexts,
+  isSheetColumn,
   listDataRows,
-  listMappedColumns,
-  SHEET_NAME_INDEX,
   type SheetTable,
   type TableSheet,
 } from './sheetTables';
@@ -45,7 +37,7 @@ export interface DateQuestion {
 
 export interface ParsedTable {
   rows: ParsedRow[];
-  /** Includes the answered questions. Until its answer, a column is read day first. */
+  /** Includes the answered questions. */
   dateQuestions: DateQuestion[];
 }
 
@@ -55,44 +47,11 @@ export type RowProgressListener = (progress: RowProgress) => void;
 /** The number of rows between two progress reports. */
 export const PROGRESS_ROW_COUNT = 250;
 
-interface ColumnReader {
-  columnName: ColumnName;
-  columnIndex: number;
-  isRequired: boolean;
-  parseCell(cell: Cell): unknown;
-}
-
-/** Most columns repeat a few values, so each different cell is parsed once. */
-function createCachedParser(columnName: ColumnName, context: CellContext): (cell: Cell) => unknown {
-  const valuesByCell = new Map<Cell, unknown>([['', undefined]]);
-  return cell => {
-    if (!valuesByCell.has(cell)) {
-      valuesByCell.set(cell, CELL_PARSERS[columnName](cell, context));
-    }
-    return valuesByCell.get(cell);
-  };
-}
-
-/**
- * Copies a name down into the blank cells below it, as under a merged cell. A column that repeats
- * its names more often than it omits them is left alone, because a blank there is an oversight.
- */
-function fillDown(columnCells: readonly Cell[]): readonly Cell[] {
-  const repeatedCells = columnCells.filter(
-    (cell, index) => cell !== '' && cell === columnCells[index - 1],
-  );
-  if (repeatedCells.length > countWhere(columnCells, cell => cell === '')) {
-    return columnCells;
-  }
-  let lastCell: Cell = '';
-  return columnCells.map(cell => (lastCell = cell === '' ? lastCell : cell));
-}
-
 function getHeaders(sheet: TableSheet, readers: readonly ColumnReader[]): RowSource['headers'] {
   const headerRow = getHeaderRow(sheet);
   return Object.fromEntries(
     readers
-      .filter(({ columnIndex }) => columnIndex !== SHEET_NAME_INDEX)
+      .filter(({ columnIndex }) => isSheetColumn(columnIndex))
       .map(({ columnName, columnIndex }) => [
         columnName,
         String(headerRow[columnIndex] || getColumnLetters(columnIndex)),
@@ -123,8 +82,6 @@ function parseCells(
   return { values, problem };
 }
 
-const GROUP_COLUMN_NAMES: readonly ColumnName[] = ['craft', 'vesselName'];
-
 function* parseSheet(
   kind: SheetKind,
   sheet: TableSheet,
@@ -132,48 +89,34 @@ function* parseSheet(
 ): Generator<ParsedRow> {
   const dataRows = listDataRows(sheet);
   const headers = getHeaders(sheet, readers);
-  const columns = readers.map(({ columnName, columnIndex }) => {
-    const columnCells = dataRows.map(({ cells }) => getCell(sheet, cells, columnIndex));
-    const isGrouped =
-      kind === 'CRAFT' ? columnName === 'vesselName' : GROUP_COLUMN_NAMES.includes(columnName);
-    return isGrouped ? fillDown(columnCells) : columnCells;
-  });
+  const columns = readers.map(reader => listColumnCells(kind, sheet, dataRows, reader));
+  const captionRowNumbers = getCaptionRowNumbers(
+    sheet,
+    readers.map(reader => reader.columnIndex),
+  );
+  const valueColumnIndexes = readers
+    .filter(({ columnName }) => !isGroupColumn(kind, columnName))
+    .map(reader => reader.columnIndex)
+    .filter(isSheetColumn);
 
   for (const [rowIndex, { cells, rowNumber }] of dataRows.entries()) {
-    const mappedCells = columns.map(columnCells => columnCells[rowIndex]);
     // A row that only names its craft heads a group, or is a remark under the list.
-    const hasData = readers.some(
-      ({ columnName }, index) =>
-        mappedCells[index] !== '' && (kind === 'CRAFT' || !GROUP_COLUMN_NAMES.includes(columnName)),
-    );
-    if (hasData) {
+    const hasValues = valueColumnIndexes.some(index => (cells[index] ?? '') !== '');
+    const isCaption =
+      captionRowNumbers.has(rowNumber) ||
+      (kind !== 'CRAFT' && findCraftHeading(cells) !== undefined);
+    if (hasValues && !isCaption) {
+      const mappedCells = columns.map(columnCells => columnCells[rowIndex]);
       const source = { sheetName: sheet.isCsv ? '' : sheet.name, rowNumber, headers };
       yield { kind, source, cells, ...parseCells(readers, mappedCells, source) };
     }
   }
 }
 
-function createReaders(
-  table: SheetTable,
-  kind: SheetKind,
-  today: CalendarDate,
-): { readers: ColumnReader[]; dateQuestions: DateQuestion[] } {
-  const dateQuestions: DateQuestion[] = [];
-  const readers = listMappedColumns(table).map(([columnName, columnIndex]) => {
-    const dateTexts = isDateColumn(columnName) ? listColumnTexts(table.sheets, columnIndex) : [];
-    const { order, ambiguousText } = detectDateOrder(dateTexts);
-    if (order === null && ambiguousText !== null) {
-      dateQuestions.push({ columnName, columnIndex, ambiguousText });
-    }
-    const dateOrder = order ?? table.dateOrders[columnName] ?? 'DAY_FIRST';
-    return {
-      columnName,
-      columnIndex,
-      isRequired: REQUIRED_COLUMN_NAMES[kind].includes(columnName),
-      parseCell: createCachedParser(columnName, { today, dateOrder }),
-    };
-  });
-  return { readers, dateQuestions };
+function listDateQuestions(readers: readonly ColumnReader[]): DateQuestion[] {
+  return readers.flatMap(({ columnName, columnIndex, ambiguousText }) =>
+    ambiguousText === null ? [] : [{ columnName, columnIndex, ambiguousText }],
+  );
 }
 
 /** Returns one result for each table. It is empty for a table without a kind or a required column. */
@@ -194,7 +137,7 @@ export async function parseTables(
       parsedTables.push({ rows: [], dateQuestions: [] });
       continue;
     }
-    const { readers, dateQuestions } = createReaders(table, kind, today);
+    const readers = createColumnReaders(table, kind, today);
     const rows: ParsedRow[] = [];
     for (const sheet of table.sheets) {
       for (const row of parseSheet(kind, sheet, readers)) {
@@ -206,7 +149,7 @@ export async function parseTables(
         }
       }
     }
-    parsedTables.push({ rows, dateQuestions });
+    parsedTables.push({ rows, dateQuestions: listDateQuestions(readers) });
   }
   return parsedTables;
 }

@@ -83,3 +83,15 @@ it('tells craft of one name apart by a side column', async () => {
 it('creates no craft for a row that cannot be read', async () => {
   expect((await planLines(['Boat|Item|Qty', 'LB1|Bailer|many'])).records.craft).toEqual([]);
 });
+
+it.each(['1', 'No. 1', 'Boat 1', 'LB1 (Stbd)'])('takes %s and LB1 for one craft', async name => {
+  const { records } = await planLines(['Boat|Item', `${name}|Oars`, 'LB1|Bailer']);
+
+  expect(records.craft).toHaveLength(1);
+});
+
+it('creates a craft for each side that a name states', async () => {
+  const { records } = await planLines(['Boat|Item', 'LB1 Port|Oars', 'LB1 Stbd|Oars']);
+
+  expect(records.craft).toMatchObject([{ side: 'PORT' }, { side: 'STBD' }]);
+});

@@ -20,6 +20,7 @@ export type ProblemCause =
   | 'OTHER_ORDER'
   | 'OTHER_UNIT'
   | 'OUT_OF_RANGE'
+  | 'SEVERAL_CRAFT'
   | 'TOO_LONG'
   | 'TOTAL_TOO_LARGE';
 

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { REQUIRED_COLUMN_NAMES, type ColumnName, type SheetKind } from './columns';
 import { getHeaderKey, type ColumnIndexes } from './headers';
 import type { DateOrder } from './parseDate';
@@ -5,9 +6,17 @@ import { isRowFilled, type Cell, type Sheet } from './sheets';
 
 /** The column index that reads a value from the name of the sheet. */
 export const SHEET_NAME_INDEX = -1;
+/** The column index that reads the craft from the heading above each group of rows. */
+export const CRAFT_HEADING_INDEX = -2;
 
 export interface TableSheet extends Sheet {
+  /** The name as a value, such as "LB1" for "LB1 inventory". */
+  shortName: string;
   headerIndex: number;
+  /** True if the row above `headerIndex` is the first half of the header. */
+  hasStackedHeader: boolean;
+  /** For each row, the craft of the nearest heading at or above it, or ''. */
+  craftHeadings: string[];
 }
 
 /** The sheets that have the same headers, such as one sheet for each craft, and how to read them. */
@@ -22,7 +31,7 @@ export interface SheetTable {
   hasCraftAsColumns: boolean;
 }
 
-interface DataRow {
+export interface DataRow {
   rowNumber: number;
   cells: Cell[];
 }
@@ -30,8 +39,28 @@ interface DataRow {
 const SAMPLED_ROW_COUNT = 50;
 const TOTAL_PATTERN = /^(sub|grand)? ?totals?:?$/i;
 
-export function getHeaderRow({ rows, headerIndex }: TableSheet): Cell[] {
-  return rows[headerIndex] ?? [];
+/** Returns true for a column of the sheet itself, as opposed to its name or its headings. */
+export function isSheetColumn(columnIndex: number | undefined): boolean {
+  return columnIndex !== undefined && columnIndex >= 0;
+}
+
+/** Joins "Quantity" above "Required" and "Actual" to "Quantity (Required)" and "Quantity (Actual)". */
+function joinHeaderRows(upperRow: readonly Cell[], lowerRow: readonly Cell[]): Cell[] {
+  let groupHeader: Cell = '';
+  return range(Math.max(upperRow.length, lowerRow.length)).map(index => {
+    const [upper = '', lower = ''] = [upperRow[index], lowerRow[index]];
+    if (lower === '') {
+      groupHeader = '';
+      return upper;
+    }
+    groupHeader = upper || groupHeader;
+    return groupHeader ? `${groupHeader} (${lower})` : lower;
+  });
+}
+
+export function getHeaderRow({ rows, headerIndex, hasStackedHeader }: TableSheet): Cell[] {
+  const headerRow = rows[headerIndex] ?? [];
+  return hasStackedHeader ? joinHeaderRows(rows[headerIndex - 1] ?? [], headerRow) : headerRow;
 }
 
 function isTotalRow(cells: readonly Cell[]): boolean {
@@ -40,17 +69,25 @@ function isTotalRow(cells: readonly Cell[]): boolean {
 
 /** Leaves out empty rows, totals and the header where a printed list repeats it. */
 export function listDataRows(sheet: TableSheet): DataRow[] {
-  const headerRow = getHeaderRow(sheet);
+  const { rows, headerIndex, hasStackedHeader } = sheet;
+  const headerRows = rows.slice(hasStackedHeader ? headerIndex - 1 : headerIndex, headerIndex + 1);
   const isHeader = (cells: Cell[]): boolean =>
-    headerRow.every((header, index) => header === (cells[index] ?? ''));
-  return sheet.rows
+    headerRows.some(row => row.every((header, index) => header === (cells[index] ?? '')));
+  return rows
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
-    .slice(sheet.headerIndex + 1)
+    .slice(headerIndex + 1)
     .filter(({ cells }) => isRowFilled(cells) && !isHeader(cells) && !isTotalRow(cells));
 }
 
-export function getCell(sheet: Sheet, cells: readonly Cell[], columnIndex: number): Cell {
-  return columnIndex === SHEET_NAME_INDEX ? sheet.name.trim() : (cells[columnIndex] ?? '');
+export function getCell(sheet: TableSheet, rowIndex: number, columnIndex: number): Cell {
+  switch (columnIndex) {
+    case SHEET_NAME_INDEX:
+      return sheet.shortName;
+    case CRAFT_HEADING_INDEX:
+      return sheet.craftHeadings[rowIndex];
+    default:
+      return sheet.rows[rowIndex][columnIndex] ?? '';
+  }
 }
 
 /** Returns the different texts of a column in the order of the file, up to `maxCount`. */
@@ -63,7 +100,7 @@ export function listColumnTexts(
   for (const sheet of sheets) {
     const { rows, headerIndex } = sheet;
     for (let index = headerIndex + 1; index < rows.length && texts.size < maxCount; index += 1) {
-      const cell = getCell(sheet, rows[index], columnIndex);
+      const cell = getCell(sheet, index, columnIndex);
       if (cell !== '') {
         texts.add(String(cell));
       }
@@ -103,9 +140,19 @@ export function assignColumn(
 }
 
 /** Returns the columns that have a header, or a value in the first rows below it. */
-export function listFilledColumnIndexes({ sheets: [{ rows, headerIndex }] }: SheetTable): number[] {
-  const indexes = rows
-    .slice(headerIndex, headerIndex + SAMPLED_ROW_COUNT)
-    .flatMap(cells => [...cells.keys()].filter(index => cells[index] !== ''));
+export function listFilledColumnIndexes({ sheets: [sheet] }: SheetTable): number[] {
+  const sampledRows = sheet.rows.slice(sheet.headerIndex, sheet.headerIndex + SAMPLED_ROW_COUNT);
+  const indexes = [getHeaderRow(sheet), ...sampledRows].flatMap(cells =>
+    [...cells.keys()].filter(index => cells[index] !== ''),
+  );
   return [...new Set(indexes)].sort((first, second) => first - second);
+}
+
+/** Returns the column indexes that `columnName` can be read from. */
+export function listSourceIndexes(table: SheetTable, columnName: ColumnName): number[] {
+  const hasCraftHeadings = table.sheets[0].craftHeadings.some(Boolean);
+  return listFilledColumnIndexes(table).concat(
+    columnName === 'craft' || columnName === 'status' ? SHEET_NAME_INDEX : [],
+    columnName === 'craft' && hasCraftHeadings ? CRAFT_HEADING_INDEX : [],
+  );
 }

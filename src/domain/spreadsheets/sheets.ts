@@ -3,10 +3,20 @@ import { AppError } from '../errors';
 /** Trimmed text, or a numeric cell's value. A blank cell is '' and a date cell is `YYYY-MM-DD`. */
 export type Cell = string | number;
 
+/** The indexes are inclusive. */
+export interface CellRange {
+  firstRowIndex: number;
+  lastRowIndex: number;
+  firstColumnIndex: number;
+  lastColumnIndex: number;
+}
+
 export interface Sheet {
   name: string;
   /** A CSV file has no sheets, so `name` is that of the file. */
   isCsv?: boolean;
+  isHidden?: boolean;
+  mergedRanges?: CellRange[];
   /** Includes the empty rows, so that an index is the row number minus 1. Rows differ in length. */
   rows: Cell[][];
 }
@@ -56,6 +66,11 @@ export function isRowFilled(row: readonly Cell[]): boolean {
 export function getColumnLetters(columnIndex: number): string {
   const prefix = columnIndex < 26 ? '' : getColumnLetters(Math.floor(columnIndex / 26) - 1);
   return prefix + String.fromCharCode(65 + (columnIndex % 26));
+}
+
+/** The inverse of `getColumnLetters`. */
+export function parseColumnLetters(letters: string): number {
+  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
 }
 
 /** Also removes NUL, which the database drops, and the other characters that XML cannot hold. */

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { ErrorState } from '../../components/feedback/ErrorState';
+import { ProgressView } from '../../components/feedback/ProgressView';
 import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -14,7 +15,6 @@ import {
 import type { PickedDocument } from '../../types/platform';
 import type { ScreenProps } from '../routes';
 import { MappingForm } from './components/MappingForm';
-import { RowProgressView } from './components/RowProgressView';
 
 export function SpreadsheetImportScreen({
   navigation,
@@ -25,6 +25,7 @@ export function SpreadsheetImportScreen({
   const { spreadsheetImport } = useStores();
   const [spreadsheet, setSpreadsheet] = useState<OpenedSpreadsheet | null>(null);
   const [error, setError] = useState<unknown>(null);
+  const [readFraction, setReadFraction] = useState<number>();
   const { runTask } = useAction(setError);
   const { incomingFile } = route.params;
 
@@ -33,9 +34,10 @@ export function SpreadsheetImportScreen({
     void runTask(async () => {
       setError(null);
       setSpreadsheet(null);
+      setReadFraction(undefined);
       const file = knownFile ?? (await pickSpreadsheet(services));
       if (file) {
-        setSpreadsheet(await openSpreadsheet(services, file));
+        setSpreadsheet(await openSpreadsheet(services, file, setReadFraction));
       } else if (navigation.isFocused()) {
         navigation.goBack();
       }
@@ -60,7 +62,7 @@ export function SpreadsheetImportScreen({
     return spreadsheet ? (
       <MappingForm spreadsheet={spreadsheet} />
     ) : (
-      <RowProgressView step="READING" />
+      <ProgressView title={t('spreadsheets.steps.READING')} fraction={readFraction} />
     );
   }
 

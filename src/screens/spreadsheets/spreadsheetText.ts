@@ -3,6 +3,7 @@ import type { ParsedRow, ParsedTable } from '../../domain/spreadsheets/parseRows
 import type { RowProblem } from '../../domain/spreadsheets/rowProblems';
 import { getColumnLetters } from '../../domain/spreadsheets/sheets';
 import {
+  CRAFT_HEADING_INDEX,
   findMissingColumn,
   getHeaderRow,
   listColumnTexts,
@@ -25,6 +26,9 @@ export function shortenCellText(cell: string | number): string {
 export function getColumnTitle({ sheets }: SheetTable, columnIndex: number): string {
   if (columnIndex === SHEET_NAME_INDEX) {
     return t('spreadsheets.mapping.sheetName');
+  }
+  if (columnIndex === CRAFT_HEADING_INDEX) {
+    return t('spreadsheets.mapping.craftHeading');
   }
   return (
     shortenCellText(getHeaderRow(sheets[0])[columnIndex] ?? '') ||
@@ -49,7 +53,8 @@ export function describeTable(
   rows: readonly ParsedRow[],
 ): string {
   if (kind === null) {
-    return t(`spreadsheets.mapping.${hasCraftAsColumns ? 'craftAsColumns' : 'leftOut'}`);
+    const reason = sheets[0].isHidden ? 'hidden' : 'leftOut';
+    return t(`spreadsheets.mapping.${hasCraftAsColumns ? 'craftAsColumns' : reason}`);
   }
   const craftNames = new Set(rows.flatMap(({ values }) => values.craft ?? []));
   const craftCount = new Set(Array.from(craftNames, getCraftNameKey)).size;
@@ -69,11 +74,17 @@ export function getMappingBlocker(
   if (tables.every(({ kind }) => kind === null)) {
     return t('spreadsheets.mapping.kindRequired');
   }
-  const columnName = tables.map(findMissingColumn).find(Boolean);
-  if (columnName) {
-    return t('spreadsheets.mapping.columnRequired', {
-      name: t(`spreadsheets.columns.${columnName}`),
-    });
+  for (const table of tables) {
+    const columnName = findMissingColumn(table);
+    if (columnName) {
+      return t(
+        `spreadsheets.mapping.${tables.length > 1 ? 'sheetColumnRequired' : 'columnRequired'}`,
+        {
+          name: t(`spreadsheets.columns.${columnName}`),
+          sheetName: formatSheetNames(table),
+        },
+      );
+    }
   }
   const [question] = parsedTables.flatMap(({ dateQuestions }, index) =>
     dateQuestions.filter(({ columnName: name }) => !tables[index].dateOrders[name]),

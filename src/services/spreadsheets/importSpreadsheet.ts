@@ -20,6 +20,7 @@ import { getLocalDay } from '../../domain/time/localTime';
 import type { Craft } from '../../types/entities';
 import type { PickedDocument } from '../../types/platform';
 import type { AppServices } from '../appServices';
+import type { ReadProgressListener } from './parseWorksheets';
 import { readSpreadsheet } from './readSpreadsheet';
 
 export interface OpenedSpreadsheet {
@@ -64,9 +65,11 @@ export async function pickSpreadsheet({
 export async function openSpreadsheet(
   { fileSystem }: AppServices,
   file: PickedDocument,
+  onProgress?: ReadProgressListener,
 ): Promise<OpenedSpreadsheet> {
   try {
-    return { fileName: file.name, tables: detectTables(await readSpreadsheet(fileSystem, file)) };
+    const sheets = await readSpreadsheet(fileSystem, file, onProgress);
+    return { fileName: file.name, tables: detectTables(sheets) };
   } finally {
     await fileSystem.deletePath(file.path);
   }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readdirSync } from 'node:fs';
 import {
@@ -67,6 +68,62 @@ it('reads a sheet for each craft as one table', async () => {
   const { tables } = await openContent(services, readFixture('gear-sheet-per-boat.xlsx'));
 
   expect(tables).toMatchObject([{ kind: 'GEAR', sheets: [{ name: 'LB1' }, { name: 'LB2' }] }]);
+});
+
+describe('a workbook saved by LibreOffice', () => {
+  it('reads a date of the 1904 date system', async () => {
+    expect(await readValues(readFixture('date-system-1904.xlsx'))).toMatchObject([
+      { expiresAt: '2028-04-03' },
+    ]);
+  });
+
+  it.each([
+    ['a typed month as its last day', { item: 'Hand flares', expiresAt: '2028-04-30' }],
+    ['a full date shown as a month as stored', { item: 'Smoke signals', expiresAt: '2028-04-15' }],
+    ['a first of the month as stored', { item: 'Rations', expiresAt: '2028-04-01' }],
+    ['a number with the zeros that it shows', { workOrderNo: '0012345' }],
+  ])('reads %s', async (_cell, expectedValues) => {
+    expect(await readValues(readFixture('number-formats.xlsx'))).toContainEqual(
+      expect.objectContaining(expectedValues),
+    );
+  });
+
+  it('reports a percentage instead of reading 100% as 1', async () => {
+    const rows = await readRows(services, readFixture('number-formats.xlsx'));
+
+    expect(rows[3].problem).toMatchObject({ cause: 'NOT_NUMBER', values: { text: '100%' } });
+  });
+
+  it('leaves out a hidden sheet', async () => {
+    expect(await readValues(readFixture('hidden-sheet.xlsx'))).toMatchObject([{ quantity: 6 }]);
+  });
+
+  it('reads merged cells as they are shown', async () => {
+    expect(await readValues(readFixture('merged-cells.xlsx'))).toMatchObject([
+      { item: 'Hand flares', requiredQty: 6, quantity: 4, expiresAt: '2028-04-03' },
+      { item: 'Hand flares', requiredQty: 6, quantity: 1, expiresAt: '2027-06-30' },
+      { item: 'Rations', requiredQty: 30, quantity: 28, expiresAt: '2029-01-31' },
+      { item: 'Water', requiredQty: 90, quantity: 90, expiresAt: '2029-01-31' },
+    ]);
+  });
+});
+
+describe('a workbook that takes several batches', () => {
+  const rows = [['Boat', 'Item', 'Qty'], ...range(6000).map(index => ['LB1', 'Oars', index])];
+
+  it('keeps each row at its index', async () => {
+    const { tables } = await openContent(services, await buildWorkbook(rows));
+
+    expect(tables[0].sheets[0].rows).toEqual(rows);
+  });
+
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+
+    await openContent(services, await buildWorkbook(rows), 'list.xlsx', onProgress);
+
+    expect(onProgress.mock.lastCall[0]).toBeGreaterThan(0.5);
+  });
 });
 
 it.each([

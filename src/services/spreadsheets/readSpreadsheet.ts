@@ -13,6 +13,7 @@ import {
 import type { FileSystem, PickedDocument } from '../../types/platform';
 import { decodeBase64 } from '../../utils/base64';
 import { countWhere } from '../../utils/collections';
+import type { ReadProgressListener } from './parseWorksheets';
 import { readXlsx, type RawSheet } from './readXlsx';
 
 type FileReader = Pick<FileSystem, 'readFile' | 'readFileHeader'>;
@@ -52,14 +53,18 @@ async function readCsv(fileReader: FileReader, { path, name }: PickedDocument): 
   return { name: name.replace(EXTENSION_PATTERN, ''), isCsv: true, rows: data };
 }
 
-async function readRawSheets(fileReader: FileReader, file: PickedDocument): Promise<RawSheet[]> {
+async function readRawSheets(
+  fileReader: FileReader,
+  file: PickedDocument,
+  onProgress?: ReadProgressListener,
+): Promise<RawSheet[]> {
   const header = await fileReader.readFileHeader(file.path, ZIP_SIGNATURE.length);
   const hasSignature = (signature: number[]): boolean => header.join() === signature.join();
   const readBytes = async (): Promise<Uint8Array> =>
     decodeBase64(await fileReader.readFile(file.path, 'base64'));
 
   if (hasSignature(ZIP_SIGNATURE)) {
-    return readXlsx(await readBytes());
+    return readXlsx(await readBytes(), onProgress);
   }
   if (hasSignature(COMPOUND_FILE_SIGNATURE)) {
     const isLocked = strFromU8(await readBytes(), true).includes(ENCRYPTED_STREAM_NAME);
@@ -83,11 +88,12 @@ function toCell(value: unknown): Cell {
 export async function readSpreadsheet(
   fileReader: FileReader,
   file: PickedDocument,
+  onProgress?: ReadProgressListener,
 ): Promise<Sheet[]> {
   if (file.sizeBytes > MAX_FILE_BYTES) {
     throw createSpreadsheetError('FILE_TOO_LARGE');
   }
-  const rawSheets = await readRawSheets(fileReader, file);
+  const rawSheets = await readRawSheets(fileReader, file, onProgress);
   const sheets = rawSheets.map(sheet => ({
     ...sheet,
     rows: sheet.rows.map(row => row.map(toCell)),

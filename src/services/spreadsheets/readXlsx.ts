@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
+import { unzipSync, type Unzipped } from 'fflate';
 import { AppError } from '../../domain/errors';
 import {
   checkRowCount,
@@ -8,8 +7,17 @@ import {
   MAX_UNPACKED_BYTES,
   type Sheet,
 } from '../../domain/spreadsheets/sheets';
+import { applyCellFormatters, getCellFormatters } from './numberFormats';
+import { parseWorksheets, type ReadProgressListener } from './parseWorksheets';
+import {
+  decodeXml,
+  encodeXml,
+  listMergedRanges,
+  listWorksheets,
+  WORKBOOK_PATH,
+} from './workbookXml';
 
-const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
+const STYLES_PATH = 'xl/styles.xml';
 /** Matches a cell beyond column ZZ that has content. */
 const DISTANT_CELL_PATTERN = / r="[A-Z]{3}\d+"( [^>]*[^/])?>/;
 const ERROR_CELL_PATTERN = /(<c [^>]*?) t="e"/g;
@@ -47,33 +55,48 @@ function checkDimensions(worksheets: readonly string[]): void {
   }
 }
 
-/** Returns `files` with the worksheets checked and ready for the parser. */
-function prepareWorksheets(files: Unzipped): Unzipped {
-  const paths = Object.keys(files).filter(path => WORKSHEET_PATH_PATTERN.test(path));
-  // Latin-1 maps each byte to one character, so the UTF-8 text survives unchanged.
-  const worksheets = paths.map(path => strFromU8(files[path], true));
-  checkDimensions(worksheets);
+/** The parser reads an error such as #REF! as a blank cell. As text, it gets reported. */
+function convertErrorsToText(worksheetXml: string): string {
+  return worksheetXml.includes(' t="e"')
+    ? worksheetXml.replace(ERROR_CELL_PATTERN, '$1 t="str"')
+    : worksheetXml;
+}
 
-  const preparedFiles = { ...files };
-  for (const [index, xml] of worksheets.entries()) {
-    // The parser reads an error such as #REF! as a blank cell. As text, it gets reported.
-    if (xml.includes(' t="e"')) {
-      preparedFiles[paths[index]] = strToU8(xml.replace(ERROR_CELL_PATTERN, '$1 t="str"'), true);
-    }
-  }
-  return preparedFiles;
+/** LibreOffice writes "true" where the parser expects "1". Each date would be four years early. */
+function normalizeDateSystem(workbook: Uint8Array): Uint8Array<ArrayBuffer> {
+  return encodeXml(decodeXml(workbook).replace('date1904="true"', 'date1904="1"'));
+}
+
+async function readWorksheets(
+  files: Unzipped,
+  onProgress?: ReadProgressListener,
+): Promise<RawSheet[]> {
+  const worksheets = listWorksheets(files);
+  checkDimensions(worksheets.map(({ xml }) => xml));
+  const parsedSheets = await parseWorksheets(
+    { ...files, [WORKBOOK_PATH]: normalizeDateSystem(files[WORKBOOK_PATH]) },
+    worksheets.map(sheet => ({ ...sheet, xml: convertErrorsToText(sheet.xml) })),
+    onProgress,
+  );
+  const formatters = getCellFormatters(decodeXml(files[STYLES_PATH]));
+  return worksheets.map(({ xml, isHidden }, index) => {
+    const { name, rows } = parsedSheets[index];
+    applyCellFormatters(rows, xml, formatters);
+    return { name, rows, isHidden, mergedRanges: listMergedRanges(xml) };
+  });
 }
 
 /** `bytes` is a ZIP archive. Rejects with the `AppError` code SPREADSHEET_INVALID. */
-export async function readXlsx(bytes: Uint8Array): Promise<RawSheet[]> {
+export async function readXlsx(
+  bytes: Uint8Array,
+  onProgress?: ReadProgressListener,
+): Promise<RawSheet[]> {
   try {
     const files = unzipXmlFiles(bytes);
-    if (!('xl/workbook.xml' in files)) {
+    if (!(WORKBOOK_PATH in files)) {
       throw createSpreadsheetError('content.xml' in files ? 'ODS' : 'NOT_SPREADSHEET');
     }
-    // The library inflates a large entry in a `Worker`, which Hermes lacks. Level 0 needs none.
-    const sheets = await readXlsxFile(zipSync(prepareWorksheets(files), { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+    return await readWorksheets(files, onProgress);
   } catch (error) {
     throw error instanceof AppError ? error : createSpreadsheetError('DAMAGED', { cause: error });
   }

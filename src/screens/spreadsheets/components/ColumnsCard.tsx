@@ -10,11 +10,12 @@ import {
   type ColumnName,
   type SheetKind,
 } from '../../../domain/spreadsheets/columns';
-import { listHeaderCandidates, moveHeader } from '../../../domain/spreadsheets/detectTables';
+import { listHeaderCandidates } from '../../../domain/spreadsheets/detectLayout';
+import { moveHeader } from '../../../domain/spreadsheets/detectTables';
 import {
   assignColumn,
   listFilledColumnIndexes,
-  SHEET_NAME_INDEX,
+  listSourceIndexes,
   type SheetTable,
 } from '../../../domain/spreadsheets/sheetTables';
 import { formatColumnSamples, getColumnTitle, shortenCellText } from '../spreadsheetText';
@@ -40,10 +41,7 @@ function ColumnRow({
   const columnIndex = table.columnIndexes[columnName] ?? null;
 
   function listOptions(): { value: number | null; title: string; subtitle?: string }[] {
-    const indexes = listFilledColumnIndexes(table).concat(
-      columnName === 'craft' ? SHEET_NAME_INDEX : [],
-    );
-    const options = indexes.map(index => ({
+    const options = listSourceIndexes(table, columnName).map(index => ({
       value: index,
       title: getColumnTitle(table, index),
       subtitle: formatColumnSamples(table, index),

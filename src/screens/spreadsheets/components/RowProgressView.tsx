@@ -4,7 +4,7 @@ import { ProgressView } from '../../../components/feedback/ProgressView';
 import type { RowProgress } from '../../../domain/spreadsheets/parseRows';
 
 interface RowProgressViewProps {
-  step: 'READING' | 'CHECKING' | 'COMPARING' | 'SAVING';
+  step: 'CHECKING' | 'COMPARING' | 'SAVING';
   progress?: RowProgress;
 }
 

@@ -1,0 +1,56 @@
+import { countWhere } from '../../utils/collections';
+import type { ColumnName, SheetKind } from './columns';
+import { getMergedCells } from './mergedCells';
+import type { Cell } from './sheets';
+import { getCell, type DataRow, type TableSheet } from './sheetTables';
+
+const DITTO_PATTERN = /^([-– ]*("|''|”|„|〃|\/\/)[-– ]*|- ?do ?-|ditto)$/i;
+
+/** A copy of one of these on each row of a merged cell would count stock or a defect twice. */
+const UNREPEATED_COLUMN_NAMES: readonly ColumnName[] = ['quantity', 'title'];
+
+/** Returns true for a column that a list can fill on the first row of each group only. */
+export function isGroupColumn(kind: SheetKind, columnName: ColumnName): boolean {
+  return columnName === 'vesselName' || (columnName === 'craft' && kind !== 'CRAFT');
+}
+
+function resolveDittoMarks(cells: readonly Cell[]): Cell[] {
+  let lastCell: Cell = '';
+  return cells.map(cell => {
+    if (typeof cell === 'string' && DITTO_PATTERN.test(cell)) {
+      return lastCell;
+    }
+    lastCell = cell === '' ? lastCell : cell;
+    return cell;
+  });
+}
+
+/**
+ * Copies a name down into the blank cells below it. A column that repeats its names more often than
+ * it omits them is left alone, because a blank there is an oversight.
+ */
+function fillDown(cells: Cell[]): Cell[] {
+  const repeatedCells = cells.filter((cell, index) => cell !== '' && cell === cells[index - 1]);
+  if (repeatedCells.length > countWhere(cells, cell => cell === '')) {
+    return cells;
+  }
+  let lastCell: Cell = '';
+  return cells.map(cell => (lastCell = cell === '' ? lastCell : cell));
+}
+
+/** Returns a cell for each of `dataRows`, with the values that the sheet takes from a row above. */
+export function listColumnCells(
+  kind: SheetKind,
+  sheet: TableSheet,
+  dataRows: readonly DataRow[],
+  { columnName, columnIndex }: { columnName: ColumnName; columnIndex: number },
+): Cell[] {
+  const isGroup = isGroupColumn(kind, columnName);
+  const storedCells = dataRows.map(({ rowNumber }) => getCell(sheet, rowNumber - 1, columnIndex));
+  const cells = resolveDittoMarks(isGroup ? fillDown(storedCells) : storedCells);
+  if (UNREPEATED_COLUMN_NAMES.includes(columnName)) {
+    return cells;
+  }
+  const mergedCells = getMergedCells(sheet, columnIndex);
+  return cells.map((cell, index) => mergedCells.get(dataRows[index].rowNumber) ?? cell);
+}
