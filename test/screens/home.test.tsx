@@ -78,11 +78,17 @@ describe('craft cards', () => {
 
   it.each([
     [8, /Active defects.*17 MarNext inspection/],
-    [9, /In 7 days\W*0 defects\W*17 Mar\W*0 gear$/],
+    [9, /In 7 days\W*0 defects\W*17 Mar$/],
   ])('chooses cards or compact rows for %i craft', async (craftCount, expectedText) => {
     await renderApp({ craft: buildCraftList(craftCount) });
 
     expect(await findControl('LB1')).toHaveTextContent(expectedText);
+  });
+
+  it('counts the gear to check in a compact row', async () => {
+    await renderApp(buildCraftWithFlares([{ quantity: 0 }, ...Array(8).fill({})]));
+
+    expect(await findControl('LB1')).toHaveTextContent(/1 gear to check$/);
   });
 
   it('turns overdue when the app returns to the foreground on the next day', async () => {

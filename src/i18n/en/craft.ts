@@ -70,7 +70,7 @@ export const home = {
   gearToCheck: 'Gear to check',
   nextInspection: 'Next inspection',
   gearExpiredOrDue: 'Gear expired or due',
-  gearCount: '{{count}} gear',
+  gearToCheckCount: '{{count}} gear to check',
   states: {
     CRITICAL: '{{count}} critical',
     LATE_DEFECT_one: '{{count}} fix late',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '../../../components/content/Icon';
 import { Caption, Text } from '../../../components/content/Text';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -14,6 +14,9 @@ import { useLocalDay } from '../../../hooks/useLocalDay';
 import { joinDetails } from '../../../i18n/format';
 import { SPACING } from '../../../theme/tokens';
 import { CraftStateBadge } from './CraftStateBadge';
+
+/** Below this width the mark would make the row's two lines wrap. */
+const MIN_WIDTH_FOR_MARK = 360;
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
@@ -33,12 +36,15 @@ export const CraftRow = memo(function CraftRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useLocalDay();
+  const { width } = useWindowDimensions();
   const { craft, activeDefectCount, gearCounts } = overview;
 
   return (
     <Touchable onPress={() => navigation.navigate('CraftDetail', { craftId: craft.id })}>
       <Row gap="md" style={styles.row}>
-        <CraftMark type={craft.type} width={36} background="card" />
+        {width >= MIN_WIDTH_FOR_MARK && (
+          <CraftMark type={craft.type} width={36} background="card" />
+        )}
         <Column isFlexible style={styles.lines}>
           <Row gap="xs" justify="space-between" isWrapping>
             <Row gap="sm" align="baseline" isWrapping style={styles.identity}>
@@ -58,10 +64,12 @@ export const CraftRow = memo(function CraftRow({
               icon="calendar-outline"
               text={formatCompactDate(listDatedInspections(overview)[0].dueAt, today)}
             />
-            <Fact
-              icon="lifebuoy"
-              text={t('home.gearCount', { count: gearCounts.expiredCount + gearCounts.dueCount })}
-            />
+            {gearCounts.attentionCount > 0 && (
+              <Fact
+                icon="lifebuoy"
+                text={t('home.gearToCheckCount', { count: gearCounts.attentionCount })}
+              />
+            )}
           </Row>
         </Column>
       </Row>
