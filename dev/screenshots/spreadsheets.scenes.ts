@@ -1,3 +1,4 @@
+import writeXlsxFile from 'write-excel-file/universal-single-thread';
 import type { PreviewApp } from '../playwright/PreviewApp';
 import { scene, scrollScreen } from './scene';
 
@@ -65,4 +66,16 @@ scene('spreadsheet states', async ({ app, captureScreen }) => {
 
   await importFile(app, 'Stock.xls', Buffer.from('d0cf11e0', 'hex'));
   await captureScreen('spreadsheet-invalid');
+});
+
+scene('spreadsheet with swapped dates', async ({ app, captureScreen }) => {
+  const workbook = writeXlsxFile([
+    ['Boat', 'Item', 'Expiry'],
+    ['LB1', 'Hand flares', { value: new Date('2028-03-04'), format: 'mm/dd/yyyy' }],
+    ['LB1', 'Fresh water', '25/04/2028'],
+  ]);
+  await openBackup(app);
+  await importFile(app, 'Stock.xlsx', Buffer.from(await workbook.toArrayBuffer()));
+  await app.waitForText('The file says 4 March. Which date was meant?');
+  await captureScreen('spreadsheet-swapped-dates');
 });

@@ -7,16 +7,24 @@ import {
   type ColumnName,
   type SheetKind,
 } from './columns';
-import { detectDateOrder, findSwappedDateText, toTypedDateText } from './parseDate';
+import { detectDateOrder, findSwappedDate, toTypedDateText } from './parseDate';
 import type { Cell } from './sheets';
 import { listColumnTexts, listMappedColumns, type SheetTable } from './sheetTables';
+
+/** Asks between day first and month first for a date column whose values do not decide it. */
+export interface DateQuestion {
+  columnName: ColumnName;
+  columnIndex: number;
+  ambiguousText: string;
+  /** Set if `ambiguousText` stands for a date cell whose day and month may have been swapped. */
+  storedDate: CalendarDate | null;
+}
 
 export interface ColumnReader {
   columnName: ColumnName;
   columnIndex: number;
   isRequired: boolean;
-  /** For a date column whose values do not decide the order, a text to ask about. Else null. */
-  ambiguousText: string | null;
+  dateQuestion: DateQuestion | null;
   parseCell(cell: Cell): unknown;
 }
 
@@ -31,8 +39,11 @@ export function createColumnReaders(
     const { order, ambiguousText } = detectDateOrder(dateTexts);
     const answeredOrder = table.dateOrders[columnName];
     const dateOrder = order ?? answeredOrder ?? 'DAY_FIRST';
-    const swappedText = order && !ambiguousText ? findSwappedDateText(dateTexts, order) : null;
-    const isSwapped = swappedText !== null && answeredOrder === order;
+    const canBeSwapped = order !== null && ambiguousText === null && !table.sheets[0].isCsv;
+    const storedDate = canBeSwapped ? findSwappedDate(dateTexts) : null;
+    const isSwapped = storedDate !== null && answeredOrder === order;
+    const questionText =
+      order === null ? ambiguousText : storedDate && toTypedDateText(storedDate, order);
 
     function parseCell(cell: Cell): unknown {
       const typedCell = (isSwapped && toTypedDateText(String(cell), dateOrder)) || cell;
@@ -43,7 +54,9 @@ export function createColumnReaders(
       columnName,
       columnIndex,
       isRequired: REQUIRED_COLUMN_NAMES[kind].includes(columnName),
-      ambiguousText: order === null ? ambiguousText : swappedText,
+      dateQuestion: questionText
+        ? { columnName, columnIndex, ambiguousText: questionText, storedDate }
+        : null,
       // Most columns repeat a few values.
       parseCell: memoize(parseCell),
     };

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
 import { addDays, getEndOfMonth, isCalendarDate } from '../time/dates';
 
@@ -126,17 +125,15 @@ export function toTypedDateText(cellText: string, typedOrder: DateOrder): string
 }
 
 /**
- * An office program that expects the other order than `typedOrder` stores 03/04/2028 as the wrong
- * date and leaves 25/04/2028 as text. If `texts` show that pattern, this returns the typed form of
- * one of their date cells.
+ * An office program that expects the other order stores 03/04/2028 as the wrong
+ * date and leaves 25/04/2028 as text. If `texts` show that pattern, this returns the first
+ * date cell that a swap would change.
  */
-export function findSwappedDateText(
-  texts: readonly string[],
-  typedOrder: DateOrder,
-): string | null {
+export function findSwappedDate(texts: readonly string[]): CalendarDate | null {
   const isDateInOneOrder = (text: string): boolean => listValidOrders(parseDate(text)).length === 1;
-  const typedTexts = compact(texts.map(text => toTypedDateText(text, typedOrder)));
-  return !typedTexts.some(isDateInOneOrder) && texts.some(isDateInOneOrder)
-    ? detectDateOrder(typedTexts).ambiguousText
-    : null;
+  const dates = texts.filter(text => DATE_CELL_PATTERN.test(text));
+  if (dates.some(date => Number(date.slice(8)) > 12) || !texts.some(isDateInOneOrder)) {
+    return null;
+  }
+  return dates.find(date => isCalendarDate(date) && date.slice(5, 7) !== date.slice(8)) ?? null;
 }

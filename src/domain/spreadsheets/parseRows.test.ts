@@ -196,10 +196,8 @@ describe('date cells beside dates left as text', () => {
     return (await parseTables([{ ...table, dateOrders }], IMPORT_DAY))[0];
   }
 
-  it('asks about the date as it was typed', async () => {
-    expect((await parseTable(lines)).dateQuestions).toMatchObject([
-      { ambiguousText: '03/04/2028' },
-    ]);
+  it('asks about the first date cell', async () => {
+    expect((await parseTable(lines)).dateQuestions).toMatchObject([{ storedDate: '2028-03-04' }]);
   });
 
   it.each([

@@ -1,10 +1,10 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
 import { createYielder } from '../../utils/createYielder';
 import { InvalidCell } from './cellParsers';
 import { isGroupColumn, listColumnCells } from './columnCells';
-import { createColumnReaders, type ColumnReader } from './columnReaders';
-import type { ColumnName, ColumnValues, SheetKind } from './columns';
+import { createColumnReaders, type ColumnReader, type DateQuestion } from './columnReaders';
+import type { ColumnValues, SheetKind } from './columns';
 import { findCraftHeading } from './craftNames';
 import { getCaptionRowNumbers } from './mergedCells';
 import type { RowProblem, RowSource } from './rowProblems';
@@ -26,13 +26,6 @@ export interface ParsedRow {
   values: Partial<ColumnValues>;
   /** The first cell that cannot be read, if any. */
   problem: RowProblem | null;
-}
-
-/** A date column whose values do not decide between day first and month first. */
-export interface DateQuestion {
-  columnName: ColumnName;
-  columnIndex: number;
-  ambiguousText: string;
 }
 
 export interface ParsedTable {
@@ -113,12 +106,6 @@ function* parseSheet(
   }
 }
 
-function listDateQuestions(readers: readonly ColumnReader[]): DateQuestion[] {
-  return readers.flatMap(({ columnName, columnIndex, ambiguousText }) =>
-    ambiguousText === null ? [] : [{ columnName, columnIndex, ambiguousText }],
-  );
-}
-
 /** Returns one result for each table. It is empty for a table without a kind or a required column. */
 export async function parseTables(
   tables: readonly SheetTable[],
@@ -149,7 +136,7 @@ export async function parseTables(
         }
       }
     }
-    parsedTables.push({ rows, dateQuestions: listDateQuestions(readers) });
+    parsedTables.push({ rows, dateQuestions: compact(readers.map(reader => reader.dateQuestion)) });
   }
   return parsedTables;
 }

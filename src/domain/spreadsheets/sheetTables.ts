@@ -90,7 +90,7 @@ export function getCell(sheet: TableSheet, rowIndex: number, columnIndex: number
   }
 }
 
-/** Returns the different texts of a column in the order of the file, up to `maxCount`. */
+/** Returns up to `maxCount` different texts of a column in file order, except its header. */
 export function listColumnTexts(
   sheets: readonly TableSheet[],
   columnIndex: number,
@@ -101,7 +101,7 @@ export function listColumnTexts(
     const { rows, headerIndex } = sheet;
     for (let index = headerIndex + 1; index < rows.length && texts.size < maxCount; index += 1) {
       const cell = getCell(sheet, index, columnIndex);
-      if (cell !== '') {
+      if (cell !== '' && cell !== rows[headerIndex][columnIndex]) {
         texts.add(String(cell));
       }
     }

@@ -81,6 +81,7 @@ export const spreadsheets = {
     SAVING: 'Saving',
     WRITING: 'Writing the file',
   },
+  readProgress: '{{percent}}%',
   rowProgress: '{{doneCount}} of {{totalCount}} rows',
   rowCount_one: '{{count}} row',
   rowCount_other: '{{count}} rows',
@@ -115,6 +116,10 @@ export const spreadsheets = {
     row: 'Row {{rowNumber}}',
     dateQuestion: 'Which date is {{text}}?',
     dateQuestionHint: 'This decides every date under {{header}}.',
+    swapQuestion: 'The file says {{date}}. Which date was meant?',
+    swapHint:
+      'Excel may have swapped day and month under {{header}}. Your answer corrects or keeps all such dates.',
+    swapRequired: 'First say which date was meant.',
     kindRequired: 'First say what this file lists.',
     columnRequired: 'First choose the column for {{name}}.',
     sheetColumnRequired:

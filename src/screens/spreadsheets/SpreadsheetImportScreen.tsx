@@ -62,7 +62,15 @@ export function SpreadsheetImportScreen({
     return spreadsheet ? (
       <MappingForm spreadsheet={spreadsheet} />
     ) : (
-      <ProgressView title={t('spreadsheets.steps.READING')} fraction={readFraction} />
+      <ProgressView
+        title={t('spreadsheets.steps.READING')}
+        detail={
+          readFraction === undefined
+            ? undefined
+            : t('spreadsheets.readProgress', { percent: Math.round(readFraction * 100) })
+        }
+        fraction={readFraction}
+      />
     );
   }
 

@@ -89,7 +89,12 @@ export function getMappingBlocker(
   const [question] = parsedTables.flatMap(({ dateQuestions }, index) =>
     dateQuestions.filter(({ columnName: name }) => !tables[index].dateOrders[name]),
   );
-  return question ? t('spreadsheets.mapping.dateRequired', { text: question.ambiguousText }) : null;
+  if (!question) {
+    return null;
+  }
+  return question.storedDate
+    ? t('spreadsheets.mapping.swapRequired')
+    : t('spreadsheets.mapping.dateRequired', { text: question.ambiguousText });
 }
 
 /** Returns text such as "Gear, row 17, Qty: “a few” is not a number." */

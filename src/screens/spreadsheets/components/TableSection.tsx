@@ -4,10 +4,11 @@ import { Caption } from '../../../components/content/Text';
 import { ChoiceChips } from '../../../components/controls/ChoiceChips';
 import { Card, ListCard } from '../../../components/layout/Card';
 import { LinkRow, ListRow } from '../../../components/lists/ListRow';
+import type { DateQuestion } from '../../../domain/spreadsheets/columnReaders';
 import { SHEET_KINDS } from '../../../domain/spreadsheets/columns';
 import { createTable } from '../../../domain/spreadsheets/detectTables';
 import { DATE_ORDERS, parseDate } from '../../../domain/spreadsheets/parseDate';
-import type { DateQuestion, ParsedTable } from '../../../domain/spreadsheets/parseRows';
+import type { ParsedTable } from '../../../domain/spreadsheets/parseRows';
 import { formatDate } from '../../../domain/time/dates';
 import { describeTable, getColumnTitle } from '../spreadsheetText';
 import { ColumnsCard, type TableEditorProps } from './ColumnsCard';
@@ -15,13 +16,17 @@ import { OptionDialog } from './OptionDialog';
 
 function DateQuestionCard({
   table,
-  question: { columnName, columnIndex, ambiguousText },
+  question: { columnName, columnIndex, ambiguousText, storedDate },
   onChange,
 }: TableEditorProps & { question: DateQuestion }): ReactNode {
   const { t } = useTranslation();
   const readings = parseDate(ambiguousText);
+  const header = getColumnTitle(table, columnIndex);
+  const title = storedDate
+    ? t('spreadsheets.mapping.swapQuestion', { date: formatDate(storedDate, 'dayFullMonth') })
+    : t('spreadsheets.mapping.dateQuestion', { text: ambiguousText });
   return (
-    <Card title={t('spreadsheets.mapping.dateQuestion', { text: ambiguousText })}>
+    <Card title={title}>
       <ChoiceChips
         options={DATE_ORDERS}
         value={table.dateOrders[columnName] ?? null}
@@ -31,7 +36,7 @@ function DateQuestionCard({
         }
       />
       <Caption>
-        {t('spreadsheets.mapping.dateQuestionHint', { header: getColumnTitle(table, columnIndex) })}
+        {t(`spreadsheets.mapping.${storedDate ? 'swapHint' : 'dateQuestionHint'}`, { header })}
       </Caption>
     </Card>
   );
