@@ -89,7 +89,7 @@ function ToastCard({ isError, title, hint, actions = [] }: ToastCardProps): Reac
         </Column>
       </Row>
       {actions.length > 0 && (
-        <Row gap="md">
+        <Row isWrapping gap="md" justify="flex-end" style={styles.actions}>
           {actions.map(action => (
             <ToastButton key={action.label} {...action} />
           ))}
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   text: { flexShrink: 1 },
+  actions: { flexShrink: 1, rowGap: 0 },
   button: { alignItems: 'center' },
   buttonLabel: { textDecorationLine: 'underline' },
 });
