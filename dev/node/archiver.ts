@@ -30,7 +30,7 @@ export const nodeArchiver: Archiver = {
         files[relativePath.replaceAll(sep, '/')] = new Uint8Array(await readFile(path));
       }
     }
-    await writeFile(archivePath, zipSync(files, { level: 1 }));
+    await writeFile(archivePath, zipSync(files, { level: 9 }));
   },
 
   async listEntries(archivePath) {

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
+import { BEST_COMPRESSION, listContents, unzip, zip } from 'react-native-zip-archive';
 import type { Archiver, FileSystem } from '../types/platform';
 
 // iOS compares each entry with each requested name, and releases the strings that it creates for
@@ -17,8 +17,8 @@ export function createArchiver(fileSystem: FileSystem): Archiver {
     async createArchive(sourceDirectory, archivePath) {
       // Android would add to an existing archive.
       await fileSystem.deletePath(archivePath);
-      // Most of the content is JPEG, which higher levels do not compress further.
-      await zip(sourceDirectory, archivePath, BEST_SPEED);
+      // The level shrinks `data.json`. A JPEG takes the same time at every level.
+      await zip(sourceDirectory, archivePath, BEST_COMPRESSION);
     },
 
     async listEntries(archivePath) {

@@ -21,7 +21,7 @@ async function planRecords(records, fileScope = 'ALL') {
 
 async function getArchiveSizeBytes(plan) {
   const photos = plan.records.photos.filter(photo => isFileInScope(photo, plan.header.filesSince));
-  const data = deflateRawSync(await serializeBackup(plan), { level: 1 });
+  const data = deflateRawSync(await serializeBackup(plan), { level: 9 });
   return data.length + photos.length * PHOTO_SIZE_BYTES;
 }
 
