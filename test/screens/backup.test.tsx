@@ -160,12 +160,24 @@ describe('Home', () => {
     const services = await createTestServices({ craft: [craft] });
     await editRecord(services, 'craft', craft.id, { personCapacity: 32 });
     await launchApp(services);
+    return services;
   }
 
   it('prompts for an export when the first record is over 14 days old', async () => {
     await launchWithOldChanges();
 
     expect(await findControl('Time for a backup')).toBeOnTheScreen();
+  });
+
+  it('asks for a full backup after an export of the last 2 weeks', async () => {
+    const services = await launchWithOldChanges();
+    await pressControls('Time for a backup', 'Last 2 weeks', 'Export');
+    await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+    await findControl('Export');
+
+    await pressControls('Back');
+
+    expect(await screen.findByText('No full backup yet')).toBeOnTheScreen();
   });
 
   it('hides the prompt after a full export', async () => {

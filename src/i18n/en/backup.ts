@@ -7,9 +7,9 @@ export const backup = {
   dateTime: '{{date}} {{time}}',
   prompt: {
     title: 'Time for a backup',
-    neverExported: 'Your records are on this phone only',
-    changed: 'Your latest changes are on this phone only',
-    changedSince: 'Changes since {{date}} are on this phone only',
+    neverExported: 'No full backup yet',
+    changed: 'No full backup of your latest changes',
+    changedSince: 'No full backup since {{date}}',
   },
   status: {
     title: 'Last full export',
