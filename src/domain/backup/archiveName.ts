@@ -4,6 +4,9 @@ import { toFileNameSegment } from '../text/fileNames';
 import { sortByName } from '../text/names';
 import { toLocalDateTime } from '../time/localTime';
 
+/** With the vessel segment, at 3 bytes a character, the name stays within the limit of 255 bytes. */
+const MAX_CRAFT_SEGMENT_LENGTH = 30;
+
 const SIDE_SEGMENTS: Record<CraftSide, string> = {
   PORT: 'Port',
   STBD: 'Starboard',
@@ -27,7 +30,7 @@ function getCraftSegment({ exportedCraft, omittedCraft }: ArchiveContent): strin
   const craftNames = sortByName(exportedCraft).map(craft => craft.name);
   return side && exportedCraft.every(isOnSide) && !omittedCraft.some(isOnSide)
     ? SIDE_SEGMENTS[side]
-    : toFileNameSegment(craftNames.join(' '));
+    : toFileNameSegment(craftNames.join(' '), MAX_CRAFT_SEGMENT_LENGTH);
 }
 
 /** Returns `lbreport-<vessel>-<yyyymmdd-hhmm>.zip`. `<vessel>` also tells what part it holds. */

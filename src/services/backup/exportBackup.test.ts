@@ -72,6 +72,17 @@ it.each([
   expect(basename(services.shareSheet.sharedFiles[0].path)).toBe(expectedName);
 });
 
+it('keeps the file name within 255 bytes for long names in a multi-byte script', async () => {
+  const vesselName = 'เ'.repeat(60);
+  const craft = [buildCraft({ vesselName, name: 'ร'.repeat(60) }), buildCraft({ vesselName })];
+  const services = await createTestServices({ craft });
+
+  await exportArchive(services, { craftIds: [craft[0].id], fileScope: 'RECENT' });
+
+  const fileName = basename(services.shareSheet.sharedFiles[0].path);
+  expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
+});
+
 it('marks an export of chosen craft as partial and leaves out the others’ records', async () => {
   const services = await createTestServices(RECORDS);
 
