@@ -43,7 +43,11 @@ scene('spreadsheet import @main @large-text', async ({ app, page, captureScreen 
 
 scene('spreadsheet states', async ({ app, captureScreen }) => {
   await openBackup(app);
-  await importFile(app, 'Davit.xlsx', await app.readSharedFile(/^Export spreadsheet/));
+  await importFile(
+    app,
+    'Davit.xlsx',
+    await app.readSharedFile('Export spreadsheet For the office, or as a template'),
+  );
   await app.getControl('Review').waitFor();
   await captureScreen('spreadsheet-workbook');
   await app.pressControls('Review');
