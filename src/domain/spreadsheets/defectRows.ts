@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import type { CalendarDate, Defect } from '../../types/entities';
 import { MAX_TITLE_LENGTH } from '../defects/defectForm';
 import { pickChangedFields } from '../records/stamps';
@@ -63,6 +63,28 @@ export function getWorkOrderKey(workOrderNo: string | null | undefined): string 
   return workOrderNo && /\d/.test(workOrderNo)
     ? normalizeName(workOrderNo).replace(/^0+/, '')
     : undefined;
+}
+
+/**
+ * Leaves out, with a problem, a defect that an earlier sheet lists, as when a year's open defects are
+ * carried over. Without a reported date, a row with another status can be another occurrence.
+ */
+export function excludeRepeatedDefects(
+  context: PlanContext,
+  rows: readonly CraftRow[],
+): CraftRow[] {
+  const normalizeTitle = memoize(normalizeName);
+  const sheetNamesByKey = new Map<string, string>();
+  return rows.filter(row => {
+    const { title = '', reportedAt, status } = row.values;
+    const key = `${row.craftId}/${reportedAt ?? status}/${normalizeTitle(title)}`;
+    const sheetName = sheetNamesByKey.get(key) ?? row.source.sheetName;
+    sheetNamesByKey.set(key, sheetName);
+    if (sheetName !== row.source.sheetName) {
+      context.reportProblem(row, 'title', 'ON_OTHER_SHEET', { sheetName });
+    }
+    return sheetName === row.source.sheetName;
+  });
 }
 
 export function getStatusChanges(

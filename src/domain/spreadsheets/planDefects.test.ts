@@ -1,5 +1,11 @@
 import { buildCraft, buildDefect, buildDepartment } from '../../../test/builders';
-import { IMPORT_DAY, listCauses, planLines } from '../../../test/spreadsheets/imports';
+import {
+  buildSheet,
+  IMPORT_DAY,
+  listCauses,
+  planLines,
+  planSheets,
+} from '../../../test/spreadsheets/imports';
 
 const HEADER = 'Boat|Defect|Reported|Status|WO no.|Remarks|Dept|Date closed';
 const craft = buildCraft({ name: 'LB1', vesselName: '' });
@@ -94,4 +100,33 @@ it.each([
   ['LB1|Lamp||Maybe', 'NOT_STATUS'],
 ])('reports %s as %s', async (line, expectedCause) => {
   expect(listCauses(await planLines([HEADER, line]))).toEqual([[2, expectedCause]]);
+});
+
+describe('a title on two sheets', () => {
+  function planYears(firstLine, secondLine) {
+    return planSheets(
+      [buildSheet([HEADER, firstLine], '2026'), buildSheet([HEADER, secondLine], '2027')],
+      { craft: [craft] },
+    );
+  }
+
+  it.each([
+    ['one reported date', 'LB1|Hook stiff|2026-12-20|Open', 'LB1|Hook stiff|2026-12-20|Open', 1],
+    ['no date and one status', 'LB1|Hook stiff||Open', 'LB1|HOOK STIFF||Open', 1],
+    [
+      'two reported dates',
+      'LB1|Hook stiff|2026-05-20|Closed',
+      'LB1|Hook stiff|2027-01-20|Closed',
+      2,
+    ],
+    ['no date and two statuses', 'LB1|Hook stiff||Closed', 'LB1|Hook stiff||Open', 2],
+  ])('with %s', async (_case, firstLine, secondLine, expectedCount) => {
+    expect((await planYears(firstLine, secondLine)).records.defects).toHaveLength(expectedCount);
+  });
+
+  it('reports the row that it leaves out', async () => {
+    const line = 'LB1|Hook stiff|2026-12-20|Open';
+
+    expect(listCauses(await planYears(line, line))).toEqual([[2, 'ON_OTHER_SHEET']]);
+  });
 });

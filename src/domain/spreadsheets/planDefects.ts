@@ -6,7 +6,13 @@ import { editNotes } from '../defects/defectNotes';
 import { findCloseOut } from '../defects/defectUpdates';
 import { normalizeName } from '../text/names';
 import { listPairingRules } from './defectPairing';
-import { getDefectRowChanges, getStatusChanges, toDefectRow, type DefectRow } from './defectRows';
+import {
+  excludeRepeatedDefects,
+  getDefectRowChanges,
+  getStatusChanges,
+  toDefectRow,
+  type DefectRow,
+} from './defectRows';
 import { pairRows } from './pairRows';
 import type { CraftRow, PlanContext } from './planContext';
 
@@ -85,7 +91,7 @@ export async function planDefects(
   craftRows: readonly CraftRow[],
 ): Promise<void> {
   const getDepartmentId = memoize(createDepartmentResolver(context));
-  const rows = craftRows.flatMap(craftRow => {
+  const rows = excludeRepeatedDefects(context, craftRows).flatMap(craftRow => {
     const row = toDefectRow(craftRow, getDepartmentId);
     if ((row.notes ?? '').length <= MAX_NOTES_LENGTH) {
       return [row];

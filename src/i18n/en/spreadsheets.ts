@@ -54,7 +54,7 @@ const causes = {
   NOT_NUMBER: '“{{text}}” is not a number.',
   NOT_SIDE: '“{{text}}” is not Port, Starboard, Aft or Other.',
   NOT_STATUS: '“{{text}}” is not Open or Completed.',
-  ON_OTHER_SHEET: 'sheet {{sheetName}} already lists this item for this craft.',
+  ON_OTHER_SHEET: 'sheet {{sheetName}} already lists it for this craft.',
   OTHER_ORDER: '{{text}} has day and month the other way round.',
   OTHER_UNIT: 'this item is counted in {{unit}}, not {{text}}.',
   OUT_OF_RANGE: '{{text}} is not a whole number from {{min}} to {{max}}.',
