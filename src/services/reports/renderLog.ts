@@ -87,14 +87,19 @@ export function renderLog(log: readonly ReportInspection[], context: ReportConte
       },
       {
         title: t('pdf.columns.inspection'),
+        widthPercent: 13,
         renderCell: ({ inspectionKinds, craftIds }) =>
           describeInspectionKinds(
             inspectionKinds,
             context.craftList.filter(craft => craftIds.includes(craft.id)),
           ),
       },
-      { title: t('pdf.columns.craft'), renderCell: row => renderCraftGroup(row.craftIds, context) },
-      { title: t('pdf.columns.inspector'), renderCell: row => row.inspectorName },
+      {
+        title: t('pdf.columns.craft'),
+        widthPercent: 16,
+        renderCell: row => renderCraftGroup(row.craftIds, context),
+      },
+      { title: t('pdf.columns.inspector'), widthPercent: 12, renderCell: row => row.inspectorName },
       { title: t('pdf.columns.result'), layout: 'prose', renderCell: row => row.result },
     ],
     rows,
