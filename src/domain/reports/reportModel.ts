@@ -87,7 +87,7 @@ export interface ReportModel {
   log: ReportInspection[] | null;
 }
 
-export function getReportKind({ workList, isRecordsOnly }: ReportRequest): ReportKind {
+function getReportKind({ workList, isRecordsOnly }: ReportRequest): ReportKind {
   if (workList) {
     return 'WORK_LIST';
   }

@@ -1,12 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import {
-  findStarterKey,
-  getStarterQuantity,
-  STARTER_ITEMS,
-  type StarterItem,
-} from '../gear/starterGear';
+import { findStarterItem, findStarterKey, getStarterQuantity } from '../gear/starterGear';
 import { normalizeName } from '../text/names';
 import type { ColumnValues } from './columns';
 import { checkLots, excludeRepeatedRows, getStockChanges } from './gearStock';
@@ -20,10 +15,6 @@ function findValue<Name extends keyof ColumnValues>(
   columnName: Name,
 ): ColumnValues[Name] | undefined {
   return rows.find(({ values }) => values[columnName] !== undefined)?.values[columnName];
-}
-
-function findStarterItem(starterKey: string | null): StarterItem | undefined {
-  return STARTER_ITEMS.find(({ name }) => name === starterKey);
 }
 
 /** Returns a function that maps a name to its natural key, or to that of a stored item spelt alike. */

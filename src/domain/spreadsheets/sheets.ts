@@ -24,7 +24,7 @@ export interface Sheet {
 // The messages in `i18n/en/spreadsheets.ts` name these limits.
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
-export const MAX_ROW_COUNT = 20_000;
+const MAX_ROW_COUNT = 20_000;
 
 export type SpreadsheetErrorReason =
   | 'CRAFT_AS_COLUMNS'
