@@ -137,6 +137,8 @@ export function buildGearEntry(fields: Partial<GearEntry> = {}): GearEntry {
     craftId: createId(),
     quantity: 6,
     countedAt: '2027-03-01T08:00:00.000Z',
+    countedLots: [],
+    addedStock: null,
     requiredQty: 6,
     expiresAt: null,
     lots: [],

@@ -135,16 +135,31 @@ export interface GearLot {
   expiresAt: CalendarDate;
 }
 
+/** A part of an entry's stock. `expiresAt` is null for stock without a date. */
+export interface StockLot {
+  quantity: number;
+  expiresAt: CalendarDate | null;
+}
+
+/** An entry's total before and after lots were added to it without a count. */
+export interface GearAddedStock {
+  fromQty: number;
+  toQty: number;
+}
+
 export interface GearEntry extends AliasedRecord {
   gearItemId: string;
   craftId: string;
   quantity: number;
-  /** Null until a user counts the entry. */
+  /** Null until a user counts the entry, and for an imported quantity without a date. */
   countedAt: Instant | null;
+  /** What a count found of each date. It limits the lot of that date. */
+  countedLots: StockLot[];
+  addedStock: GearAddedStock | null;
   requiredQty: number;
-  /** The earliest expiry date of the stock. */
+  /** The earliest date of `lots`. Without lots, the date of all stock. */
   expiresAt: CalendarDate | null;
-  /** In date order, and empty when all stock has one date. Read it through `listStockLots`. */
+  /** In date order. Read the stock through `listStockLots`. */
   lots: GearLot[];
 }
 

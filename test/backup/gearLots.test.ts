@@ -3,69 +3,193 @@ import { listEntriesWithItems } from '../../src/database/gear/gearEntryQueries';
 import { saveGearCounts, saveGearEntry } from '../../src/database/gear/gearEntryRepository';
 import { runWrite } from '../../src/database/records/runWrite';
 import { getGearStatus } from '../../src/domain/gear/gearStatus';
+import { toStoredStock } from '../../src/domain/gear/lots';
+import { mergeRows } from '../../src/domain/merge/mergeRows';
 import { buildCraftWithFlares } from '../scenarios';
-import { TODAY } from '../testServices';
-import { advanceClock, createDevicePair, mergeDevice } from './devices';
+import { createTestServices, TODAY } from '../testServices';
+import { advanceClock, mergeDevice, readRecords } from './devices';
 
-const OLD_DATE = '2027-01-31';
-const NEW_DATE = '2030-01-31';
-const RECORDS = buildCraftWithFlares([{ quantity: 6, expiresAt: OLD_DATE }]);
-const [{ id, craftId }] = RECORDS.gearEntries;
+const buildLot = expiresAt => quantity => ({ quantity, expiresAt });
+const buildExpired = buildLot('2027-01-31');
+const buildOld = buildLot('2028-01-31');
+const buildNew = buildLot('2030-01-31');
+const buildUndated = buildLot(null);
+const SPLIT_LOTS = [buildExpired(2), buildOld(4)];
 
-async function readStatus({ database }) {
-  const [entry] = await listEntriesWithItems(database, [craftId]);
+/** Returns an edit in Count gear. */
+function buildCount(quantity, loweredLot) {
+  return (context, { id }) => saveGearCounts(context, [{ id, quantity, loweredLot }]);
+}
+
+/** Returns an edit in the entry form. */
+function buildFormEdit(...lots) {
+  return (context, { id, craftId }, item) =>
+    saveGearEntry(
+      context,
+      { item, craftId, entryId: id },
+      { lots, requiredQty: 6, deliveryEntryIds: [] },
+      TODAY,
+    );
+}
+
+async function readStatus(device) {
+  const { craft } = await readRecords(device);
+  const [entry] = await listEntriesWithItems(device.database, [craft[0].id]);
   return getGearStatus(entry, TODAY, 30);
 }
 
-/** One device counts and the other enters lots. Returns the status on the second after a merge. */
-async function mergeCountAndLots({ countedQty, oldQty, newQty, countHour = 2 }) {
-  const [countDevice, lotDevice] = await createDevicePair(RECORDS);
-  const target = { item: RECORDS.gearItems[0], craftId, entryId: id };
-  const lots = [
-    { quantity: oldQty, expiresAt: OLD_DATE },
-    { quantity: newQty, expiresAt: NEW_DATE },
-  ];
-  advanceClock(countDevice, countHour);
-  advanceClock(lotDevice, 1);
-  await runWrite(countDevice, context => saveGearCounts(context, [{ id, quantity: countedQty }]));
-  await runWrite(lotDevice, context =>
-    saveGearEntry(context, target, { lots, requiredQty: 6, deliveryEntryIds: [] }, TODAY),
-  );
-  advanceClock(lotDevice, 2);
-  await mergeDevice({ from: countDevice, into: lotDevice });
-  return readStatus(lotDevice);
+/** Returns one device for each list of edits. The edits are an hour apart, in the given order. */
+async function editDevices(storedLots, ...editLists) {
+  const records = buildCraftWithFlares([toStoredStock(storedLots)]);
+  const devices = await Promise.all(editLists.map(() => createTestServices(records)));
+  for (const [index, edits] of editLists.entries()) {
+    for (const edit of [edits].flat()) {
+      devices.forEach(device => advanceClock(device, 1));
+      await runWrite(devices[index], context =>
+        edit(context, records.gearEntries[0], records.gearItems[0]),
+      );
+    }
+  }
+  return devices;
 }
 
-it.each([0, 2])('keeps a count of hour %i and a new lot of hour 1', async countHour => {
-  const status = await mergeCountAndLots({ countedQty: 5, oldQty: 2, newQty: 4, countHour });
+async function mergeEdits(storedLots, earlierEdits, laterEdits) {
+  const [earlierDevice, laterDevice] = await editDevices(storedLots, earlierEdits, laterEdits);
+  await mergeDevice({ from: earlierDevice, into: laterDevice });
+  return readStatus(laterDevice);
+}
 
-  expect(status.lots).toEqual([
-    { quantity: 2, expiresAt: OLD_DATE },
-    { quantity: 3, expiresAt: NEW_DATE },
-  ]);
-});
+describe('a count on one device, and a lot that another adds later', () => {
+  it.each([
+    ['a shortage', [buildOld(6)], buildCount(5), [buildOld(5)]],
+    ['a shortage of undated stock', [buildUndated(6)], buildCount(5), [buildUndated(5)]],
+    ['a lowered lot', SPLIT_LOTS, buildCount(5, SPLIT_LOTS[0]), [buildExpired(1), buildOld(4)]],
+    ['an emptied lot', SPLIT_LOTS, buildCount(4, SPLIT_LOTS[0]), [buildOld(4)]],
+    ['Remove expired', SPLIT_LOTS, buildFormEdit(buildOld(4)), [buildOld(4)]],
+  ])('keeps %s and the lot', async (_description, storedLots, count, countedLots) => {
+    const status = await mergeEdits(storedLots, count, buildFormEdit(...storedLots, buildNew(3)));
 
-it('gives no new date to a count of the stock that another device replaced', async () => {
-  const status = await mergeCountAndLots({ countedQty: 6, oldQty: 0, newQty: 4 });
-
-  expect(status.lots).toEqual([
-    { quantity: 4, expiresAt: NEW_DATE },
-    { quantity: 2, expiresAt: null },
-  ]);
-});
-
-it('never merges to more in-date stock than was entered with the new date', async () => {
-  const edits = fc.record({
-    countedQty: fc.nat(9),
-    oldQty: fc.nat(3),
-    newQty: fc.nat(6),
-    countHour: fc.constantFrom(0, 2),
+    expect(new Set(status.lots)).toEqual(new Set([...countedLots, buildNew(3)]));
   });
 
-  await fc.assert(
-    fc.asyncProperty(edits, async edit => {
-      expect((await mergeCountAndLots(edit)).inDateQty).toBeLessThanOrEqual(edit.newQty);
-    }),
-    { seed: 13, numRuns: 20 },
-  );
+  it('keeps the count and two lots that were added separately', async () => {
+    const status = await mergeEdits([buildExpired(6)], buildCount(5), [
+      buildFormEdit(buildExpired(6), buildOld(1)),
+      buildFormEdit(buildExpired(6), buildOld(1), buildNew(3)),
+    ]);
+
+    expect(status.lots).toEqual([buildExpired(5), buildOld(1), buildNew(3)]);
+  });
+
+  it('does not add the lot to a count that includes it', async () => {
+    const addition = buildFormEdit(buildOld(6), buildNew(3));
+
+    const status = await mergeEdits([buildOld(6)], buildCount(9), addition);
+
+    expect(status.lots).toEqual([buildOld(6), buildNew(3)]);
+  });
+
+  it('changes nothing when the file is merged again', async () => {
+    const addition = buildFormEdit(buildOld(6), buildNew(3));
+    const [countDevice, lotDevice] = await editDevices([buildOld(6)], buildCount(5), addition);
+    await mergeDevice({ from: countDevice, into: lotDevice });
+    const records = await readRecords(lotDevice);
+
+    await mergeDevice({ from: countDevice, into: lotDevice });
+
+    expect(await readRecords(lotDevice)).toEqual(records);
+  });
+});
+
+it('takes a count that follows an added lot as the total', async () => {
+  const addition = buildFormEdit(buildOld(6), buildNew(3));
+
+  const status = await mergeEdits([buildOld(6)], addition, buildCount(8));
+
+  expect(status.lots).toEqual([buildOld(6), buildNew(2)]);
+});
+
+it('adds a lot once when both devices enter it', async () => {
+  const addition = buildFormEdit(buildOld(6), buildNew(3));
+
+  const status = await mergeEdits([buildOld(6)], addition, addition);
+
+  expect(status.lots).toEqual([buildOld(6), buildNew(3)]);
+});
+
+describe.each([
+  ['earlier', (lots, count, edit) => mergeEdits(lots, count, edit)],
+  ['later', (lots, count, edit) => mergeEdits(lots, edit, count)],
+])('a count that is %s than new dates on another device', (_order, mergeCount) => {
+  it('keeps the count and the split', async () => {
+    const split = buildFormEdit(buildExpired(2), buildNew(4));
+
+    const status = await mergeCount([buildExpired(6)], buildCount(5), split);
+
+    expect(status.lots).toEqual([buildExpired(2), buildNew(3)]);
+  });
+
+  it('keeps the lowered lot and the lot that replaced another', async () => {
+    const replacement = buildFormEdit(buildExpired(2), buildNew(4));
+
+    const status = await mergeCount(SPLIT_LOTS, buildCount(5, SPLIT_LOTS[0]), replacement);
+
+    expect(status.lots).toEqual([buildExpired(1), buildNew(4)]);
+  });
+});
+
+it.each([
+  ['a replaced date', [buildExpired(6)]],
+  ['a first date', [buildUndated(4)]],
+])('gives %s only to the stock that was entered with it', async (_description, storedLots) => {
+  const status = await mergeEdits(storedLots, buildFormEdit(buildNew(4)), buildCount(6));
+
+  expect(status.lots).toEqual([buildNew(4), buildUndated(2)]);
+});
+
+describe('random edits', () => {
+  const storedLots = fc.constantFrom([buildExpired(6)], [buildUndated(6)], SPLIT_LOTS);
+  const count = fc
+    .tuple(fc.nat(9), fc.constantFrom(undefined, ...SPLIT_LOTS))
+    .map(([quantity, lot]) => buildCount(quantity, lot));
+  const newLot = fc
+    .tuple(fc.constantFrom([], [buildExpired(6)], [buildUndated(6)], SPLIT_LOTS), fc.nat(5))
+    .map(([lots, quantity]) => buildFormEdit(...lots, buildNew(quantity + 1)));
+  const edit = fc.oneof(count, newLot);
+
+  it('never merge to more in-date stock than a device had', async () => {
+    const edits = fc
+      .tuple(count, newLot)
+      .chain(pair => fc.shuffledSubarray(pair, { minLength: 2 }));
+
+    await fc.assert(
+      fc.asyncProperty(storedLots, edits, async (lots, pair) => {
+        const [from, into] = await editDevices(lots, ...pair);
+        const statuses = await Promise.all([from, into].map(readStatus));
+        await mergeDevice({ from, into });
+
+        expect((await readStatus(into)).inDateQty).toBeLessThanOrEqual(
+          Math.max(...statuses.map(status => status.inDateQty)),
+        );
+      }),
+      { seed: 13, numRuns: 40 },
+    );
+  });
+
+  it('merge to the same entry in any order', async () => {
+    const edits = fc.array(edit, { maxLength: 2 });
+    const mergeEntries = (...entries) =>
+      entries.reduce((first, second) => mergeRows('gearEntries', first, second));
+
+    await fc.assert(
+      fc.asyncProperty(storedLots, edits, edits, edits, async (lots, ...editLists) => {
+        const devices = await editDevices(lots, ...editLists);
+        const records = await Promise.all(devices.map(readRecords));
+        const [first, second, third] = records.map(({ gearEntries }) => gearEntries[0]);
+
+        expect(mergeEntries(third, first, second)).toEqual(mergeEntries(second, third, first));
+      }),
+      { seed: 13, numRuns: 40 },
+    );
+  });
 });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { toStoredStock } from '../../src/domain/gear/lots';
+import { listStockLots, toStoredStock } from '../../src/domain/gear/lots';
 import { addDays } from '../../src/domain/time/dates';
 import {
   changeAppState,
@@ -186,10 +186,10 @@ describe('count', () => {
 
     await pressControls('Decrease Hand flares', 'Expired 28 Feb 2027');
 
-    expect(await readEntry(services)).toMatchObject({
-      quantity: 5,
-      lots: [{ ...OLD_LOT, quantity: 1 }, NEW_LOT],
-    });
+    expect(listStockLots(await readEntry(services))).toEqual([
+      { ...OLD_LOT, quantity: 1 },
+      NEW_LOT,
+    ]);
   });
 
   it.each(['Record monthly inspection', 'Done', 'Hand flares'])(

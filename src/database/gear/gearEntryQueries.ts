@@ -15,6 +15,7 @@ function selectEntriesWithItems(
       'craftId',
       'quantity',
       'countedAt',
+      'countedLots',
       'gearEntries.requiredQty',
       'expiresAt',
       'lots',

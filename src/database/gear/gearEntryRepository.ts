@@ -1,3 +1,4 @@
+import { getCountedQty } from '../../domain/gear/additions';
 import { isDeliveryCounted, planDelivery } from '../../domain/gear/delivery';
 import {
   getDelivery,
@@ -9,12 +10,16 @@ import { planRestAsFull } from '../../domain/gear/gearCount';
 import type { GearAddition, RequiredQtyChange } from '../../domain/gear/gearPlans';
 import { getGearStatus, isEntryCounted } from '../../domain/gear/gearStatus';
 import type { GearCount } from '../../domain/gear/gearViews';
-import { listStockLots } from '../../domain/gear/lots';
-import { lowerLot, planStockChange } from '../../domain/gear/stockChanges';
+import {
+  planAddedLots,
+  planCount,
+  planStockChange,
+  toStoredCount,
+} from '../../domain/gear/stockChanges';
 import { pickChangedFields } from '../../domain/records/stamps';
 import { toInstant, type LocalDay } from '../../domain/time/localTime';
-import type { CalendarDate, GearItem } from '../../types/entities';
-import { createRecords, getRecord, updateRecord } from '../records/records';
+import type { CalendarDate, GearEntry, GearItem, StockLot } from '../../types/entities';
+import { createRecords, getRecord, saveChanges, updateRecord } from '../records/records';
 import type { WriteContext } from '../records/runWrite';
 import { getSettings } from '../settingsRepository';
 import { listEntriesWithItems } from './gearEntryQueries';
@@ -37,6 +42,8 @@ export function createBlankEntries(
     craftId,
     quantity: 0,
     countedAt: null,
+    countedLots: [],
+    addedStock: null,
     requiredQty,
     expiresAt: null,
     lots: [],
@@ -50,12 +57,9 @@ export async function saveGearCounts(
   counts: readonly GearCount[],
 ): Promise<void> {
   for (const { id, quantity, loweredLot } of counts) {
-    if (loweredLot) {
-      const entry = await getRecord(context.transaction, 'gearEntries', id);
-      const lots = lowerLot(listStockLots(entry), loweredLot.expiresAt, quantity);
-      await updateRecord(context, 'gearEntries', id, planStockChange(entry, lots));
-    }
-    await updateRecord(context, 'gearEntries', id, { quantity, countedAt: context.now });
+    const entry = await getRecord(context.transaction, 'gearEntries', id);
+    const count = planCount(entry, quantity, loweredLot);
+    await saveChanges(context, 'gearEntries', entry, { ...count, countedAt: context.now });
   }
 }
 
@@ -80,6 +84,24 @@ export async function saveRequiredQtyChanges(
   }
 }
 
+/** Stores `lots` as the stock of `entry`. `isCount` has no effect if the change only adds lots. */
+async function saveStock(
+  context: WriteContext,
+  entry: GearEntry,
+  lots: readonly StockLot[],
+  isCount: boolean,
+): Promise<void> {
+  const addition = planAddedLots(entry, lots);
+  if (addition) {
+    const addedStock = { fromQty: getCountedQty(entry), toQty: addition.quantity };
+    const changes = { ...addition, addedStock };
+    await saveChanges(context, 'gearEntries', entry, changes, ['lots', 'addedStock']);
+  } else {
+    const count = isCount && { ...toStoredCount(entry, lots), countedAt: context.now };
+    await saveChanges(context, 'gearEntries', entry, { ...planStockChange(entry, lots), ...count });
+  }
+}
+
 async function applyDelivery(
   context: WriteContext,
   item: GearItem,
@@ -88,16 +110,12 @@ async function applyDelivery(
 ): Promise<void> {
   const { expiryWarnDays } = await getSettings(context.transaction);
   const delivery = getDelivery(input);
-  const countedAt = isDeliveryCounted(delivery) ? context.now : undefined;
   for (const id of input.deliveryEntryIds) {
     const entry = await getRecord(context.transaction, 'gearEntries', id);
     const status = getGearStatus({ ...item, ...entry }, today, expiryWarnDays);
     const lots = planDelivery(status, delivery);
     if (lots) {
-      await updateRecord(context, 'gearEntries', id, {
-        ...planStockChange(entry, lots),
-        countedAt,
-      });
+      await saveStock(context, entry, lots, isDeliveryCounted(delivery));
     }
   }
 }
@@ -113,7 +131,8 @@ export async function saveGearEntry(
     ? [entryId]
     : await createBlankEntries(context, item.id, [{ craftId, requiredQty }]);
   const entry = await getRecord(context.transaction, 'gearEntries', id);
-  const stock = planStockChange(entry, toStockLots(lots));
+  const stockLots = toStockLots(lots);
+  const stock = planStockChange(entry, stockLots);
   const changes = pickChangedFields({ ...stock, requiredQty }, entry);
 
   // Saving the form as it is confirms the count. Editing or passing on only another field does not,
@@ -121,9 +140,7 @@ export async function saveGearEntry(
   const isConfirmation = Object.keys(changes).length === 0 && deliveryEntryIds.length === 0;
   const isNewQuantity = stock.quantity !== entry.quantity || !isEntryCounted(entry);
   const isCount = hasQuantity(lots) && (isNewQuantity || isConfirmation);
-  await updateRecord(context, 'gearEntries', id, {
-    ...changes,
-    countedAt: isCount ? context.now : undefined,
-  });
+  await saveStock(context, entry, stockLots, isCount);
+  await updateRecord(context, 'gearEntries', id, { requiredQty });
   await applyDelivery(context, item, input, today);
 }

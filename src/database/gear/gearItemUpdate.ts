@@ -67,7 +67,9 @@ async function moveEntries(
   item: GearItemSummary,
 ): Promise<void> {
   const movedEntries = vesselEntries.map(entry => ({
-    ...pick(entry, ['craftId', 'quantity', 'countedAt', 'requiredQty', 'expiresAt', 'lots']),
+    ...pick(entry, ['craftId', 'requiredQty', 'quantity', 'countedAt', 'countedLots']),
+    ...pick(entry, ['expiresAt', 'lots']),
+    addedStock: null,
     gearItemId: item.id,
   }));
   await createRecords(context, 'gearEntries', movedEntries, { quantity: 0 });

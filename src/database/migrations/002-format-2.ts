@@ -11,6 +11,8 @@ const STAMPED_COLUMNS = `
 const ADDITIONS = [
   'ALTER TABLE gearEntries ADD COLUMN requiredQty INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE gearEntries ADD COLUMN countedAt TEXT',
+  `ALTER TABLE gearEntries ADD COLUMN countedLots TEXT NOT NULL DEFAULT '[]'`,
+  'ALTER TABLE gearEntries ADD COLUMN addedStock TEXT',
   `ALTER TABLE gearEntries ADD COLUMN lots TEXT NOT NULL DEFAULT '[]'`,
   'ALTER TABLE gearItems ADD COLUMN starterKey TEXT',
 

@@ -94,24 +94,39 @@ export async function createRecords<Table extends RecordTableName>(
   return listIds(rows);
 }
 
+/**
+ * Writes the fields of `changes` that differ from `record`, the stored row. It stamps those fields,
+ * or else `stampedFieldNames`.
+ */
+export async function saveChanges<Table extends RecordTableName>(
+  { transaction, now }: WriteContext,
+  tableName: Table,
+  record: RecordTables[Table],
+  changes: Partial<RecordFields<Table>>,
+  stampedFieldNames?: readonly (keyof RecordFields<Table> & string)[],
+): Promise<void> {
+  const changedFields = pickChangedFields(changes, record);
+  const changedFieldNames = Object.keys(changedFields);
+  if (changedFieldNames.length === 0) {
+    return;
+  }
+  const stamps = stampFields(tableName, record, stampedFieldNames ?? changedFieldNames, now);
+  await toUntypedDatabase(transaction)
+    .updateTable<string>(tableName)
+    .set({ ...changedFields, ...stamps })
+    .where('id', '=', record.id)
+    .execute();
+}
+
 /** Writes and stamps the fields of `changes` that differ from the stored row. */
 export async function updateRecord<Table extends RecordTableName>(
-  { transaction, now }: WriteContext,
+  context: WriteContext,
   tableName: Table,
   id: string,
   changes: Partial<RecordFields<Table>>,
 ): Promise<void> {
-  const record = await getRecord(transaction, tableName, id);
-  const changedFields = pickChangedFields(changes, record);
-  const stampedFieldNames = Object.keys(changedFields);
-  if (stampedFieldNames.length === 0) {
-    return;
-  }
-  await toUntypedDatabase(transaction)
-    .updateTable<string>(tableName)
-    .set({ ...changedFields, ...stampFields(tableName, record, stampedFieldNames, now) })
-    .where('id', '=', id)
-    .execute();
+  const record = await getRecord(context.transaction, tableName, id);
+  await saveChanges(context, tableName, record, changes);
 }
 
 /** Deletes a record and stores its id and aliases. Child rows cascade, and their ids are not stored. */

@@ -1,6 +1,7 @@
+import type { StockLot } from '../../types/entities';
 import { compareStrings } from '../text/names';
 import { getUncoveredQty, type GearStatus } from './gearStatus';
-import { isDatedLot, MAX_QUANTITY, sumLotQuantities, type StockLot } from './lots';
+import { isDatedLot, MAX_QUANTITY, sumLotQuantities } from './lots';
 
 export const DELIVERY_MODES = ['REPLACE', 'ADD'] as const;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CalendarDate } from '../../types/entities';
+import type { CalendarDate, StockLot } from '../../types/entities';
 import { attachMessage, buildOptionalIntegerSchema } from '../text/validation';
 import { DELIVERY_MODES, getDeliveredLot, type Delivery } from './delivery';
 import { quantitySchema } from './gearForms';
@@ -10,13 +10,7 @@ import {
   type GearStatus,
 } from './gearStatus';
 import type { GearEntryFormData } from './gearViews';
-import {
-  listStockLots,
-  MAX_QUANTITY,
-  sumLotQuantities,
-  toStoredStock,
-  type StockLot,
-} from './lots';
+import { listStockLots, MAX_QUANTITY, sumLotQuantities, toStoredStock } from './lots';
 
 /** A null quantity is an empty field. */
 const lotSchema = z.object({

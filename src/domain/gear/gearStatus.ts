@@ -1,12 +1,12 @@
-import type { CalendarDate, GearEntry, GearItem } from '../../types/entities';
+import type { CalendarDate, GearEntry, GearItem, StockLot } from '../../types/entities';
 import { countWhere } from '../../utils/collections';
 import { countDaysBetween } from '../time/dates';
-import { listStockLots, sumLotQuantities, type StockLot, type StoredStock } from './lots';
+import { listStockLots, sumLotQuantities, type StoredStock } from './lots';
 
 /** A gear entry joined with its item: one cell of the matrix. `id` is the entry's id. */
 export type GearEntryWithItem = Pick<
   GearEntry,
-  'id' | 'gearItemId' | 'craftId' | 'quantity' | 'countedAt' | 'requiredQty' | 'expiresAt' | 'lots'
+  'id' | 'gearItemId' | 'craftId' | 'countedAt' | 'requiredQty' | keyof StoredStock
 > &
   Pick<GearItem, 'name' | 'unit' | 'hasExpiry' | 'starterKey'>;
 
@@ -51,9 +51,11 @@ export interface GearStatusCounts {
   attentionCount: number;
 }
 
-/** A backup may hold a quantity without `countedAt`. Only a blank entry's 0 is unknown. */
-export function isEntryCounted(entry: Pick<GearEntry, 'quantity' | 'countedAt'>): boolean {
-  return entry.countedAt !== null || entry.quantity > 0;
+/** A file may state a quantity without `countedAt`. Only a blank entry's 0 is unknown. */
+export function isEntryCounted(
+  entry: Pick<GearEntry, 'quantity' | 'countedAt' | 'countedLots'>,
+): boolean {
+  return entry.countedAt !== null || entry.quantity > 0 || entry.countedLots.length > 0;
 }
 
 /** An entry that is not counted is never short. */

@@ -14,12 +14,17 @@ import {
 import { countSchema, dateSchema, instantSchema, nameSchema } from '../records/valueSchemas';
 import { compareStrings, normalizeName } from '../text/names';
 import { formatDate } from '../time/dates';
+import { mergeWithAdditions } from './additions';
 
 const lotsSchema = z
   .array(z.object({ quantity: countSchema, expiresAt: dateSchema }))
   .overwrite(lots =>
     lots.sort((first, second) => compareStrings(first.expiresAt, second.expiresAt)),
   );
+
+const countedLotsSchema = z.array(
+  z.object({ quantity: countSchema, expiresAt: dateSchema.nullable() }),
+);
 
 export const GEAR_ITEM_TABLE: TableDefinition<GearItem> = {
   fields: {
@@ -40,6 +45,14 @@ export const GEAR_ENTRY_TABLE: TableDefinition<GearEntry> = {
     craftId: defineParent('craft'),
     quantity: defineField(countSchema, 'backup.fields.quantity'),
     countedAt: { ...makeOptional(defineField(instantSchema, null)), stampFieldName: 'quantity' },
+    countedLots: { ...defineList(countedLotsSchema, null), stampFieldName: 'quantity' },
+    addedStock: {
+      schema: z.object({ fromQty: countSchema, toQty: countSchema }).nullable(),
+      labelKey: null,
+      storage: 'JSON',
+      mergeRule: 'NEWEST',
+      defaultValue: null,
+    },
     expiresAt: makeOptional(defineDate('backup.fields.expiresAt')),
     lots: {
       ...defineList(lotsSchema, 'backup.fields.lots', (lots, t) =>
@@ -56,4 +69,5 @@ export const GEAR_ENTRY_TABLE: TableDefinition<GearEntry> = {
   nameFieldName: 'gearItemId',
   getNaturalKey: ({ gearItemId, craftId }) => `${gearItemId}/${craftId}`,
   uniqueFieldNames: ['gearItemId', 'craftId'],
+  mergeRows: mergeWithAdditions,
 };

@@ -1,8 +1,7 @@
-import type { Craft, GearEntry, GearItem } from '../../types/entities';
+import type { Craft, GearEntry, GearItem, StockLot } from '../../types/entities';
 import type { GearCell, GearMatrix } from './gearMatrix';
 import type { GearItemSummary } from './gearPlans';
 import type { GearEntryWithItem } from './gearStatus';
-import type { StockLot } from './lots';
 
 // The data that the gear screens load and save.
 

@@ -9,7 +9,7 @@ it.each([
   [7, [OLD_LOT, NEW_LOT, { quantity: 1, expiresAt: null }]],
   [0, []],
 ])('fills lots of 2 and 4 from the earliest up to a count of %i', (quantity, expectedLots) => {
-  const entry = { quantity, expiresAt: OLD_LOT.expiresAt, lots: [OLD_LOT, NEW_LOT] };
+  const entry = { ...toStoredStock([OLD_LOT, NEW_LOT]), quantity };
 
   expect(listStockLots(entry)).toEqual(expectedLots);
 });
@@ -37,5 +37,5 @@ it.each([
     { ...OLD_LOT, quantity: 0, lots: [] },
   ],
 ])('stores %s', (_description, lots, expectedStock) => {
-  expect(toStoredStock(lots)).toEqual(expectedStock);
+  expect(toStoredStock(lots)).toEqual({ ...expectedStock, countedLots: [] });
 });

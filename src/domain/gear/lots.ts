@@ -1,17 +1,11 @@
 import { sumBy } from 'es-toolkit';
-import type { CalendarDate, GearEntry, GearLot } from '../../types/entities';
+import type { GearEntry, GearLot, StockLot } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { compareStrings } from '../text/names';
 
 export const MAX_QUANTITY = 9999;
 
-/** A part of an entry's stock. `expiresAt` is null for stock without a date. */
-export interface StockLot {
-  quantity: number;
-  expiresAt: CalendarDate | null;
-}
-
-export type StoredStock = Pick<GearEntry, 'quantity' | 'expiresAt' | 'lots'>;
+export type StoredStock = Pick<GearEntry, 'quantity' | 'countedLots' | 'expiresAt' | 'lots'>;
 
 export function isDatedLot(lot: StockLot): lot is GearLot {
   return lot.expiresAt !== null;
@@ -21,22 +15,35 @@ export function sumLotQuantities(lots: readonly StockLot[]): number {
   return sumBy(lots, lot => lot.quantity);
 }
 
+/** A count can lower any lot. It can raise only a single one, whose date is that of all stock. */
+function getLotQty({ lots, countedLots }: StoredStock, { quantity, expiresAt }: GearLot): number {
+  const countedQty = countedLots.find(lot => lot.expiresAt === expiresAt)?.quantity ?? quantity;
+  return lots.length === 1 ? countedQty : Math.min(quantity, countedQty);
+}
+
+/** True if `expiresAt`, which may be null, applies to all stock. */
+export function hasOneDate(stock: StoredStock): boolean {
+  const { quantity, lots } = stock;
+  return lots.length === 0 || (lots.length === 1 && quantity <= getLotQty(stock, lots[0]));
+}
+
 /**
  * Returns the stock on board by date, the earliest first. Lots and counts merge separately, so their
  * totals can differ. This resolves the difference on the safe side: it fills the lots from the
  * earliest up to `quantity`, and a surplus has no date.
  */
-export function listStockLots({ quantity, expiresAt, lots }: StoredStock): StockLot[] {
-  if (lots.length === 0) {
-    return [{ quantity, expiresAt }];
+export function listStockLots(stock: StoredStock): StockLot[] {
+  if (hasOneDate(stock)) {
+    return [{ quantity: stock.quantity, expiresAt: stock.expiresAt }];
   }
   const stockLots: StockLot[] = [];
-  let remainingQty = quantity;
-  for (const lot of [...lots, { quantity, expiresAt: null }]) {
-    const lotQty = Math.min(lot.quantity, remainingQty);
-    stockLots.push({ quantity: lotQty, expiresAt: lot.expiresAt });
-    remainingQty -= lotQty;
+  let remainingQty = stock.quantity;
+  for (const lot of stock.lots) {
+    const quantity = Math.min(getLotQty(stock, lot), remainingQty);
+    stockLots.push({ quantity, expiresAt: lot.expiresAt });
+    remainingQty -= quantity;
   }
+  stockLots.push({ quantity: remainingQty, expiresAt: null });
   return stockLots.filter(lot => lot.quantity > 0);
 }
 
@@ -56,6 +63,7 @@ export function toStoredStock(stockLots: readonly StockLot[]): StoredStock {
     groupBy(datedLots, lot => lot.expiresAt),
     ([expiresAt, group]) => ({ quantity: sumLotQuantities(group), expiresAt }),
   ).sort((first, second) => compareStrings(first.expiresAt, second.expiresAt));
-  const hasOneDate = lots.at(0)?.quantity === quantity;
-  return { quantity, expiresAt: lots.at(0)?.expiresAt ?? null, lots: hasOneDate ? [] : lots };
+  const isSplit = lots.at(0)?.quantity !== quantity;
+  const expiresAt = lots.at(0)?.expiresAt ?? null;
+  return { quantity, countedLots: [], expiresAt, lots: isSplit ? lots : [] };
 }

@@ -1,4 +1,4 @@
-import type { Craft, GearItem } from '../../types/entities';
+import type { Craft, GearEntry, GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import type { RequiredQtyChange } from './gearPlans';
 import type { GearEntryWithItem } from './gearStatus';
@@ -6,8 +6,10 @@ import { findCapacityRule, findStarterItem, getStarterQuantity } from './starter
 
 // `vesselEntries` are one item's entries on one vessel.
 
+type Requirement = Pick<GearEntry, 'craftId' | 'requiredQty'>;
+
 /** Returns the most frequent required quantity. */
-export function getVesselRequiredQty(vesselEntries: readonly GearEntryWithItem[]): number {
+export function getVesselRequiredQty(vesselEntries: readonly Requirement[]): number {
   const groups = [...groupBy(vesselEntries, entry => entry.requiredQty).values()];
   return groups.sort((first, second) => second.length - first.length)[0][0].requiredQty;
 }
@@ -33,7 +35,7 @@ export function suggestRequiredQty({
   item: Pick<GearItem, 'starterKey' | 'requiredQty'>;
   craft: Craft;
   craftList: readonly Craft[];
-  entries: readonly GearEntryWithItem[];
+  entries: readonly Requirement[];
 }): number | null {
   const capacityRule = findCapacityRule(item.starterKey, craft.type);
   if (capacityRule) {

@@ -1,36 +1,79 @@
-import { isEqual } from 'es-toolkit';
-import type { CalendarDate } from '../../types/entities';
+import { isEqual, pick, union } from 'es-toolkit';
+import type { CalendarDate, GearEntry, StockLot } from '../../types/entities';
 import {
+  hasOneDate,
   listDatedLots,
   listStockLots,
   sumLotQuantities,
   toStoredStock,
-  type StockLot,
   type StoredStock,
 } from './lots';
 
-function holdsStock(entry: StoredStock, stock: StoredStock): boolean {
-  return isEqual(toStoredStock(listStockLots(entry)), stock);
+// The count (`quantity`, `countedLots`) and the dates (`expiresAt`, `lots`) merge separately, so each
+// edit leaves unchanged the one that it does not need.
+
+type StoredCount = Pick<GearEntry, 'quantity' | 'countedLots'>;
+
+function holdsStock(entry: StoredStock, stockLots: readonly StockLot[]): boolean {
+  return isEqual(toStoredStock(listStockLots(entry)), toStoredStock(stockLots));
+}
+
+/** Returns a count of `stockLots`, with 0 for each stored date of `entry` that they lack. */
+export function toStoredCount(entry: StoredStock, stockLots: readonly StockLot[]): StoredCount {
+  const listDates = (lots: readonly StockLot[]): StockLot['expiresAt'][] =>
+    lots.map(lot => lot.expiresAt);
+  const dates = union(listDates([...entry.lots, ...listDatedLots(entry)]), listDates(stockLots));
+  return {
+    quantity: sumLotQuantities(stockLots),
+    countedLots: dates.map(expiresAt => ({
+      quantity: sumLotQuantities(stockLots.filter(lot => lot.expiresAt === expiresAt)),
+      expiresAt,
+    })),
+  };
 }
 
 /**
- * Returns the stored fields with which `entry` holds `stockLots`. The quantity and the dates merge
- * separately, so the dates are rewritten only if a new quantity alone cannot express the change.
+ * Returns the dates of `stockLots`. A single date also gets a lot, which limits how much of another
+ * device's count can take that date in a merge.
  */
-export function planStockChange(entry: StoredStock, stockLots: readonly StockLot[]): StoredStock {
+function toStoredDates(stockLots: readonly StockLot[]): Pick<GearEntry, 'expiresAt' | 'lots'> {
   const stock = toStoredStock(stockLots);
-  const { quantity, expiresAt } = stock;
-  const recountedStock = { quantity, expiresAt: entry.expiresAt, lots: entry.lots };
-  const keepsDates = listDatedLots(recountedStock).length === listDatedLots(entry).length;
-  if (keepsDates && holdsStock(recountedStock, stock)) {
+  return { expiresAt: stock.expiresAt, lots: listDatedLots(stock).filter(lot => lot.quantity > 0) };
+}
+
+/** Returns the stored fields with which `entry` holds `stockLots`. */
+export function planStockChange(entry: StoredStock, stockLots: readonly StockLot[]): StoredStock {
+  const stock = pick(entry, ['quantity', 'countedLots', 'expiresAt', 'lots']);
+  if (holdsStock(stock, stockLots)) {
+    return stock;
+  }
+  const count = toStoredCount(stock, stockLots);
+  const dates = toStoredDates(stockLots);
+  const recountedStock = { ...stock, ...count };
+  if (dates.expiresAt === stock.expiresAt && holdsStock(recountedStock, stockLots)) {
     return recountedStock;
   }
-  // Another device may count the stock that this date replaces. The lot limits how much of that
-  // count can take the new date in a merge.
-  const replacesDate = entry.expiresAt !== null && expiresAt !== null && quantity > 0;
-  return replacesDate && stock.lots.length === 0
-    ? { quantity, expiresAt, lots: [{ quantity, expiresAt }] }
-    : stock;
+  const redatedStock = { ...stock, ...dates };
+  return holdsStock(redatedStock, stockLots) ? redatedStock : { ...count, ...dates };
+}
+
+/**
+ * Returns the stored fields if `stockLots` are the stock of `entry` plus lots with new dates, and
+ * otherwise null.
+ */
+export function planAddedLots(
+  entry: StoredStock,
+  stockLots: readonly StockLot[],
+): Omit<StoredStock, 'countedLots'> | null {
+  const storedDates = listStockLots(entry).map(lot => lot.expiresAt);
+  const keptLots = stockLots.filter(lot => storedDates.includes(lot.expiresAt));
+  const changes = { quantity: sumLotQuantities(stockLots), ...toStoredDates(stockLots) };
+  const isAddition =
+    entry.quantity > 0 &&
+    changes.quantity > entry.quantity &&
+    holdsStock(entry, keptLots) &&
+    holdsStock({ ...entry, ...changes }, stockLots);
+  return isAddition ? changes : null;
 }
 
 /**
@@ -49,4 +92,22 @@ export function lowerLot(
       : lot,
   );
   return listStockLots({ ...toStoredStock(loweredLots), quantity });
+}
+
+/**
+ * Returns the stored fields of a count, which never changes the dates. Without `loweredLot`, split
+ * stock keeps its `countedLots`, so that a mistyped count can be corrected without losing a date.
+ */
+export function planCount(
+  entry: StoredStock,
+  quantity: number,
+  loweredLot?: StockLot,
+): StoredCount {
+  if (loweredLot) {
+    const lots = lowerLot(listStockLots(entry), loweredLot.expiresAt, quantity);
+    return { ...toStoredCount(entry, lots), quantity };
+  }
+  const { expiresAt, countedLots } = entry;
+  const isDated = expiresAt !== null && hasOneDate(entry);
+  return { quantity, countedLots: isDated ? [{ quantity, expiresAt }] : countedLots };
 }

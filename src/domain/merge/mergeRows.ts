@@ -1,19 +1,24 @@
 import { isEqual, pickBy, union } from 'es-toolkit';
 import type { RecordTableName, StampedRecord } from '../../types/entities';
+import type { TableDefinition } from '../records/definitions';
 import { EPOCH, getFieldStamp, getStampKey, type Stamps } from '../records/stamps';
-import { getFields } from '../records/tables';
+import { getFields, TABLES } from '../records/tables';
 import { isSameName } from '../text/names';
 
 /** The key in `fieldUpdatedAt` of a recreated record's own creation time, which no merge precedes. */
 export const MIN_CREATION_TIME_KEY = 'minCreatedAt';
 
 /** Orders two different values of one field. Null is the least value. */
-function isGreater<Value>(value: Value, otherValue: Value): boolean {
-  if (Array.isArray(value)) {
-    return JSON.stringify(value) > JSON.stringify(otherValue);
+function isGreater<Value extends string | number | boolean | object>(
+  value: Value | null,
+  otherValue: Value | null,
+): boolean {
+  if (value === null || otherValue === null) {
+    return otherValue === null;
   }
-  const hasNull = [value, otherValue].some(candidate => candidate === null);
-  return hasNull ? otherValue === null : value > otherValue;
+  return typeof value === 'object'
+    ? JSON.stringify(value) > JSON.stringify(otherValue)
+    : value > otherValue;
 }
 
 /** Fields that share a stamp are one fact, so the first of them that differs decides for all. */
@@ -79,7 +84,7 @@ function pickNewerStamps(row: Stamps, otherRow: Stamps): Stamps['fieldUpdatedAt'
  * Merges each field by its `mergeRule`. On equal stamps the greater value wins, so that both devices
  * choose the same one. Returns `row` itself if nothing changes, which spares later deep comparisons.
  */
-export function mergeRows<Row extends StampedRecord>(
+function mergeFields<Row extends StampedRecord>(
   tableName: RecordTableName,
   row: Row,
   otherRow: Row,
@@ -99,4 +104,15 @@ export function mergeRows<Row extends StampedRecord>(
     changes.updatedAt = otherRow.updatedAt;
   }
   return Object.keys(changes).length > 0 ? { ...row, ...changes } : row;
+}
+
+export function mergeRows<Row extends StampedRecord>(
+  tableName: RecordTableName,
+  row: Row,
+  otherRow: Row,
+): Row {
+  const table = TABLES[tableName] as unknown as TableDefinition<Row>;
+  return table.mergeRows
+    ? table.mergeRows(row, otherRow, (first, second) => mergeFields(tableName, first, second))
+    : mergeFields(tableName, row, otherRow);
 }

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
-import type { RecordTableName, StampedRecord } from '../../types/entities';
+import type { GearEntry, RecordTableName, StampedRecord } from '../../types/entities';
+import { isEntryCounted } from '../gear/gearStatus';
 import { defineDate } from '../records/definitions';
 import { getFields } from '../records/tables';
 import { toLocalDate } from '../time/localTime';
@@ -37,7 +38,7 @@ function isReplacement(
   oldRow: StampedRecord,
   { fieldName, oldValue, newValue }: ReplacedValue,
 ): boolean {
-  const isUncounted = fieldName === 'quantity' && Reflect.get(oldRow, 'countedAt') === null;
+  const isUncounted = fieldName === 'quantity' && !isEntryCounted(oldRow as GearEntry);
   const isReopened = fieldName === 'completedAt' && newValue === null;
   return !isBlankValue(oldValue) && !isUncounted && !isReopened && !isEqual(oldValue, newValue);
 }

@@ -1,20 +1,19 @@
 import { compact, isEqual } from 'es-toolkit';
-import type { GearEntry } from '../../types/entities';
+import type { GearEntry, StockLot } from '../../types/entities';
 import { isEntryCounted } from '../gear/gearStatus';
 import {
   listStockLots,
   MAX_QUANTITY,
   sumLotQuantities,
   toStoredStock,
-  type StockLot,
   type StoredStock,
 } from '../gear/lots';
-import { planStockChange } from '../gear/stockChanges';
+import { planCount, planStockChange, toStoredCount } from '../gear/stockChanges';
 import type { CraftRow, PlanContext } from './planContext';
 
 // `rows` are always the rows of one item on one craft.
 
-type StockChanges = Partial<Pick<GearEntry, 'quantity' | 'countedAt' | 'expiresAt' | 'lots'>>;
+type StockChanges = Partial<Pick<GearEntry, keyof StoredStock | 'countedAt'>>;
 
 /** Returns the lots that get a row in the export. An entry without stock keeps one for its date. */
 export function listSheetLots(entry: StoredStock): StockLot[] {
@@ -78,7 +77,10 @@ export function checkLots(context: PlanContext, rows: readonly CraftRow[]): bool
   return true;
 }
 
-/** Without quantities the count stays, and without dates the stored dates stay. */
+/**
+ * Without quantities the count stays, and without dates the stored dates stay. A quantity without
+ * `countedAt` has no count date, because nobody counted it on the day of the import.
+ */
 export function getStockChanges(
   context: PlanContext,
   entry: Pick<GearEntry, keyof StockChanges>,
@@ -88,12 +90,19 @@ export function getStockChanges(
   const stock = toStoredStock(rowLots);
   const { quantity, expiresAt } = stock;
   if (rows.every(({ values }) => values.quantity === undefined)) {
-    return expiresAt === null || expiresAt === entry.expiresAt ? {} : { expiresAt, lots: [] };
+    const isStored = expiresAt === null || expiresAt === listSheetLots(entry)[0].expiresAt;
+    return isStored ? {} : planStockChange(entry, [{ quantity: entry.quantity, expiresAt }]);
+  }
+  const keepsDates = expiresAt === null || isEqual(stock, toStoredStock(listSheetLots(entry)));
+  const changes = keepsDates ? {} : planStockChange(entry, rowLots);
+  if (quantity === entry.quantity && isEntryCounted(entry)) {
+    return changes;
   }
   const [countedDate] = compact(rows.map(({ values }) => values.countedAt));
-  const countedAt = countedDate ? context.toInstant(countedDate) : context.now;
-  const count = quantity === entry.quantity && isEntryCounted(entry) ? {} : { quantity, countedAt };
-  return expiresAt === null || isEqual(stock, toStoredStock(listSheetLots(entry)))
-    ? count
-    : { ...planStockChange(entry, rowLots), ...count };
+  const keepsLots = expiresAt === null && quantity > 0;
+  return {
+    ...changes,
+    ...(keepsLots ? planCount(entry, quantity) : toStoredCount(entry, rowLots)),
+    countedAt: countedDate ? context.toInstant(countedDate) : null,
+  };
 }

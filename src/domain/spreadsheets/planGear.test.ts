@@ -6,6 +6,7 @@ import {
   planLines,
   planSheets,
 } from '../../../test/spreadsheets/imports';
+import { getShortQty } from '../gear/gearStatus';
 
 const HEADER = 'Boat|Item|Qty|Expiry|Required|Unit';
 const craft = buildCraft({ name: 'LB1', vesselName: '' });
@@ -65,6 +66,22 @@ it('leaves a new entry without a quantity uncounted', async () => {
 
 it('stamps a quantity of 0 as a count', async () => {
   expect((await planEntry(['LB1|Bailer|0'], {})).fieldUpdatedAt.quantity).toBe(IMPORT_TIME);
+});
+
+it('gives no count date to a quantity without "Counted on"', async () => {
+  expect(await planEntry(['LB1|Hand flares|5'])).toMatchObject({ quantity: 5, countedAt: null });
+});
+
+it('treats a quantity of 0 without "Counted on" as a known shortage', async () => {
+  expect(getShortQty(await planEntry(['LB1|Bailer|0||1'], {}))).toBe(1);
+});
+
+it('takes a missing required quantity from a sister boat', async () => {
+  const records = { ...STORED, gearEntries: [{ ...entry, requiredQty: 8 }] };
+
+  const plan = await planLines([HEADER, 'LB2|Hand flares|5'], records);
+
+  expect(plan.records.gearEntries[1].requiredQty).toBe(8);
 });
 
 it('takes a missing required quantity from the starter list', async () => {

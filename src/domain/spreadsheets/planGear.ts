@@ -1,14 +1,23 @@
 import { memoize } from 'es-toolkit';
 import type { GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
-import { findStarterItem, findStarterKey, getStarterQuantity } from '../gear/starterGear';
+import { getVesselKey } from '../craft/vessels';
+import { suggestRequiredQty } from '../gear/requiredQty';
+import { findStarterItem, findStarterKey } from '../gear/starterGear';
 import { normalizeName } from '../text/names';
 import type { ColumnValues } from './columns';
 import { checkLots, excludeRepeatedRows, getStockChanges } from './gearStock';
 import type { CraftRow, PlanContext } from './planContext';
 import { getUnitKey } from './units';
 
-const BLANK_STOCK = { quantity: 0, countedAt: null, expiresAt: null, lots: [] };
+const BLANK_STOCK = {
+  quantity: 0,
+  countedAt: null,
+  countedLots: [],
+  addedStock: null,
+  expiresAt: null,
+  lots: [],
+};
 
 function findValue<Name extends keyof ColumnValues>(
   rows: readonly CraftRow[],
@@ -61,19 +70,6 @@ function saveItem(
   });
 }
 
-/** The required quantity of a new entry whose rows state none. */
-function getDefaultRequiredQty(
-  { draft }: PlanContext,
-  item: GearItem,
-  craftId: string,
-  fallbackQty: number,
-): number {
-  const starterItem = findStarterItem(item.starterKey);
-  return (
-    (starterItem && getStarterQuantity(starterItem, draft.getRow('craft', craftId))) ?? fallbackQty
-  );
-}
-
 /** `rows` includes those with a problem, because each one withholds the other lots of its entry. */
 export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promise<void> {
   const { draft } = context;
@@ -81,8 +77,20 @@ export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promi
   const storedEntries = draft.listRows('gearEntries');
   const itemsByKey = new Map(storedItems.map(item => [normalizeName(item.name), item]));
   const entriesByKey = new Map(storedEntries.map(row => [`${row.gearItemId}/${row.craftId}`, row]));
-  const carriedItemIds = new Set(storedEntries.map(entry => entry.gearItemId));
+  const entriesByItemId = groupBy(storedEntries, entry => entry.gearItemId);
   const getItemKey = createItemKeyGetter(storedItems);
+
+  /** The required quantity of a new entry whose rows state none. */
+  function getDefaultRequiredQty(item: GearItem, craftId: string, fallbackQty: number): number {
+    const craft = draft.getRow('craft', craftId);
+    const vesselKey = getVesselKey(craft);
+    const entries = (entriesByItemId.get(item.id) ?? []).filter(
+      entry => getVesselKey(draft.getRow('craft', entry.craftId)) === vesselKey,
+    );
+    const craftList = entries.map(entry => draft.getRow('craft', entry.craftId));
+    const prefilledItem = { starterKey: item.starterKey, requiredQty: fallbackQty };
+    return suggestRequiredQty({ item: prefilledItem, craft, craftList, entries }) ?? fallbackQty;
+  }
 
   function saveEntry(item: GearItem, entryRows: readonly CraftRow[]): void {
     const { craftId } = entryRows[0];
@@ -93,13 +101,13 @@ export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promi
       draft.updateRow('gearEntries', entry, { ...stock, requiredQty });
       return;
     }
-    const fallbackQty = carriedItemIds.has(item.id)
+    const fallbackQty = entriesByItemId.has(item.id)
       ? item.requiredQty
       : stock.quantity || item.requiredQty;
     const prefilledValues = {
       ...(stock.quantity === undefined && { quantity: 0 }),
       ...(requiredQty === undefined && {
-        requiredQty: getDefaultRequiredQty(context, item, craftId, fallbackQty),
+        requiredQty: getDefaultRequiredQty(item, craftId, fallbackQty),
       }),
     };
     const fields = { gearItemId: item.id, craftId, ...BLANK_STOCK, ...stock };
@@ -113,7 +121,7 @@ export function planGear(context: PlanContext, rows: readonly CraftRow[]): Promi
   function planItem([itemKey, itemRows]: [string, CraftRow[]]): void {
     const storedItem = itemsByKey.get(itemKey);
     // The user cannot see an item that no craft carries, so its unit does not bind the file.
-    const storedUnit = storedItem && carriedItemIds.has(storedItem.id) ? storedItem.unit : '';
+    const storedUnit = storedItem && entriesByItemId.has(storedItem.id) ? storedItem.unit : '';
     const unit = storedUnit || (findValue(itemRows, 'unit') ?? storedItem?.unit ?? '');
     const rowsByEntry = [...groupBy(itemRows, row => row.craftId).values()]
       .map(entryRows =>

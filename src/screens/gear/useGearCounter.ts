@@ -4,11 +4,11 @@ import { showErrorToast } from '../../components/feedback/Toast';
 import { quantitySchema } from '../../domain/gear/gearForms';
 import type { GearCell } from '../../domain/gear/gearMatrix';
 import type { GearCount } from '../../domain/gear/gearViews';
-import type { StockLot } from '../../domain/gear/lots';
 import { useBackgroundEffect } from '../../hooks/useAppStateEffect';
 import { useSaveGearCounts, useSaveLotCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
 import { logUnexpectedError } from '../../services/logUnexpectedError';
+import type { StockLot } from '../../types/entities';
 
 /** The input of each edited entry, by entry id. It updates before the stored quantity. */
 type InputTexts = Partial<Record<string, string>>;
@@ -55,7 +55,7 @@ export function useGearCounter(cells: readonly GearCell[]): GearCounter {
   }
 
   function saveCount(count: GearCount): void {
-    const hasLots = cells.some(({ entry }) => entry.id === count.id && entry.lots.length > 0);
+    const hasLots = cells.some(({ entry }) => entry.id === count.id && entry.lots.length > 1);
     unsavedIds.delete(count.id);
     (hasLots ? saveLotCounts : saveGearCounts)([count]).catch(error => {
       resetText(count.id);

@@ -7,10 +7,10 @@ import { Dialog } from '../../../components/feedback/Dialog';
 import { DividedRows } from '../../../components/layout/Card';
 import { LinkRow } from '../../../components/lists/ListRow';
 import type { GearCell } from '../../../domain/gear/gearMatrix';
-import type { StockLot } from '../../../domain/gear/lots';
 import { formatDate } from '../../../domain/time/dates';
 import { useLocalDay } from '../../../hooks/useLocalDay';
 import { describeQuantity, formatQuantity } from '../../../i18n/gearText';
+import type { StockLot } from '../../../types/entities';
 import { toggleItem } from '../../../utils/collections';
 import type { LotQuestion } from '../useGearCounter';
 
