@@ -6,5 +6,11 @@ export const PDF_PAGE = {
   bottomMarginPt: 48,
 } as const;
 
-/** `PDF_PAGE` for Chromium-based printers. On iOS this rule rescales the page. */
-export const PDF_PAGE_STYLE = `<style>@page { size: A4; margin: ${PDF_PAGE.marginPt}pt ${PDF_PAGE.marginPt}pt ${PDF_PAGE.bottomMarginPt}pt; }</style>`;
+/**
+ * `PDF_PAGE` for Chromium-based printers. On iOS the `@page` rule rescales the page. The second rule
+ * spares the printer a layout for the screen, which nobody sees.
+ */
+export const PDF_PAGE_STYLE = `<style>
+@page { size: A4; margin: ${PDF_PAGE.marginPt}pt ${PDF_PAGE.marginPt}pt ${PDF_PAGE.bottomMarginPt}pt; }
+@media screen { body { display: none; } }
+</style>`;

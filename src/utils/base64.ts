@@ -26,3 +26,8 @@ export function encodeBase64(bytes: Uint8Array): string {
   }
   return btoa(chunks.join(''));
 }
+
+/** Applies `editText` to the decoded bytes, as a string with one character for each byte. */
+export function editBase64(base64: string, editText: (binaryText: string) => string): string {
+  return btoa(editText(atob(base64)));
+}

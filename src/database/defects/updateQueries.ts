@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { UpdateRow } from '../../domain/defects/defectUpdates';
+import type { DefectStatus } from '../../types/entities';
 import type { Database, Schema } from '../schema';
 
 function selectUpdates(database: Database): SelectQueryBuilder<Schema, 'defectUpdates', UpdateRow> {
@@ -17,11 +18,16 @@ export function listDefectUpdates(database: Database, defectId: string): Promise
   return selectUpdates(database).where('defectId', '=', defectId).execute();
 }
 
-/** Returns the updates of all defects of `craftIds` that are not voided, oldest first. */
+/** Returns the updates that are not voided of the defects of `craftIds` and `statuses`, oldest first. */
 export function listCraftUpdates(
   database: Database,
   craftIds: readonly string[],
+  statuses: readonly DefectStatus[],
 ): Promise<UpdateRow[]> {
-  const defectIds = database.selectFrom('defects').select('id').where('craftId', 'in', craftIds);
+  const defectIds = database
+    .selectFrom('defects')
+    .select('id')
+    .where('craftId', 'in', craftIds)
+    .where('status', 'in', statuses);
   return selectUpdates(database).where('defectId', 'in', defectIds).execute();
 }

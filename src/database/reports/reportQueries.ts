@@ -1,7 +1,7 @@
 import { getVesselKey } from '../../domain/craft/vessels';
 import type { ReportData, ReportPhoto } from '../../domain/reports/reportModel';
 import type { LocalDay } from '../../domain/time/localTime';
-import type { Craft } from '../../types/entities';
+import type { Craft, DefectStatus } from '../../types/entities';
 import { listIds } from '../../utils/collections';
 import { listCraftOverviews } from '../craft/craftOverviewQueries';
 import { listVesselCraft } from '../craft/craftRepository';
@@ -13,7 +13,11 @@ import { listLogEntries } from '../inspections/inspectionRepository';
 import type { Database } from '../schema';
 import { getSettings } from '../settingsRepository';
 
-function listReportPhotos(database: Database, craftIds: string[]): Promise<ReportPhoto[]> {
+function listReportPhotos(
+  database: Database,
+  craftIds: string[],
+  statuses: readonly DefectStatus[],
+): Promise<ReportPhoto[]> {
   return database
     .selectFrom('defects')
     .innerJoin('photos', 'photos.defectId', 'defects.id')
@@ -28,16 +32,21 @@ function listReportPhotos(database: Database, craftIds: string[]): Promise<Repor
       'isInReport',
     ])
     .where('craftId', 'in', craftIds)
+    .where('status', 'in', statuses)
     .orderBy('photos.createdAt')
     .orderBy('photos.id')
     .execute();
 }
 
-/** `craftList` holds at least one craft, and only craft of one vessel. */
+/**
+ * `craftList` holds at least one craft, and only craft of one vessel. Photos and updates are loaded
+ * for the defects of `printedStatuses`.
+ */
 export async function loadReportData(
   database: Database,
   craftList: readonly Craft[],
   localDay: LocalDay,
+  printedStatuses: readonly DefectStatus[] = ['ACTIVE', 'COMPLETED'],
 ): Promise<ReportData> {
   const craftIds = listIds(craftList);
   return {
@@ -48,8 +57,8 @@ export async function loadReportData(
     overviews: await listCraftOverviews(database, craftList, localDay),
     activeDefects: await listDefectRows(database, craftIds, 'ACTIVE'),
     completedDefects: await listDefectRows(database, craftIds, 'COMPLETED'),
-    updates: await listCraftUpdates(database, craftIds),
-    photos: await listReportPhotos(database, craftIds),
+    updates: await listCraftUpdates(database, craftIds, printedStatuses),
+    photos: await listReportPhotos(database, craftIds, printedStatuses),
     gearEntries: await listEntriesWithItems(database, craftIds),
     logEntries: await listLogEntries(database, craftIds),
   };

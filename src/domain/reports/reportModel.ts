@@ -1,4 +1,4 @@
-import type { Craft, Department, Photo } from '../../types/entities';
+import type { Craft, DefectStatus, Department, Photo } from '../../types/entities';
 import { groupBy, groupByCraftId } from '../../utils/collections';
 import type { CraftOverview } from '../craft/craftOverview';
 import { createDefectPredicate, type DefectRow } from '../defects/defectFilter';
@@ -115,6 +115,13 @@ export function selectLogEntries(data: ReportData, request: ReportRequest): Join
   );
 }
 
+export function listPrintedStatuses(request: ReportRequest): DefectStatus[] {
+  if (request.workList) {
+    return [request.workList.status];
+  }
+  return request.includesCompleted && !request.isRecordsOnly ? ['ACTIVE', 'COMPLETED'] : ['ACTIVE'];
+}
+
 function selectDefects(
   data: ReportData,
   request: ReportRequest,
@@ -125,7 +132,7 @@ function selectDefects(
       ? { active: data.activeDefects.filter(matchesFilter), completed: null }
       : { active: null, completed: data.completedDefects.filter(matchesFilter) };
   }
-  const includesCompleted = request.includesCompleted && !request.isRecordsOnly;
+  const includesCompleted = listPrintedStatuses(request).includes('COMPLETED');
   return {
     active: data.activeDefects,
     completed: includesCompleted ? selectCompletedDefects(data, request) : null,

@@ -15,7 +15,7 @@ import {
   type TableColumn,
 } from '../pdf/blocks';
 import { isolateText, safeHtml } from '../pdf/html';
-import { PDF_MIME_TYPE, printDocument, savePdfFile } from '../pdf/pdfFile';
+import { parseDocument, PDF_MIME_TYPE, printHtml, savePdfFile } from '../pdf/pdfFile';
 import { writeShareableFile } from '../storage/shareableFile';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this character. */
@@ -107,7 +107,7 @@ export async function shareOrderPdf(
   services: PlatformServices,
   orderList: OrderList,
 ): Promise<void> {
-  const document = await printDocument(services, renderOrderHtml(orderList));
+  const document = await parseDocument(await printHtml(services, renderOrderHtml(orderList)));
   const { path } = await savePdfFile(services, document, getBaseName(orderList));
   await services.shareSheet.shareFile(path, PDF_MIME_TYPE);
 }

@@ -1,10 +1,11 @@
 import { ParseSpeeds, PDFDocument } from 'pdf-lib';
 import { t } from '../../i18n/i18n';
 import type { PlatformServices } from '../../types/platform';
-import { decodeBase64, encodeBase64 } from '../../utils/base64';
+import { decodeBase64, editBase64, encodeBase64 } from '../../utils/base64';
 import { runWithFreeStorage } from '../storage/freeStorage';
 import { writeShareableFile } from '../storage/shareableFile';
 import { stampFooter } from './footer';
+import { serializeDocument } from './serializeDocument';
 
 /** Encoding a whole file at once would block the screen and more than double the memory in use. */
 const WRITE_CHUNK_BYTE_COUNT = 512 * 1024;
@@ -16,25 +17,40 @@ export interface PdfFile {
   sizeBytes: number;
 }
 
-/** Parsing the printer's file also proves that it is a complete PDF. */
-export async function printDocument(
+/** Returns the PDF of `html` as base64. */
+export async function printHtml(
   { deviceInfo, fileSystem, pdfPrinter }: PlatformServices,
   html: string,
-): Promise<PDFDocument> {
+): Promise<string> {
   const printedPath = await runWithFreeStorage(deviceInfo, html.length, () =>
     pdfPrinter.printHtml(html),
   );
-  const bytes = decodeBase64(await fileSystem.readFile(printedPath, 'base64'));
+  const base64 = await fileSystem.readFile(printedPath, 'base64');
   await fileSystem.deletePath(printedPath);
-  const document = await PDFDocument.load(bytes, {
+  return base64;
+}
+
+/** Parsing the printer's file also proves that it is a complete PDF. */
+export async function parseDocument(base64: string): Promise<PDFDocument> {
+  const document = await PDFDocument.load(decodeBase64(base64), {
     // Lets the event loop run after every 100 objects.
     parseSpeed: ParseSpeeds.Slow,
     updateMetadata: false,
   });
   if (document.getPageCount() === 0) {
-    throw new Error(`Printed PDF has no pages: htmlLength=${html.length}`);
+    throw new Error(`Printed PDF has no pages: base64Length=${base64.length}`);
   }
   return document;
+}
+
+function removeImageObjects(pdfText: string): string {
+  const objects = pdfText.split('endobj');
+  return objects.filter(object => !object.includes('/Subtype /Image')).join('endobj');
+}
+
+/** Leaves out the image objects, which take most of the time. The result is only for reading. */
+export function parseWithoutImages(base64: string): Promise<PDFDocument> {
+  return parseDocument(editBase64(base64, removeImageObjects));
 }
 
 /** Stamps the footer and writes `document` where it can be shared. */
@@ -46,7 +62,7 @@ export async function savePdfFile(
   await stampFooter(document);
   document.setTitle(baseName);
   document.setCreator(t('common.appName'));
-  const bytes = await document.save();
+  const bytes = await serializeDocument(document);
   const path = await writeShareableFile(services, `${baseName}.pdf`, '', 'base64');
   await runWithFreeStorage(services.deviceInfo, bytes.length, async () => {
     for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTE_COUNT) {

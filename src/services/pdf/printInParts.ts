@@ -4,7 +4,7 @@ import { createYielder } from '../../utils/createYielder';
 import { renderDocument } from './blocks';
 import type { HtmlContent } from './html';
 import { findStartingBlockIndex, removeMarkers, renderMarkedBlock } from './pageMarkers';
-import { printDocument } from './pdfFile';
+import { parseDocument, parseWithoutImages, printHtml } from './pdfFile';
 
 // These bound the memory and the time of one conversion.
 const MAX_PART_IMAGE_COUNT = 100;
@@ -15,6 +15,11 @@ export interface PrintBlock {
   imagePaths?: string[];
   /** `images` holds the base64 data of each of `imagePaths`, in the same order. */
   render(images: string[]): HtmlContent;
+}
+
+interface PrintedPart {
+  base64: string;
+  isLastPageDropped: boolean;
 }
 
 type BlockContents = Map<PrintBlock, HtmlContent>;
@@ -55,26 +60,25 @@ function renderPart(part: readonly PrintBlock[], contents: BlockContents): strin
   );
 }
 
-/**
- * Appends the pages of `partDocument` to `document`. Unless `isLastPart`, it drops a last page that
- * starts with a block, and returns that block's index. It returns null if it kept every page.
- */
+/** Returns the index of the block that starts the last page, or null if that page must be kept. */
+async function findRestartIndex(base64: string): Promise<number | null> {
+  const pages = (await parseWithoutImages(base64)).getPages();
+  const blockIndex = findStartingBlockIndex(pages[pages.length - 1]);
+  // Restarting at the first block would make no progress.
+  return blockIndex === 0 ? null : blockIndex;
+}
+
 async function appendPages(
   document: PDFDocument,
-  partDocument: PDFDocument,
-  isLastPart: boolean,
-): Promise<number | null> {
-  const pages = partDocument.getPages();
-  const blockIndex = findStartingBlockIndex(pages[pages.length - 1]);
-  // Dropping the first block would make no progress.
-  const droppedIndex = isLastPart || blockIndex === 0 ? null : blockIndex;
+  { base64, isLastPageDropped }: PrintedPart,
+): Promise<void> {
+  const partDocument = await parseDocument(base64);
   const pageIndices = partDocument.getPageIndices();
-  const keptIndices = droppedIndex === null ? pageIndices : pageIndices.slice(0, -1);
-  pages.forEach(removeMarkers);
+  const keptIndices = isLastPageDropped ? pageIndices.slice(0, -1) : pageIndices;
+  partDocument.getPages().forEach(removeMarkers);
   for (const page of await document.copyPages(partDocument, keptIndices)) {
     document.addPage(page);
   }
-  return droppedIndex;
 }
 
 /**
@@ -89,21 +93,32 @@ export async function printInParts(
 ): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
   const contents: BlockContents = new Map();
+  const printedParts: PrintedPart[] = [];
+
+  async function appendPrintedParts(): Promise<void> {
+    for (const printedPart of printedParts.splice(0)) {
+      await appendPages(document, printedPart);
+    }
+  }
+
   let startIndex = 0;
   while (startIndex < blocks.length) {
     onPartStart(startIndex / blocks.length);
     const part = takePart(blocks, startIndex);
     const endIndex = startIndex + part.length;
     await renderBlocks(services, part, contents);
-    const [partDocument] = await Promise.all([
-      printDocument(services, renderPart(part, contents)),
-      // The printer works in another process, so the next part is rendered meanwhile.
-      renderBlocks(services, takePart(blocks, endIndex), contents),
+    const [base64] = await Promise.all([
+      printHtml(services, renderPart(part, contents)),
+      // The printer works in another process. Meanwhile, the next part is rendered and the
+      // previous one is appended.
+      renderBlocks(services, takePart(blocks, endIndex), contents).then(appendPrintedParts),
     ]);
-    const droppedIndex = await appendPages(document, partDocument, endIndex === blocks.length);
-    const printedBlocks = part.slice(0, droppedIndex ?? part.length);
+    const restartIndex = endIndex < blocks.length ? await findRestartIndex(base64) : null;
+    printedParts.push({ base64, isLastPageDropped: restartIndex !== null });
+    const printedBlocks = part.slice(0, restartIndex ?? part.length);
     printedBlocks.forEach(block => contents.delete(block));
     startIndex += printedBlocks.length;
   }
+  await appendPrintedParts();
   return document;
 }

@@ -4,6 +4,7 @@ import { AppError } from '../../domain/errors';
 import {
   buildReportModel,
   listPrintedPhotos,
+  listPrintedStatuses,
   MAX_REPORT_PHOTO_COUNT,
   type ReportModel,
   type ReportRequest,
@@ -71,7 +72,12 @@ export async function createReport(
 ): Promise<ReportFile> {
   const { database, clock, logger } = services;
   const craftList = (await listCraft(database)).filter(({ id }) => request.craftIds.includes(id));
-  const data = await loadReportData(database, craftList, getLocalDay(clock));
+  const data = await loadReportData(
+    database,
+    craftList,
+    getLocalDay(clock),
+    listPrintedStatuses(request),
+  );
   const model = buildReportModel(data, request);
   const photoCount = listPrintedPhotos(model).length;
   if (photoCount > MAX_REPORT_PHOTO_COUNT) {
