@@ -43,9 +43,12 @@ export async function parseDocument(base64: string): Promise<PDFDocument> {
   return document;
 }
 
+/** Keeps the first object, which holds the file's header. */
 function removeImageObjects(pdfText: string): string {
-  const objects = pdfText.split('endobj');
-  return objects.filter(object => !object.includes('/Subtype /Image')).join('endobj');
+  return pdfText
+    .split('endobj')
+    .filter((object, index) => index === 0 || !object.includes('/Subtype /Image'))
+    .join('endobj');
 }
 
 /** Leaves out the image objects, which take most of the time. The result is only for reading. */
