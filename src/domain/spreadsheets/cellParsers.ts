@@ -24,6 +24,8 @@ export class InvalidCell {
 export interface CellContext {
   today: CalendarDate;
   dateOrder: DateOrder;
+  /** True in a row of `Sheet.literalRowNumbers`. */
+  isLiteral: boolean;
 }
 
 /** `cell` is not blank. Returns undefined for a cell that stands for "no value", such as "N/A". */
@@ -47,7 +49,7 @@ export function findKeyword<Value>(keywords: Keywords<Value>, text: string): Val
   return keywords.find(([pattern]) => pattern.test(normalizedText))?.[1];
 }
 
-export function skipPlaceholders<Value>(parseCell: CellParser<Value>): CellParser<Value> {
+function skipPlaceholders<Value>(parseCell: CellParser<Value>): CellParser<Value> {
   return (cell, context) => (isPlaceholder(cell) ? undefined : parseCell(cell, context));
 }
 
@@ -59,7 +61,10 @@ export function createTextParser(maxLength: number): CellParser<string> {
 /** Reads one line of text. */
 export function createNameParser(maxLength: number): CellParser<string> {
   const parseText = createTextParser(maxLength);
-  return (cell, context) => parseText(collapseWhitespace(String(cell)), context);
+  const parseLine = skipPlaceholders((cell, context) =>
+    parseText(collapseWhitespace(String(cell)), context),
+  );
+  return (cell, context) => (context.isLiteral ? parseText : parseLine)(cell, context);
 }
 
 function parseNumberText(cellText: string): number | InvalidCell {

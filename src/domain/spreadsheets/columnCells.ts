@@ -14,10 +14,10 @@ export function isGroupColumn(kind: SheetKind, columnName: ColumnName): boolean 
   return columnName === 'vesselName' || (columnName === 'craft' && kind !== 'CRAFT');
 }
 
-function resolveDittoMarks(cells: readonly Cell[]): Cell[] {
+function resolveDittoMarks(cells: readonly Cell[], dataRows: readonly DataRow[]): Cell[] {
   let lastCell: Cell = '';
-  return cells.map(cell => {
-    if (typeof cell === 'string' && DITTO_PATTERN.test(cell)) {
+  return cells.map((cell, index) => {
+    if (typeof cell === 'string' && !dataRows[index].isLiteral && DITTO_PATTERN.test(cell)) {
       return lastCell;
     }
     lastCell = cell === '' ? lastCell : cell;
@@ -47,7 +47,7 @@ export function listColumnCells(
 ): Cell[] {
   const isGroup = isGroupColumn(kind, columnName);
   const storedCells = dataRows.map(({ rowNumber }) => getCell(sheet, rowNumber - 1, columnIndex));
-  const cells = resolveDittoMarks(isGroup ? fillDown(storedCells) : storedCells);
+  const cells = resolveDittoMarks(isGroup ? fillDown(storedCells) : storedCells, dataRows);
   if (UNREPEATED_COLUMN_NAMES.includes(columnName)) {
     return cells;
   }

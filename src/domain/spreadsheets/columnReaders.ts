@@ -25,7 +25,7 @@ export interface ColumnReader {
   columnIndex: number;
   isRequired: boolean;
   dateQuestion: DateQuestion | null;
-  parseCell(cell: Cell): unknown;
+  parseCell(cell: Cell, isLiteral: boolean): unknown;
 }
 
 /** Until the user answers, a column is read day first and its date cells as they are stored. */
@@ -45,10 +45,16 @@ export function createColumnReaders(
     const questionText =
       order === null ? ambiguousText : storedDate && toTypedDateText(storedDate, order);
 
-    function parseCell(cell: Cell): unknown {
+    function parseCell(cell: Cell, isLiteral: boolean): unknown {
       const typedCell = (isSwapped && toTypedDateText(String(cell), dateOrder)) || cell;
-      return cell === '' ? undefined : CELL_PARSERS[columnName](typedCell, { today, dateOrder });
+      return cell === ''
+        ? undefined
+        : CELL_PARSERS[columnName](typedCell, { today, dateOrder, isLiteral });
     }
+
+    // Most columns repeat a few values.
+    const parseLiteralCell = memoize((cell: Cell) => parseCell(cell, true));
+    const parseTypedCell = memoize((cell: Cell) => parseCell(cell, false));
 
     return {
       columnName,
@@ -57,8 +63,7 @@ export function createColumnReaders(
       dateQuestion: questionText
         ? { columnName, columnIndex, ambiguousText: questionText, storedDate }
         : null,
-      // Most columns repeat a few values.
-      parseCell: memoize(parseCell),
+      parseCell: (cell, isLiteral) => (isLiteral ? parseLiteralCell(cell) : parseTypedCell(cell)),
     };
   });
 }

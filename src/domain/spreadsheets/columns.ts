@@ -29,7 +29,6 @@ import {
   parseFlagCell,
   parseInspectionKindsCell,
   parsePastDateCell,
-  skipPlaceholders,
   type CellParser,
   type Keywords,
   type NamedCheckResult,
@@ -79,15 +78,16 @@ export const STATUS_KEYWORDS: Keywords<DefectStatus> = [
 ];
 
 const parseQuantityCell = createQuantityParser(MAX_QUANTITY);
-const parseCraftNameCell = skipPlaceholders(createNameParser(MAX_CRAFT_NAME_LENGTH));
+// `planCraft` limits the name, which the export can follow with the side and the type.
+const parseCraftNameCell = createNameParser(Infinity);
 const parseIntervalMonthsCell = createIntegerParser(1, MAX_SCHEDULE_INTERVAL_MONTHS);
 
 export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]> } = {
   craft: (cell, context) =>
-    namesSeveralCraft(String(cell))
+    !context.isLiteral && namesSeveralCraft(String(cell))
       ? new InvalidCell('SEVERAL_CRAFT')
       : parseCraftNameCell(cell, context),
-  vesselName: skipPlaceholders(createNameParser(MAX_CRAFT_NAME_LENGTH)),
+  vesselName: createNameParser(MAX_CRAFT_NAME_LENGTH),
   type: createKeywordParser(CRAFT_TYPE_KEYWORDS, 'NOT_CRAFT_TYPE'),
   side: createKeywordParser(SIDE_KEYWORDS, 'NOT_SIDE'),
   personCapacity: createIntegerParser(1, MAX_PERSON_CAPACITY),
@@ -96,20 +96,20 @@ export const CELL_PARSERS: { [Name in ColumnName]: CellParser<ColumnValues[Name]
   LAUNCH: parseIntervalMonthsCell,
   ANNUAL: parseIntervalMonthsCell,
   FIVE_YEARLY: parseIntervalMonthsCell,
-  item: skipPlaceholders(createNameParser(MAX_ITEM_NAME_LENGTH)),
-  unit: skipPlaceholders(createNameParser(MAX_UNIT_LENGTH)),
+  item: createNameParser(MAX_ITEM_NAME_LENGTH),
+  unit: createNameParser(MAX_UNIT_LENGTH),
   requiredQty: parseQuantityCell,
   quantity: parseQuantityCell,
   expiresAt: parseDateCell,
   hasExpiry: parseFlagCell,
   countedAt: parsePastDateCell,
   // `planDefects` moves a text that is too long for a title into the notes.
-  title: skipPlaceholders(createNameParser(MAX_NOTES_LENGTH)),
+  title: createNameParser(MAX_NOTES_LENGTH),
   status: createKeywordParser(STATUS_KEYWORDS, 'NOT_STATUS'),
   reportedAt: parsePastDateCell,
   dueAt: parseDateCell,
   completedAt: parsePastDateCell,
-  department: skipPlaceholders(createNameParser(MAX_DEPARTMENT_NAME_LENGTH)),
+  department: createNameParser(MAX_DEPARTMENT_NAME_LENGTH),
   workOrderNo: createTextParser(MAX_WORK_ORDER_LENGTH),
   isCritical: parseFlagCell,
   notes: createTextParser(MAX_NOTES_LENGTH),

@@ -14,21 +14,45 @@ export interface CraftReference {
 }
 
 /** The export labels craft that share a name as "Lifeboat · Port" or "No. 1 · Aft · FRC". */
-const LABEL_PATTERN = /^(.*?)(?: · (Port|Starboard|Aft|Other))?(?: · (Lifeboat|FRC))?$/;
+const LABEL_PATTERN = /^(.+) · (Port|Starboard|Aft|Other|Lifeboat|FRC)$/;
 
-export function getCraftReference({ kind, values }: ParsedRow, vesselName: string): CraftReference {
-  const { craft: label = '', side, type } = values;
-  if (kind === 'CRAFT') {
-    return { name: label, vesselName, side, type, isFromCraftList: true };
+/** One of `craftNames` stays whole, even if it ends like a label. */
+function parseLabel(
+  label: string,
+  craftNames: ReadonlySet<string>,
+): Pick<CraftReference, 'name' | 'side' | 'type'> {
+  const match = LABEL_PATTERN.exec(label);
+  if (!match || craftNames.has(label)) {
+    return { name: label, side: undefined, type: undefined };
   }
-  const [, name = label, sideText = '', typeText = ''] = LABEL_PATTERN.exec(label) ?? [];
+  const [, start, detail] = match;
+  const { name, side, type } = parseLabel(start, craftNames);
+  return {
+    name,
+    side: side ?? findKeyword(SIDE_KEYWORDS, detail),
+    type: type ?? findKeyword(CRAFT_TYPE_KEYWORDS, detail),
+  };
+}
+
+/** `craftNames` are the names in the file's lists of craft. */
+export function getCraftReference(
+  { kind, values }: ParsedRow,
+  vesselName: string,
+  craftNames: ReadonlySet<string>,
+): CraftReference {
+  const { name, side, type } = parseLabel(values.craft ?? '', craftNames);
   return {
     name,
     vesselName,
-    side: side ?? findKeyword(SIDE_KEYWORDS, sideText),
-    type: findKeyword(CRAFT_TYPE_KEYWORDS, typeText),
-    isFromCraftList: false,
+    side: values.side ?? side,
+    type: values.type ?? type,
+    isFromCraftList: kind === 'CRAFT',
   };
+}
+
+/** Is equal for one name on one vessel, as the craft form compares them. */
+export function getExactNameKey({ name, vesselName }: Pick<Craft, 'name' | 'vesselName'>): string {
+  return `${normalizeName(vesselName)}\n${normalizeName(name)}`;
 }
 
 /** Is equal for the spellings of one name on one vessel. */

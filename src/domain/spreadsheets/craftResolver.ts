@@ -5,6 +5,7 @@ import { DEFAULT_INSPECTION_INTERVAL_DAYS } from '../craft/craftForm';
 import {
   findStatedSide,
   fitsReference,
+  getExactNameKey,
   getNamesakeKey,
   getSidelessKey,
   inferSideFromNumber,
@@ -98,6 +99,9 @@ export function createCraftResolver(
   const { draft } = context;
   const storedCraft = draft.listRows('craft');
   const sharedNameKeys = listSharedNameKeys(references);
+  const listedNameKeys = new Set(
+    references.filter(reference => reference.isFromCraftList).map(getExactNameKey),
+  );
   const craftBySidelessKey = groupBy(storedCraft, getSidelessKey);
   const unknownCraftByKey = new Map<string, UnknownCraft>();
 
@@ -122,18 +126,29 @@ export function createCraftResolver(
     return { ...fields, outcome: 'CREATED', craft, isSideFromNumber: side !== statedSide };
   }
 
+  /** A list of craft that has both "1" and "LB1" means two craft. */
+  function isListedSeparately(craft: Craft, reference: CraftReference): boolean {
+    const [craftKey, referenceKey] = [craft, reference].map(getExactNameKey);
+    return (
+      craftKey !== referenceKey && listedNameKeys.has(craftKey) && listedNameKeys.has(referenceKey)
+    );
+  }
+
   function resolveCraftId(reference: CraftReference): string | undefined {
     const namesakeKey = getNamesakeKey(reference);
     const isNameShared = sharedNameKeys.has(namesakeKey);
     // An earlier row can have changed the side or the type.
-    const similarCraft = listIds(craftBySidelessKey.get(getSidelessKey(reference)) ?? []).map(id =>
-      draft.getRow('craft', id),
-    );
+    const similarCraft = listIds(craftBySidelessKey.get(getSidelessKey(reference)) ?? [])
+      .map(id => draft.getRow('craft', id))
+      .filter(craft => !isListedSeparately(craft, reference));
     const candidates = listCandidates(similarCraft, reference, isNameShared);
     if (candidates.length === 1) {
       return candidates[0].id;
     }
-    const key = isNameShared ? `${namesakeKey}\n${reference.side}\n${reference.type}` : namesakeKey;
+    const nameKey = listedNameKeys.has(getExactNameKey(reference))
+      ? getExactNameKey(reference)
+      : namesakeKey;
+    const key = isNameShared ? `${nameKey}\n${reference.side}\n${reference.type}` : nameKey;
     const unknownCraft =
       unknownCraftByKey.get(key) ?? resolveUnknownCraft(reference, key, candidates.length > 1);
     unknownCraftByKey.set(key, unknownCraft);

@@ -37,7 +37,9 @@ export function matchSheetColumns(
   sheet: TableSheet,
   headerKeys = listHeaderKeys(sheet),
 ): ColumnIndexes {
-  return matchColumns(kind, headerKeys, index => listColumnTexts([sheet], index, SAMPLE_COUNT));
+  // The headers of an export decide alone, whatever its names look like.
+  const sampleCount = sheet.literalRowNumbers?.size ? 0 : SAMPLE_COUNT;
+  return matchColumns(kind, headerKeys, index => listColumnTexts([sheet], index, sampleCount));
 }
 
 /** Returns the likeliest kind of the sheet with its present header. */

@@ -57,12 +57,13 @@ function parseCells(
   readers: readonly ColumnReader[],
   mappedCells: readonly Cell[],
   source: RowSource,
+  isLiteral: boolean,
 ): Pick<ParsedRow, 'values' | 'problem'> {
   const values: Record<string, unknown> = {};
   let problem: RowProblem | null = null;
   readers.forEach(({ columnName, isRequired, parseCell }, index) => {
     const cell = mappedCells[index];
-    const value = parseCell(cell);
+    const value = parseCell(cell, isLiteral);
     if (value instanceof InvalidCell) {
       const messageValues = { ...value.values, text: String(cell) };
       problem ??= { source, columnName, cause: value.cause, values: messageValues };
@@ -92,7 +93,7 @@ function* parseSheet(
     .map(reader => reader.columnIndex)
     .filter(isSheetColumn);
 
-  for (const [rowIndex, { cells, rowNumber }] of dataRows.entries()) {
+  for (const [rowIndex, { cells, rowNumber, isLiteral }] of dataRows.entries()) {
     // A row that only names its craft heads a group, or is a remark under the list.
     const hasValues = valueColumnIndexes.some(index => (cells[index] ?? '') !== '');
     const isCaption =
@@ -101,7 +102,7 @@ function* parseSheet(
     if (hasValues && !isCaption) {
       const mappedCells = columns.map(columnCells => columnCells[rowIndex]);
       const source = { sheetName: sheet.isCsv ? '' : sheet.name, rowNumber, headers };
-      yield { kind, source, cells, ...parseCells(readers, mappedCells, source) };
+      yield { kind, source, cells, ...parseCells(readers, mappedCells, source, isLiteral) };
     }
   }
 }

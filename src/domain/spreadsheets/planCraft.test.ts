@@ -95,3 +95,13 @@ it('creates a craft for each side that a name states', async () => {
 
   expect(records.craft).toMatchObject([{ side: 'PORT' }, { side: 'STBD' }]);
 });
+
+it('creates two craft for two spellings in a list of craft', async () => {
+  const { records } = await planLines(['Craft|Side', '1|Port', 'LB1|Port']);
+
+  expect(records.craft).toMatchObject([{ name: '1' }, { name: 'LB1' }]);
+});
+
+it('reports a craft name that is too long', async () => {
+  expect(listCauses(await planBailer('X'.repeat(61)))).toEqual([[2, 'TOO_LONG']]);
+});

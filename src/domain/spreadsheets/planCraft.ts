@@ -1,6 +1,7 @@
-import { memoize, partition } from 'es-toolkit';
+import { compact, memoize, partition } from 'es-toolkit';
 import { SCHEDULE_KINDS } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
+import { MAX_CRAFT_NAME_LENGTH } from '../craft/craftForm';
 import { getCraftNameKey } from './craftNames';
 import { getCraftReference } from './craftReferences';
 import { createCraftResolver, type CraftAnswers, type UnknownCraft } from './craftResolver';
@@ -29,16 +30,17 @@ export async function planCraft(
   const getSpellingKey = (row: ParsedRow): string =>
     getReferenceKey(row, getNameKey(row.values.craft ?? ''));
   // A list of craft comes first, because it describes the craft that the other rows only name.
-  const validRows = partition(
+  const [craftListRows, otherRows] = partition(
     rows.filter(row => !row.problem),
     row => row.kind === 'CRAFT',
-  ).flat();
+  );
+  const listedNames = new Set(compact(craftListRows.map(row => row.values.craft)));
   const groups = Array.from(
-    groupBy(validRows, row => getReferenceKey(row)),
+    groupBy([...craftListRows, ...otherRows], row => getReferenceKey(row)),
     ([key, groupRows]) => ({
       key,
       groupRows,
-      reference: getCraftReference(groupRows[0], getVesselName(groupRows[0])),
+      reference: getCraftReference(groupRows[0], getVesselName(groupRows[0]), listedNames),
     }),
   );
   const references = groups.map(group => group.reference);
@@ -50,6 +52,11 @@ export async function planCraft(
   await context.planEach(
     groups,
     ({ key, groupRows, reference }) => {
+      if (reference.name.length > MAX_CRAFT_NAME_LENGTH) {
+        const values = { maxLength: MAX_CRAFT_NAME_LENGTH };
+        groupRows.forEach(row => context.reportProblem(row, 'craft', 'TOO_LONG', values));
+        return;
+      }
       const craftId = resolveCraftId(reference);
       craftIdsByKey.set(key, craftId);
       craftIdsBySpellingKey.set(getSpellingKey(groupRows[0]), craftId);

@@ -34,6 +34,7 @@ export interface SheetTable {
 export interface DataRow {
   rowNumber: number;
   cells: Cell[];
+  isLiteral: boolean;
 }
 
 const SAMPLED_ROW_COUNT = 50;
@@ -69,14 +70,21 @@ function isTotalRow(cells: readonly Cell[]): boolean {
 
 /** Leaves out empty rows, totals and the header where a printed list repeats it. */
 export function listDataRows(sheet: TableSheet): DataRow[] {
-  const { rows, headerIndex, hasStackedHeader } = sheet;
+  const { rows, headerIndex, hasStackedHeader, literalRowNumbers } = sheet;
   const headerRows = rows.slice(hasStackedHeader ? headerIndex - 1 : headerIndex, headerIndex + 1);
   const isHeader = (cells: Cell[]): boolean =>
     headerRows.some(row => row.every((header, index) => header === (cells[index] ?? '')));
   return rows
-    .map((cells, index) => ({ cells, rowNumber: index + 1 }))
+    .map((cells, index) => ({
+      cells,
+      rowNumber: index + 1,
+      isLiteral: literalRowNumbers?.has(index + 1) ?? false,
+    }))
     .slice(headerIndex + 1)
-    .filter(({ cells }) => isRowFilled(cells) && !isHeader(cells) && !isTotalRow(cells));
+    .filter(
+      ({ cells, isLiteral }) =>
+        isRowFilled(cells) && !isHeader(cells) && (isLiteral || !isTotalRow(cells)),
+    );
 }
 
 export function getCell(sheet: TableSheet, rowIndex: number, columnIndex: number): Cell {

@@ -17,6 +17,8 @@ export interface Sheet {
   isCsv?: boolean;
   isHidden?: boolean;
   mergedRanges?: CellRange[];
+  /** The rows that the export wrote. Their text is literal: no placeholder, ditto mark or total. */
+  literalRowNumbers?: ReadonlySet<number>;
   /** Includes the empty rows, so that an index is the row number minus 1. Rows differ in length. */
   rows: Cell[][];
 }

@@ -21,9 +21,10 @@ export async function exportSpreadsheet(
   const deviceData = await services.database.transaction().execute(readDeviceData);
   const { records } = deviceData;
   const vesselName = getShownVesselName(deviceData, shownVesselKey);
-  const craftList = sortByName(
-    records.craft.filter(craft => getVesselKey(craft) === normalizeName(vesselName)),
-  );
+  // A second spelling of the vessel would become part of the craft's labels.
+  const craftList = sortByName(records.craft)
+    .filter(craft => getVesselKey(craft) === normalizeName(vesselName))
+    .map(craft => ({ ...craft, vesselName }));
 
   const bytes = await writeWorkbook(buildExportRows(records, craftList, timeZone));
   const baseName = craftList.length > 0 ? `${toFileNameSegment(vesselName)}-${today}` : 'template';

@@ -1,16 +1,8 @@
 import { round } from 'es-toolkit';
-import { parseColumnLetters } from '../../domain/spreadsheets/sheets';
-import { getElementContent, listAttributes } from './workbookXml';
+import { listStyledCells, type CellStyle } from './cellStyles';
 
 /** Returns the text that the cell shows, or `value` if the format does not apply to it. */
 type CellFormatter = (value: unknown) => unknown;
-
-/** A workbook does not define the built-in formats. These are the ones that get a formatter. */
-const BUILT_IN_FORMAT_CODES: [string, string][] = [
-  ['9', '0%'],
-  ['10', '0.00%'],
-  ['17', 'mmm-yy'],
-];
 
 /** Matches quoted text, an escaped character, and a locale or a colour in brackets. */
 const LITERAL_PATTERN = /&quot;.*?&quot;|\\.|\[.*?\]/g;
@@ -35,34 +27,24 @@ function findFormatter(formatCode: string): CellFormatter | undefined {
   return code.includes('%') ? formatPercentage : undefined;
 }
 
-/** Returns, by style index, the formats under which a cell shows something else than it stores. */
-export function getCellFormatters(stylesXml: string): Map<string, CellFormatter> {
-  const customFormats = listAttributes(getElementContent(stylesXml, 'numFmts'), 'numFmt');
-  const codesById = new Map<string | undefined, string | undefined>([
-    ...BUILT_IN_FORMAT_CODES,
-    ...customFormats.map(({ numFmtId, formatCode }) => [numFmtId, formatCode] as const),
-  ]);
-  return new Map(
-    listAttributes(getElementContent(stylesXml, 'cellXfs'), 'xf').flatMap(({ numFmtId }, index) => {
-      const formatter = findFormatter(codesById.get(numFmtId) ?? '');
-      return formatter ? [[String(index), formatter] as const] : [];
-    }),
-  );
-}
-
-/** Changes `rows`, which are the parsed values of `worksheetXml`. */
-export function applyCellFormatters(
+/**
+ * Gives the cells that show something else than they store their shown text. Changes `rows`, which
+ * are the parsed values of `worksheetXml`.
+ */
+export function applyNumberFormats(
   rows: unknown[][],
   worksheetXml: string,
-  formatters: ReadonlyMap<string, CellFormatter>,
+  styles: readonly CellStyle[],
 ): void {
-  const styleIndexes = [...formatters.keys()].join('|');
-  const cellPattern = new RegExp(` r="([A-Z]+)(\\d+)"(?: t="n")? s="(${styleIndexes})"`, 'g');
-  for (const [, letters, rowNumber, styleIndex] of worksheetXml.matchAll(cellPattern)) {
-    const row = rows.at(Number(rowNumber) - 1) ?? [];
-    const columnIndex = parseColumnLetters(letters);
+  const formatters = styles.map(style => findFormatter(style.formatCode));
+  for (const { rowNumber, columnIndex, styleIndex } of listStyledCells(
+    worksheetXml,
+    formatters,
+    Boolean,
+  )) {
+    const row = rows.at(rowNumber - 1) ?? [];
     if (columnIndex < row.length) {
-      row[columnIndex] = formatters.get(styleIndex)?.(row[columnIndex]);
+      row[columnIndex] = formatters[styleIndex]?.(row[columnIndex]);
     }
   }
 }

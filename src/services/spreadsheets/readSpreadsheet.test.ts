@@ -8,6 +8,7 @@ import {
   readRows,
 } from '../../../test/spreadsheets/imports';
 import { createTestPlatform } from '../../../test/testServices';
+import { listExportHeaders } from './exportHeaders';
 
 const MEGABYTE = 1024 * 1024;
 const COMPOUND_FILE_HEADER = Buffer.from('d0cf11e0a1b11ae1', 'hex');
@@ -62,6 +63,15 @@ it('reports a formula error instead of reading a blank cell', async () => {
   const [row] = await readRows(services, zipSync({ ...files, [path]: strToU8(xml) }));
 
   expect(row.problem).toMatchObject({ cause: 'NOT_NUMBER', values: { text: '#REF!' } });
+});
+
+it.each([
+  ['typed into the template', listExportHeaders('GEAR'), { value: '"' }],
+  ['formatted as text under other headers', ['Boat', 'Item', 'Unit'], { value: '"', format: '@' }],
+])('reads a ditto mark and a placeholder in a row %s', async (_row, headers, craftCell) => {
+  const workbook = await buildWorkbook([headers, ['LB1', 'Oars'], [craftCell, 'Bailer', '-']]);
+
+  expect((await readValues(workbook))[1]).toEqual({ craft: 'LB1', item: 'Bailer' });
 });
 
 it('reads a sheet for each craft as one table', async () => {

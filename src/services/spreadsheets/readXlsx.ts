@@ -7,7 +7,9 @@ import {
   MAX_UNPACKED_BYTES,
   type Sheet,
 } from '../../domain/spreadsheets/sheets';
-import { applyCellFormatters, getCellFormatters } from './numberFormats';
+import { listCellStyles, listStyledCells, type CellStyle } from './cellStyles';
+import { isExportHeaderRow } from './exportHeaders';
+import { applyNumberFormats } from './numberFormats';
 import { parseWorksheets, type ReadProgressListener } from './parseWorksheets';
 import {
   decodeXml,
@@ -67,6 +69,18 @@ function normalizeDateSystem(workbook: Uint8Array): Uint8Array<ArrayBuffer> {
   return encodeXml(decodeXml(workbook).replace('date1904="true"', 'date1904="1"'));
 }
 
+/** The export formats the first cell of each row as text. A row typed into the template lacks that. */
+function getExportedRowNumbers(
+  rows: readonly unknown[][],
+  worksheetXml: string,
+  styles: readonly CellStyle[],
+): Set<number> {
+  const textCells = isExportHeaderRow(rows.at(0) ?? [])
+    ? listStyledCells(worksheetXml, styles, style => style.formatCode === '@', 'A')
+    : [];
+  return new Set(textCells.map(cell => cell.rowNumber));
+}
+
 async function readWorksheets(
   files: Unzipped,
   onProgress?: ReadProgressListener,
@@ -78,11 +92,17 @@ async function readWorksheets(
     worksheets.map(sheet => ({ ...sheet, xml: convertErrorsToText(sheet.xml) })),
     onProgress,
   );
-  const formatters = getCellFormatters(decodeXml(files[STYLES_PATH]));
+  const styles = listCellStyles(decodeXml(files[STYLES_PATH]));
   return worksheets.map(({ xml, isHidden }, index) => {
     const { name, rows } = parsedSheets[index];
-    applyCellFormatters(rows, xml, formatters);
-    return { name, rows, isHidden, mergedRanges: listMergedRanges(xml) };
+    applyNumberFormats(rows, xml, styles);
+    return {
+      name,
+      rows,
+      isHidden,
+      mergedRanges: listMergedRanges(xml),
+      literalRowNumbers: getExportedRowNumbers(rows, xml, styles),
+    };
   });
 }
 

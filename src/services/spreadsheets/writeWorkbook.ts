@@ -7,10 +7,14 @@ import {
   type SheetKind,
 } from '../../domain/spreadsheets/columns';
 import { t } from '../../i18n/i18n';
+import { listExportHeaders } from './exportHeaders';
 import type { ExportRow } from './exportRows';
 
 const DATE_FORMAT = 'd mmm yyyy';
-/** Keeps a cell as text when a user edits it, so that "0012345" keeps its zeros. */
+/**
+ * Keeps a cell as text when a user edits it, so that "0012345" keeps its zeros. The import also
+ * recognises the rows of an export by it.
+ */
 const TEXT_FORMAT = '@';
 const MAX_TEXT_FORMAT_LENGTH = 255;
 
@@ -29,21 +33,6 @@ const MIN_COLUMN_WIDTH = 13;
 const HEADER_PADDING = 3;
 
 const WRAPPED_COLUMN_NAMES: readonly ColumnName[] = ['title', 'notes'];
-
-const COLUMN_UNITS: Partial<Record<ColumnName, 'days' | 'months' | 'minutes'>> = {
-  inspectionIntervalDays: 'days',
-  MONTHLY: 'months',
-  LAUNCH: 'months',
-  ANNUAL: 'months',
-  FIVE_YEARLY: 'months',
-  engineRunMinutes: 'minutes',
-};
-
-function getHeader(columnName: ColumnName): string {
-  const name = t(`spreadsheets.columns.${columnName}`);
-  const unit = COLUMN_UNITS[columnName];
-  return unit ? t(`spreadsheets.headersWithUnit.${unit}`, { name }) : name;
-}
 
 function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
   if (value === null || value === undefined || value === '') {
@@ -71,7 +60,7 @@ export async function writeWorkbook(
 ): Promise<Uint8Array> {
   const sheets = SHEET_KINDS.map(kind => {
     const columnNames = COLUMN_NAMES[kind];
-    const headers = columnNames.map(getHeader);
+    const headers = listExportHeaders(kind);
     return {
       sheet: t(`spreadsheets.kinds.${kind}`),
       stickyRowsCount: 1,
