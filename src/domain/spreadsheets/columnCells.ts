@@ -1,5 +1,6 @@
 import { countWhere } from '../../utils/collections';
-import type { ColumnName, SheetKind } from './columns';
+import type { ClassifiedRow } from './classifyRows';
+import { isGroupColumn, type ColumnName, type SheetKind } from './columns';
 import { getMergedCells } from './mergedCells';
 import type { Cell } from './sheets';
 import { getCell, type DataRow, type TableSheet } from './sheetTables';
@@ -8,11 +9,6 @@ const DITTO_PATTERN = /^([-– ]*("|''|”|„|〃|\/\/)[-– ]*|- ?do ?-|ditto)
 
 /** A copy of one of these on each row of a merged cell would count stock or a defect twice. */
 const UNREPEATED_COLUMN_NAMES: readonly ColumnName[] = ['quantity', 'title'];
-
-/** Returns true for a column that a list can fill on the first row of each group only. */
-export function isGroupColumn(kind: SheetKind, columnName: ColumnName): boolean {
-  return columnName === 'vesselName' || (columnName === 'craft' && kind !== 'CRAFT');
-}
 
 function resolveDittoMarks(cells: readonly Cell[], dataRows: readonly DataRow[]): Cell[] {
   let lastCell: Cell = '';
@@ -42,11 +38,15 @@ function fillDown(cells: Cell[]): Cell[] {
 export function listColumnCells(
   kind: SheetKind,
   sheet: TableSheet,
-  dataRows: readonly DataRow[],
+  dataRows: readonly ClassifiedRow[],
   { columnName, columnIndex }: { columnName: ColumnName; columnIndex: number },
 ): Cell[] {
   const isGroup = isGroupColumn(kind, columnName);
-  const storedCells = dataRows.map(({ rowNumber }) => getCell(sheet, rowNumber - 1, columnIndex));
+  const storedCells = dataRows.map(({ rowNumber, role }) => {
+    const cell = getCell(sheet, rowNumber - 1, columnIndex);
+    // A caption in the craft column is not the craft of the rows below it.
+    return role.type === 'CAPTION' && cell === role.text ? '' : cell;
+  });
   const cells = resolveDittoMarks(isGroup ? fillDown(storedCells) : storedCells, dataRows);
   if (UNREPEATED_COLUMN_NAMES.includes(columnName)) {
     return cells;

@@ -176,6 +176,11 @@ export const REQUIRED_COLUMN_NAMES: Record<SheetKind, readonly ColumnName[]> = {
   INSPECTIONS: ['craft', 'inspectedAt'],
 };
 
+/** Returns true for a column that a list can fill on the first row of each group only. */
+export function isGroupColumn(kind: SheetKind, columnName: ColumnName): boolean {
+  return columnName === 'vesselName' || (columnName === 'craft' && kind !== 'CRAFT');
+}
+
 /** Any sheet can tell craft of one name apart by their side and their vessel. */
 export function listImportedColumnNames(kind: SheetKind): ColumnName[] {
   return [...new Set<ColumnName>([...COLUMN_NAMES[kind], 'side', 'vesselName'])];

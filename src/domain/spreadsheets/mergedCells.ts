@@ -24,7 +24,7 @@ export function getMergedCells(
  * Returns the numbers of the rows whose only text is merged across several of `columnIndexes`, as a
  * subheading or a line for a signature is.
  */
-export function getCaptionRowNumbers(
+export function getMergedRowNumbers(
   { rows, mergedRanges = [] }: Sheet,
   columnIndexes: readonly number[],
 ): Set<number> {

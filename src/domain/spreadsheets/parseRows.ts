@@ -2,11 +2,10 @@ import { compact, sumBy } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
 import { createYielder } from '../../utils/createYielder';
 import { InvalidCell } from './cellParsers';
-import { isGroupColumn, listColumnCells } from './columnCells';
+import { classifyRows } from './classifyRows';
+import { listColumnCells } from './columnCells';
 import { createColumnReaders, type ColumnReader, type DateQuestion } from './columnReaders';
 import type { ColumnValues, SheetKind } from './columns';
-import { findCraftHeading } from './craftNames';
-import { getCaptionRowNumbers } from './mergedCells';
 import type { RowProblem, RowSource } from './rowProblems';
 import { getColumnLetters, type Cell } from './sheets';
 import {
@@ -24,7 +23,7 @@ export interface ParsedRow {
   cells: readonly Cell[];
   /** Lacks the blank cells and the invalid ones. */
   values: Partial<ColumnValues>;
-  /** The first cell that cannot be read, if any. */
+  /** Names the first cell that cannot be read, or why the row is not a record. */
   problem: RowProblem | null;
 }
 
@@ -81,28 +80,18 @@ function* parseSheet(
   sheet: TableSheet,
   readers: readonly ColumnReader[],
 ): Generator<ParsedRow> {
-  const dataRows = listDataRows(sheet);
+  const rows = classifyRows(kind, sheet, readers);
   const headers = getHeaders(sheet, readers);
-  const columns = readers.map(reader => listColumnCells(kind, sheet, dataRows, reader));
-  const captionRowNumbers = getCaptionRowNumbers(
-    sheet,
-    readers.map(reader => reader.columnIndex),
-  );
-  const valueColumnIndexes = readers
-    .filter(({ columnName }) => !isGroupColumn(kind, columnName))
-    .map(reader => reader.columnIndex)
-    .filter(isSheetColumn);
+  const columns = readers.map(reader => listColumnCells(kind, sheet, rows, reader));
 
-  for (const [rowIndex, { cells, rowNumber, isLiteral }] of dataRows.entries()) {
-    // A row that only names its craft heads a group, or is a remark under the list.
-    const hasValues = valueColumnIndexes.some(index => (cells[index] ?? '') !== '');
-    const isCaption =
-      captionRowNumbers.has(rowNumber) ||
-      (kind !== 'CRAFT' && findCraftHeading(cells) !== undefined);
-    if (hasValues && !isCaption) {
+  for (const [rowIndex, { cells, rowNumber, isLiteral, role }] of rows.entries()) {
+    const source = { sheetName: sheet.isCsv ? '' : sheet.name, rowNumber, headers };
+    if (role.type === 'RECORD') {
       const mappedCells = columns.map(columnCells => columnCells[rowIndex]);
-      const source = { sheetName: sheet.isCsv ? '' : sheet.name, rowNumber, headers };
       yield { kind, source, cells, ...parseCells(readers, mappedCells, source, isLiteral) };
+    } else if (role.type !== 'FILLER') {
+      const problem = { source, columnName: null, cause: role.type, values: { text: role.text } };
+      yield { kind, source, cells, values: {}, problem };
     }
   }
 }

@@ -38,7 +38,6 @@ export interface DataRow {
 }
 
 const SAMPLED_ROW_COUNT = 50;
-const TOTAL_PATTERN = /^(sub|grand)? ?totals?:?$/i;
 
 /** Returns true for a column of the sheet itself, as opposed to its name or its headings. */
 export function isSheetColumn(columnIndex: number | undefined): boolean {
@@ -64,11 +63,7 @@ export function getHeaderRow({ rows, headerIndex, hasStackedHeader }: TableSheet
   return hasStackedHeader ? joinHeaderRows(rows[headerIndex - 1] ?? [], headerRow) : headerRow;
 }
 
-function isTotalRow(cells: readonly Cell[]): boolean {
-  return TOTAL_PATTERN.test(String(cells.find(cell => cell !== '')));
-}
-
-/** Leaves out empty rows, totals and the header where a printed list repeats it. */
+/** Leaves out empty rows and the header where a printed list repeats it. */
 export function listDataRows(sheet: TableSheet): DataRow[] {
   const { rows, headerIndex, hasStackedHeader, literalRowNumbers } = sheet;
   const headerRows = rows.slice(hasStackedHeader ? headerIndex - 1 : headerIndex, headerIndex + 1);
@@ -81,10 +76,7 @@ export function listDataRows(sheet: TableSheet): DataRow[] {
       isLiteral: literalRowNumbers?.has(index + 1) ?? false,
     }))
     .slice(headerIndex + 1)
-    .filter(
-      ({ cells, isLiteral }) =>
-        isRowFilled(cells) && !isHeader(cells) && (isLiteral || !isTotalRow(cells)),
-    );
+    .filter(({ cells }) => isRowFilled(cells) && !isHeader(cells));
 }
 
 export function getCell(sheet: TableSheet, rowIndex: number, columnIndex: number): Cell {

@@ -3,6 +3,11 @@ import { AppError } from '../errors';
 /** Trimmed text, or a numeric cell's value. A blank cell is '' and a date cell is `YYYY-MM-DD`. */
 export type Cell = string | number;
 
+export interface CellPosition {
+  rowNumber: number;
+  columnIndex: number;
+}
+
 /** The indexes are inclusive. */
 export interface CellRange {
   firstRowIndex: number;
@@ -19,6 +24,7 @@ export interface Sheet {
   mergedRanges?: CellRange[];
   /** The rows that the export wrote. Their text is literal: no placeholder, ditto mark or total. */
   literalRowNumbers?: ReadonlySet<number>;
+  struckCells?: CellPosition[];
   /** Includes the empty rows, so that an index is the row number minus 1. Rows differ in length. */
   rows: Cell[][];
 }

@@ -1,6 +1,6 @@
 import { getCraftNameKey } from '../../domain/spreadsheets/craftNames';
 import type { ParsedRow, ParsedTable } from '../../domain/spreadsheets/parseRows';
-import type { RowProblem } from '../../domain/spreadsheets/rowProblems';
+import { isSkipped, type RowProblem } from '../../domain/spreadsheets/rowProblems';
 import { getColumnLetters } from '../../domain/spreadsheets/sheets';
 import {
   CRAFT_HEADING_INDEX,
@@ -13,6 +13,7 @@ import {
 import { collapseWhitespace } from '../../domain/text/names';
 import { joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { countWhere } from '../../utils/collections';
 
 const SAMPLE_COUNT = 3;
 const MAX_CELL_TEXT_LENGTH = 30;
@@ -58,10 +59,11 @@ export function describeTable(
   }
   const craftNames = new Set(rows.flatMap(({ values }) => values.craft ?? []));
   const craftCount = new Set(Array.from(craftNames, getCraftNameKey)).size;
+  const rowCount = countWhere(rows, ({ problem }) => !problem || !isSkipped(problem));
   return joinDetails([
     t(`spreadsheets.kinds.${kind}`),
     sheets.length > 1 && t('spreadsheets.sheetCount', { count: sheets.length }),
-    rows.length > 0 && t('spreadsheets.rowCount', { count: rows.length }),
+    rowCount > 0 && t('spreadsheets.rowCount', { count: rowCount }),
     craftCount > 0 && kind !== 'CRAFT' && t('common.craftCount', { count: craftCount }),
   ]);
 }
@@ -100,12 +102,13 @@ export function getMappingBlocker(
 /** Returns text such as "Gear, row 17, Qty: “a few” is not a number." */
 export function describeProblem({ source, columnName, cause, values = {} }: RowProblem): string {
   const { sheetName, rowNumber, headers } = source;
-  const header = shortenCellText(headers[columnName] ?? t(`spreadsheets.columns.${columnName}`));
-  return t('spreadsheets.problems.line', {
+  const header =
+    columnName && shortenCellText(headers[columnName] ?? t(`spreadsheets.columns.${columnName}`));
+  return t(`spreadsheets.problems.${header === null ? 'rowLine' : 'cellLine'}`, {
+    header,
     location: t(`spreadsheets.problems.${sheetName ? 'sheetLocation' : 'location'}`, {
       sheetName,
       rowNumber,
-      header,
     }),
     cause: t(`spreadsheets.problems.causes.${cause}`, {
       replace: { ...values, text: shortenCellText(values.text ?? '') },

@@ -1,14 +1,13 @@
-import { parseColumnLetters } from '../../domain/spreadsheets/sheets';
+import { parseColumnLetters, type CellPosition } from '../../domain/spreadsheets/sheets';
 import { getElementContent, listAttributes } from './workbookXml';
 
 export interface CellStyle {
   /** '' for a built-in format that is not in `BUILT_IN_FORMAT_CODES`. */
   formatCode: string;
+  isStruckThrough: boolean;
 }
 
-interface StyledCell {
-  rowNumber: number;
-  columnIndex: number;
+interface StyledCell extends CellPosition {
   styleIndex: number;
 }
 
@@ -20,6 +19,9 @@ const BUILT_IN_FORMAT_CODES: [string, string][] = [
   ['49', '@'],
 ];
 
+const FONT_TAG_PATTERN = /<(?:\w+:)?font\b/;
+const STRIKE_PATTERN = /<(\w+:)?strike( val="(1|true)")? ?\/?>/;
+
 /** Returns the styles by their index. */
 export function listCellStyles(stylesXml: string): CellStyle[] {
   const customFormats = listAttributes(getElementContent(stylesXml, 'numFmts'), 'numFmt');
@@ -27,9 +29,13 @@ export function listCellStyles(stylesXml: string): CellStyle[] {
     ...BUILT_IN_FORMAT_CODES,
     ...customFormats.map(({ numFmtId, formatCode }) => [numFmtId, formatCode] as const),
   ]);
-  return listAttributes(getElementContent(stylesXml, 'cellXfs'), 'xf').map(({ numFmtId }) => ({
-    formatCode: codesById.get(numFmtId) ?? '',
-  }));
+  const fontXmls = getElementContent(stylesXml, 'fonts').split(FONT_TAG_PATTERN).slice(1);
+  return listAttributes(getElementContent(stylesXml, 'cellXfs'), 'xf').map(
+    ({ numFmtId, fontId }) => ({
+      formatCode: codesById.get(numFmtId) ?? '',
+      isStruckThrough: STRIKE_PATTERN.test(fontXmls[Number(fontId)] ?? ''),
+    }),
+  );
 }
 
 /** Returns the cells that have one of `styles` for which `predicate` is truthy. */

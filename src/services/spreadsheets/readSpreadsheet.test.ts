@@ -8,6 +8,7 @@ import {
   readRows,
 } from '../../../test/spreadsheets/imports';
 import { createTestPlatform } from '../../../test/testServices';
+import { listProblems } from '../../domain/spreadsheets/parseRows';
 import { listExportHeaders } from './exportHeaders';
 
 const MEGABYTE = 1024 * 1024;
@@ -108,8 +109,35 @@ describe('a workbook saved by LibreOffice', () => {
     expect(await readValues(readFixture('hidden-sheet.xlsx'))).toMatchObject([{ quantity: 6 }]);
   });
 
+  it('reports the rows whose only text is merged across the columns', async () => {
+    const rows = await readRows(services, readFixture('merged-cells.xlsx'));
+
+    expect(listProblems(rows)).toMatchObject([
+      { cause: 'CAPTION', values: { text: 'PYROTECHNICS' } },
+      { cause: 'CAPTION', values: { text: 'Checked by: 3/O' } },
+    ]);
+  });
+
+  it('reports a row that is struck through', async () => {
+    const rows = await readRows(services, readFixture('struck-and-hidden-rows.xlsx'));
+
+    expect(listProblems(rows)).toMatchObject([
+      { cause: 'STRUCK_THROUGH', source: { rowNumber: 3 } },
+    ]);
+  });
+
+  it('reads a hidden row', async () => {
+    expect(await readValues(readFixture('struck-and-hidden-rows.xlsx'))).toContainEqual({
+      craft: 'LB1',
+      item: 'Whistle',
+      quantity: 1,
+    });
+  });
+
   it('reads merged cells as they are shown', async () => {
-    expect(await readValues(readFixture('merged-cells.xlsx'))).toMatchObject([
+    const rows = await readRows(services, readFixture('merged-cells.xlsx'));
+
+    expect(rows.filter(row => !row.problem).map(row => row.values)).toMatchObject([
       { item: 'Hand flares', requiredQty: 6, quantity: 4, expiresAt: '2028-04-03' },
       { item: 'Hand flares', requiredQty: 6, quantity: 1, expiresAt: '2027-06-30' },
       { item: 'Rations', requiredQty: 30, quantity: 28, expiresAt: '2029-01-31' },

@@ -101,6 +101,7 @@ async function readWorksheets(
       rows,
       isHidden,
       mergedRanges: listMergedRanges(xml),
+      struckCells: listStyledCells(xml, styles, style => style.isStruckThrough),
       literalRowNumbers: getExportedRowNumbers(rows, xml, styles),
     };
   });
