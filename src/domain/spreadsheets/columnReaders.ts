@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 import type { CalendarDate } from '../../types/entities';
+import { InvalidCell } from './cellParsers';
 import {
   CELL_PARSERS,
   isDateColumn,
@@ -10,6 +11,8 @@ import {
 import { detectDateOrder, findSwappedDate, toTypedDateText } from './parseDate';
 import type { Cell } from './sheets';
 import { listColumnTexts, listMappedColumns, type SheetTable } from './sheetTables';
+
+const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
 
 /** Asks between day first and month first for a date column whose values do not decide it. */
 export interface DateQuestion {
@@ -46,6 +49,9 @@ export function createColumnReaders(
       order === null ? ambiguousText : storedDate && toTypedDateText(storedDate, order);
 
     function parseCell(cell: Cell, isLiteral: boolean): unknown {
+      if (!isLiteral && FORMULA_ERROR_PATTERN.test(String(cell))) {
+        return new InvalidCell('FORMULA_ERROR');
+      }
       const typedCell = (isSwapped && toTypedDateText(String(cell), dateOrder)) || cell;
       return cell === ''
         ? undefined

@@ -6,6 +6,7 @@ export type ProblemCause =
   | 'BLANK'
   | 'CAPTION'
   | 'DUPLICATE_ROW'
+  | 'FORMULA_ERROR'
   | 'FUTURE_DATE'
   | 'INCOMPLETE_LOTS'
   | 'LOT_WITHOUT_QUANTITY'

@@ -44,6 +44,7 @@ const causes = {
   BLANK: 'this cell is empty.',
   CAPTION: '“{{text}}” is a heading, a total or a remark.',
   DUPLICATE_ROW: 'it repeats row {{rowNumber}}. If both count, add them up in one row.',
+  FORMULA_ERROR: 'its formula has no result. Check it in Excel and save the file again.',
   FUTURE_DATE: '{{text}} is in the future.',
   INCOMPLETE_LOTS: 'it is the same item as row {{rowNumber}}, which cannot be read.',
   LOT_WITHOUT_QUANTITY: 'an item with several rows needs a quantity in each.',

@@ -20,7 +20,7 @@ const BUILT_IN_FORMAT_CODES: [string, string][] = [
 ];
 
 const FONT_TAG_PATTERN = /<(?:\w+:)?font\b/;
-const STRIKE_PATTERN = /<(\w+:)?strike( val="(1|true)")? ?\/?>/;
+export const STRIKE_PATTERN = /<(\w+:)?strike( val="(1|true)")? ?\/?>/;
 
 /** Returns the styles by their index. */
 export function listCellStyles(stylesXml: string): CellStyle[] {

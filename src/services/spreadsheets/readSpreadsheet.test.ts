@@ -12,7 +12,7 @@ import { listProblems } from '../../domain/spreadsheets/parseRows';
 import { listExportHeaders } from './exportHeaders';
 
 const MEGABYTE = 1024 * 1024;
-const COMPOUND_FILE_HEADER = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+const ZERO_FORMULA_XML = '<c r="C2"><f>B9*2</f><v>0</v></c>';
 
 let services;
 
@@ -23,6 +23,24 @@ beforeEach(async () => {
 
 async function readValues(content) {
   return (await readRows(services, content)).map(row => row.values);
+}
+
+/** A workbook with one row of gear, whose quantity is `cellXml`. */
+async function buildQuantityWorkbook(cellXml, settingsXml = '') {
+  const files = unzipSync(
+    await buildWorkbook([
+      ['Boat', 'Item', 'Qty'],
+      ['LB1', 'Oars', 7],
+    ]),
+  );
+  const replaceXml = (path, pattern, xml) => ({
+    [path]: strToU8(strFromU8(files[path]).replace(pattern, xml)),
+  });
+  return zipSync({
+    ...files,
+    ...replaceXml('xl/worksheets/sheet1.xml', /<c r="C2".*?<\/c>/, cellXml),
+    ...replaceXml('xl/workbook.xml', '</workbook>', `${settingsXml}</workbook>`),
+  });
 }
 
 /** A workbook whose only cell is at `address`. */
@@ -51,19 +69,27 @@ it('reads date cells, text dates and numbers of a workbook', async () => {
   ]);
 });
 
-it('reports a formula error instead of reading a blank cell', async () => {
-  const files = unzipSync(
-    await buildWorkbook([
-      ['Boat', 'Item', 'Qty'],
-      ['LB1', 'Oars', 7],
-    ]),
-  );
-  const path = 'xl/worksheets/sheet1.xml';
-  const xml = strFromU8(files[path]).replace('><v>7</v>', ' t="e"><v>#REF!</v>');
+it.each([
+  ['an error', '<c r="C2" t="e"><v>#REF!</v></c>', ''],
+  ['no result', '<c r="C2"><f>B9*2</f><v /></c>', ''],
+  ['a result of 0 that awaits calculation', ZERO_FORMULA_XML, '<calcPr fullCalcOnLoad="1"/>'],
+])('reports a formula with %s', async (_result, cellXml, settingsXml) => {
+  const [row] = await readRows(services, await buildQuantityWorkbook(cellXml, settingsXml));
 
-  const [row] = await readRows(services, zipSync({ ...files, [path]: strToU8(xml) }));
+  expect(row.problem).toMatchObject({ cause: 'FORMULA_ERROR', columnName: 'quantity' });
+});
 
-  expect(row.problem).toMatchObject({ cause: 'NOT_NUMBER', values: { text: '#REF!' } });
+it('reads a calculated result of 0', async () => {
+  expect(await readValues(await buildQuantityWorkbook(ZERO_FORMULA_XML))).toMatchObject([
+    { quantity: 0 },
+  ]);
+});
+
+it('drops the part of a cell that is struck through', async () => {
+  const runsXml = '<r><rPr><strike/></rPr><t>4</t></r><r><t>6</t></r>';
+  const workbook = await buildQuantityWorkbook(`<c r="C2" t="inlineStr"><is>${runsXml}</is></c>`);
+
+  expect(await readValues(workbook)).toMatchObject([{ quantity: 6 }]);
 });
 
 it.each([
@@ -165,12 +191,9 @@ describe('a workbook that takes several batches', () => {
 });
 
 it.each([
-  ['XLS', () => COMPOUND_FILE_HEADER],
-  [
-    'LOCKED',
-    () => Buffer.concat([COMPOUND_FILE_HEADER, Buffer.from('EncryptedPackage', 'utf16le')]),
-  ],
-  ['ODS', () => zipSync({ 'content.xml': strToU8('<office/>') })],
+  ['XLS', () => readFixture('defects.xls')],
+  ['LOCKED', () => readFixture('locked.xlsx')],
+  ['ODS', () => readFixture('defects.ods')],
   ['NOT_SPREADSHEET', () => zipSync({ 'backup.json': strToU8('{}') })],
   ['DAMAGED', () => readFixture('defects.xlsx').subarray(0, 900)],
   ['NOT_UTF8', () => Buffer.from('Boat;Item\nLB1;Årer', 'latin1')],
@@ -201,7 +224,7 @@ it('accepts 20,000 rows', async () => {
 it('deletes the temporary file after a refusal', async () => {
   const fileNames = readdirSync(services.fileSystem.cacheDirectory);
 
-  await expect(openContent(services, COMPOUND_FILE_HEADER)).rejects.toThrow();
+  await expect(openContent(services, readFixture('defects.xls'))).rejects.toThrow();
 
   expect(readdirSync(services.fileSystem.cacheDirectory)).toEqual(fileNames);
 });

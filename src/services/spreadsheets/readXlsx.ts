@@ -9,20 +9,14 @@ import {
 } from '../../domain/spreadsheets/sheets';
 import { listCellStyles, listStyledCells, type CellStyle } from './cellStyles';
 import { isExportHeaderRow } from './exportHeaders';
+import { normalizeSharedFiles, normalizeWorksheet } from './normalizeWorkbook';
 import { applyNumberFormats } from './numberFormats';
 import { parseWorksheets, type ReadProgressListener } from './parseWorksheets';
-import {
-  decodeXml,
-  encodeXml,
-  listMergedRanges,
-  listWorksheets,
-  WORKBOOK_PATH,
-} from './workbookXml';
+import { decodeXml, listMergedRanges, listWorksheets, WORKBOOK_PATH } from './workbookXml';
 
 const STYLES_PATH = 'xl/styles.xml';
 /** Matches a cell beyond column ZZ that has content. */
 const DISTANT_CELL_PATTERN = / r="[A-Z]{3}\d+"( [^>]*[^/])?>/;
-const ERROR_CELL_PATTERN = /(<c [^>]*?) t="e"/g;
 
 export interface RawSheet extends Omit<Sheet, 'rows'> {
   rows: unknown[][];
@@ -57,18 +51,6 @@ function checkDimensions(worksheets: readonly string[]): void {
   }
 }
 
-/** The parser reads an error such as #REF! as a blank cell. As text, it gets reported. */
-function convertErrorsToText(worksheetXml: string): string {
-  return worksheetXml.includes(' t="e"')
-    ? worksheetXml.replace(ERROR_CELL_PATTERN, '$1 t="str"')
-    : worksheetXml;
-}
-
-/** LibreOffice writes "true" where the parser expects "1". Each date would be four years early. */
-function normalizeDateSystem(workbook: Uint8Array): Uint8Array<ArrayBuffer> {
-  return encodeXml(decodeXml(workbook).replace('date1904="true"', 'date1904="1"'));
-}
-
 /** The export formats the first cell of each row as text. A row typed into the template lacks that. */
 function getExportedRowNumbers(
   rows: readonly unknown[][],
@@ -88,8 +70,8 @@ async function readWorksheets(
   const worksheets = listWorksheets(files);
   checkDimensions(worksheets.map(({ xml }) => xml));
   const parsedSheets = await parseWorksheets(
-    { ...files, [WORKBOOK_PATH]: normalizeDateSystem(files[WORKBOOK_PATH]) },
-    worksheets.map(sheet => ({ ...sheet, xml: convertErrorsToText(sheet.xml) })),
+    normalizeSharedFiles(files),
+    worksheets.map(sheet => ({ ...sheet, xml: normalizeWorksheet(sheet.xml, files) })),
     onProgress,
   );
   const styles = listCellStyles(decodeXml(files[STYLES_PATH]));

@@ -20,7 +20,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 const AWKWARD_TEXTS = [
   ...['None', '-', 'N/A', 'nil', '"', '-do-', 'Ditto', 'Total', 'Checked by 3/O', 'PYROTECHNICS'],
   ...['All', 'LB1 & 2', '1', '2.5', 'FRC', 'Craft', 'Item', '=1+1', '0012345', "'", '_x000D_'],
-  ...['3/4/2028', 'TRUE', '<b>&amp;', 'a: OK', 'a  b', 'a\nb', 'Årer ⚓'],
+  ...['3/4/2028', 'TRUE', '#N/A', '<b>&amp;', 'a: OK', 'a  b', 'a\nb', 'Årer ⚓'],
 ];
 const SIMILAR_CRAFT_NAMES = [
   '1',
