@@ -1,4 +1,4 @@
-import writeXlsxFile from 'write-excel-file/universal-single-thread';
+import writeXlsxFile, { type Sheet } from 'write-excel-file/universal-single-thread';
 import type { PreviewApp } from '../playwright/PreviewApp';
 import { scene, scrollScreen } from './scene';
 
@@ -82,4 +82,25 @@ scene('spreadsheet with swapped dates', async ({ app, captureScreen }) => {
   await importFile(app, 'Stock.xlsx', Buffer.from(await workbook.toArrayBuffer()));
   await app.waitForText('The file says 4 March. Which date was meant?');
   await captureScreen('spreadsheet-swapped-dates');
+});
+
+scene('spreadsheet with a sheet for each year @large-text', async ({ app, captureScreen }) => {
+  const buildSheet = (sheet: string, quantity: number): Sheet<Blob> => ({
+    sheet,
+    data: [
+      ['Boat', 'Item', 'Qty'],
+      ['LB1', 'PYROTECHNICS'],
+      ['LB1', 'Hand flares', quantity],
+      ['LB1', 'Smoke signals', 2],
+      ['Checked by 3/O'],
+    ],
+  });
+  const workbook = writeXlsxFile([buildSheet('2026', 4), buildSheet('2027', 5)]);
+  await openBackup(app);
+  await importFile(app, 'Stock.xlsx', Buffer.from(await workbook.toArrayBuffer()));
+  await app.waitForText('Which gear list is up to date?');
+  await captureScreen('spreadsheet-years');
+  await app.pressControls(/^2027$/, 'Review');
+  await app.getControl('Apply import').waitFor();
+  await captureScreen('spreadsheet-skipped-rows');
 });

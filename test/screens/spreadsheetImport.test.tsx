@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCraft } from '../builders';
 import { enterText, findControl, pressControls, renderApp } from '../renderApp';
 import { buildWorkbook } from '../spreadsheets/imports';
@@ -111,6 +111,51 @@ it('names the sheet of a row in a workbook', async () => {
   );
 
   expect(await screen.findByText(/^Sheet1, row 2, Qty/)).toBeOnTheScreen();
+});
+
+it('lists a heading apart from the rows that cannot be read', async () => {
+  await openFile(`${GEAR_CSV},SURVIVAL,,\nLB2,Whistle,a few,\n`);
+
+  expect(await screen.findByText('1 row is skipped')).toBeOnTheScreen();
+});
+
+describe('sheets that disagree', () => {
+  function buildYears() {
+    return buildWorkbook([
+      {
+        sheet: '2026',
+        data: [
+          ['Boat', 'Item', 'Qty'],
+          ['LB1', 'Oars', 4],
+        ],
+      },
+      {
+        sheet: '2027',
+        data: [
+          ['Boat', 'Item', 'Qty'],
+          ['LB1', 'Oars', 6],
+        ],
+      },
+    ]);
+  }
+
+  it('disables Review until the current sheet is chosen', async () => {
+    await openFile(await buildYears());
+
+    await screen.findByText('Which gear list is up to date?');
+
+    expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
+  });
+
+  it('imports the values of the chosen sheet', async () => {
+    const services = await openFile(await buildYears());
+
+    fireEvent.press(await screen.findByRole('radio', { name: '2027' }));
+    await pressControls('Review');
+    await applyImport();
+
+    expect(await listRows(services, 'gearEntries')).toMatchObject([{ quantity: 6 }]);
+  });
 });
 
 it('fills an empty Home in three taps', async () => {

@@ -65,9 +65,14 @@ export function getWorkOrderKey(workOrderNo: string | null | undefined): string 
     : undefined;
 }
 
+/** Without a reported date, a row with another status can be another occurrence of the fault. */
+export function getOccurrenceKey({ reportedAt, status }: CraftRow['values']): string {
+  return reportedAt ?? status ?? '';
+}
+
 /**
  * Leaves out, with a problem, a defect that an earlier sheet lists, as when a year's open defects are
- * carried over. Without a reported date, a row with another status can be another occurrence.
+ * carried over.
  */
 export function excludeRepeatedDefects(
   context: PlanContext,
@@ -76,8 +81,7 @@ export function excludeRepeatedDefects(
   const normalizeTitle = memoize(normalizeName);
   const sheetNamesByKey = new Map<string, string>();
   return rows.filter(row => {
-    const { title = '', reportedAt, status } = row.values;
-    const key = `${row.craftId}/${reportedAt ?? status}/${normalizeTitle(title)}`;
+    const key = `${row.craftId}/${getOccurrenceKey(row.values)}/${normalizeTitle(row.values.title ?? '')}`;
     const sheetName = sheetNamesByKey.get(key) ?? row.source.sheetName;
     sheetNamesByKey.set(key, sheetName);
     if (sheetName !== row.source.sheetName) {

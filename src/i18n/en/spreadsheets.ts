@@ -124,6 +124,13 @@ export const spreadsheets = {
     swapHint:
       'Excel may have swapped day and month under {{header}}. Your answer corrects or keeps all such dates.',
     swapRequired: 'First say which date was meant.',
+    conflictQuestions: {
+      GEAR: 'Which gear list is up to date?',
+      DEFECTS: 'Which defect list is up to date?',
+    },
+    conflictHint:
+      'It counts where the sheets differ. What only the others list comes in too, unless you leave them out below.',
+    conflictRequired: 'First say which list is up to date.',
     kindRequired: 'First say what this file lists.',
     columnRequired: 'First choose the column for {{name}}.',
     sheetColumnRequired:

@@ -72,6 +72,7 @@ export function describeTable(
 export function getMappingBlocker(
   tables: readonly SheetTable[],
   parsedTables: readonly ParsedTable[],
+  hasOpenConflict: boolean,
 ): string | null {
   if (tables.every(({ kind }) => kind === null)) {
     return t('spreadsheets.mapping.kindRequired');
@@ -92,7 +93,7 @@ export function getMappingBlocker(
     dateQuestions.filter(({ columnName: name }) => !tables[index].dateOrders[name]),
   );
   if (!question) {
-    return null;
+    return hasOpenConflict ? t('spreadsheets.mapping.conflictRequired') : null;
   }
   return question.storedDate
     ? t('spreadsheets.mapping.swapRequired')

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
@@ -11,10 +11,17 @@ import {
   type ParsedTable,
   type RowProgress,
 } from '../../../domain/spreadsheets/parseRows';
+import {
+  findCurrentTableIndex,
+  listRowsByPriority,
+  listTableConflicts,
+  type CurrentTableIndexes,
+} from '../../../domain/spreadsheets/tableConflicts';
 import { useParsedTables } from '../../../hooks/useSpreadsheets';
 import { useStores } from '../../../hooks/useStores';
 import type { OpenedSpreadsheet } from '../../../services/spreadsheets/importSpreadsheet';
 import { formatSheetNames, getMappingBlocker } from '../spreadsheetText';
+import { ConflictQuestionCard } from './ConflictQuestionCard';
 import { ProblemsNotice } from './ProblemsNotice';
 import { RowProgressView } from './RowProgressView';
 import { TableSection } from './TableSection';
@@ -26,16 +33,21 @@ export function MappingForm({ spreadsheet }: { spreadsheet: OpenedSpreadsheet })
   const [tables, setTables] = useState(spreadsheet.tables);
   const [progress, setProgress] = useState<RowProgress>();
   const query = useParsedTables(tables, setProgress);
+  const conflicts = useMemo(() => listTableConflicts(query.data ?? []), [query.data]);
+  const [currentTableIndexes, setCurrentTableIndexes] = useState<CurrentTableIndexes>({});
   const fileName = spreadsheet.fileName || t('spreadsheets.unnamedFile');
   const hasOneTable = tables.length === 1;
 
   function openReview(parsedTables: readonly ParsedTable[]): void {
-    spreadsheetImport.setState({ rows: parsedTables.flatMap(({ rows }) => rows) });
+    spreadsheetImport.setState({ rows: listRowsByPriority(parsedTables, currentTableIndexes) });
     navigation.navigate('SpreadsheetReview');
   }
 
   function renderFooter(parsedTables: readonly ParsedTable[]): ReactNode {
-    const blocker = getMappingBlocker(tables, parsedTables);
+    const hasOpenConflict = conflicts.some(
+      conflict => findCurrentTableIndex(conflict, currentTableIndexes) === null,
+    );
+    const blocker = getMappingBlocker(tables, parsedTables, hasOpenConflict);
     return (
       <>
         {blocker !== null && (
@@ -60,6 +72,15 @@ export function MappingForm({ spreadsheet }: { spreadsheet: OpenedSpreadsheet })
       {parsedTables => (
         <ScreenContent footer={renderFooter(parsedTables)}>
           {!hasOneTable && <SectionHeading title={fileName} />}
+          {conflicts.map(conflict => (
+            <ConflictQuestionCard
+              key={conflict.kind}
+              tables={tables}
+              conflict={conflict}
+              answers={currentTableIndexes}
+              onChange={setCurrentTableIndexes}
+            />
+          ))}
           {tables.map((table, index) => (
             <Fragment key={table.sheets[0].name}>
               <TableSection
