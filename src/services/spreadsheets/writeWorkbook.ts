@@ -32,6 +32,11 @@ const COLUMN_WIDTHS: Partial<Record<ColumnName, number>> = {
 const MIN_COLUMN_WIDTH = 13;
 const HEADER_PADDING = 3;
 
+/** Numbers and dates also start at the left, under their header. */
+const ALIGNMENT = { align: 'left', alignVertical: 'top' } as const;
+/** Without a default font, the bold header gets another typeface than the rows. */
+const FONT = { fontFamily: 'Calibri', fontSize: 11 };
+
 const WRAPPED_COLUMN_NAMES: readonly ColumnName[] = ['title', 'notes'];
 
 function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
@@ -39,10 +44,10 @@ function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
     return null;
   }
   if (typeof value === 'number') {
-    return { type: Number, value, alignVertical: 'top' };
+    return { type: Number, value, ...ALIGNMENT };
   }
   if (isDateColumn(columnName)) {
-    return { type: Date, value: new Date(value), format: DATE_FORMAT, alignVertical: 'top' };
+    return { type: Date, value: new Date(value), format: DATE_FORMAT, ...ALIGNMENT };
   }
   // Excel shows a text-formatted cell of over 255 characters as "####".
   const format = value.length <= MAX_TEXT_FORMAT_LENGTH ? TEXT_FORMAT : undefined;
@@ -50,7 +55,7 @@ function buildCell(columnName: ColumnName, value: ExportRow[ColumnName]): Cell {
     type: String,
     value,
     format,
-    alignVertical: 'top',
+    ...ALIGNMENT,
     wrap: WRAPPED_COLUMN_NAMES.includes(columnName),
   };
 }
@@ -77,5 +82,5 @@ export async function writeWorkbook(
       ],
     };
   });
-  return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
+  return new Uint8Array(await writeXlsxFile(sheets, FONT).toArrayBuffer());
 }
