@@ -129,7 +129,7 @@ export const spreadsheets = {
       DEFECTS: 'Which defect list is up to date?',
     },
     conflictHint:
-      'It counts where the sheets differ. What only the others list comes in too, unless you leave them out below.',
+      'It is used where the sheets differ. Rows found only on the other sheets come in too, unless you leave those out below.',
     conflictRequired: 'First say which list is up to date.',
     kindRequired: 'First say what this file lists.',
     columnRequired: 'First choose the column for {{name}}.',
