@@ -34,9 +34,13 @@ const SIMILAR_CRAFT_NAMES = [
   'LB2 · Port',
 ];
 
+// `write-excel-file` drops U+FFFD, which no keyboard has.
+const unicodeArbitrary = fc
+  .string({ unit: 'grapheme', maxLength: 5 })
+  .map(text => text.replaceAll('\uFFFD', '').trim());
 const textArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.constantFrom(...AWKWARD_TEXTS) },
-  { weight: 1, arbitrary: fc.string({ unit: 'grapheme', maxLength: 5 }).map(text => text.trim()) },
+  { weight: 1, arbitrary: unicodeArbitrary },
 );
 const nameArbitrary = textArbitrary.map(collapseWhitespace).filter(name => name !== '');
 
