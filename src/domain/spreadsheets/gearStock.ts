@@ -33,15 +33,15 @@ export function excludeRepeatedRows(context: PlanContext, rows: readonly CraftRo
   const { sheetName } = rows[0].source;
   const rowNumbersByContent = new Map<string, number>();
   return rows.filter(row => {
+    if (row.source.sheetName !== sheetName) {
+      context.reportProblem(row, 'item', 'ON_OTHER_SHEET', { sheetName });
+      return false;
+    }
     if (row.problem) {
       return true;
     }
     const content = row.cells.join('\n');
     const rowNumber = rowNumbersByContent.get(content);
-    if (row.source.sheetName !== sheetName) {
-      context.reportProblem(row, 'item', 'ON_OTHER_SHEET', { sheetName });
-      return false;
-    }
     if (rowNumber !== undefined) {
       context.reportProblem(row, 'item', 'DUPLICATE_ROW', { rowNumber });
       return false;

@@ -115,6 +115,15 @@ it.each([
   expect(listCauses(await planLines([HEADER, ...lines], STORED))).toEqual(expectedCauses);
 });
 
+it('imports an entry whose row on a later sheet is invalid', async () => {
+  const { records } = await planSheets([
+    buildSheet(['Boat|Item|Qty', 'LB1|Oars|4'], '2027'),
+    buildSheet(['Boat|Item|Qty', 'LB1|Oars|a few'], '2025'),
+  ]);
+
+  expect(records.gearEntries).toMatchObject([{ quantity: 4 }]);
+});
+
 it('counts stock once when a summary sheet repeats it', async () => {
   const { records } = await planSheets([
     buildSheet(['Item|Qty', 'Bailer|1'], 'LB1'),
