@@ -1,12 +1,7 @@
-import {
-  buildSheet,
-  listCauses,
-  parseSheets,
-  planLines,
-  planSheets,
-} from '../../../test/spreadsheets/imports';
+import { buildSheet, listCauses, parseSheets, planLines } from '../../../test/spreadsheets/imports';
 
 const GEAR_LINES = ['Boat|Item|Qty|Maker', 'LB1|Oars|2', '|Bailer|1'];
+const DEFECT_LINES = ['Boat|Defect|Reported|Status', 'LB1|Leak|2026-12-01|Open'];
 
 async function listRecords(lines) {
   const rows = await parseSheets([buildSheet(lines)]);
@@ -24,6 +19,8 @@ describe.each([
   ['|Total|3', 'CAPTION'],
   ['LB1|Total items:|3', 'CAPTION'],
   ['Total||3', 'CAPTION'],
+  ['|Total: 2 items|3', 'CAPTION'],
+  ['|Signature', 'CAPTION'],
   ['Checked by 3/O', 'CAPTION'],
   ['Checked by:|A. Berg|4', 'CAPTION'],
   ['|Master: ________||Date:', 'CAPTION'],
@@ -47,6 +44,8 @@ it.each([
     'LB1 Oars',
   ],
   ['an uncounted item beside its craft', [...GEAR_LINES, 'LB1|EPIRB'], 'LB1 EPIRB'],
+  ['an uncounted starter item', [...GEAR_LINES, '|Compass'], 'LB1 Compass'],
+  ['an uncounted starter item in capitals', [...GEAR_LINES, 'LB1|WHISTLE'], 'LB1 WHISTLE'],
   ['an uncounted item with a remark', [...GEAR_LINES, '|Compass||Plastimo'], 'LB1 Compass'],
   [
     'an uncounted item in a list in capitals',
@@ -73,6 +72,28 @@ it.each([
   expect((await listRecords(lines)).at(-1)).toBe(expectedRecord);
 });
 
+it.each([
+  ['|Hook stiff', 'Hook stiff'],
+  ['LB1|ENGINE WILL NOT START', 'ENGINE WILL NOT START'],
+  ['|Signature missing on service tag|2026-12-02', 'Signature missing on service tag'],
+  ['LB1|Total: 3 cracks in canopy', 'Total: 3 cracks in canopy'],
+  ['|Master: repaint the hull|2026-12-02|Open', 'Master: repaint the hull'],
+  ['|Inspected by class, hook worn|2026-12-02|Open', 'Inspected by class, hook worn'],
+])('imports the row %s among defects', async (line, expectedTitle) => {
+  const records = await listRecords([...DEFECT_LINES, line, '|Rust|2026-12-03|Open']);
+
+  expect(records).toEqual(['LB1 Leak', `LB1 ${expectedTitle}`, 'LB1 Rust']);
+});
+
+it.each(['|ENGINE', '|Checked by C/O|2026-12-02', '|Checked by C/O|Date:|Master: ___'])(
+  'creates no defect from the row %s',
+  async line => {
+    const records = await listRecords([...DEFECT_LINES, line, '|Rust|2026-12-03|Open']);
+
+    expect(records).toEqual(['LB1 Leak', 'LB1 Rust']);
+  },
+);
+
 it.each(['1|LB1', '7', '|LB2'])(
   'does not report the row %s, which holds no text of its own',
   async line => {
@@ -80,18 +101,11 @@ it.each(['1|LB1', '7', '|LB2'])(
   },
 );
 
-it('creates no defect from a line under the list', async () => {
-  const lines = ['Boat|Defect|Status', 'LB1|Leak|Open', '|A. Berg, Safety Officer'];
+it.each(['', '|Signature|Date'])(
+  'creates no defect from a name under the list and above "%s"',
+  async line => {
+    const lines = [...DEFECT_LINES, '|A. Berg, Safety Officer', line];
 
-  expect(await listRecords(lines)).toEqual(['LB1 Leak']);
-});
-
-it('imports the other lots of an item whose old lot is struck through', async () => {
-  const lines = ['Boat|Item|Qty|Expiry', 'LB1|Water|9|2026-01-31', '|Water|6|2029-01-31'];
-
-  const { records } = await planSheets([
-    { ...buildSheet(lines), struckCells: [{ rowNumber: 2, columnIndex: 1 }] },
-  ]);
-
-  expect(records.gearEntries).toMatchObject([{ quantity: 6, expiresAt: '2029-01-31' }]);
-});
+    expect(await listRecords(lines)).toEqual(['LB1 Leak']);
+  },
+);

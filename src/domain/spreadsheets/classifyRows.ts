@@ -1,9 +1,17 @@
-import { countWhere, groupBy } from '../../utils/collections';
+import { countWhere } from '../../utils/collections';
+import { findStarterKey } from '../gear/starterGear';
 import { isGroupColumn, type ColumnName, type SheetKind } from './columns';
 import { findCraftHeading } from './craftNames';
 import { getMergedRowNumbers } from './mergedCells';
 import type { Cell } from './sheets';
-import { isSheetColumn, listDataRows, type DataRow, type TableSheet } from './sheetTables';
+import {
+  isSheetColumn,
+  listDataRows,
+  type DataRow,
+  type MappedColumn,
+  type TableSheet,
+} from './sheetTables';
+import { createStruckCellsGetter, type StruckCells } from './struckCells';
 
 export type RowRole =
   | { type: 'RECORD' }
@@ -12,19 +20,14 @@ export type RowRole =
   /** Is left out, and reported with `text`. */
   | { type: 'CAPTION' | 'NAME_ONLY' | 'STRUCK_THROUGH'; text: Cell };
 
-export interface ClassifiedRow extends DataRow {
+export interface ClassifiedRow extends DataRow, StruckCells {
   role: RowRole;
 }
 
-interface MappedColumn {
-  columnName: ColumnName;
-  columnIndex: number;
-}
-
 const TOTAL_PATTERN =
-  /^(sub|grand)?[ -]?totals?( (items|qty|quantity|defects|jobs|open|closed))? ?(:|\d*$)/i;
+  /^(sub|grand)?[ -]?totals?( (items|qty|quantity|defects|jobs|open|closed))?[ :]*(\d+( \w+)?)?$/i;
 const SIGNATURE_PATTERN =
-  /^((checked|counted|inspected|prepared|verified|approved|signed) by|signature)\b|^(signed|date|name|rank|master|(chief|safety) officer) ?(:|[_.]{3})/i;
+  /^(checked|counted|inspected|prepared|verified|approved|signed) by\b|^signatures?( of\b|$)|^(signature|signed|date|name|rank|master|(chief|safety) officer) ?(:|[_.]{3})/i;
 /** Six capitals tell "PYROTECHNICS" from an abbreviation such as "EPIRB". */
 const SUBHEADING_PATTERN = /^[^a-z]*[A-Z]{6}[^a-z]*$|:$/;
 
@@ -45,6 +48,24 @@ function hasCellIn({ cells }: DataRow, columnIndexes: readonly number[]): boolea
   return columnIndexes.some(index => (cells[index] ?? '') !== '');
 }
 
+/**
+ * Returns the label of a total or a signature. A signature has at most one value, its date, which
+ * tells it from a record that starts alike, such as "Inspected by class, hook worn".
+ */
+function findFooterLabel(
+  { cells }: DataRow,
+  nameIndex: number,
+  valueIndexes: readonly number[],
+): Cell | undefined {
+  const firstText = cells.find(isText) ?? '';
+  if (SIGNATURE_PATTERN.test(String(firstText))) {
+    const values = valueIndexes.map(index => String(cells[index] ?? ''));
+    const valueCount = countWhere(values, text => text !== '' && !SIGNATURE_PATTERN.test(text));
+    return valueCount > 1 && values.includes(String(firstText)) ? undefined : firstText;
+  }
+  return [firstText, cells[nameIndex]].find(cell => TOTAL_PATTERN.test(String(cell)));
+}
+
 /** Tells the records of a sheet from its headings, totals, signatures and cancelled rows. */
 export function classifyRows(
   kind: SheetKind,
@@ -63,8 +84,11 @@ export function classifyRows(
 
   const rows = listDataRows(sheet);
   const valueRows = rows.filter(row => hasCellIn(row, valueIndexes));
-  const hasDetails =
-    2 * countWhere(valueRows, row => hasCellIn(row, detailIndexes)) >= valueRows.length;
+  const detailRows = valueRows.filter(row => hasCellIn(row, detailIndexes));
+  const hasDetails = 2 * detailRows.length >= valueRows.length;
+  const lastDetailRowNumber =
+    [...detailRows].reverse().find(row => !findFooterLabel(row, nameIndex, valueIndexes))
+      ?.rowNumber ?? 0;
   const groupNames = new Set(
     valueRows.flatMap(({ cells }) => groupIndexes.map(index => cells[index] ?? '')),
   );
@@ -73,7 +97,7 @@ export function classifyRows(
     sheet,
     listIndexes(() => true),
   );
-  const struckCellsByRowNumber = groupBy(sheet.struckCells ?? [], cell => cell.rowNumber);
+  const getStruckCells = createStruckCellsGetter(kind, sheet, columns);
 
   /** Where no record names its group, any name above a row that lacks one is that of a group. */
   function classifyRowWithoutValues(row: DataRow, nextRow: DataRow | undefined): RowRole {
@@ -88,44 +112,47 @@ export function classifyRows(
     return text === undefined || isGroupHeading ? { type: 'FILLER' } : { type: 'CAPTION', text };
   }
 
-  /** A craft or a line number beside the name suggests a record, unless the name's form differs. */
-  function isNameOnly({ cells }: DataRow, nextRow: DataRow | undefined): boolean {
+  /** Tells a subheading or a remark in the name column from a record that has only its name. */
+  function isNameOnly({ cells, rowNumber }: DataRow, nextRow: DataRow | undefined): boolean {
+    const name = String(cells[nameIndex]);
     const otherIndexes = [...cells.keys()].filter(
       index => index !== nameIndex && cells[index] !== '',
     );
+    const isAlone = otherIndexes.length === 0;
     const isSubheading =
-      SUBHEADING_PATTERN.test(String(cells[nameIndex])) &&
+      SUBHEADING_PATTERN.test(name) &&
       !SUBHEADING_PATTERN.test(String((nextRow ?? rows[0]).cells[nameIndex])) &&
       otherIndexes.every(index => index < nameIndex && !valueIndexes.includes(index));
-    return otherIndexes.length === 0 || isSubheading;
+    // A list of defects has few subheadings, and a title is all that a defect needs.
+    return kind === 'DEFECTS'
+      ? isAlone && (isSubheading || rowNumber > lastDetailRowNumber)
+      : (isAlone || isSubheading) && findStarterKey({ name, unit: '' }) === null;
   }
 
-  function classifyRow(row: DataRow, nextRow: DataRow | undefined): RowRole {
-    const { cells, rowNumber } = row;
-    const struckIndexes = (struckCellsByRowNumber.get(rowNumber) ?? [])
-      .map(cell => cell.columnIndex)
-      .filter(index => valueIndexes.includes(index) && hasCellIn(row, [index]));
-    if (struckIndexes.length > 0) {
-      return { type: 'STRUCK_THROUGH', text: cells[struckIndexes[0]] };
+  function classifyRow(row: DataRow & StruckCells, nextRow: DataRow | undefined): RowRole {
+    const { cells, rowNumber, cancellingCell } = row;
+    if (cancellingCell !== undefined) {
+      return { type: 'STRUCK_THROUGH', text: cancellingCell };
     }
     if (row.isLiteral) {
       return { type: 'RECORD' };
     }
-    const firstText = cells.find(isText) ?? '';
-    const totalText = [firstText, cells[nameIndex]].find(cell => TOTAL_PATTERN.test(String(cell)));
-    if (totalText !== undefined || SIGNATURE_PATTERN.test(String(firstText))) {
-      return { type: 'CAPTION', text: totalText ?? firstText };
+    const footerLabel = findFooterLabel(row, nameIndex, valueIndexes);
+    if (footerLabel !== undefined) {
+      return { type: 'CAPTION', text: footerLabel };
     }
     if (!hasCellIn(row, valueIndexes) || (kind !== 'CRAFT' && findCraftHeading(cells))) {
       return classifyRowWithoutValues(row, nextRow);
     }
     if (mergedRowNumbers.has(rowNumber)) {
-      return { type: 'CAPTION', text: firstText };
+      return { type: 'CAPTION', text: cells.find(isText) ?? '' };
     }
     return hasDetails && hasCellIn(row, [nameIndex]) && isNameOnly(row, nextRow)
       ? { type: 'NAME_ONLY', text: cells[nameIndex] }
       : { type: 'RECORD' };
   }
 
-  return rows.map((row, index) => ({ ...row, role: classifyRow(row, rows.at(index + 1)) }));
+  return rows
+    .map(row => ({ ...row, ...getStruckCells(row.rowNumber) }))
+    .map((row, index) => ({ ...row, role: classifyRow(row, rows.at(index + 1)) }));
 }

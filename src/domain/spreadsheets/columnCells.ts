@@ -3,7 +3,7 @@ import type { ClassifiedRow } from './classifyRows';
 import { isGroupColumn, type ColumnName, type SheetKind } from './columns';
 import { getMergedCells } from './mergedCells';
 import type { Cell } from './sheets';
-import { getCell, type DataRow, type TableSheet } from './sheetTables';
+import { getCell, type DataRow, type MappedColumn, type TableSheet } from './sheetTables';
 
 const DITTO_PATTERN = /^([-– ]*("|''|”|„|〃|\/\/)[-– ]*|- ?do ?-|ditto)$/i;
 
@@ -39,13 +39,14 @@ export function listColumnCells(
   kind: SheetKind,
   sheet: TableSheet,
   dataRows: readonly ClassifiedRow[],
-  { columnName, columnIndex }: { columnName: ColumnName; columnIndex: number },
+  { columnName, columnIndex }: MappedColumn,
 ): Cell[] {
   const isGroup = isGroupColumn(kind, columnName);
-  const storedCells = dataRows.map(({ rowNumber, role }) => {
+  const storedCells = dataRows.map(({ rowNumber, role, withdrawnIndexes }) => {
     const cell = getCell(sheet, rowNumber - 1, columnIndex);
     // A caption in the craft column is not the craft of the rows below it.
-    return role.type === 'CAPTION' && cell === role.text ? '' : cell;
+    const isCaption = role.type === 'CAPTION' && cell === role.text;
+    return isCaption || withdrawnIndexes.includes(columnIndex) ? '' : cell;
   });
   const cells = resolveDittoMarks(isGroup ? fillDown(storedCells) : storedCells, dataRows);
   if (UNREPEATED_COLUMN_NAMES.includes(columnName)) {

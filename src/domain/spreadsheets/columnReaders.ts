@@ -10,7 +10,12 @@ import {
 } from './columns';
 import { detectDateOrder, findSwappedDate, toTypedDateText } from './parseDate';
 import type { Cell } from './sheets';
-import { listColumnTexts, listMappedColumns, type SheetTable } from './sheetTables';
+import {
+  listColumnTexts,
+  listMappedColumns,
+  type MappedColumn,
+  type SheetTable,
+} from './sheetTables';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/;
 
@@ -23,9 +28,7 @@ export interface DateQuestion {
   storedDate: CalendarDate | null;
 }
 
-export interface ColumnReader {
-  columnName: ColumnName;
-  columnIndex: number;
+export interface ColumnReader extends MappedColumn {
   isRequired: boolean;
   dateQuestion: DateQuestion | null;
   parseCell(cell: Cell, isLiteral: boolean): unknown;

@@ -31,6 +31,11 @@ export interface SheetTable {
   hasCraftAsColumns: boolean;
 }
 
+export interface MappedColumn {
+  columnName: ColumnName;
+  columnIndex: number;
+}
+
 export interface DataRow {
   rowNumber: number;
   cells: Cell[];
