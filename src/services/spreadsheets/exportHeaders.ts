@@ -25,9 +25,9 @@ export function listExportHeaders(kind: SheetKind): string[] {
   return COLUMN_NAMES[kind].map(getHeader);
 }
 
-/** Further columns can follow those of the export. */
-export function isExportHeaderRow(row: readonly unknown[]): boolean {
-  return SHEET_KINDS.some(kind =>
-    listExportHeaders(kind).every((header, index) => header === row[index]),
+/** Returns the kind of sheet that the export gives `headerRow`. Further columns can follow. */
+export function findExportKind(headerRow: readonly unknown[]): SheetKind | undefined {
+  return SHEET_KINDS.find(kind =>
+    listExportHeaders(kind).every((header, index) => header === headerRow[index]),
   );
 }

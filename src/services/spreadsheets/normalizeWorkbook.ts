@@ -10,6 +10,8 @@ const ERROR_CELL_PATTERN = /(<c [^>]*?) t="e"/g;
 /** Matches a numeric formula whose result is missing or 0, and captures the address and that 0. */
 const BLANK_FORMULA_PATTERN =
   /<c r="(\w+)"(?: s="\d+"| t="n")*><f\b[^<]*(?:<\/f>)?(?:<v ?\/>|<v>(0)?<\/v>)?<\/c>/g;
+/** Captures what follows the style of a cell that holds a shared string, and the string's index. */
+const STRING_CELL_STYLE_PATTERN = / s="\d+"( t="s"><v>(\d+)<)/g;
 const TEXT_RUN_PATTERN = /<r>[^]*?<\/r>/g;
 
 /** A "4" that is struck through before its correction "6" would be read as 46. */
@@ -17,6 +19,23 @@ function removeStruckText(xml: string): string {
   return xml.includes('<strike')
     ? xml.replace(TEXT_RUN_PATTERN, run => (STRIKE_PATTERN.test(run) ? '' : run))
     : xml;
+}
+
+/**
+ * A cell gets the font of its first characters, so a struck "4" before its correction "6" makes the
+ * whole cell seem struck. Returns a function that removes the style of such cells from a worksheet.
+ */
+export function createCorrectionStyleRemover(files: Unzipped): (worksheetXml: string) => string {
+  const isCorrection = (stringXml = ''): boolean =>
+    STRIKE_PATTERN.test(stringXml) && removeStruckText(stringXml).includes('<r>');
+  const stringXmls = decodeXml(files[SHARED_STRINGS_PATH]).split(/<si\b/).slice(1);
+  const hasCorrections = stringXmls.some(isCorrection);
+  return worksheetXml =>
+    hasCorrections
+      ? worksheetXml.replace(STRING_CELL_STYLE_PATTERN, (cellXml, rest: string, index: string) =>
+          isCorrection(stringXmls[Number(index)]) ? rest : cellXml,
+        )
+      : worksheetXml;
 }
 
 /** LibreOffice writes "true" where the parser expects "1". Each date would be four years early. */

@@ -94,6 +94,7 @@ it('drops the part of a cell that is struck through', async () => {
 
 it.each([
   ['typed into the template', listExportHeaders('GEAR'), { value: '"' }],
+  ['inserted into an export', listExportHeaders('GEAR'), { value: '"', format: '@' }],
   ['formatted as text under other headers', ['Boat', 'Item', 'Unit'], { value: '"', format: '@' }],
 ])('reads a ditto mark and a placeholder in a row %s', async (_row, headers, craftCell) => {
   const workbook = await buildWorkbook([headers, ['LB1', 'Oars'], [craftCell, 'Bailer', '-']]);
@@ -149,6 +150,12 @@ describe('a workbook saved by LibreOffice', () => {
 
     expect(listProblems(rows)).toMatchObject([
       { cause: 'STRUCK_THROUGH', source: { rowNumber: 3 } },
+    ]);
+  });
+
+  it('reads the new date after a struck date in the same cell', async () => {
+    expect(await readValues(readFixture('corrected-date.xlsx'))).toMatchObject([
+      { expiresAt: '2029-01-31' },
     ]);
   });
 

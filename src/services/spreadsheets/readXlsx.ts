@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { unzipSync, type Unzipped } from 'fflate';
 import { AppError } from '../../domain/errors';
+import { COLUMN_NAMES, type ColumnName, type SheetKind } from '../../domain/spreadsheets/columns';
 import {
   checkRowCount,
   createSpreadsheetError,
@@ -8,8 +9,12 @@ import {
   type Sheet,
 } from '../../domain/spreadsheets/sheets';
 import { listCellStyles, listStyledCells, type CellStyle } from './cellStyles';
-import { isExportHeaderRow } from './exportHeaders';
-import { normalizeSharedFiles, normalizeWorksheet } from './normalizeWorkbook';
+import { findExportKind } from './exportHeaders';
+import {
+  createCorrectionStyleRemover,
+  normalizeSharedFiles,
+  normalizeWorksheet,
+} from './normalizeWorkbook';
 import { applyNumberFormats } from './numberFormats';
 import { parseWorksheets, type ReadProgressListener } from './parseWorksheets';
 import { decodeXml, listMergedRanges, listWorksheets, WORKBOOK_PATH } from './workbookXml';
@@ -17,6 +22,14 @@ import { decodeXml, listMergedRanges, listWorksheets, WORKBOOK_PATH } from './wo
 const STYLES_PATH = 'xl/styles.xml';
 /** Matches a cell beyond column ZZ that has content. */
 const DISTANT_CELL_PATTERN = / r="[A-Z]{3}\d+"( [^>]*[^/])?>/;
+
+/** The export always fills these columns, which a user who adds a row can leave blank. */
+const ALWAYS_EXPORTED_COLUMN_NAMES: Record<SheetKind, ColumnName> = {
+  CRAFT: 'inspectionIntervalDays',
+  GEAR: 'hasExpiry',
+  DEFECTS: 'isCritical',
+  INSPECTIONS: 'isSkipped',
+};
 
 export interface RawSheet extends Omit<Sheet, 'rows'> {
   rows: unknown[][];
@@ -51,16 +64,25 @@ function checkDimensions(worksheets: readonly string[]): void {
   }
 }
 
-/** The export formats the first cell of each row as text. A row typed into the template lacks that. */
+/**
+ * The export formats the first cell of each row as text. A row typed into the template lacks that
+ * format, but an inserted row inherits it.
+ */
 function getExportedRowNumbers(
   rows: readonly unknown[][],
   worksheetXml: string,
   styles: readonly CellStyle[],
 ): Set<number> {
-  const textCells = isExportHeaderRow(rows.at(0) ?? [])
-    ? listStyledCells(worksheetXml, styles, style => style.formatCode === '@', 'A')
-    : [];
-  return new Set(textCells.map(cell => cell.rowNumber));
+  const kind = findExportKind(rows.at(0) ?? []);
+  if (kind === undefined) {
+    return new Set();
+  }
+  const columnIndex = COLUMN_NAMES[kind].indexOf(ALWAYS_EXPORTED_COLUMN_NAMES[kind]);
+  return new Set(
+    listStyledCells(worksheetXml, styles, style => style.formatCode === '@', 'A')
+      .map(cell => cell.rowNumber)
+      .filter(rowNumber => rows.at(rowNumber - 1)?.[columnIndex]),
+  );
 }
 
 async function readWorksheets(
@@ -75,6 +97,7 @@ async function readWorksheets(
     onProgress,
   );
   const styles = listCellStyles(decodeXml(files[STYLES_PATH]));
+  const removeCorrectionStyles = createCorrectionStyleRemover(files);
   return worksheets.map(({ xml, isHidden }, index) => {
     const { name, rows } = parsedSheets[index];
     applyNumberFormats(rows, xml, styles);
@@ -83,7 +106,11 @@ async function readWorksheets(
       rows,
       isHidden,
       mergedRanges: listMergedRanges(xml),
-      struckCells: listStyledCells(xml, styles, style => style.isStruckThrough),
+      struckCells: listStyledCells(
+        removeCorrectionStyles(xml),
+        styles,
+        style => style.isStruckThrough,
+      ),
       literalRowNumbers: getExportedRowNumbers(rows, xml, styles),
     };
   });
