@@ -28,6 +28,12 @@ it.each(['Gear · 2 rows · 2 craft', 'Description', 'Hand flares, Bailer'])(
   },
 );
 
+it('shows no skipped heading among the samples of a column', async () => {
+  await openFile('Boat,Item,Qty\nLB1,PYROTECHNICS,\nLB1,Hand flares,6\nLB1,Rockets,4\n');
+
+  expect(await screen.findByText('Hand flares, Rockets')).toBeOnTheScreen();
+});
+
 it('offers Undo on the Backup screen after an import', async () => {
   await openFile(GEAR_CSV);
 

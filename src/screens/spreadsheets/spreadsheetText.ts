@@ -1,5 +1,9 @@
 import { getCraftNameKey } from '../../domain/spreadsheets/craftNames';
-import type { ParsedRow, ParsedTable } from '../../domain/spreadsheets/parseRows';
+import {
+  listProblems,
+  type ParsedRow,
+  type ParsedTable,
+} from '../../domain/spreadsheets/parseRows';
 import { isSkipped, type RowProblem } from '../../domain/spreadsheets/rowProblems';
 import { getColumnLetters } from '../../domain/spreadsheets/sheets';
 import {
@@ -37,8 +41,22 @@ export function getColumnTitle({ sheets }: SheetTable, columnIndex: number): str
   );
 }
 
-export function formatColumnSamples({ sheets }: SheetTable, columnIndex: number): string {
-  return listColumnTexts(sheets, columnIndex, SAMPLE_COUNT).map(shortenCellText).join(', ');
+/** Returns the texts for which rows are skipped, such as headings. */
+export function getSkippedTexts(rows: readonly ParsedRow[]): Set<string> {
+  const skippedProblems = listProblems(rows).filter(isSkipped);
+  return new Set(skippedProblems.map(({ values }) => String(values?.text)));
+}
+
+export function formatColumnSamples(
+  { sheets }: SheetTable,
+  columnIndex: number,
+  skippedTexts: ReadonlySet<string>,
+): string {
+  return listColumnTexts(sheets, columnIndex, SAMPLE_COUNT + skippedTexts.size)
+    .filter(text => !skippedTexts.has(text))
+    .slice(0, SAMPLE_COUNT)
+    .map(shortenCellText)
+    .join(', ');
 }
 
 export function formatSheetNames({ sheets }: SheetTable): string {

@@ -29,12 +29,17 @@ export interface TableEditorProps {
   onChange(table: SheetTable): void;
 }
 
+interface ColumnEditorProps extends TableEditorProps {
+  skippedTexts: ReadonlySet<string>;
+}
+
 function ColumnRow({
   table,
+  skippedTexts,
   columnName,
   isRequired,
   onChange,
-}: TableEditorProps & { columnName: ColumnName; isRequired: boolean }): ReactNode {
+}: ColumnEditorProps & { columnName: ColumnName; isRequired: boolean }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const name = t(`spreadsheets.columns.${columnName}`);
@@ -44,7 +49,7 @@ function ColumnRow({
     const options = listSourceIndexes(table, columnName).map(index => ({
       value: index,
       title: getColumnTitle(table, index),
-      subtitle: formatColumnSamples(table, index),
+      subtitle: formatColumnSamples(table, index, skippedTexts),
     }));
     return isRequired
       ? options
@@ -59,7 +64,7 @@ function ColumnRow({
         } as const)
       : {
           value: getColumnTitle(table, columnIndex),
-          samples: formatColumnSamples(table, columnIndex),
+          samples: formatColumnSamples(table, columnIndex, skippedTexts),
         };
   return (
     <>
@@ -112,7 +117,10 @@ function HeaderRow({ table, onChange }: TableEditorProps): ReactNode {
 }
 
 /** Lists the columns that are read or required. The others stay folded until they are asked for. */
-export function ColumnsCard({ kind, ...props }: TableEditorProps & { kind: SheetKind }): ReactNode {
+export function ColumnsCard({
+  kind,
+  ...props
+}: ColumnEditorProps & { kind: SheetKind }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { table } = props;

@@ -10,7 +10,7 @@ import { createTable } from '../../../domain/spreadsheets/detectTables';
 import { DATE_ORDERS, parseDate } from '../../../domain/spreadsheets/parseDate';
 import type { ParsedTable } from '../../../domain/spreadsheets/parseRows';
 import { formatDate } from '../../../domain/time/dates';
-import { describeTable, getColumnTitle } from '../spreadsheetText';
+import { describeTable, getColumnTitle, getSkippedTexts } from '../spreadsheetText';
 import { ColumnsCard, type TableEditorProps } from './ColumnsCard';
 import { OptionDialog } from './OptionDialog';
 
@@ -57,6 +57,7 @@ export function TableSection({
   const [isOpen, setIsOpen] = useState(false);
   const { table, onChange } = props;
   const subtitle = useMemo(() => describeTable(table, parsedTable.rows), [table, parsedTable]);
+  const skippedTexts = useMemo(() => getSkippedTexts(parsedTable.rows), [parsedTable]);
   if (isOnlyTable && table.kind === null) {
     return (
       <>
@@ -85,7 +86,7 @@ export function TableSection({
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
-      {table.kind && <ColumnsCard kind={table.kind} {...props} />}
+      {table.kind && <ColumnsCard kind={table.kind} skippedTexts={skippedTexts} {...props} />}
       {parsedTable.dateQuestions.map(question => (
         <DateQuestionCard key={question.columnName} question={question} {...props} />
       ))}
