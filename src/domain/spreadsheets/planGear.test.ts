@@ -88,6 +88,13 @@ it('takes a missing required quantity from the starter list', async () => {
   expect((await planEntry(['LB1|Hand flares|5'], {})).requiredQty).toBe(6);
 });
 
+it.each([
+  [['LB1|Spare torch|0'], 1],
+  [['LB1|Spare torch|0', 'LB2|Spare torch|2'], 2],
+])('imports the 0 of a new item in %j as short by %i', async (lines, expectedQty) => {
+  expect(getShortQty(await planEntry(lines, {}))).toBe(expectedQty);
+});
+
 it.each(['LB1', 'lb 1'])('keeps the stored lots when a row for %s cannot be read', async name => {
   const lines = [`${name}|Hand flares|2|31/02/2026`, 'LB1|Hand flares|4|2030-03-31'];
 

@@ -60,10 +60,12 @@ function saveItem(
   }
   const name = findValue(rows, 'item') ?? '';
   const starterKey = findStarterKey({ name, unit });
+  // A quantity of 0 is a shortage, so it cannot stand in for the required quantity.
+  const stockQty = rows.find(({ values }) => values.quantity)?.values.quantity;
   return draft.createRow('gearItems', {
     name,
     unit,
-    requiredQty: findValue(rows, 'requiredQty') ?? findValue(rows, 'quantity') ?? 1,
+    requiredQty: findValue(rows, 'requiredQty') ?? stockQty ?? 1,
     hasExpiry: hasExpiry ?? findStarterItem(starterKey)?.hasExpiry ?? false,
     starterKey,
     createdAt: now,
