@@ -117,6 +117,21 @@ describe('reminders', () => {
       ).toMatchObject({ body: 'Hand flares: expiry on 31 Jan 2030' }),
     );
   });
+
+  it('end for the only dated lot when a count removes it', async () => {
+    const lots = [
+      { ...OLD_LOT, quantity: 1 },
+      { quantity: 5, expiresAt: null },
+    ];
+    const { reminderScheduler } = await renderLots(lots);
+    const hasReminder = () =>
+      reminderScheduler.pendingReminders.some(({ body }) => body.includes('Hand flares'));
+    await waitFor(() => expect(hasReminder()).toBe(true));
+
+    await pressControls('Gear to check', 'Count LB1', 'Decrease Hand flares', /^Expired 28 Feb/);
+
+    await waitFor(() => expect(hasReminder()).toBe(false));
+  });
 });
 
 it('orders nothing for an expired lot beside enough in-date stock', async () => {

@@ -4,6 +4,7 @@ import { showErrorToast } from '../../components/feedback/Toast';
 import { quantitySchema } from '../../domain/gear/gearForms';
 import type { GearCell } from '../../domain/gear/gearMatrix';
 import type { GearCount } from '../../domain/gear/gearViews';
+import { hasOneDate } from '../../domain/gear/lots';
 import { useBackgroundEffect } from '../../hooks/useAppStateEffect';
 import { useSaveGearCounts, useSaveLotCounts } from '../../hooks/useGear';
 import { useServices } from '../../hooks/useServices';
@@ -55,7 +56,7 @@ export function useGearCounter(cells: readonly GearCell[]): GearCounter {
   }
 
   function saveCount(count: GearCount): void {
-    const hasLots = cells.some(({ entry }) => entry.id === count.id && entry.lots.length > 1);
+    const hasLots = cells.some(({ entry }) => entry.id === count.id && !hasOneDate(entry));
     unsavedIds.delete(count.id);
     (hasLots ? saveLotCounts : saveGearCounts)([count]).catch(error => {
       resetText(count.id);

@@ -14,7 +14,7 @@ import {
   type GearStatus,
 } from '../../../domain/gear/gearStatus';
 import type { GearEntryFormData } from '../../../domain/gear/gearViews';
-import { toStoredStock } from '../../../domain/gear/lots';
+import { planStockChange } from '../../../domain/gear/stockChanges';
 import { useLocalDay } from '../../../hooks/useLocalDay';
 import { getCraftLabels, joinDetails } from '../../../i18n/format';
 import { describeDates, describeGearStatus, describeQuantity } from '../../../i18n/gearText';
@@ -67,7 +67,7 @@ function DeliveryCraftCard({ form, data }: DeliveryProps): ReactNode {
     if (!newLots) {
       return t('gear.delivery.countFirst');
     }
-    const newEntry = { ...entry, ...toStoredStock(newLots) };
+    const newEntry = { ...entry, ...planStockChange(entry, newLots) };
     const newStatus = getGearStatus(newEntry, today, data.expiryWarnDays);
     return t('gear.delivery.stockAfter', { stock: describeStock(newStatus) });
   }
