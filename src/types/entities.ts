@@ -141,10 +141,10 @@ export interface StockLot {
   expiresAt: CalendarDate | null;
 }
 
-/** An entry's total before and after lots were added to it without a count. */
+/** The lots that were added to an entry since its count, and its total with them. */
 export interface GearAddedStock {
-  fromQty: number;
-  toQty: number;
+  lots: StockLot[];
+  totalQty: number;
 }
 
 export interface GearEntry extends AliasedRecord {

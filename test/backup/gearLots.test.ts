@@ -5,9 +5,17 @@ import { runWrite } from '../../src/database/records/runWrite';
 import { getGearStatus } from '../../src/domain/gear/gearStatus';
 import { toStoredStock } from '../../src/domain/gear/lots';
 import { mergeRows } from '../../src/domain/merge/mergeRows';
+import { previewMerge } from '../../src/services/backup/previewImport';
 import { buildCraftWithFlares } from '../scenarios';
 import { createTestServices, TODAY } from '../testServices';
-import { advanceClock, mergeDevice, readRecords } from './devices';
+import {
+  advanceClock,
+  exportArchive,
+  mergeArchive,
+  mergeDevice,
+  readRecords,
+  stageArchive,
+} from './devices';
 
 const buildLot = expiresAt => quantity => ({ quantity, expiresAt });
 const buildExpired = buildLot('2027-01-31');
@@ -38,16 +46,20 @@ async function readStatus(device) {
   return getGearStatus(entry, TODAY, 30);
 }
 
+/** Advances the clocks of `devices` by an hour, and then applies `edit` on `device`. */
+async function applyEdit(devices, device, edit) {
+  const { gearEntries, gearItems } = await readRecords(device);
+  devices.forEach(services => advanceClock(services, 1));
+  await runWrite(device, context => edit(context, gearEntries[0], gearItems[0]));
+}
+
 /** Returns one device for each list of edits. The edits are an hour apart, in the given order. */
 async function editDevices(storedLots, ...editLists) {
   const records = buildCraftWithFlares([toStoredStock(storedLots)]);
   const devices = await Promise.all(editLists.map(() => createTestServices(records)));
   for (const [index, edits] of editLists.entries()) {
     for (const edit of [edits].flat()) {
-      devices.forEach(device => advanceClock(device, 1));
-      await runWrite(devices[index], context =>
-        edit(context, records.gearEntries[0], records.gearItems[0]),
-      );
+      await applyEdit(devices, devices[index], edit);
     }
   }
   return devices;
@@ -89,6 +101,27 @@ describe('a count on one device, and a lot that another adds later', () => {
     expect(status.lots).toEqual([buildOld(6), buildNew(3)]);
   });
 
+  it('does not add the lot to a count that lists its date', async () => {
+    const addition = buildFormEdit(buildExpired(6), buildNew(3));
+
+    const status = await mergeEdits([buildExpired(6)], buildFormEdit(buildNew(3)), addition);
+
+    expect(status.lots).toEqual([buildNew(3)]);
+  });
+
+  it('adds only the second lot to a count that followed the first', async () => {
+    const [countDevice, lotDevice] = await editDevices([buildExpired(6)], [], []);
+    const devices = [countDevice, lotDevice];
+    await applyEdit(devices, lotDevice, buildFormEdit(buildExpired(6), buildOld(6)));
+    await mergeDevice({ from: lotDevice, into: countDevice });
+    await applyEdit(devices, countDevice, buildFormEdit(buildOld(6)));
+    await applyEdit(devices, lotDevice, buildFormEdit(buildExpired(6), buildOld(6), buildNew(3)));
+
+    await mergeDevice({ from: countDevice, into: lotDevice });
+
+    expect((await readStatus(lotDevice)).lots).toEqual([buildOld(6), buildNew(3)]);
+  });
+
   it('changes nothing when the file is merged again', async () => {
     const addition = buildFormEdit(buildOld(6), buildNew(3));
     const [countDevice, lotDevice] = await editDevices([buildOld(6)], buildCount(5), addition);
@@ -115,6 +148,20 @@ it('adds a lot once when both devices enter it', async () => {
   const status = await mergeEdits([buildOld(6)], addition, addition);
 
   expect(status.lots).toEqual([buildOld(6), buildNew(3)]);
+});
+
+it('merges a count and a lot that follow a lot from a clock that is ahead', async () => {
+  const devices = await editDevices([buildExpired(6)], [], []);
+  const [aheadDevice, device] = devices;
+  advanceClock(aheadDevice, 12);
+  await applyEdit(devices, aheadDevice, buildFormEdit(buildExpired(6), buildOld(3)));
+  await mergeDevice({ from: aheadDevice, into: device });
+  await applyEdit(devices, device, buildCount(2));
+  await applyEdit(devices, device, buildFormEdit(buildExpired(2), buildNew(3)));
+
+  await mergeDevice({ from: device, into: aheadDevice });
+
+  expect((await readStatus(aheadDevice)).lots).toEqual([buildExpired(2), buildNew(3)]);
 });
 
 describe.each([
@@ -145,6 +192,63 @@ it.each([
   const status = await mergeEdits(storedLots, buildFormEdit(buildNew(4)), buildCount(6));
 
   expect(status.lots).toEqual([buildNew(4), buildUndated(2)]);
+});
+
+describe('the merge review', () => {
+  async function listReviewedValues(storedLots, localEdit, remoteEdit) {
+    const [local, remote] = await editDevices(storedLots, localEdit, remoteEdit);
+    const { replacedValues } = await mergeDevice({ from: remote, into: local });
+    return replacedValues.map(({ oldValue, newValue }) => [oldValue, newValue]);
+  }
+
+  it('lists a replaced date once', async () => {
+    const edits = [buildFormEdit(buildOld(6)), buildFormEdit(buildNew(6))];
+
+    const values = await listReviewedValues([buildExpired(6)], ...edits);
+
+    expect(values).toEqual([['2028-01-31', '2030-01-31']]);
+  });
+
+  it('lists split stock as one value, with the counted quantities', async () => {
+    const edits = [buildCount(5, SPLIT_LOTS[0]), buildFormEdit(...SPLIT_LOTS, buildNew(3))];
+
+    const values = await listReviewedValues(SPLIT_LOTS, ...edits);
+
+    const countedLots = [buildExpired(1), buildOld(4)];
+    expect(values).toEqual([[countedLots, [...countedLots, buildNew(3)]]]);
+  });
+
+  it('lists a count that lowers another lot to the same total', async () => {
+    const edits = SPLIT_LOTS.map(lot => buildCount(5, lot));
+
+    const values = await listReviewedValues(SPLIT_LOTS, ...edits);
+
+    expect(values).toEqual([
+      [
+        [buildExpired(1), buildOld(4)],
+        [buildExpired(2), buildOld(3)],
+      ],
+    ]);
+  });
+
+  it('lists nothing for a recount of the same split stock', async () => {
+    expect(await listReviewedValues(SPLIT_LOTS, [], buildFormEdit(...SPLIT_LOTS))).toEqual([]);
+  });
+
+  it.each([0, 12])('keeps the local stock against a clock that is %i hours ahead', async hours => {
+    const devices = await editDevices([buildOld(6)], buildCount(5), []);
+    const [local, remote] = devices;
+    advanceClock(remote, hours);
+    await applyEdit(devices, remote, buildFormEdit(buildOld(6), buildNew(3)));
+    const archive = await exportArchive(remote);
+    const backup = await stageArchive(local, archive, 'MERGE');
+    const { replacedValues } = await previewMerge(local, backup, {});
+
+    await mergeArchive(local, archive, { keptValueKeys: replacedValues.map(({ key }) => key) });
+    await mergeDevice({ from: local, into: remote });
+
+    expect((await readStatus(remote)).lots).toEqual([buildOld(5)]);
+  });
 });
 
 describe('random edits', () => {

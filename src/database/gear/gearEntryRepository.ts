@@ -1,4 +1,4 @@
-import { getCountedQty } from '../../domain/gear/additions';
+import { buildAddedStock } from '../../domain/gear/additions';
 import { isDeliveryCounted, planDelivery } from '../../domain/gear/delivery';
 import {
   getDelivery,
@@ -93,8 +93,7 @@ async function saveStock(
 ): Promise<void> {
   const addition = planAddedLots(entry, lots);
   if (addition) {
-    const addedStock = { fromQty: getCountedQty(entry), toQty: addition.quantity };
-    const changes = { ...addition, addedStock };
+    const changes = { ...addition, addedStock: buildAddedStock(entry, lots) };
     await saveChanges(context, 'gearEntries', entry, changes, ['lots', 'addedStock']);
   } else {
     const count = isCount && { ...toStoredCount(entry, lots), countedAt: context.now };

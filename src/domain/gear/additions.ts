@@ -1,37 +1,41 @@
-import { clamp } from 'es-toolkit';
-import type { GearAddedStock, GearEntry } from '../../types/entities';
-import { MAX_QUANTITY } from './lots';
+import { clamp, differenceBy } from 'es-toolkit';
+import type { GearAddedStock, GearEntry, StockLot } from '../../types/entities';
+import { listStockLots, MAX_QUANTITY, sumLotQuantities } from './lots';
 
 // Adding a lot is no count: it raises `quantity` without stamping it, and stamps `addedStock`. A
 // merge can therefore put the added stock on top of an earlier count from another device.
 
-type Entry = Pick<GearEntry, 'quantity' | 'addedStock' | 'fieldUpdatedAt'>;
-
-/** Returns null if a later count includes the added stock. */
-function getUncountedAddition({ addedStock, fieldUpdatedAt }: Entry): GearAddedStock | null {
+/** Returns the lots that were added after the count, without those whose date the count lists. */
+function listUncountedLots({ addedStock, countedLots, fieldUpdatedAt }: GearEntry): StockLot[] {
   const isAfterCount = (fieldUpdatedAt.addedStock ?? '') > (fieldUpdatedAt.quantity ?? '');
-  return isAfterCount ? addedStock : null;
+  return addedStock && isAfterCount
+    ? differenceBy(addedStock.lots, countedLots, lot => lot.expiresAt)
+    : [];
+}
+
+/** Returns the `addedStock` of `entry` once added lots have raised its stock to `stockLots`. */
+export function buildAddedStock(entry: GearEntry, stockLots: readonly StockLot[]): GearAddedStock {
+  const newLots = differenceBy(stockLots, listStockLots(entry), lot => lot.expiresAt);
+  return { lots: [...listUncountedLots(entry), ...newLots], totalQty: sumLotQuantities(stockLots) };
 }
 
 /** Returns `quantity` without the stock that was added after the count. */
-export function getCountedQty(entry: Entry): number {
-  const addition = getUncountedAddition(entry);
-  return addition && entry.quantity <= addition.toQty
-    ? entry.quantity - (addition.toQty - addition.fromQty)
-    : entry.quantity;
+function getCountedQty(entry: GearEntry): number {
+  const { quantity, addedStock } = entry;
+  return addedStock && quantity <= addedStock.totalQty
+    ? quantity - sumLotQuantities(listUncountedLots(entry))
+    : quantity;
 }
 
 /**
- * The inverse of `getCountedQty`. A count above `fromQty` may have included the added stock, so the
- * result never exceeds the greater of the two totals that were entered.
+ * The inverse of `getCountedQty`. The count may have included the added stock under another date, so
+ * the result never exceeds the greater of the two totals that were entered.
  */
-function getTotalQty(countedEntry: Entry): number {
-  const { quantity } = countedEntry;
-  const addition = getUncountedAddition(countedEntry);
-  const totalQty = addition
-    ? Math.max(quantity, addition.toQty - Math.max(0, addition.fromQty - quantity))
-    : quantity;
-  return clamp(totalQty, 0, MAX_QUANTITY);
+function getTotalQty(countedEntry: GearEntry): number {
+  const { quantity, addedStock } = countedEntry;
+  const addedQty = sumLotQuantities(listUncountedLots(countedEntry));
+  const maxQty = Math.max(quantity, addedStock?.totalQty ?? 0);
+  return clamp(quantity + addedQty, 0, Math.min(maxQty, MAX_QUANTITY));
 }
 
 /** Merges the counts of two entries with `mergeFields`, and then adds the stock that came later. */

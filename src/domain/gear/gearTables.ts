@@ -1,5 +1,6 @@
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import type { GearEntry, GearItem } from '../../types/entities';
+import type { GearEntry, GearItem, StockLot } from '../../types/entities';
 import {
   CREATION_TIME_FIELD,
   defineDate,
@@ -22,8 +23,19 @@ const lotsSchema = z
     lots.sort((first, second) => compareStrings(first.expiresAt, second.expiresAt)),
   );
 
-const countedLotsSchema = z.array(
+const stockLotsSchema = z.array(
   z.object({ quantity: countSchema, expiresAt: dateSchema.nullable() }),
+);
+
+function formatLot({ quantity, expiresAt }: StockLot, t: TFunction): string {
+  return expiresAt === null
+    ? t('gear.counts.dateMissing', { count: quantity })
+    : t('backup.values.lot', { quantity, date: formatDate(expiresAt) });
+}
+
+/** Words the result of `listStockLots` for the merge review. It is not a stored field. */
+export const STOCK_FIELD = defineList(stockLotsSchema, 'backup.fields.lots', (lots, t) =>
+  lots.map(lot => formatLot(lot, t)).join(', '),
 );
 
 export const GEAR_ITEM_TABLE: TableDefinition<GearItem> = {
@@ -45,25 +57,16 @@ export const GEAR_ENTRY_TABLE: TableDefinition<GearEntry> = {
     craftId: defineParent('craft'),
     quantity: defineField(countSchema, 'backup.fields.quantity'),
     countedAt: { ...makeOptional(defineField(instantSchema, null)), stampFieldName: 'quantity' },
-    countedLots: { ...defineList(countedLotsSchema, null), stampFieldName: 'quantity' },
+    countedLots: { ...defineList(stockLotsSchema, null), stampFieldName: 'quantity' },
     addedStock: {
-      schema: z.object({ fromQty: countSchema, toQty: countSchema }).nullable(),
+      schema: z.object({ lots: stockLotsSchema, totalQty: countSchema }).nullable(),
       labelKey: null,
       storage: 'JSON',
       mergeRule: 'NEWEST',
       defaultValue: null,
     },
     expiresAt: makeOptional(defineDate('backup.fields.expiresAt')),
-    lots: {
-      ...defineList(lotsSchema, 'backup.fields.lots', (lots, t) =>
-        lots
-          .map(({ quantity, expiresAt }) =>
-            t('backup.values.lot', { quantity, date: formatDate(expiresAt) }),
-          )
-          .join(', '),
-      ),
-      stampFieldName: 'expiresAt',
-    },
+    lots: { ...defineList(lotsSchema, null), stampFieldName: 'expiresAt' },
     requiredQty: defineField(countSchema, 'backup.fields.requiredQty'),
   },
   nameFieldName: 'gearItemId',

@@ -1,4 +1,4 @@
-import { isEqual, pick, union } from 'es-toolkit';
+import { intersectionBy, isEqual, pick, union } from 'es-toolkit';
 import type { CalendarDate, GearEntry, StockLot } from '../../types/entities';
 import {
   hasOneDate,
@@ -65,8 +65,7 @@ export function planAddedLots(
   entry: StoredStock,
   stockLots: readonly StockLot[],
 ): Omit<StoredStock, 'countedLots'> | null {
-  const storedDates = listStockLots(entry).map(lot => lot.expiresAt);
-  const keptLots = stockLots.filter(lot => storedDates.includes(lot.expiresAt));
+  const keptLots = intersectionBy(stockLots, listStockLots(entry), lot => lot.expiresAt);
   const changes = { quantity: sumLotQuantities(stockLots), ...toStoredDates(stockLots) };
   const isAddition =
     entry.quantity > 0 &&

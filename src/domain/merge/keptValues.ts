@@ -7,6 +7,14 @@ import { buildMovedBackUpdate, correctStatusUpdates } from './keptValueUpdates';
 import type { MergeInput } from './mergeAnswers';
 import type { MergedTables } from './mergedTables';
 
+/** The fields of a gear entry that together give its stock by date. */
+export const STOCK_FIELD_NAMES = ['quantity', 'addedStock', 'expiresAt', 'lots'];
+
+/** Identifies the stock of a local gear entry as one value, which covers `STOCK_FIELD_NAMES`. */
+export function getStockKey(entry: StampedRecord): string {
+  return `gearEntries/${entry.id}/stock`;
+}
+
 /**
  * Identifies a value of a local row. Fields that share a stamp have one key, and so has the vessel
  * name of all craft of a vessel, because keeping it for only some would split the vessel.
@@ -32,7 +40,8 @@ export function restampKeptValues(
   const keptKeys = new Set(keptValueKeys);
   const keptRowIds = new Set(keptValueKeys.map(key => key.split('/')[1]));
   const isKept = (tableName: RecordTableName, row: StampedRecord, fieldName: string): boolean =>
-    keptKeys.has(getValueKey(tableName, row, fieldName));
+    keptKeys.has(getValueKey(tableName, row, fieldName)) ||
+    (STOCK_FIELD_NAMES.includes(fieldName) && keptKeys.has(getStockKey(row)));
 
   function restampRow<Row extends StampedRecord>(tableName: RecordTableName, localRow: Row): Row {
     const mergedRow = tables[tableName].rowsById.get(localRow.id) ?? localRow;

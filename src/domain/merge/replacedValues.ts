@@ -1,10 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import type { GearEntry, RecordTableName, StampedRecord } from '../../types/entities';
 import { isEntryCounted } from '../gear/gearStatus';
+import { GEAR_ENTRY_TABLE, STOCK_FIELD } from '../gear/gearTables';
+import { hasOneDate, listStockLots } from '../gear/lots';
 import { defineDate } from '../records/definitions';
 import { getFields } from '../records/tables';
 import { toLocalDate } from '../time/localTime';
-import { getValueKey } from './keptValues';
+import { getStockKey, getValueKey, STOCK_FIELD_NAMES } from './keptValues';
 import type { DisplayValue, RecordLabel, RecordReader } from './recordLabels';
 
 /** Users see `completedAt` as a day, so two completions on one day are the same value. */
@@ -43,6 +45,31 @@ function isReplacement(
   return !isBlankValue(oldValue) && !isUncounted && !isReopened && !isEqual(oldValue, newValue);
 }
 
+/**
+ * The stored fields of split stock only make sense together, so this lists them as one value: the
+ * stock by date, or only the totals if one of them is 0.
+ */
+function combineStockValues(
+  values: ReplacedValue[],
+  oldEntry: GearEntry,
+  newEntry: GearEntry,
+  record: RecordLabel,
+): ReplacedValue[] {
+  if (!isEntryCounted(oldEntry) || (hasOneDate(oldEntry) && hasOneDate(newEntry))) {
+    return values;
+  }
+  const entries = [oldEntry, newEntry];
+  const hasStock = entries.every(entry => entry.quantity > 0);
+  const [oldValue, newValue] = entries.map(entry =>
+    hasStock ? listStockLots(entry) : entry.quantity,
+  );
+  const field = hasStock ? STOCK_FIELD : GEAR_ENTRY_TABLE.fields.quantity;
+  const key = getStockKey(oldEntry);
+  const stockValue = { key, record, fieldName: 'quantity', field, oldValue, newValue };
+  const otherValues = values.filter(({ fieldName }) => !STOCK_FIELD_NAMES.includes(fieldName));
+  return isEqual(oldValue, newValue) ? otherValues : [stockValue, ...otherValues];
+}
+
 /** Lists the values of `localRow` that `newRow` overwrites. Both refer to the new parents. */
 export function listReplacedValues(
   tableName: RecordTableName,
@@ -58,7 +85,7 @@ export function listReplacedValues(
     return fieldName === 'completedAt' && value ? toLocalDate(value as string, timeZone) : value;
   }
 
-  return Object.entries(getFields(tableName))
+  const values = Object.entries(getFields(tableName))
     .filter(([fieldName]) => Reflect.get(localRow, fieldName) !== Reflect.get(newRow, fieldName))
     .map(([fieldName, field]) => ({
       key: getValueKey(tableName, localRow, fieldName),
@@ -69,4 +96,7 @@ export function listReplacedValues(
       newValue: readValue(newReader, newRow, fieldName),
     }))
     .filter(value => value.field.labelKey !== null && isReplacement(oldRow, value));
+  return tableName === 'gearEntries'
+    ? combineStockValues(values, oldRow as GearEntry, newRow as GearEntry, record)
+    : values;
 }

@@ -149,7 +149,7 @@ export const backup = {
     completedAt: 'Completed on',
     dueAt: 'Fix by',
     isUpdateVoided: 'Update removed',
-    lots: 'Expiry dates',
+    lots: 'On board',
     checkResults: 'Check results',
     engineRunMinutes: 'Engine run (minutes)',
     isCheckEnabled: 'Check in use',
