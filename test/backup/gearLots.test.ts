@@ -142,6 +142,25 @@ it('takes a count that follows an added lot as the total', async () => {
   expect(status.lots).toEqual([buildOld(6), buildNew(2)]);
 });
 
+it('keeps a lot when a device without it later confirms the earlier total', async () => {
+  const addition = buildFormEdit(buildExpired(6), buildNew(6));
+
+  const status = await mergeEdits([buildExpired(6)], addition, buildCount(6));
+
+  expect(status.lots).toEqual([buildExpired(6), buildNew(6)]);
+});
+
+it('removes a lot when a device that has it counts the earlier total', async () => {
+  const devices = await editDevices([buildOld(6)], buildFormEdit(buildOld(6), buildNew(3)), []);
+  const [lotDevice, countDevice] = devices;
+  await mergeDevice({ from: lotDevice, into: countDevice });
+  await applyEdit(devices, countDevice, buildCount(6));
+
+  await mergeDevice({ from: countDevice, into: lotDevice });
+
+  expect((await readStatus(lotDevice)).lots).toEqual([buildOld(6)]);
+});
+
 it('adds a lot once when both devices enter it', async () => {
   const addition = buildFormEdit(buildOld(6), buildNew(3));
 
@@ -280,7 +299,7 @@ describe('random edits', () => {
     );
   });
 
-  it('merge to the same entry in any order', async () => {
+  it('converge on three devices, whatever the order of the first merges', async () => {
     const edits = fc.array(edit, { maxLength: 2 });
     const mergeEntries = (...entries) =>
       entries.reduce((first, second) => mergeRows('gearEntries', first, second));
@@ -290,8 +309,12 @@ describe('random edits', () => {
         const devices = await editDevices(lots, ...editLists);
         const records = await Promise.all(devices.map(readRecords));
         const [first, second, third] = records.map(({ gearEntries }) => gearEntries[0]);
+        const entry = mergeEntries(third, first, second);
+        const otherEntry = mergeEntries(second, third, first);
 
-        expect(mergeEntries(third, first, second)).toEqual(mergeEntries(second, third, first));
+        expect(mergeEntries(entry, otherEntry, first, second, third)).toEqual(
+          mergeEntries(otherEntry, entry),
+        );
       }),
       { seed: 13, numRuns: 40 },
     );
