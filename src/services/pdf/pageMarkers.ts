@@ -10,8 +10,11 @@ const MARKER_URI_PREFIX = 'davit-block:';
 /** Less than a line of text, so nothing can be printed above a marker within this distance. */
 const MAX_TOP_OFFSET_PT = 3;
 
-export function renderMarkedBlock(content: HtmlContent, blockIndex: number): Html {
-  return safeHtml`<div class="block"><a href="${MARKER_URI_PREFIX}${blockIndex}"></a>${content}</div>`;
+/** A block whose `markerIndex` is null gets no marker. */
+export function renderBlock(content: HtmlContent, markerIndex: number | null): Html {
+  const marker =
+    markerIndex !== null && safeHtml`<a href="${MARKER_URI_PREFIX}${markerIndex}"></a>`;
+  return safeHtml`<div class="block">${marker}${content}</div>`;
 }
 
 /** Returns null if `page` starts inside a block, or if the printer has dropped the links. */

@@ -3,12 +3,14 @@ import type { PlatformServices } from '../../types/platform';
 import { createYielder } from '../../utils/createYielder';
 import { renderDocument } from './blocks';
 import type { HtmlContent } from './html';
-import { findStartingBlockIndex, removeMarkers, renderMarkedBlock } from './pageMarkers';
+import { findStartingBlockIndex, removeMarkers, renderBlock } from './pageMarkers';
 import { parseDocument, parseWithoutImages, printHtml } from './pdfFile';
 
 // These bound the memory and the time of one conversion.
 const MAX_PART_IMAGE_COUNT = 100;
 const MAX_PART_BLOCK_COUNT = 200;
+/** More than fit on a page. Only so many blocks at the end of a part need a marker. */
+const MAX_PAGE_BLOCK_COUNT = 30;
 
 /** A piece of a document that is never split between parts. */
 export interface PrintBlock {
@@ -55,8 +57,11 @@ async function renderBlocks(
 }
 
 function renderPart(part: readonly PrintBlock[], contents: BlockContents): string {
+  const firstMarkedIndex = part.length - MAX_PAGE_BLOCK_COUNT;
   return renderDocument(
-    part.map((block, index) => renderMarkedBlock(contents.get(block) ?? null, index)),
+    part.map((block, index) =>
+      renderBlock(contents.get(block) ?? null, index >= firstMarkedIndex ? index : null),
+    ),
   );
 }
 

@@ -1,5 +1,8 @@
 import { copyStringIntoBuffer, PDFRawStream, PDFStream, type PDFDocument } from 'pdf-lib';
 
+/** Each pause for the event loop costs a timer, and this many objects take about a frame. */
+const OBJECTS_PER_TICK = 500;
+
 /** Writes the same bytes as `PDFRawStream`, whose loop over each byte is slow in an interpreter. */
 class BulkStream extends PDFStream {
   private readonly contents: Uint8Array;
@@ -31,5 +34,5 @@ export function serializeDocument(document: PDFDocument): Promise<Uint8Array> {
       document.context.assign(reference, new BulkStream(object));
     }
   }
-  return document.save();
+  return document.save({ objectsPerTick: OBJECTS_PER_TICK });
 }

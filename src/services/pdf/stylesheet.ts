@@ -5,6 +5,7 @@ const { text, secondaryText, divider, controlBorder, inset, accent, status } = L
 
 // A table that breaks keeps its first four rows together, and its last three.
 // Without the padding of `.unbroken`, its top edge also shows at the bottom of the previous page.
+// Anything wider than the body makes Chromium scale down every page of that part.
 // The fixed body width makes WebKit print millimetres at true size. Gradients, shadows, filters and
 // `object-fit: cover` are left out, because each makes the printer rasterise and the file grow.
 export const STYLESHEET = `
@@ -37,8 +38,9 @@ td, th { padding: 0; text-align: left; }
 .header { border-bottom: 2.5pt solid ${accent}; }
 .header td { padding-bottom: 7pt; }
 .subtitle { font-size: 10pt; }
-.figures { display: flex; margin: 11pt -3.5pt 0; }
-.figures div { flex: 1; margin: 0 3.5pt; padding: 4pt 8pt 6pt; border: 0.75pt solid ${controlBorder}; border-radius: 4pt; }
+.figures { display: flex; margin-top: 11pt; }
+.figures div + div { margin-left: 7pt; }
+.figures div { flex: 1; padding: 4pt 8pt 6pt; border: 0.75pt solid ${controlBorder}; border-radius: 4pt; }
 .figures b { display: block; font-size: 16pt; }
 .band { margin-top: 12pt; padding: 3.5pt 8pt; background: ${inset}; border-left: 3pt solid ${accent}; page-break-inside: avoid; page-break-after: avoid; }
 .data { table-layout: auto; font-size: 8pt; }
