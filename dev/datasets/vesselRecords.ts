@@ -1,4 +1,6 @@
+import { listStockLots, toStoredStock } from '../../src/domain/gear/lots';
 import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/gear/starterGear';
+import { planStockChange } from '../../src/domain/gear/stockChanges';
 import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/inspections/dueInspections';
 import { STARTER_CHECKS } from '../../src/domain/inspections/starterChecks';
 import { addDays } from '../../src/domain/time/dates';
@@ -105,6 +107,8 @@ export function buildSampleDefect(
   return { defect, photos, updates: buildSampleUpdates(defect) };
 }
 
+const EMPTY_STOCK = toStoredStock([]);
+
 /** Gives every craft its full starter list. `getEntryFields` then sets dates and shortages. */
 export function buildFullGear(
   craftList: Craft[],
@@ -127,16 +131,15 @@ export function buildFullGear(
     });
     gearItems.push(item);
     for (const { craft, quantity } of lines) {
-      gearEntries.push(
-        buildGearEntry({
-          gearItemId: item.id,
-          craftId: craft.id,
-          quantity,
-          requiredQty: quantity,
-          countedAt,
-          ...getEntryFields(craft, item, quantity),
-        }),
-      );
+      const entry = buildGearEntry({
+        gearItemId: item.id,
+        craftId: craft.id,
+        quantity,
+        requiredQty: quantity,
+        countedAt,
+        ...getEntryFields(craft, item, quantity),
+      });
+      gearEntries.push({ ...entry, ...planStockChange(EMPTY_STOCK, listStockLots(entry)) });
     }
   }
   return { gearItems, gearEntries };
