@@ -7,22 +7,23 @@ import { printInParts } from './printInParts';
 const PAGE_TOP_PT = 808;
 const BLOCKS = Array.from({ length: 201 }, (_, index) => ({ render: () => `Block ${index}` }));
 
-/** Two pages. The second has the marker of block 190 at `markerTopPt`. */
-async function createFirstPart(markerTopPt) {
+/** The second of `pageCount` pages has the marker of block 190 at `markerTopPt`. */
+async function createFirstPart(markerTopPt, pageCount) {
   const document = await PDFDocument.create();
-  document.addPage([595, 842]);
+  const pages = Array.from({ length: pageCount }, () => document.addPage([595, 842]));
   const link = document.context.obj({
     Subtype: 'Link',
     Rect: [34, markerTopPt - 1, 35, markerTopPt],
     A: { URI: PDFString.of('davit-block:190') },
   });
-  document.addPage([595, 842]).node.addAnnot(document.context.register(link));
+  pages[1].node.addAnnot(document.context.register(link));
   return Buffer.from(await document.save());
 }
 
-async function printBlocks(markerTopPt) {
+async function printBlocks(markerTopPt, pageCount = 2) {
   const services = await createTestServices();
-  const path = writeTemporaryFile(services.temporaryDirectory, await createFirstPart(markerTopPt));
+  const firstPart = await createFirstPart(markerTopPt, pageCount);
+  const path = writeTemporaryFile(services.temporaryDirectory, firstPart);
   jest.spyOn(services.pdfPrinter, 'printHtml').mockResolvedValueOnce(path);
   const document = await printInParts(services, BLOCKS, () => {});
   return { pages: document.getPages(), secondPartText: getPrintedText(services) };
@@ -35,7 +36,14 @@ it('moves the blocks of the last page to the next part', async () => {
   expect(pages).toHaveLength(2);
 });
 
-it('keeps a last page that starts inside a block', async () => {
+it('restarts at an earlier page if the last page starts inside a block', async () => {
+  const { pages, secondPartText } = await printBlocks(PAGE_TOP_PT, 3);
+
+  expect(secondPartText).toMatch(/^ Block 190 /);
+  expect(pages).toHaveLength(2);
+});
+
+it('keeps every page if none starts with a marked block', async () => {
   const { pages, secondPartText } = await printBlocks(PAGE_TOP_PT - 11);
 
   expect(secondPartText).toBe(' Block 200 ');

@@ -9,8 +9,8 @@ import { parseDocument, parseWithoutImages, printHtml } from './pdfFile';
 // These bound the memory and the time of one conversion.
 const MAX_PART_IMAGE_COUNT = 100;
 const MAX_PART_BLOCK_COUNT = 200;
-/** More than fit on a page. Only so many blocks at the end of a part need a marker. */
-const MAX_PAGE_BLOCK_COUNT = 30;
+/** The number of blocks at the end of a part that get a marker. A page holds fewer. */
+const MARKED_BLOCK_COUNT = 30;
 
 /** A piece of a document that is never split between parts. */
 export interface PrintBlock {
@@ -19,9 +19,15 @@ export interface PrintBlock {
   render(images: string[]): HtmlContent;
 }
 
+/** The page and the block of a part from which the next part prints again. */
+interface RestartPoint {
+  pageIndex: number;
+  blockIndex: number;
+}
+
 interface PrintedPart {
   base64: string;
-  isLastPageDropped: boolean;
+  restartPoint: RestartPoint | null;
 }
 
 type BlockContents = Map<PrintBlock, HtmlContent>;
@@ -56,8 +62,9 @@ async function renderBlocks(
   }
 }
 
+/** The first block has no marker, because restarting there would make no progress. */
 function renderPart(part: readonly PrintBlock[], contents: BlockContents): string {
-  const firstMarkedIndex = part.length - MAX_PAGE_BLOCK_COUNT;
+  const firstMarkedIndex = Math.max(1, part.length - MARKED_BLOCK_COUNT);
   return renderDocument(
     part.map((block, index) =>
       renderBlock(contents.get(block) ?? null, index >= firstMarkedIndex ? index : null),
@@ -65,21 +72,24 @@ function renderPart(part: readonly PrintBlock[], contents: BlockContents): strin
   );
 }
 
-/** Returns the index of the block that starts the last page, or null if that page must be kept. */
-async function findRestartIndex(base64: string): Promise<number | null> {
+/** Returns the last page that starts with a marked block, or null if there is none. */
+async function findRestartPoint(base64: string): Promise<RestartPoint | null> {
   const pages = (await parseWithoutImages(base64)).getPages();
-  const blockIndex = findStartingBlockIndex(pages[pages.length - 1]);
-  // Restarting at the first block would make no progress.
-  return blockIndex === 0 ? null : blockIndex;
+  for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex -= 1) {
+    const blockIndex = findStartingBlockIndex(pages[pageIndex]);
+    if (blockIndex !== null) {
+      return { pageIndex, blockIndex };
+    }
+  }
+  return null;
 }
 
 async function appendPages(
   document: PDFDocument,
-  { base64, isLastPageDropped }: PrintedPart,
+  { base64, restartPoint }: PrintedPart,
 ): Promise<void> {
   const partDocument = await parseDocument(base64);
-  const pageIndices = partDocument.getPageIndices();
-  const keptIndices = isLastPageDropped ? pageIndices.slice(0, -1) : pageIndices;
+  const keptIndices = partDocument.getPageIndices().slice(0, restartPoint?.pageIndex);
   partDocument.getPages().forEach(removeMarkers);
   for (const page of await document.copyPages(partDocument, keptIndices)) {
     document.addPage(page);
@@ -118,9 +128,9 @@ export async function printInParts(
       // previous one is appended.
       renderBlocks(services, takePart(blocks, endIndex), contents).then(appendPrintedParts),
     ]);
-    const restartIndex = endIndex < blocks.length ? await findRestartIndex(base64) : null;
-    printedParts.push({ base64, isLastPageDropped: restartIndex !== null });
-    const printedBlocks = part.slice(0, restartIndex ?? part.length);
+    const restartPoint = endIndex < blocks.length ? await findRestartPoint(base64) : null;
+    printedParts.push({ base64, restartPoint });
+    const printedBlocks = part.slice(0, restartPoint?.blockIndex);
     printedBlocks.forEach(block => contents.delete(block));
     startIndex += printedBlocks.length;
   }
