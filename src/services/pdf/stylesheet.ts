@@ -5,6 +5,8 @@ const { text, secondaryText, divider, controlBorder, inset, accent, status } = L
 
 // A table that breaks keeps its first four rows together, and its last three.
 // Without the padding of `.unbroken`, its top edge also shows at the bottom of the previous page.
+// The signatures are an inline table, which cannot break. After a table of several pages, Chromium
+// would otherwise satisfy `page-break-before: avoid` by breaking between a signature and its line.
 // Anything wider than the body makes Chromium scale down every page of that part.
 // The fixed body width makes WebKit print millimetres at true size. Gradients, shadows, filters and
 // `object-fit: cover` are left out, because each makes the printer rasterise and the file grow.
@@ -64,6 +66,7 @@ td, th { padding: 0; text-align: left; }
 .photo img, .photo svg { display: block; width: 100%; height: 100%; }
 .photo svg { position: absolute; top: 0; left: 0; }
 .signatures { page-break-before: avoid; }
+.signatures table { display: inline-table; vertical-align: top; }
 .signatures td { padding-top: 7pt; vertical-align: top; }
 .signatures svg { display: block; width: 100pt; height: 50pt; }
 .signatures p { padding-top: 3pt; border-top: 0.75pt solid ${text}; }
