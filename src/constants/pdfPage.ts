@@ -8,7 +8,7 @@ export const PDF_PAGE = {
 
 /**
  * `PDF_PAGE` for Chromium-based printers. On iOS the `@page` rule rescales the page. The second rule
- * spares the printer a layout for the screen, which nobody sees.
+ * skips the screen layout that the web view otherwise computes before the print layout.
  */
 export const PDF_PAGE_STYLE = `<style>
 @page { size: A4; margin: ${PDF_PAGE.marginPt}pt ${PDF_PAGE.marginPt}pt ${PDF_PAGE.bottomMarginPt}pt; }

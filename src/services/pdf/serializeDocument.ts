@@ -1,6 +1,6 @@
 import { copyStringIntoBuffer, PDFRawStream, PDFStream, type PDFDocument } from 'pdf-lib';
 
-/** Each pause for the event loop costs a timer, and this many objects take about a frame. */
+/** pdf-lib yields to the event loop after this many objects. Each yield costs a timer. */
 const OBJECTS_PER_TICK = 500;
 
 /** Writes the same bytes as `PDFRawStream`, whose loop over each byte is slow in an interpreter. */

@@ -230,3 +230,13 @@ it.each([
     `by week ending · ${expectedDate} to 10 Mar 2027`,
   );
 });
+
+it('prints the updates in a work list of completed defects', async () => {
+  const records = buildCraftWithDefect({ completedAt: COMPLETED_AT });
+  const update = buildDefectUpdate({ defectId: records.defects[0].id, text: 'New cable' });
+  const workList = { status: 'COMPLETED', filter: EMPTY_DEFECT_FILTER };
+
+  expect(await printText({ ...records, defectUpdates: [update] }, { workList })).toContain(
+    'New cable',
+  );
+});
