@@ -3,7 +3,7 @@ import { PDF_PAGE } from '../../constants/pdfPage';
 import { safeHtml, type Html, type HtmlContent } from './html';
 
 // The printer does not report where it breaks pages, but it keeps links. An invisible link at the top
-// of each block therefore shows which block starts a page.
+// of a block therefore shows which block starts a page.
 
 const MARKER_URI_PREFIX = 'davit-block:';
 
@@ -11,13 +11,13 @@ const MARKER_URI_PREFIX = 'davit-block:';
 const MAX_TOP_OFFSET_PT = 3;
 
 /** A block whose `markerIndex` is null gets no marker. */
-export function renderBlock(content: HtmlContent, markerIndex: number | null): Html {
+export function wrapBlock(content: HtmlContent, markerIndex: number | null): Html {
   const marker =
     markerIndex !== null && safeHtml`<a href="${MARKER_URI_PREFIX}${markerIndex}"></a>`;
   return safeHtml`<div class="block">${marker}${content}</div>`;
 }
 
-/** Returns null if `page` starts inside a block, or if the printer has dropped the links. */
+/** Returns null if `page` does not start with a marked block, or if the printer has dropped the links. */
 export function findStartingBlockIndex(page: PDFPage): number | null {
   const minTopPt = page.getHeight() - PDF_PAGE.marginPt - MAX_TOP_OFFSET_PT;
   for (const reference of page.node.Annots()?.asArray() ?? []) {

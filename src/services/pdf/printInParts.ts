@@ -3,7 +3,7 @@ import type { PlatformServices } from '../../types/platform';
 import { createYielder } from '../../utils/createYielder';
 import { renderDocument } from './blocks';
 import type { HtmlContent } from './html';
-import { findStartingBlockIndex, removeMarkers, renderBlock } from './pageMarkers';
+import { findStartingBlockIndex, removeMarkers, wrapBlock } from './pageMarkers';
 import { parseDocument, parseWithoutImages, printHtml } from './pdfFile';
 
 // These bound the memory and the time of one conversion.
@@ -67,7 +67,7 @@ function renderPart(part: readonly PrintBlock[], contents: BlockContents): strin
   const firstMarkedIndex = Math.max(1, part.length - MARKED_BLOCK_COUNT);
   return renderDocument(
     part.map((block, index) =>
-      renderBlock(contents.get(block) ?? null, index >= firstMarkedIndex ? index : null),
+      wrapBlock(contents.get(block) ?? null, index >= firstMarkedIndex ? index : null),
     ),
   );
 }
