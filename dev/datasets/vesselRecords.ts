@@ -1,4 +1,4 @@
-import { listStockLots, toStoredStock } from '../../src/domain/gear/lots';
+import { BLANK_STOCK, listStockLots } from '../../src/domain/gear/lots';
 import { getStarterQuantity, STARTER_ITEMS } from '../../src/domain/gear/starterGear';
 import { planStockChange } from '../../src/domain/gear/stockChanges';
 import { DEFAULT_INTERVAL_MONTHS } from '../../src/domain/inspections/dueInspections';
@@ -107,8 +107,6 @@ export function buildSampleDefect(
   return { defect, photos, updates: buildSampleUpdates(defect) };
 }
 
-const EMPTY_STOCK = toStoredStock([]);
-
 /** Gives every craft its full starter list. `getEntryFields` then sets dates and shortages. */
 export function buildFullGear(
   craftList: Craft[],
@@ -139,7 +137,7 @@ export function buildFullGear(
         countedAt,
         ...getEntryFields(craft, item, quantity),
       });
-      gearEntries.push({ ...entry, ...planStockChange(EMPTY_STOCK, listStockLots(entry)) });
+      gearEntries.push({ ...entry, ...planStockChange(BLANK_STOCK, listStockLots(entry)) });
     }
   }
   return { gearItems, gearEntries };

@@ -10,6 +10,7 @@ import { planRestAsFull } from '../../domain/gear/gearCount';
 import type { GearAddition, RequiredQtyChange } from '../../domain/gear/gearPlans';
 import { getGearStatus, isEntryCounted } from '../../domain/gear/gearStatus';
 import type { GearCount } from '../../domain/gear/gearViews';
+import { BLANK_STOCK } from '../../domain/gear/lots';
 import {
   planAddedLots,
   planCount,
@@ -40,13 +41,8 @@ export function createBlankEntries(
   const entries = targets.map(({ craftId, requiredQty }) => ({
     gearItemId,
     craftId,
-    quantity: 0,
-    countedAt: null,
-    countedLots: [],
-    addedStock: null,
     requiredQty,
-    expiresAt: null,
-    lots: [],
+    ...BLANK_STOCK,
   }));
   return createRecords(context, 'gearEntries', entries, { quantity: 0 });
 }

@@ -7,6 +7,16 @@ export const MAX_QUANTITY = 9999;
 
 export type StoredStock = Pick<GearEntry, 'quantity' | 'countedLots' | 'expiresAt' | 'lots'>;
 
+/** The stock fields of an entry that is not counted. */
+export const BLANK_STOCK: StoredStock & Pick<GearEntry, 'countedAt' | 'addedStock'> = {
+  quantity: 0,
+  countedAt: null,
+  countedLots: [],
+  addedStock: null,
+  expiresAt: null,
+  lots: [],
+};
+
 export function isDatedLot(lot: StockLot): lot is GearLot {
   return lot.expiresAt !== null;
 }

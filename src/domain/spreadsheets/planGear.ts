@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 import type { GearItem } from '../../types/entities';
 import { groupBy } from '../../utils/collections';
 import { getVesselKey } from '../craft/vessels';
+import { BLANK_STOCK } from '../gear/lots';
 import { suggestRequiredQty } from '../gear/requiredQty';
 import { findStarterItem, findStarterKey } from '../gear/starterGear';
 import { normalizeName } from '../text/names';
@@ -9,15 +10,6 @@ import type { ColumnValues } from './columns';
 import { checkLots, excludeRepeatedRows, getStockChanges } from './gearStock';
 import type { CraftRow, PlanContext } from './planContext';
 import { getUnitKey } from './units';
-
-const BLANK_STOCK = {
-  quantity: 0,
-  countedAt: null,
-  countedLots: [],
-  addedStock: null,
-  expiresAt: null,
-  lots: [],
-};
 
 function findValue<Name extends keyof ColumnValues>(
   rows: readonly CraftRow[],
