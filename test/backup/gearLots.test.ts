@@ -1,75 +1,17 @@
-import fc from 'fast-check';
-import { listEntriesWithItems } from '../../src/database/gear/gearEntryQueries';
-import { saveGearCounts, saveGearEntry } from '../../src/database/gear/gearEntryRepository';
-import { runWrite } from '../../src/database/records/runWrite';
-import { getGearStatus } from '../../src/domain/gear/gearStatus';
-import { toStoredStock } from '../../src/domain/gear/lots';
-import { mergeRows } from '../../src/domain/merge/mergeRows';
-import { previewMerge } from '../../src/services/backup/previewImport';
-import { buildCraftWithFlares } from '../scenarios';
-import { createTestServices, TODAY } from '../testServices';
+import { advanceClock, mergeDevice, readRecords } from './devices';
 import {
-  advanceClock,
-  exportArchive,
-  mergeArchive,
-  mergeDevice,
-  readRecords,
-  stageArchive,
-} from './devices';
-
-const buildLot = expiresAt => quantity => ({ quantity, expiresAt });
-const buildExpired = buildLot('2027-01-31');
-const buildOld = buildLot('2028-01-31');
-const buildNew = buildLot('2030-01-31');
-const buildUndated = buildLot(null);
-const SPLIT_LOTS = [buildExpired(2), buildOld(4)];
-
-/** Returns an edit in Count gear. */
-function buildCount(quantity, loweredLot) {
-  return (context, { id }) => saveGearCounts(context, [{ id, quantity, loweredLot }]);
-}
-
-/** Returns an edit in the entry form. */
-function buildFormEdit(...lots) {
-  return (context, { id, craftId }, item) =>
-    saveGearEntry(
-      context,
-      { item, craftId, entryId: id },
-      { lots, requiredQty: 6, deliveryEntryIds: [] },
-      TODAY,
-    );
-}
-
-async function readStatus(device) {
-  const { craft } = await readRecords(device);
-  const [entry] = await listEntriesWithItems(device.database, [craft[0].id]);
-  return getGearStatus(entry, TODAY, 30);
-}
-
-/** Advances the clocks of `devices` by an hour, and then applies `edit` on `device`. */
-async function applyEdit(devices, device, edit) {
-  const { gearEntries, gearItems } = await readRecords(device);
-  devices.forEach(services => advanceClock(services, 1));
-  await runWrite(device, context => edit(context, gearEntries[0], gearItems[0]));
-}
-
-/** Returns one device for each list of edits. The edits are an hour apart, in the given order. */
-async function editDevices(storedLots, ...editLists) {
-  const records = buildCraftWithFlares([toStoredStock(storedLots)]);
-  const devices = await Promise.all(editLists.map(() => createTestServices(records)));
-  for (const [index, edits] of editLists.entries()) {
-    for (const edit of [edits].flat()) {
-      await applyEdit(devices, devices[index], edit);
-    }
-  }
-  return devices;
-}
-
-async function mergeEdits(storedLots, earlierEdits, laterEdits) {
-  const [earlierDevice, laterDevice] = await editDevices(storedLots, earlierEdits, laterEdits);
-  await mergeDevice({ from: earlierDevice, into: laterDevice });
-  return readStatus(laterDevice);
-}
+  applyEdit,
+  buildCount,
+  buildExpired,
+  buildFormEdit,
+  buildNew,
+  buildOld,
+  buildUndated,
+  editDevices,
+  mergeEdits,
+  readStatus,
+  SPLIT_LOTS,
+} from './gearEdits';
 
 describe('a count on one device, and a lot that another adds later', () => {
   it.each([
@@ -211,112 +153,4 @@ it.each([
   const status = await mergeEdits(storedLots, buildFormEdit(buildNew(4)), buildCount(6));
 
   expect(status.lots).toEqual([buildNew(4), buildUndated(2)]);
-});
-
-describe('the merge review', () => {
-  async function listReviewedValues(storedLots, localEdit, remoteEdit) {
-    const [local, remote] = await editDevices(storedLots, localEdit, remoteEdit);
-    const { replacedValues } = await mergeDevice({ from: remote, into: local });
-    return replacedValues.map(({ oldValue, newValue }) => [oldValue, newValue]);
-  }
-
-  it('lists a replaced date once', async () => {
-    const edits = [buildFormEdit(buildOld(6)), buildFormEdit(buildNew(6))];
-
-    const values = await listReviewedValues([buildExpired(6)], ...edits);
-
-    expect(values).toEqual([['2028-01-31', '2030-01-31']]);
-  });
-
-  it('lists split stock as one value, with the counted quantities', async () => {
-    const edits = [buildCount(5, SPLIT_LOTS[0]), buildFormEdit(...SPLIT_LOTS, buildNew(3))];
-
-    const values = await listReviewedValues(SPLIT_LOTS, ...edits);
-
-    const countedLots = [buildExpired(1), buildOld(4)];
-    expect(values).toEqual([[countedLots, [...countedLots, buildNew(3)]]]);
-  });
-
-  it('lists a count that lowers another lot to the same total', async () => {
-    const edits = SPLIT_LOTS.map(lot => buildCount(5, lot));
-
-    const values = await listReviewedValues(SPLIT_LOTS, ...edits);
-
-    expect(values).toEqual([
-      [
-        [buildExpired(1), buildOld(4)],
-        [buildExpired(2), buildOld(3)],
-      ],
-    ]);
-  });
-
-  it('lists nothing for a recount of the same split stock', async () => {
-    expect(await listReviewedValues(SPLIT_LOTS, [], buildFormEdit(...SPLIT_LOTS))).toEqual([]);
-  });
-
-  it.each([0, 12])('keeps the local stock against a clock that is %i hours ahead', async hours => {
-    const devices = await editDevices([buildOld(6)], buildCount(5), []);
-    const [local, remote] = devices;
-    advanceClock(remote, hours);
-    await applyEdit(devices, remote, buildFormEdit(buildOld(6), buildNew(3)));
-    const archive = await exportArchive(remote);
-    const backup = await stageArchive(local, archive, 'MERGE');
-    const { replacedValues } = await previewMerge(local, backup, {});
-
-    await mergeArchive(local, archive, { keptValueKeys: replacedValues.map(({ key }) => key) });
-    await mergeDevice({ from: local, into: remote });
-
-    expect((await readStatus(remote)).lots).toEqual([buildOld(5)]);
-  });
-});
-
-describe('random edits', () => {
-  const storedLots = fc.constantFrom([buildExpired(6)], [buildUndated(6)], SPLIT_LOTS);
-  const count = fc
-    .tuple(fc.nat(9), fc.constantFrom(undefined, ...SPLIT_LOTS))
-    .map(([quantity, lot]) => buildCount(quantity, lot));
-  const newLot = fc
-    .tuple(fc.constantFrom([], [buildExpired(6)], [buildUndated(6)], SPLIT_LOTS), fc.nat(5))
-    .map(([lots, quantity]) => buildFormEdit(...lots, buildNew(quantity + 1)));
-  const edit = fc.oneof(count, newLot);
-
-  it('never merge to more in-date stock than a device had', async () => {
-    const edits = fc
-      .tuple(count, newLot)
-      .chain(pair => fc.shuffledSubarray(pair, { minLength: 2 }));
-
-    await fc.assert(
-      fc.asyncProperty(storedLots, edits, async (lots, pair) => {
-        const [from, into] = await editDevices(lots, ...pair);
-        const statuses = await Promise.all([from, into].map(readStatus));
-        await mergeDevice({ from, into });
-
-        expect((await readStatus(into)).inDateQty).toBeLessThanOrEqual(
-          Math.max(...statuses.map(status => status.inDateQty)),
-        );
-      }),
-      { seed: 13, numRuns: 40 },
-    );
-  });
-
-  it('converge on three devices, whatever the order of the first merges', async () => {
-    const edits = fc.array(edit, { maxLength: 2 });
-    const mergeEntries = (...entries) =>
-      entries.reduce((first, second) => mergeRows('gearEntries', first, second));
-
-    await fc.assert(
-      fc.asyncProperty(storedLots, edits, edits, edits, async (lots, ...editLists) => {
-        const devices = await editDevices(lots, ...editLists);
-        const records = await Promise.all(devices.map(readRecords));
-        const [first, second, third] = records.map(({ gearEntries }) => gearEntries[0]);
-        const entry = mergeEntries(third, first, second);
-        const otherEntry = mergeEntries(second, third, first);
-
-        expect(mergeEntries(entry, otherEntry, first, second, third)).toEqual(
-          mergeEntries(otherEntry, entry),
-        );
-      }),
-      { seed: 13, numRuns: 40 },
-    );
-  });
 });
